@@ -1,0 +1,17 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { appDir, cacheDir } from './paths.ts';
+import type { Command, RunOptions } from './run.ts';
+
+/** The command that bundles the app for one platform, and the folder that it fills. */
+export function expoExport(platform: 'web' | 'ios' | 'android') {
+  const folder = join(appDir, '.expo', `export-${platform}`);
+  // Metro caches in the temporary folder, where another clone's entries would be taken for this one's.
+  const temporary = join(cacheDir, 'metro');
+  mkdirSync(temporary, { recursive: true });
+  // The Hermes compiler is not published for Linux on Arm.
+  const flags = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+  const command: Command = ['expo', 'export', '--platform', platform, '--output-dir', folder, ...flags];
+  const options: RunOptions = { cwd: appDir, env: { CI: '1', TMPDIR: temporary } };
+  return { command, options, folder };
+}

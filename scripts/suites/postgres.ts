@@ -1,0 +1,36 @@
+import { chown, mkdtemp, realpath, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
+import { freePort } from '../lib/free-port.ts';
+import { requireProgram } from '../lib/programs.ts';
+import { run, runOrFail } from '../lib/run.ts';
+
+/** PostgreSQL refuses to run as root. */
+async function unprivilegedUser() {
+  if (process.getuid?.() !== 0) return undefined;
+  const id = async (flag: string) => Number(await runOrFail(['id', flag, 'nobody']));
+  return { uid: await id('-u'), gid: await id('-g') };
+}
+
+/** Runs `work` beside a real PostgreSQL on loopback, which is thrown away afterwards. */
+export async function withPostgres<T>(work: (url: string) => Promise<T>): Promise<T> {
+  const bin = dirname(await realpath(requireProgram('postgresql')));
+  const folder = await mkdtemp(join(tmpdir(), 'visitor-sign-postgres-'));
+  const user = await unprivilegedUser();
+  const options = { cwd: folder, user, env: { PGDATA: folder } };
+  const control = join(bin, 'pg_ctl');
+  try {
+    if (user) await chown(folder, user.uid, user.gid);
+    await runOrFail(
+      [join(bin, 'initdb'), '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync'],
+      options,
+    );
+    const port = await freePort();
+    const settings = `-h 127.0.0.1 -p ${port} -k '' -c fsync=off -c max_connections=300`;
+    await runOrFail([control, 'start', '--wait', '--log', 'server.log', '-o', settings], options);
+    return await work(`postgres://postgres@127.0.0.1:${port}/postgres`);
+  } finally {
+    await run([control, 'stop', '--mode', 'immediate'], options);
+    await rm(folder, { recursive: true, force: true });
+  }
+}

@@ -1,0 +1,66 @@
+import { join } from 'node:path';
+import { expoExport } from '../lib/expo.ts';
+import { appDir, cacheDir } from '../lib/paths.ts';
+import type { ProgramName } from '../lib/programs.ts';
+import type { Command, Outcome, RunOptions } from '../lib/run.ts';
+import { buildWebApp } from '../lib/web-build.ts';
+import { withPostgres } from './postgres.ts';
+import { summaries, type Tally, tally } from './tally.ts';
+
+type Runner = (command: Command, options?: RunOptions) => Promise<Outcome>;
+
+export type Suite = {
+  name: string;
+  needs?: ProgramName[];
+  /** Work that can be done beside the other suites. */
+  prepare?: () => Promise<void>;
+  /** It fills the cores by itself, so it runs after the others. */
+  alone?: boolean;
+  test(run: Runner): Promise<Tally>;
+};
+
+async function nodeTests(run: Runner, workspace: string, env?: NodeJS.ProcessEnv) {
+  return tally(await run(['npm', 'test', '--workspace', workspace], { env }), summaries.node);
+}
+
+function nativeExport(platform: 'ios' | 'android'): Suite {
+  return {
+    name: platform,
+    async test(run) {
+      const { command, options } = expoExport(platform);
+      return tally(await run(command, options));
+    },
+  };
+}
+
+/** The slowest come first, so that the cores finish together. */
+export const suites: Suite[] = [
+  {
+    name: 'browser',
+    needs: ['chromium', 'fonts'],
+    prepare: buildWebApp,
+    alone: true,
+    test: async (run) => tally(await run(['playwright', 'test', '--config', 'e2e']), summaries.playwright),
+  },
+  {
+    name: 'app',
+    async test(run) {
+      const command: Command = ['npm', 'test', '--', '--cacheDirectory', join(cacheDir, 'jest')];
+      return tally(await run(command, { cwd: appDir }), summaries.jest);
+    },
+  },
+  nativeExport('ios'),
+  nativeExport('android'),
+  {
+    name: 'postgres',
+    needs: ['postgresql'],
+    test: (run) => withPostgres((url) => nodeTests(run, 'apps/server', { TEST_DATABASE_URL: url })),
+  },
+  { name: 'server', test: (run) => nodeTests(run, 'apps/server', { TEST_DATABASE_URL: undefined }) },
+  { name: 'core', test: (run) => nodeTests(run, 'packages/core') },
+  {
+    name: 'scripts',
+    test: async (run) =>
+      tally(await run([process.execPath, '--test', 'scripts/**/*.test.ts']), summaries.node),
+  },
+];

@@ -1,0 +1,3 @@
+import { handOver } from '../lib/run.ts';
+
+export const run = (args: string[]) => handOver(['biome', 'check', '--error-on-warnings', ...args]);
