@@ -1,0 +1,49 @@
+import * as z from 'zod';
+import {
+  id,
+  mediaUrl,
+  optional,
+  optionalText,
+  recordMeta,
+  requiredText,
+  timeOfDay,
+} from '../common/index.ts';
+import { phoneCountries } from '../contacts/index.ts';
+import { offsets, timeZone } from '../time/index.ts';
+
+const country = z
+  .string()
+  .toUpperCase()
+  .refine((code) => phoneCountries().includes(code), 'Must be a two-letter country code such as GB');
+
+/** `day` is 0 for Sunday. A span whose end is not after its start runs past midnight. */
+const openingSpan = z.object({ day: z.int().min(0).max(6), from: timeOfDay, to: timeOfDay });
+export type OpeningSpan = z.output<typeof openingSpan>;
+
+export const buildingInput = z.object({
+  name: requiredText(100),
+  timezone: timeZone,
+  /** For phone numbers typed without a country code. */
+  country: optional(country),
+  /** Shown to a visitor who must wait while the tablet cannot reach the server. */
+  receptionPhone: optionalText(40),
+  /** Whether employees who pick their name must also type their PIN. */
+  employeePin: z.boolean().default(false),
+  openingHours: z
+    .array(openingSpan)
+    .max(28)
+    .default(() => [1, 2, 3, 4, 5].map((day) => ({ day, from: '08:00', to: '18:00' }))),
+  exitDiagramUrl: optional(mediaUrl),
+});
+
+export const building = buildingInput.extend({ ...recordMeta, offsets });
+export type Building = z.output<typeof building>;
+
+export const entryPointInput = z.object({
+  buildingId: id,
+  name: requiredText(100),
+  printerHost: optionalText(260),
+});
+
+export const entryPoint = entryPointInput.extend(recordMeta);
+export type EntryPoint = z.output<typeof entryPoint>;

@@ -1,0 +1,2 @@
+export * from './buildings.schema.ts';
+export * from './opening-hours.ts';

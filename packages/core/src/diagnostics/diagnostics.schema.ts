@@ -1,0 +1,24 @@
+import * as z from 'zod';
+import { id, instant } from '../common/index.ts';
+
+/** A write that the server turned down: one that was not permitted, or a kiosk's fact that it could not apply. */
+export const refusal = z.object({
+  id,
+  at: instant,
+  /** The user's name or the kiosk's label. */
+  actor: z.string(),
+  action: z.string(),
+  code: z.string(),
+  message: z.string(),
+});
+export type Refusal = z.output<typeof refusal>;
+
+/** Where messages go, and how many have not arrived. */
+export const messagingState = z.object({
+  email: z.enum(['smtp', 'outbox']),
+  sms: z.enum(['outbox']),
+  queued: z.int(),
+  waiting: z.int(),
+  failed: z.int(),
+});
+export type MessagingState = z.output<typeof messagingState>;

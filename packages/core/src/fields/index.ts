@@ -1,0 +1,2 @@
+export * from './field-kinds.ts';
+export * from './fields.schema.ts';

@@ -1,0 +1,3 @@
+export * from './answers.ts';
+export * from './check-details.ts';
+export * from './forms.schema.ts';

@@ -1,0 +1,50 @@
+import * as z from 'zod';
+import { account } from '../accounts/index.ts';
+import { branding } from '../branding/index.ts';
+import { building, entryPoint } from '../buildings/index.ts';
+import { id, instant } from '../common/index.ts';
+import { form } from '../forms/index.ts';
+import { expressButton } from '../visitor-types/index.ts';
+import { visitKind, visitStatus } from '../visits/index.ts';
+import { kiosk } from './kiosks.schema.ts';
+
+export const kioskConfig = z.object({
+  kiosk: kiosk.pick({ id: true, label: true, unattended: true }),
+  account,
+  building,
+  entryPoint,
+  branding,
+  /** In the order in which Welcome shows them. */
+  forms: z.array(form),
+  expressButtons: z.array(expressButton.omit({ notifyUserIds: true })),
+  /** The key of every keyed hash that the tablet holds. */
+  hashKey: z.string(),
+});
+export type KioskConfig = z.output<typeof kioskConfig>;
+
+/** A host or employee of the kiosk's building. What does not apply is left out, since the list can be long. */
+export const staffMember = z.object({
+  id,
+  name: z.string(),
+  department: z.string().optional(),
+  pinHash: z.string().optional(),
+  passHash: z.string().optional(),
+  /** Reception and above: their PIN opens the tablet's staff menu. */
+  canUnlock: z.literal(true).optional(),
+});
+export type StaffMember = z.output<typeof staffMember>;
+
+/** Someone who is, or just was, in the kiosk's building. */
+export const presence = z.object({
+  visitId: id,
+  aliasOf: id.nullable(),
+  kind: visitKind,
+  status: visitStatus,
+  name: z.string().nullable(),
+  employeeUserId: id.nullable(),
+  /** `contactHash` of their e-mail address and phone number. */
+  contactHashes: z.array(z.string()),
+  inAt: instant,
+  dueOutAt: instant.nullable(),
+});
+export type Presence = z.output<typeof presence>;

@@ -1,0 +1,5 @@
+export * from './cache.schema.ts';
+export * from './contact-hash.ts';
+export * from './door-time.ts';
+export * from './kiosks.schema.ts';
+export * from './sync.schema.ts';

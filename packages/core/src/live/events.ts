@@ -1,0 +1,15 @@
+import type { Presence } from '../kiosks/index.ts';
+import type { Visit } from '../visits/index.ts';
+
+/** The socket's close code for a credential that is wrong, expired or revoked. */
+export const CLOSE_UNAUTHORISED = 4401;
+
+export type LiveEvent =
+  | { type: 'ready' }
+  | { type: 'ping' }
+  /** To staff who may see the visit. */
+  | { type: 'visit'; visit: Visit }
+  /** To the building's kiosks. */
+  | { type: 'presence'; presence: Presence }
+  /** Something under this API path changed, such as `buildings`, `users` or `watch-entries`. */
+  | { type: 'changed'; resource: string };

@@ -1,0 +1,3 @@
+export * from './fold.ts';
+export * from './search.ts';
+export * from './short-name.ts';

@@ -1,0 +1,4 @@
+export * from './local-time.ts';
+export * from './offsets.ts';
+export * from './time.schema.ts';
+export * from './zones.ts';

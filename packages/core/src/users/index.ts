@@ -1,0 +1,3 @@
+export * from './credentials.ts';
+export * from './roles.ts';
+export * from './users.schema.ts';

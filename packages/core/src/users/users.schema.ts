@@ -1,0 +1,45 @@
+import * as z from 'zod';
+import {
+  id,
+  idList,
+  optional,
+  optionalText,
+  pageQuery,
+  recordMeta,
+  requiredText,
+  text,
+} from '../common/index.ts';
+import { email } from '../contacts/index.ts';
+import { ROLES } from './roles.ts';
+
+export const password = z
+  .string()
+  .min(8, 'Must be at least 8 characters')
+  .max(200, 'Must be at most 200 characters');
+
+export const pin = z.string().regex(/^\d{4,8}$/, 'Must be 4 to 8 digits');
+
+const profile = z.object({
+  name: requiredText(200),
+  email: optional(email),
+  /** Stored in E.164. A national number is read in the country of the user's first building. */
+  phone: optionalText(40),
+  /** Tells two hosts of one name apart in the host picker. */
+  department: optionalText(100),
+  role: z.enum(ROLES).default('employee'),
+  buildingIds: idList(500),
+});
+
+/** A password or PIN that is left out stays as it is, and null removes it. */
+export const userInput = profile.extend({ password: password.nullish(), pin: pin.nullish() });
+export type UserInput = z.output<typeof userInput>;
+
+export const user = profile.extend({ ...recordMeta, hasPassword: z.boolean(), hasPin: z.boolean() });
+export type User = z.output<typeof user>;
+
+export const userQuery = pageQuery.extend({ q: text(200).optional(), buildingId: id.optional() });
+export type UserQuery = z.output<typeof userQuery>;
+
+/** The text of a user's personal QR pass. */
+export const userPass = z.object({ code: z.string() });
+export type UserPass = z.output<typeof userPass>;

@@ -1,0 +1,62 @@
+import * as z from 'zod';
+import {
+  id,
+  idList,
+  optionalText,
+  recordMeta,
+  requiredText,
+  text,
+  timeOfDay,
+  translationsOf,
+} from '../common/index.ts';
+
+export const askMode = z.enum(['off', 'optional', 'required']);
+export type AskMode = z.output<typeof askMode>;
+
+const askModeOrToggle = z.union(
+  [askMode, z.boolean().transform((on): AskMode => (on ? 'optional' : 'off'))],
+  {
+    error: 'Must be off, optional or required',
+  },
+);
+
+export const visitorTypeInput = z.object({
+  buildingId: id,
+  name: requiredText(100),
+  order: z.int().min(0).max(10_000).default(0),
+  host: askMode.default('optional'),
+  email: askMode.default('optional'),
+  phone: askMode.default('optional'),
+  company: askMode.default('optional'),
+  fieldIds: idList(50),
+  agreementIds: idList(20),
+  photo: askModeOrToggle.default('off'),
+  signature: z.boolean().default(false),
+  badge: z.boolean().default(false),
+  gateSlip: z.enum(['none', 'signIn', 'signOut', 'both']).default('none'),
+  vaccCheck: z.boolean().default(false),
+  vaccToleranceDays: z.int().min(1).max(36_500).default(180),
+  followUpTemplate: optionalText(10_000),
+  autoSignOut: z.enum(['midnight', 'time', 'hours', 'never']).default('midnight'),
+  autoSignOutTime: timeOfDay.default('20:00'),
+  autoSignOutHours: z.int().min(1).max(720).default(12),
+  translations: translationsOf({ name: text(100) }),
+});
+
+export const visitorType = visitorTypeInput.extend({ ...recordMeta, photo: askMode });
+export type VisitorType = z.output<typeof visitorType>;
+
+export const copyVisitorTypeInput = z.object({ buildingId: id });
+
+export const expressButtonInput = z.object({
+  visitorTypeId: id,
+  label: requiredText(40),
+  /** With nobody named, reception is told. */
+  notifyUserIds: idList(50),
+  /** A courier who stays at the door does not belong in a roll call. */
+  countsAsOnSite: z.boolean().default(false),
+  translations: translationsOf({ label: text(40) }),
+});
+
+export const expressButton = expressButtonInput.extend(recordMeta);
+export type ExpressButton = z.output<typeof expressButton>;
