@@ -1,0 +1,4 @@
+export * from './entering.ts';
+export * from './known.ts';
+export * from './leavers.ts';
+export * from './overlay.ts';

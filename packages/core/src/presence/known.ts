@@ -1,0 +1,28 @@
+import type { Presence } from '../kiosks/index.ts';
+import { isOnSite } from '../visits/index.ts';
+
+/** Enough to show a waiting visitor reception's answer, and to follow an alias. */
+const REMEMBERED_ENDINGS = 100;
+
+/** The server's word on who is inside, with these changes. Of those who have gone it keeps no name. */
+export function withChanges(known: readonly Presence[], changes: readonly Presence[]): Presence[] {
+  const byId = new Map(known.map((one) => [one.visitId, one]));
+  for (const change of changes) {
+    byId.delete(change.visitId);
+    byId.set(change.visitId, isOnSite(change) ? change : { ...change, name: null, contactHashes: [] });
+  }
+  const all = [...byId.values()];
+  return [...all.filter((one) => !isOnSite(one)).slice(-REMEMBERED_ENDINGS), ...all.filter(isOnSite)];
+}
+
+/** `meanwhile` is what was heard while the snapshot was on its way, which may be newer than it. */
+export function withSnapshot(
+  known: readonly Presence[],
+  snapshot: readonly Presence[],
+  meanwhile: readonly Presence[],
+): Presence[] {
+  return withChanges(
+    known.filter((one) => !isOnSite(one)),
+    [...snapshot, ...meanwhile],
+  );
+}
