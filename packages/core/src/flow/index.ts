@@ -1,0 +1,5 @@
+export * from './draft.ts';
+export * from './machine.ts';
+export * from './returning.ts';
+export * from './state.ts';
+export * from './steps.ts';
