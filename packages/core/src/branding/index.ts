@@ -1,1 +1,2 @@
 export * from './branding.schema.ts';
+export * from './contrast.ts';

@@ -1,0 +1,107 @@
+import { getServerAddress } from '@/platform/server-address';
+import { ApiError, refusal, unreachable } from './error';
+
+const TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 10 * 60_000;
+
+export type Query = Record<string, string | number | boolean | null | undefined>;
+export type RequestOptions = { query?: Query; timeoutMs?: number; signal?: AbortSignal };
+export type Upload = { body: BodyInit; type: string };
+
+export type ClientOptions = {
+  token?: () => string | null | undefined;
+  /** Another server than the stored one, for trying an address before keeping it. */
+  address?: string;
+  /** The server refused the token that is still the current one. */
+  onUnauthorized?: () => void;
+  /** Sees every answer, with the time at which its request left: enough to measure the clock's skew. */
+  onResponse?: (response: Response, sentAt: number) => void;
+};
+
+export type Client = ReturnType<typeof createClient>;
+
+function queryString(query: Query = {}): string {
+  const pairs = Object.entries(query)
+    .filter(([, value]) => value !== undefined && value !== null && value !== '')
+    .map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`);
+  return pairs.length > 0 ? `?${pairs.join('&')}` : '';
+}
+
+async function readJson<T>(response: Response): Promise<T> {
+  const text = await response.text();
+  return text ? JSON.parse(text) : (undefined as T);
+}
+
+async function readDataUri(response: Response): Promise<string> {
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  let binary = '';
+  for (let start = 0; start < bytes.length; start += 8192) {
+    binary += String.fromCharCode(...bytes.subarray(start, start + 8192));
+  }
+  return `data:${response.headers.get('content-type')};base64,${btoa(binary)}`;
+}
+
+export function createClient(client: ClientOptions = {}) {
+  const url = (path: string, query?: Query) =>
+    (client.address ?? getServerAddress()) + path + queryString(query);
+
+  async function request<T>(
+    method: string,
+    path: string,
+    content: Upload | undefined,
+    { query, signal, timeoutMs = TIMEOUT_MS }: RequestOptions = {},
+    read: (response: Response) => Promise<T> = readJson,
+  ): Promise<T> {
+    const token = client.token?.();
+    const headers = {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(content && { 'content-type': content.type }),
+    };
+    const controller = new AbortController();
+    const abort = () => controller.abort();
+    const timer = setTimeout(abort, timeoutMs);
+    if (signal?.aborted) abort();
+    signal?.addEventListener('abort', abort);
+    try {
+      const sentAt = Date.now();
+      const init = { method, headers, body: content?.body, signal: controller.signal };
+      const response = await fetch(url(path, query), init);
+      client.onResponse?.(response, sentAt);
+      if (response.ok) return await read(response);
+      const error = await refusal(response);
+      const tokenRefused = error.kind === 'refused' && error.status === 401;
+      if (tokenRefused && token && token === client.token?.()) client.onUnauthorized?.();
+      throw error;
+    } catch (error) {
+      if (error instanceof ApiError || signal?.aborted) throw error;
+      throw unreachable(controller.signal.aborted ? 'timeout' : 'unreachable');
+    } finally {
+      clearTimeout(timer);
+      signal?.removeEventListener('abort', abort);
+    }
+  }
+
+  const withJson =
+    (method: string) =>
+    <T>(path: string, body?: unknown, options?: RequestOptions) => {
+      const content =
+        body === undefined ? undefined : { body: JSON.stringify(body), type: 'application/json' };
+      return request<T>(method, path, content, options);
+    };
+
+  return {
+    url,
+    get: <T>(path: string, options?: RequestOptions) => request<T>('GET', path, undefined, options),
+    post: withJson('POST'),
+    put: withJson('PUT'),
+    patch: withJson('PATCH'),
+    delete: <T = void>(path: string, options?: RequestOptions) =>
+      request<T>('DELETE', path, undefined, options),
+    /** Sends a file as the whole body. */
+    upload: <T>(path: string, file: Upload, options?: RequestOptions & { method?: 'POST' | 'PUT' }) =>
+      request<T>(options?.method ?? 'POST', path, file, { timeoutMs: UPLOAD_TIMEOUT_MS, ...options }),
+    /** A protected image as a `data:` URI, which can be shown, stored and forgotten without clean-up. */
+    imageUri: (path: string, options?: RequestOptions) =>
+      request('GET', path, undefined, options, readDataUri),
+  };
+}

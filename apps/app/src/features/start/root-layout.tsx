@@ -1,0 +1,31 @@
+import { type ErrorBoundaryProps, Slot } from 'expo-router';
+import { useStrings } from '@/i18n';
+import { Toaster } from '@/platform/toast';
+import { ErrorState, Screen, UiRoot, useTheme } from '@/ui';
+import { strings } from './strings';
+
+function Toasts() {
+  const { colors, type } = useTheme();
+  return <Toaster background={colors.ink} color={colors.ground} fontFamily={type.body.fontFamily} />;
+}
+
+/** A slot and no stack, so that no swipe or back button leads out of a kiosk. */
+export function RootLayout() {
+  return (
+    <UiRoot density="console">
+      <Slot />
+      <Toasts />
+    </UiRoot>
+  );
+}
+
+export function CrashScreen({ retry }: ErrorBoundaryProps) {
+  const t = useStrings(strings);
+  return (
+    <UiRoot density="visitor">
+      <Screen centered>
+        <ErrorState title={t('crashed')} message={t('crashedDetail')} onRetry={retry} />
+      </Screen>
+    </UiRoot>
+  );
+}

@@ -1,0 +1,17 @@
+export const languages = ['en', 'es', 'fr', 'de', 'zh', 'ar'] as const;
+export type Language = (typeof languages)[number];
+export type Direction = 'ltr' | 'rtl';
+
+/** Each language in its own words, so that a visitor finds theirs without reading the current one. */
+export const languageNames: Record<Language, string> = {
+  en: 'English',
+  es: 'Español',
+  fr: 'Français',
+  de: 'Deutsch',
+  zh: '中文',
+  ar: 'العربية',
+};
+
+export function directionOf(language: Language): Direction {
+  return language === 'ar' ? 'rtl' : 'ltr';
+}

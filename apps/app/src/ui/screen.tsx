@@ -1,0 +1,108 @@
+import { type ReactNode, type Ref, useContext } from 'react';
+import { ScrollView, type ScrollViewInstance, View } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { KeyboardFrame } from '@/platform/keyboard-frame';
+import { makeStyles, OnField } from './theme-provider';
+
+export type ScreenProps = {
+  children: ReactNode;
+  /** Stays at the top, across the whole width. */
+  header?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Fills the screen behind all else, safe area included. */
+  backdrop?: ReactNode;
+  tone?: 'ground' | 'field';
+  /** Centres short content vertically. */
+  centered?: boolean;
+  width?: 'narrow' | 'column' | 'wide' | 'full';
+  /** Off for content that scrolls by itself, such as a table. */
+  scroll?: boolean;
+  /** Inside a frame that has the main landmark and keeps clear of the device's edges. */
+  nested?: boolean;
+  scrollRef?: Ref<ScrollViewInstance>;
+};
+
+const useStyles = makeStyles(({ colors, space, compact, column, density }) => {
+  const gutter = compact ? space.lg : space.xxl;
+  return {
+    screen: { flex: 1, backgroundColor: colors.ground },
+    fill: { flex: 1 },
+    header: { paddingHorizontal: gutter, paddingTop: compact ? space.sm : space.lg },
+    body: { flexGrow: 1, paddingHorizontal: gutter, paddingVertical: compact ? space.lg : space.xl },
+    footer: {
+      paddingHorizontal: gutter,
+      paddingTop: space.md,
+      paddingBottom: density === 'visitor' && !compact ? space.xl : space.md,
+    },
+    content: { width: '100%', alignSelf: 'center', gap: space.xl },
+    actions: { gap: space.sm },
+    centered: { justifyContent: 'center' },
+    narrow: { maxWidth: 400 },
+    column: { maxWidth: column },
+    wide: { maxWidth: 1120 },
+    full: {},
+  };
+});
+
+/** How far content must stay from each edge of the device. */
+export function useSafePadding() {
+  const insets = useContext(SafeAreaInsetsContext);
+  return {
+    paddingTop: insets?.top,
+    paddingBottom: insets?.bottom,
+    paddingHorizontal: insets ? Math.max(insets.left, insets.right) : 0,
+  };
+}
+
+function Frame({
+  children,
+  header,
+  footer,
+  backdrop,
+  centered,
+  width = 'column',
+  scroll = true,
+  nested,
+  scrollRef,
+}: ScreenProps) {
+  const styles = useStyles();
+  const safe = useSafePadding();
+  const content = [styles.content, styles[width]];
+  const body = (
+    <View style={[content, scroll ? { flexGrow: 1 } : styles.fill, centered && styles.centered]}>
+      {children}
+    </View>
+  );
+  const parts = (
+    <View style={[styles.fill, !nested && safe]}>
+      {header ? <View style={styles.header}>{header}</View> : null}
+      {scroll ? (
+        <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          {body}
+        </ScrollView>
+      ) : (
+        <View style={[styles.body, styles.fill]}>{body}</View>
+      )}
+      {footer ? (
+        <View style={styles.footer}>
+          <View style={[content, styles.actions]}>{footer}</View>
+        </View>
+      ) : null}
+    </View>
+  );
+  return (
+    <View role={nested ? undefined : 'main'} style={styles.screen}>
+      {backdrop}
+      <KeyboardFrame>{parts}</KeyboardFrame>
+    </View>
+  );
+}
+
+export function Screen(props: ScreenProps) {
+  return (
+    <OnField active={props.tone === 'field'}>
+      <Frame {...props} />
+    </OnField>
+  );
+}
