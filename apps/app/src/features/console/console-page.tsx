@@ -1,0 +1,76 @@
+import type { Role } from '@visitor-sign/core/users';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSession } from '@/features/session';
+import { useStrings } from '@/i18n';
+import { usePageTitle } from '@/platform/page-title';
+import { EmptyState, Heading, makeStyles, Row, Stack, Text } from '@/ui';
+import { strings } from './strings';
+
+const NEEDS = { reception: 'needsReception', admin: 'needsAdmin', owner: 'needsOwner' } as const;
+
+interface ConsolePageProps {
+  title: string;
+  subtitle?: string;
+  actions?: ReactNode;
+  /** For a lower role the actions and children are not mounted, so they ask the server for nothing. */
+  least?: Role;
+  /** Off for a page whose parts scroll by themselves. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+export function ConsolePage({
+  title,
+  subtitle,
+  actions,
+  least = 'employee',
+  scroll = true,
+  children,
+}: ConsolePageProps) {
+  const t = useStrings(strings);
+  const styles = useStyles();
+  const { can } = useSession();
+  const refusal = least === 'employee' || can(least) ? null : t(NEEDS[least]);
+  usePageTitle(title);
+
+  const content = (
+    <>
+      <Row gap="md" align="center" justify="between" wrap>
+        <Stack gap="xs" style={styles.titles}>
+          <Heading level={1}>{title}</Heading>
+          {subtitle && !refusal && <Text tone="muted">{subtitle}</Text>}
+        </Stack>
+        {actions && !refusal && (
+          <Row gap="sm" align="center" wrap style={styles.titles}>
+            {actions}
+          </Row>
+        )}
+      </Row>
+      {refusal ? <EmptyState icon="lock" title={t('notPermitted')} message={refusal} /> : children}
+    </>
+  );
+
+  if (!scroll) return <View style={[styles.fill, styles.content]}>{content}</View>;
+  return (
+    <ScrollView
+      style={styles.fill}
+      contentContainerStyle={[styles.content, styles.scrolled]}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+    >
+      {content}
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({ space, compact }) => ({
+  fill: { flex: 1 },
+  content: {
+    gap: space.lg,
+    paddingHorizontal: compact ? space.lg : space.xxl,
+    paddingTop: compact ? space.lg : space.xl,
+  },
+  scrolled: { paddingBottom: space.xxl },
+  titles: { flexShrink: 1 },
+}));

@@ -1,0 +1,41 @@
+import type { Agreement } from '@visitor-sign/core/agreements';
+import type { Building, EntryPoint } from '@visitor-sign/core/buildings';
+import type { Refusal } from '@visitor-sign/core/diagnostics';
+import type { Field } from '@visitor-sign/core/fields';
+import type { Form } from '@visitor-sign/core/forms';
+import type { Kiosk } from '@visitor-sign/core/kiosks';
+import type { Notification } from '@visitor-sign/core/notifications';
+import type { User } from '@visitor-sign/core/users';
+import type { ExpressButton, VisitorType } from '@visitor-sign/core/visitor-types';
+import type { WatchEntry } from '@visitor-sign/core/watchlist';
+
+/** The record under each of an account's list paths. */
+export interface Resources {
+  agreements: Agreement;
+  buildings: Building;
+  'entry-points': EntryPoint;
+  'express-buttons': ExpressButton;
+  fields: Field;
+  forms: Form;
+  kiosks: Kiosk;
+  notifications: Notification;
+  refusals: Refusal;
+  users: User;
+  'visitor-types': VisitorType;
+  'watch-entries': WatchEntry;
+}
+
+export type Resource = keyof Resources;
+
+/** The first part of a query's key, and what the server names when it says that something changed. */
+export type Topic = Resource | 'branding' | 'visits';
+
+const ALSO_CHANGES: Record<string, Topic[]> = {
+  agreements: ['forms'],
+  buildings: ['entry-points', 'visitor-types', 'express-buttons', 'forms'],
+  'entry-points': ['kiosks'],
+  fields: ['forms'],
+  'visitor-types': ['express-buttons', 'forms'],
+} satisfies Partial<Record<Topic, Topic[]>>;
+
+export const affectedBy = (topic: string): string[] => [topic, ...(ALSO_CHANGES[topic] ?? [])];

@@ -1,0 +1,27 @@
+import { defineEnglish } from '@/i18n';
+
+export const strings = defineEnglish({
+  product: 'Visitor Sign',
+  motto: 'Who is here, at a glance.',
+  title: 'Front desk',
+  intro: 'Use the e-mail address and password of your staff account.',
+  server: 'Server address',
+  serverHint: 'The address that you open in a browser, such as https://visitors.example.com',
+  serverInvalid: 'Must start with https:// or http://',
+  email: 'E-mail',
+  password: 'Password',
+  signIn: 'Sign in',
+  signOut: 'Sign out',
+  forgotten: 'Forgotten your password? The owner of the account can set a new one.',
+  expired: 'Your session has ended. Sign in to carry on where you were.',
+  notSetUp: 'This server has no account yet. Open the set-up link that it printed when it started.',
+  unreachable: "Can't reach sign-in",
+  unreachableHelp: 'Check the network and that the server is running, then try again.',
+  keepsTrying: 'Check the network and that the server is running. This page keeps trying.',
+  wrong: 'Wrong e-mail or password',
+  wrongHelp: 'Check both and try again.',
+  throttled: 'Too many attempts',
+  waitSeconds: { one: 'Try again in {count} second.', other: 'Try again in {count} seconds.' },
+  waitMinutes: { one: 'Try again in {count} minute.', other: 'Try again in {count} minutes.' },
+  refused: 'Could not sign in',
+});

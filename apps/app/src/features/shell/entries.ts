@@ -1,0 +1,28 @@
+import type { Role } from '@visitor-sign/core/users';
+import type { IconName } from '@/ui';
+
+interface Entry {
+  name: string;
+  path: string;
+  icon: IconName;
+  group: 'desk' | 'settings';
+  least: Role;
+}
+
+/** The side bar, in order. `name` is the key of the entry's label. */
+export const ENTRIES = [
+  { name: 'onSite', path: '/admin', icon: 'desk', group: 'desk', least: 'employee' },
+  { name: 'review', path: '/admin/review', icon: 'flag', group: 'desk', least: 'reception' },
+  { name: 'diagnostics', path: '/admin/diagnostics', icon: 'pulse', group: 'desk', least: 'reception' },
+  { name: 'buildings', path: '/admin/buildings', icon: 'building', group: 'settings', least: 'admin' },
+  { name: 'kiosks', path: '/admin/kiosks', icon: 'tablet', group: 'settings', least: 'admin' },
+  { name: 'visitorTypes', path: '/admin/visitor-types', icon: 'badge', group: 'settings', least: 'admin' },
+  { name: 'fields', path: '/admin/fields', icon: 'list', group: 'settings', least: 'admin' },
+  { name: 'agreements', path: '/admin/agreements', icon: 'document', group: 'settings', least: 'admin' },
+  { name: 'watchlist', path: '/admin/watchlist', icon: 'eye', group: 'settings', least: 'admin' },
+  { name: 'branding', path: '/admin/branding', icon: 'palette', group: 'settings', least: 'admin' },
+  { name: 'users', path: '/admin/users', icon: 'people', group: 'settings', least: 'owner' },
+  { name: 'profile', path: '/admin/profile', icon: 'person', group: 'settings', least: 'employee' },
+] as const satisfies Entry[];
+
+export type EntryName = (typeof ENTRIES)[number]['name'];

@@ -1,0 +1,61 @@
+import { Link, usePathname } from 'expo-router';
+import { useState } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { webOnly } from '@/platform/access';
+import { Icon, type IconName, makeStyles, Text } from '@/ui';
+
+interface NavLinkProps {
+  path: string;
+  icon: IconName;
+  label: string;
+  count?: string;
+  onPress?: () => void;
+}
+
+/** A real link, so that a browser can also open it in a new tab. */
+export function NavLink({ path, icon, label, count, onPress }: NavLinkProps) {
+  const styles = useStyles();
+  const current = usePathname() === path;
+  const [lit, setLit] = useState(false);
+  return (
+    <Link href={path} asChild onPress={onPress}>
+      <Pressable
+        role="link"
+        {...webOnly({ 'aria-current': current ? 'page' : undefined })}
+        onHoverIn={() => setLit(true)}
+        onHoverOut={() => setLit(false)}
+        onPressIn={() => setLit(true)}
+        onPressOut={() => setLit(false)}
+        style={StyleSheet.flatten([styles.link, (lit || current) && styles.lit, current && styles.current])}
+      >
+        <Icon name={icon} tone={current ? 'brass' : 'muted'} />
+        <Text variant={current ? 'strong' : 'body'} style={styles.label}>
+          {label}
+        </Text>
+        {count && (
+          <Text variant="label" tone="brass" tabular>
+            {count}
+          </Text>
+        )}
+      </Pressable>
+    </Link>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, target }) => ({
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: target,
+    paddingStart: space.xl - 2,
+    paddingEnd: space.lg,
+    borderStartWidth: 2,
+    borderColor: 'transparent',
+    outlineColor: colors.ink,
+    outlineOffset: -2,
+  },
+  lit: { backgroundColor: colors.sunken },
+  current: { borderColor: colors.brass },
+  label: { flexGrow: 1 },
+}));

@@ -1,0 +1,80 @@
+import { ScrollView, View } from 'react-native';
+import { useSession } from '@/features/session';
+import { useStrings } from '@/i18n';
+import { Divider, IconButton, makeStyles, Row, Stack, Text } from '@/ui';
+import { LiveTag } from './connection';
+import { ENTRIES, type EntryName } from './entries';
+import { NavLink } from './nav-link';
+import { strings } from './strings';
+
+export type Counts = Partial<Record<EntryName, number>>;
+
+const MOST_SHOWN = 999;
+const countText = (count = 0) => (count > MOST_SHOWN ? `${MOST_SHOWN}+` : count ? String(count) : undefined);
+
+interface SideBarProps {
+  counts: Counts;
+  /** Given where the bar is a drawer. */
+  onClose?: () => void;
+}
+
+export function SideBar({ counts, onClose }: SideBarProps) {
+  const t = useStrings(strings);
+  const styles = useStyles();
+  const { me, can, signOut } = useSession();
+  const entries = ENTRIES.filter((entry) => can(entry.least));
+
+  return (
+    <View role="navigation" aria-label={t('navigation')} style={styles.bar}>
+      <Row align="start" style={styles.head}>
+        <Stack grow gap="xs">
+          <Text variant="section" lines={2}>
+            {me.account.name}
+          </Text>
+          <LiveTag />
+        </Stack>
+        {onClose && <IconButton icon="close" label={t('closeMenu')} onPress={onClose} />}
+      </Row>
+      <View style={styles.rule} />
+      <ScrollView contentContainerStyle={styles.entries}>
+        {entries.map((entry, index) => (
+          <View key={entry.name}>
+            {index > 0 && entry.group !== entries[index - 1]?.group && (
+              <Text variant="caps" style={styles.group}>
+                {t(entry.group)}
+              </Text>
+            )}
+            <NavLink
+              path={entry.path}
+              icon={entry.icon}
+              label={t(entry.name === 'onSite' && !can('reception') ? 'myVisitors' : entry.name)}
+              count={countText(counts[entry.name])}
+              onPress={onClose}
+            />
+          </View>
+        ))}
+      </ScrollView>
+      <Divider />
+      <Row gap="sm" padY="sm" style={styles.foot}>
+        <Stack grow>
+          <Text variant="label" lines={1}>
+            {me.user.name}
+          </Text>
+          <Text variant="hint" lines={1}>
+            {me.user.email}
+          </Text>
+        </Stack>
+        <IconButton icon="sign-out" label={t('signOut')} tone="muted" onPress={signOut} />
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  bar: { flex: 1 },
+  head: { paddingStart: space.xl, paddingEnd: space.sm, paddingTop: space.xl, paddingBottom: space.lg },
+  rule: { marginHorizontal: space.xl, borderTopWidth: 1, borderColor: colors.brass },
+  entries: { paddingVertical: space.md },
+  group: { paddingHorizontal: space.xl, paddingTop: space.lg, paddingBottom: space.xs },
+  foot: { paddingStart: space.xl, paddingEnd: space.sm },
+}));
