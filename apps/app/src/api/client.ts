@@ -1,3 +1,4 @@
+import { toBase64 } from '@/platform/base64';
 import { getServerAddress } from '@/platform/server-address';
 import { ApiError, refusal, unreachable } from './error';
 
@@ -33,12 +34,7 @@ async function readJson<T>(response: Response): Promise<T> {
 }
 
 async function readDataUri(response: Response): Promise<string> {
-  const bytes = new Uint8Array(await response.arrayBuffer());
-  let binary = '';
-  for (let start = 0; start < bytes.length; start += 8192) {
-    binary += String.fromCharCode(...bytes.subarray(start, start + 8192));
-  }
-  return `data:${response.headers.get('content-type')};base64,${btoa(binary)}`;
+  return `data:${response.headers.get('content-type')};base64,${toBase64(await response.arrayBuffer())}`;
 }
 
 export function createClient(client: ClientOptions = {}) {

@@ -1,3 +1,5 @@
+import type { ErrorBody } from '@visitor-sign/core/common';
+
 type Details = {
   kind: 'unreachable' | 'refused';
   code: string;
@@ -36,7 +38,7 @@ export function unreachable(code: 'unreachable' | 'timeout', status?: number): A
   return new ApiError({ kind: 'unreachable', code, message, status });
 }
 
-function isServerError(body: unknown): body is Pick<Details, 'code' | 'message' | 'fields'> {
+function isServerError(body: unknown): body is ErrorBody {
   if (typeof body !== 'object' || body === null || !('code' in body && 'message' in body)) return false;
   return typeof body.code === 'string' && typeof body.message === 'string';
 }

@@ -1,3 +1,4 @@
+import { CLOSE_UNAUTHORISED } from '@visitor-sign/core/live';
 import { getServerAddress } from '@/platform/server-address';
 
 /** Every change to `live` may follow a gap, so whatever was loaded before it must be loaded again. */
@@ -9,7 +10,6 @@ export type LiveOptions<Event> = {
   onStatus: (status: LiveStatus) => void;
 };
 
-const REFUSED = 4401;
 const HANDSHAKE_MS = 10_000;
 /** The server pings every 20 seconds. A pulled cable closes nothing, so silence is the only sign. */
 const SILENCE_MS = 30_000;
@@ -78,7 +78,7 @@ export function openLive<Event>({ token, onEvent, onStatus }: LiveOptions<Event>
     socket.onopen = () => socket?.send(JSON.stringify({ token }));
     socket.onmessage = receive;
     socket.onclose = ({ code }) => {
-      if (code !== REFUSED) return retry();
+      if (code !== CLOSE_UNAUTHORISED) return retry();
       close();
       report('refused');
     };

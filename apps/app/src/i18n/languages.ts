@@ -1,5 +1,6 @@
-export const languages = ['en', 'es', 'fr', 'de', 'zh', 'ar'] as const;
-export type Language = (typeof languages)[number];
+import type { Language } from '@visitor-sign/core/common';
+
+export { LANGUAGES as languages, type Language } from '@visitor-sign/core/common';
 export type Direction = 'ltr' | 'rtl';
 
 /** Each language in its own words, so that a visitor finds theirs without reading the current one. */

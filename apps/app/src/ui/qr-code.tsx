@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Drawing } from '@/platform/drawing';
+import { qrPath } from '@/platform/qr-path';
 import { paper } from './palette';
-import { qrPath } from './qr-path';
 import { useTheme } from './theme-provider';
 
 export type QrCodeProps = { value: string; label: string; size?: number };

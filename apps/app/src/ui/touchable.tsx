@@ -32,7 +32,7 @@ export function Touchable({ role = 'button', onPress, fill, style, disabled, ...
       role={role}
       disabled={disabled}
       onPress={() => onPress()}
-      {...(role !== 'button' && !disabled && spaceKey(onPress))}
+      {...(role !== 'button' && role !== 'row' && !disabled && spaceKey(onPress))}
       {...rest}
       style={(state) => {
         const backgroundColor = background(state);

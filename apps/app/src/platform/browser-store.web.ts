@@ -1,0 +1,29 @@
+import { type IDBPDatabase, openDB } from 'idb';
+import { withStorage } from './storage-error';
+
+const STORE = 'values';
+
+/** A key-value store in IndexedDB. A write has reached the disk when its promise resolves. */
+export function browserStore(name: string) {
+  const upgrade = (database: IDBPDatabase) => void database.createObjectStore(STORE);
+
+  // A connection per call: a browser may close an idle one without telling the page.
+  const use = <T>(work: (database: IDBPDatabase) => Promise<T>) =>
+    withStorage(async () => {
+      const database = await openDB(name, 1, { upgrade });
+      return work(database).finally(() => database.close());
+    });
+
+  const write = (key: string, value: unknown) =>
+    use(async (database) => {
+      const { store, done } = database.transaction(STORE, 'readwrite', { durability: 'strict' });
+      await Promise.all([value === undefined ? store.delete(key) : store.put(value, key), done]);
+    });
+
+  return {
+    get: <T>(key: string) => use<T | undefined>((database) => database.get(STORE, key)),
+    keys: () => use(async (database) => (await database.getAllKeys(STORE)).map(String)),
+    set: write,
+    remove: (key: string) => write(key, undefined),
+  };
+}

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { webOnly } from '@/platform/access';
+import { Row } from '../stack';
+import { Text } from '../text';
+import type { TextVariant } from '../theme';
+import { Touchable } from '../touchable';
+import type { Column } from './columns';
+import { columnStyle, useTableStyles } from './styles';
+
+type RowProps<Item> = {
+  item: Item;
+  index: number;
+  columns: readonly Column<Item>[];
+  selected: boolean;
+  height: number;
+  onPress: (() => void) | undefined;
+};
+
+function content(value: ReactNode, variant: TextVariant): ReactNode {
+  if (typeof value !== 'string' && typeof value !== 'number') return value;
+  return value === '' ? null : (
+    <Text variant={variant} lines={1} tabular={/^[\d\s:.,/-]+$/.test(String(value))}>
+      {value}
+    </Text>
+  );
+}
+
+export function TableRow<Item>({ item, index, columns, selected, height, onPress }: RowProps<Item>) {
+  const styles = useTableStyles();
+  const cells = columns.map((column, position) => {
+    const value = content(column.render(item), position === 0 ? 'strong' : 'body');
+    return (
+      <View key={column.key} role="cell" style={[styles.cell, columnStyle(column)]}>
+        {/* A pointer can press the whole row. Keyboards and screen readers get its first cell. */}
+        {position === 0 && onPress ? (
+          <Pressable
+            role="button"
+            onPress={onPress}
+            {...webOnly({ 'aria-current': selected || undefined })}
+            style={styles.opener}
+          >
+            {value}
+          </Pressable>
+        ) : (
+          value
+        )}
+      </View>
+    );
+  });
+  const row = {
+    role: 'row' as const,
+    ...webOnly({ 'aria-rowindex': index + 2 }),
+    style: [styles.row, selected && styles.selected, { height }],
+  };
+  if (!onPress) return <View {...row}>{cells}</View>;
+  return (
+    <Touchable {...row} accessible={false} tabIndex={-1} onPress={onPress}>
+      {cells}
+    </Touchable>
+  );
+}
+
+export function ListRow<Item>({ item, columns, selected, onPress }: RowProps<Item>) {
+  const styles = useTableStyles();
+  const [title, ...others] = columns;
+  const placed = (place: 'detail' | 'end') =>
+    others.flatMap((column) => {
+      const value = (column.phone ?? 'detail') === place && content(column.render(item), 'hint');
+      return value ? (
+        <View key={column.key} style={styles.detail}>
+          {value}
+        </View>
+      ) : (
+        []
+      );
+    });
+  const words = (
+    <>
+      {content(title?.render(item), 'strong')}
+      <View style={styles.details}>{placed('detail')}</View>
+    </>
+  );
+  return (
+    <View role="listitem" style={[styles.item, selected && styles.selected]}>
+      {onPress ? (
+        <Touchable onPress={onPress} style={styles.itemWords}>
+          {words}
+        </Touchable>
+      ) : (
+        <View style={styles.itemWords}>{words}</View>
+      )}
+      <Row gap="sm">{placed('end')}</Row>
+    </View>
+  );
+}
