@@ -1,0 +1,114 @@
+import { translated } from '@visitor-sign/core/common';
+import { isChoice, MAX_ANSWER_LENGTH } from '@visitor-sign/core/fields';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useLanguage, useStrings } from '@/i18n';
+import { makeStyles } from '@/ui';
+import type { HostSearch } from '../ports';
+import { HostPicker } from './host-picker';
+import { ChoiceInput, TypedInput } from './inputs';
+import { strings } from './strings';
+import type { Details } from './use-details-form';
+import { useInput } from './use-input';
+import type { DetailName } from './values';
+
+export type DetailsFormProps = {
+  details: Details;
+  searchHosts: HostSearch;
+  /** The input that takes the keyboard at first. */
+  focus?: DetailName | undefined;
+  /** Only for a visitor's own phone. A shared device must not offer one person's details to the next. */
+  autofill?: boolean;
+};
+
+const PERSON = [
+  { key: 'name', kind: 'name', maxLength: 200 },
+  { key: 'company', kind: 'text', maxLength: 200 },
+  { key: 'email', kind: 'email', maxLength: 254 },
+  { key: 'phone', kind: 'phone', maxLength: 40 },
+] as const;
+
+const useStyles = makeStyles(({ space, density, compact }) => {
+  const gap = density === 'visitor' && !compact ? space.xl : space.lg;
+  return {
+    form: { gap },
+    pairs: { flexDirection: 'row', flexWrap: 'wrap', gap },
+    half: { flexGrow: 1, flexShrink: 1, flexBasis: '40%', minWidth: 240 },
+  };
+});
+
+function HostInput({ details, searchHosts, focus }: DetailsFormProps) {
+  const t = useStrings(strings);
+  const { field, error } = useInput(details.control, 'host');
+  const required = details.form.type.host === 'required';
+  return (
+    <HostPicker
+      label={t('host')}
+      required={required}
+      optional={!required}
+      autoFocus={focus === 'host'}
+      inputRef={field.ref}
+      search={searchHosts}
+      value={field.value}
+      error={details.hostQuery ? undefined : error}
+      onChange={field.onChange}
+      onQuery={details.setHostQuery}
+    />
+  );
+}
+
+/** The inputs of a visitor type: who the visitor is, whom they visit, and the admin's own questions. */
+export function DetailsForm({ details, searchHosts, autofill = false, ...props }: DetailsFormProps) {
+  const t = useStrings(strings);
+  const { language } = useLanguage();
+  const styles = useStyles();
+  const [focus] = useState(props.focus);
+  const { form, masks, control, setFocus } = details;
+  const asked = PERSON.filter(({ key }) => key === 'name' || form.type[key] !== 'off');
+  const order: (DetailName | undefined)[] = [
+    ...asked.map(({ key }) => `person.${key}` as const),
+    ...(form.type.host === 'off' ? [] : ['host' as const]),
+    ...form.fields.map(({ id, kind }) => (isChoice(kind) ? undefined : (`answers.${id}` as const))),
+  ];
+  const typed = <Name extends DetailName>(name: Name) => ({
+    control,
+    setFocus,
+    name,
+    next: order[order.indexOf(name) + 1],
+    mask: masks[name],
+    autoFocus: focus === name,
+  });
+  return (
+    <View style={styles.form}>
+      <View style={styles.pairs}>
+        {asked.map(({ key, ...input }) => (
+          <View key={key} style={styles.half}>
+            <TypedInput
+              {...input}
+              {...typed(`person.${key}`)}
+              label={t(key)}
+              required={key === 'name' || form.type[key] === 'required'}
+              autofill={autofill}
+            />
+          </View>
+        ))}
+      </View>
+      {form.type.host !== 'off' && <HostInput {...{ details, searchHosts, focus }} />}
+      {form.fields.map((question) =>
+        isChoice(question.kind) ? (
+          <ChoiceInput key={question.id} control={control} question={question} />
+        ) : (
+          <TypedInput
+            key={question.id}
+            {...typed(`answers.${question.id}`)}
+            label={translated(question, 'label', language)}
+            required={question.required}
+            multiline={question.kind === 'essay'}
+            maxLength={MAX_ANSWER_LENGTH[question.kind]}
+            autofill={false}
+          />
+        ),
+      )}
+    </View>
+  );
+}

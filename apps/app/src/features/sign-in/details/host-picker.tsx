@@ -1,0 +1,131 @@
+import type { Host } from '@visitor-sign/core/flow';
+import { type Ref, useEffect, useRef, useState } from 'react';
+import { type HostInstance, Keyboard, View } from 'react-native';
+import { useStrings } from '@/i18n';
+import { moveFocusTo } from '@/platform/access';
+import {
+  Avatar,
+  Button,
+  ChoiceRow,
+  Field,
+  type FieldProps,
+  makeStyles,
+  Notice,
+  Stack,
+  Text,
+  TextField,
+  type TextFieldHandle,
+} from '@/ui';
+import type { HostSearch } from '../ports';
+import { useReveal } from '../reveal';
+import { strings } from './strings';
+import { useHostSearch } from './use-host-search';
+
+export type HostPickerProps = FieldProps & {
+  value: Host | null;
+  onChange: (host: Host | null) => void;
+  search: HostSearch;
+  onQuery?: (query: string) => void;
+  autoFocus?: boolean;
+  inputRef?: Ref<TextFieldHandle>;
+};
+
+const useStyles = makeStyles(({ colors, space, radius }) => ({
+  chosen: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingStart: space.sm,
+    borderWidth: 1,
+    borderRadius: radius,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+}));
+
+type ChosenProps = { field: FieldProps; host: Host; justPicked: boolean; onClear: () => void };
+
+function Chosen({ field, host, justPicked, onClear }: ChosenProps) {
+  const t = useStrings(strings);
+  const styles = useStyles();
+  const ref = useRef<HostInstance>(null);
+  useEffect(() => {
+    if (justPicked && ref.current) moveFocusTo(ref.current);
+  }, [justPicked]);
+  return (
+    <Field {...field}>
+      {(access) => (
+        <View ref={ref} role="group" {...access} style={styles.chosen}>
+          <Avatar name={host.name} />
+          <Stack grow>
+            <Text variant="strong">{host.name}</Text>
+            {host.department ? <Text variant="hint">{host.department}</Text> : null}
+          </Stack>
+          <Button variant="quiet" small label={t('change')} onPress={onClear} />
+        </View>
+      )}
+    </Field>
+  );
+}
+
+/** Finds a host by name. It shows nobody until a name is typed. */
+export function HostPicker(props: HostPickerProps) {
+  const { value, onChange, search, onQuery, autoFocus, inputRef, ...field } = props;
+  const t = useStrings(strings);
+  const [query, setQuery] = useState('');
+  const [used, setUsed] = useState(false);
+  const { hosts, status, find } = useHostSearch(search);
+  const frame = useReveal(hosts.length);
+  const type = (typed: string) => {
+    setQuery(typed);
+    onQuery?.(typed);
+    find(typed);
+  };
+  const pick = (host: Host | null) => {
+    Keyboard.dismiss();
+    setUsed(true);
+    type('');
+    onChange(host);
+  };
+  if (value) return <Chosen field={field} host={value} justPicked={used} onClear={() => pick(null)} />;
+
+  const [first] = hosts;
+  const retry = { label: t('searchAgain'), onPress: () => find(query) };
+  return (
+    <View ref={frame} collapsable={false}>
+      <TextField
+        {...field}
+        ref={inputRef}
+        kind="search"
+        autofill={false}
+        autoFocus={autoFocus || used}
+        maxLength={200}
+        placeholder={t('hostPlaceholder')}
+        value={query}
+        onChange={type}
+        onSubmit={first && hosts.length === 1 ? () => pick(first) : undefined}
+      />
+      {hosts.map((host) => (
+        <ChoiceRow
+          key={host.id}
+          label={host.name}
+          detail={host.department ?? undefined}
+          leading={<Avatar name={host.name} />}
+          onPress={() => pick(host)}
+        />
+      ))}
+      {status === 'failed' && (
+        <Stack padY="sm">
+          <Notice tone="caution" message={t('searchFailed')} action={retry} />
+        </Stack>
+      )}
+      {!first && (status === 'done' || status === 'searching') && (
+        <Stack padY="sm">
+          <Text variant="hint" live>
+            {t(status === 'done' ? 'noHost' : 'searching')}
+          </Text>
+        </Stack>
+      )}
+    </View>
+  );
+}

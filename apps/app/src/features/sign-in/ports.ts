@@ -1,0 +1,24 @@
+import type { FlowContext, Host, Outcome, SignInResult } from '@visitor-sign/core/flow';
+import type { Arrival, ReturningMatch, ReturningQuery } from '@visitor-sign/core/visits';
+
+export type HostSearch = (query: string, limit: number) => Host[] | Promise<Host[]>;
+
+/** All that the sign-in screens know of the kiosk, phone page or desk that shows them. */
+export interface SignInPorts extends Pick<FlowContext, 'findOpenVisit' | 'isBlocked'> {
+  searchHosts: HostSearch;
+  /** Stores one person's visit for good. A retry has the same id. Gives an outcome only if a server decided it. */
+  submit(visit: { id: string; arrival: Arrival }): Promise<Outcome | undefined>;
+  finish(result: SignInResult): void;
+  cancel(): void;
+  /** Without it there is no returning check. The contact is normalised. */
+  findReturning?: (query: ReturningQuery) => Promise<ReturningMatch[]>;
+  signOut?: (visitId: string) => Promise<unknown>;
+  /** A group stopped before the person who was to be its last. */
+  endGroup?: (groupId: string) => void;
+  /** Where to load an agreement's video or diagram from, such as the device's own copy. */
+  mediaUri?: (url: string) => string;
+  /** The visitor is busy in a way that makes no touches: typing, or watching a video. */
+  activity?: () => void;
+  /** Words for a failed `submit` or `signOut`, in place of the general ones. */
+  explain?: (error: unknown) => string | null;
+}

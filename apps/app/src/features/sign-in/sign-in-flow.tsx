@@ -1,0 +1,40 @@
+import { currentStep, type FlowSetup } from '@visitor-sign/core/flow';
+import { useStrings } from '@/i18n';
+import { ErrorState, LoadingState } from '@/ui';
+import type { SignInPorts } from './ports';
+import { useLaterSteps } from './preload';
+import { StepFrame } from './step-frame';
+import { DetailsStep } from './steps/details-step';
+import { ReturningStep } from './steps/returning-step';
+import { SignOutFirst } from './steps/sign-out-first';
+import { Told } from './steps/told';
+import { TypeStep } from './steps/type-step';
+import { strings } from './strings';
+import { useFlow } from './use-flow';
+
+/** All but the ports is read once, so that a change of configuration never lands in the middle of a form. */
+export type SignInFlowProps = Omit<FlowSetup, 'recognises'> & { ports: SignInPorts; preview?: boolean };
+
+export function SignInFlow({ ports, preview = false, ...setup }: SignInFlowProps) {
+  const t = useStrings(strings);
+  const flow = useFlow({ ...setup, recognises: ports.findReturning !== undefined }, ports, preview);
+  const later = useLaterSteps();
+  const { form, phase } = flow.state;
+  const step = currentStep(flow.state);
+
+  if (phase.kind === 'finished' || phase.kind === 'cancelled') return null;
+  if (phase.kind === 'told') return <Told flow={flow} result={phase.result} />;
+  if (phase.kind === 'signOutFirst') return <SignOutFirst flow={flow} visitId={phase.visitId} />;
+  if (!form || step.kind === 'type') return <TypeStep flow={flow} />;
+
+  // Each person of a group starts on blank screens.
+  const key = `${flow.state.group?.previous.visitId} ${flow.state.at}`;
+  if (step.kind === 'returning') return <ReturningStep key={key} flow={flow} form={form} />;
+  if (step.kind === 'details') return <DetailsStep key={key} flow={flow} form={form} />;
+  if (later.steps) return <later.steps.LaterStep key={key} flow={flow} form={form} step={step} />;
+  return (
+    <StepFrame flow={flow} title={t('almostThere')}>
+      {later.failed ? <ErrorState message={t('stepNotLoaded')} onRetry={later.retry} /> : <LoadingState />}
+    </StepFrame>
+  );
+}

@@ -1,0 +1,67 @@
+import { shortName } from '@visitor-sign/core/names';
+import { type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { type HostInstance, Keyboard, type ScrollViewInstance, TextInput, View } from 'react-native';
+import { useStrings } from '@/i18n';
+import { Heading, makeStyles, Notice, Screen, Stack, Text } from '@/ui';
+import { RevealContext } from './reveal';
+import { StepHeader } from './step-header';
+import { strings } from './strings';
+import type { Flow } from './use-flow';
+
+type StepFrameProps = {
+  flow: Flow;
+  title: string;
+  intro?: string;
+  footer?: ReactNode;
+  /** Off where a finger must draw and not scroll. */
+  scroll?: boolean;
+  children?: ReactNode;
+};
+
+const useStyles = makeStyles(({ space, compact, density }) => ({
+  content: { gap: compact || density === 'console' ? space.lg : space.xl },
+  fill: { flex: 1 },
+}));
+
+/** What every step shares: the way back, the step rule, one question, and its buttons above the keyboard. */
+export function StepFrame({ flow, title, intro, footer, scroll = true, children }: StepFrameProps) {
+  const t = useStrings(strings);
+  const styles = useStyles();
+  const scroller = useRef<ScrollViewInstance>(null);
+  const content = useRef<HostInstance>(null);
+  const { setup, group, at, phase } = flow.state;
+  const nested = flow.preview || setup.channel === 'desk';
+  const justIn = at === 0 && phase.kind === 'asking' && group?.previous.outcome === 'signedIn';
+
+  const reveal = useCallback((part: HostInstance) => {
+    if (content.current) part.measureLayout(content.current, (_, y) => scroller.current?.scrollTo({ y }));
+  }, []);
+  useEffect(() => {
+    const shown = Keyboard.addListener('keyboardDidShow', () => {
+      const input = TextInput.State.currentlyFocusedInput();
+      if (input) reveal(input);
+    });
+    return () => shown.remove();
+  }, [reveal]);
+
+  return (
+    <Screen header={<StepHeader flow={flow} />} scrollRef={scroller} {...{ footer, scroll, nested }}>
+      <View ref={content} collapsable={false} style={[styles.content, !scroll && styles.fill]}>
+        {justIn && (
+          <Notice tone="good" message={t('memberIn', { name: shortName(group.previous.name ?? '') })} />
+        )}
+        <Stack gap="sm">
+          <Heading level={nested ? 2 : 1} variant="title" align="center" focusOnMount={!flow.preview}>
+            {title}
+          </Heading>
+          {intro ? (
+            <Text tone="muted" align="center">
+              {intro}
+            </Text>
+          ) : null}
+        </Stack>
+        <RevealContext value={reveal}>{children}</RevealContext>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { progressOf } from '@visitor-sign/core/flow';
+import { Fragment, useState } from 'react';
+import { View } from 'react-native';
+import { useStrings } from '@/i18n';
+import { Button, ConfirmDialog, IconButton, makeStyles, Row, Stack, Text, useTheme } from '@/ui';
+import { strings } from './strings';
+import type { Flow } from './use-flow';
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  side: { flex: 1 },
+  rule: { flex: 2, minWidth: 0 },
+  marks: { maxWidth: '100%' },
+  line: { width: space.xl, flexShrink: 1, height: 1, backgroundColor: colors.brass },
+  diamond: {
+    width: 7,
+    height: 7,
+    borderWidth: 1,
+    borderColor: colors.brass,
+    transform: [{ rotate: '45deg' }],
+  },
+  reached: { backgroundColor: colors.brass },
+}));
+
+function StepRule({ step, of }: { step: number; of: number }) {
+  const t = useStrings(strings);
+  const styles = useStyles();
+  const numbers = Array.from({ length: of }, (_, index) => index + 1);
+  return (
+    <>
+      <Text variant="caps" align="center">
+        {t('stepOf', { step, of })}
+      </Text>
+      <Row aria-hidden gap="xs" style={styles.marks}>
+        {numbers.map((number) => (
+          <Fragment key={number}>
+            {number > 1 && <View style={styles.line} />}
+            <View style={[styles.diamond, number <= step && styles.reached]} />
+          </Fragment>
+        ))}
+      </Row>
+    </>
+  );
+}
+
+export function StepHeader({ flow: { state, send } }: { flow: Flow }) {
+  const t = useStrings(strings);
+  const styles = useStyles();
+  const { compact } = useTheme();
+  const [confirming, setConfirming] = useState(false);
+  const asking = state.phase.kind === 'asking';
+  const progress = asking || state.phase.kind === 'saving' ? progressOf(state) : null;
+  const cancel = () => {
+    if (asking && state.visitor.draft.person.name) setConfirming(true);
+    else send({ kind: 'cancel' });
+  };
+  const back = () => (asking && state.at === 0 ? cancel() : send({ kind: 'back' }));
+  const control = (icon: 'back' | 'close', label: string, onPress: () => void) =>
+    compact ? (
+      <IconButton {...{ icon, label, onPress }} />
+    ) : (
+      <Button variant="quiet" small {...{ icon, label, onPress }} />
+    );
+  return (
+    <Row gap="sm">
+      <Row style={styles.side}>{control('back', t('back'), back)}</Row>
+      <Stack gap="sm" align="center" style={styles.rule}>
+        {progress && progress.of > 1 && <StepRule {...progress} />}
+      </Stack>
+      <Row justify="end" style={styles.side}>
+        {control('close', t('cancel'), cancel)}
+      </Row>
+      {confirming && (
+        <ConfirmDialog
+          open
+          danger
+          title={t('leaveTitle')}
+          message={t('leaveMessage')}
+          confirmLabel={t('leave')}
+          cancelLabel={t('carryOn')}
+          onConfirm={() => send({ kind: 'cancel' })}
+          onCancel={() => setConfirming(false)}
+        />
+      )}
+    </Row>
+  );
+}

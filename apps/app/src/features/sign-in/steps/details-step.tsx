@@ -1,0 +1,59 @@
+import { contactKinds, keptMatch, maskedDetails } from '@visitor-sign/core/flow';
+import type { Form } from '@visitor-sign/core/forms';
+import { useMemo } from 'react';
+import { useStrings } from '@/i18n';
+import { Checkbox } from '@/ui';
+import { DetailsForm } from '../details/details-form';
+import { useDetailsForm } from '../details/use-details-form';
+import { StepFooter, Waiting } from '../step-footer';
+import { StepFrame } from '../step-frame';
+import type { Flow } from '../use-flow';
+import { strings } from './strings';
+
+export function DetailsStep({ flow, form }: { flow: Flow; form: Form }) {
+  const t = useStrings(strings);
+  const { state, send, ports } = flow;
+  const { visitor, setup } = state;
+  const match = keptMatch(visitor);
+  const masks = useMemo(() => maskedDetails(form, match), [form, match]);
+  const details = useDetailsForm({
+    form,
+    country: setup.country,
+    initial: visitor.draft,
+    masks,
+    // The machine answers a change of name by taking the prefilled answers out, or putting them back.
+    onChange: (draft) => send({ kind: 'edit', draft }).visitor.draft,
+  });
+  const atDesk = setup.channel === 'desk';
+  const focus = visitor.draft.person.name ? 'host' : 'person.name';
+  return (
+    <StepFrame
+      flow={flow}
+      title={t(atDesk ? 'visitorDetails' : match ? 'welcomeBack' : 'detailsTitle')}
+      footer={
+        <StepFooter
+          flow={flow}
+          wait={!details.valid}
+          beforeNext={() => send({ kind: 'edit', draft: details.read() })}
+        >
+          <Waiting reason={details.missing} />
+        </StepFooter>
+      }
+    >
+      <DetailsForm
+        details={details}
+        searchHosts={ports.searchHosts}
+        focus={flow.preview ? undefined : focus}
+        autofill={setup.channel === 'phone'}
+      />
+      {contactKinds(form.type).length > 0 && !atDesk && (
+        <Checkbox
+          label={t('remember')}
+          hint={t('rememberHint')}
+          value={visitor.remember}
+          onChange={(remember) => send({ kind: 'remember', remember })}
+        />
+      )}
+    </StepFrame>
+  );
+}
