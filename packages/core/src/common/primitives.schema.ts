@@ -1,16 +1,15 @@
 import * as z from 'zod';
 
-/** Control characters other than tab and line breaks, which no keyboard types and PostgreSQL cannot all store. */
-const PRINTABLE = /^[\P{Cc}\t\r\n]*$/u;
+/** Control characters other than tab and line breaks. They come only by pasting, and PostgreSQL cannot store them all. */
+const UNPRINTABLE = /[^\P{Cc}\t\r\n]/gu;
 
 export const id = z.string().regex(/^[\w-]{1,64}$/, 'Must be an id: up to 64 letters, digits, - or _');
 
 export const text = (max: number) =>
   z
     .string()
-    .trim()
-    .max(max, `Must be at most ${max} characters`)
-    .regex(PRINTABLE, 'Must not hold control characters');
+    .overwrite((typed) => typed.replace(UNPRINTABLE, '').trim())
+    .max(max, `Must be at most ${max} characters`);
 
 export const requiredText = (max: number) => text(max).min(1, 'Must not be empty');
 

@@ -11,6 +11,8 @@ export const kioskInput = z.object({
     .default(false),
 });
 
+export type KioskInput = z.output<typeof kioskInput>;
+
 /** What a tablet says of itself when it syncs. */
 export const deviceReport = z.object({
   appVersion: text(40).optional(),

@@ -1,1 +1,2 @@
 export * from './notifications.schema.ts';
+export * from './sms.ts';

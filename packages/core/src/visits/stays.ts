@@ -26,19 +26,21 @@ export interface Stay {
 
 type Step = { at: number; rank: string } & ({ signIn: DoorIn } | { signOut: DoorOut });
 
-/** At one instant, a sign-out follows the sign-in that it names and comes before any other. */
+/**
+ * A sign-out is never before the sign-in that it names. At one instant, earlier stays end first, then come
+ * stays that begin and end at once, and then those that go on.
+ */
 function inDoorOrder(signIns: readonly DoorIn[], signOuts: readonly DoorOut[]): Step[] {
   const inAt = new Map(signIns.map(({ id, at }) => [id, at]));
-  const steps: Step[] = signIns.map((signIn) => ({ at: signIn.at, rank: `1 ${signIn.id} 0`, signIn }));
-  for (const signOut of signOuts) {
-    const namedAt = inAt.get(signOut.visitId);
-    if (namedAt === undefined) continue;
-    steps.push(
-      signOut.at > namedAt
-        ? { at: signOut.at, rank: `0 ${signOut.by}`, signOut }
-        : { at: namedAt, rank: `1 ${signOut.visitId} 1 ${signOut.by}`, signOut },
-    );
-  }
+  const endedAtOnce = new Set<string>();
+  const steps = signOuts.map((signOut): Step => {
+    const namedAt = inAt.get(signOut.visitId) ?? Number.NEGATIVE_INFINITY;
+    if (signOut.at > namedAt) return { at: signOut.at, rank: `0 ${signOut.by}`, signOut };
+    endedAtOnce.add(signOut.visitId);
+    return { at: namedAt, rank: `1 ${signOut.visitId} ${signOut.by}`, signOut };
+  });
+  for (const signIn of signIns)
+    steps.push({ at: signIn.at, rank: `${endedAtOnce.has(signIn.id) ? 1 : 2} ${signIn.id}`, signIn });
   return steps.sort((a, b) => a.at - b.at || (a.rank < b.rank ? -1 : 1));
 }
 

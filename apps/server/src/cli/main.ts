@@ -1,0 +1,39 @@
+import { parseArgs } from 'node:util';
+import manifest from '../../package.json' with { type: 'json' };
+import { readSettings, StartupError } from '../settings.ts';
+
+const HELP = `Usage: visitor-sign [serve]
+
+Settings are environment variables:
+  PORT               Port to listen on (4380)
+  HOST               Address to listen on (127.0.0.1)
+  VISITOR_SIGN_DATA  Folder for the database, uploads and outbox (./data)
+  VISITOR_SIGN_URL   Address that people reach the server by
+  DATABASE_URL       PostgreSQL, in place of SQLite
+  SMTP_URL           Mail server, in place of the outbox folder
+  SMTP_FROM          Sender of e-mail`;
+
+async function main(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    options: { help: { type: 'boolean', short: 'h' }, version: { type: 'boolean' } },
+    allowPositionals: true,
+    strict: false,
+  });
+  if (values.help) return console.log(HELP);
+  if (values.version) return console.log(manifest.version);
+  const unknown = [
+    ...positionals.filter((word) => word !== 'serve'),
+    ...Object.keys(values).map((name) => `--${name}`),
+  ];
+  if (unknown.length > 0) throw new StartupError(`Unknown argument ${unknown[0]}. See --help.`);
+  const { serve } = await import('./serve.ts');
+  await serve(readSettings(process.env));
+}
+
+try {
+  await main();
+} catch (error) {
+  if (!(error instanceof StartupError)) throw error;
+  console.error(error.message);
+  process.exit(1);
+}

@@ -1,0 +1,84 @@
+import { CompiledQuery } from 'kysely';
+import type { Transaction } from './database.ts';
+import type { Sql } from './tables.ts';
+
+/** Keeps one commit short enough that requests behind it are not kept waiting. */
+const MAX_BATCH = 200;
+
+const [COMMIT, ROLLBACK, SAVEPOINT, RELEASE, UNDO] = [
+  CompiledQuery.raw('commit'),
+  CompiledQuery.raw('rollback'),
+  CompiledQuery.raw('savepoint job'),
+  CompiledQuery.raw('release savepoint job'),
+  CompiledQuery.raw('rollback to savepoint job'),
+];
+
+interface Job {
+  /** Gives what is to be done after the commit. */
+  run(sql: Sql): Promise<() => void>;
+  reject(error: unknown): void;
+}
+
+async function runBatch(sql: Sql, begin: readonly CompiledQuery[], batch: Job[]): Promise<(() => void)[]> {
+  const outcomes: (() => void)[] = [];
+  try {
+    for (const statement of begin) await sql.executeQuery(statement);
+    for (const job of batch) {
+      await sql.executeQuery(SAVEPOINT);
+      try {
+        outcomes.push(await job.run(sql));
+      } catch (error) {
+        // A full disk ends the whole transaction, and then the job's own error is the one to report.
+        await sql.executeQuery(UNDO).catch(() => Promise.reject(error));
+        outcomes.push(() => job.reject(error));
+      }
+      await sql.executeQuery(RELEASE);
+    }
+    await sql.executeQuery(COMMIT);
+    return outcomes;
+  } catch (error) {
+    // There is nothing to roll back if the database has already done so.
+    await sql.executeQuery(ROLLBACK).catch(() => {});
+    throw error;
+  }
+}
+
+/**
+ * One writer that gathers the jobs of an event-loop turn into one transaction, so that they share the wait
+ * for the disk. Each has a savepoint, so one that fails takes no other with it.
+ */
+export function groupCommit(writer: Sql, beginStatements: readonly string[]) {
+  const begin = beginStatements.map((statement) => CompiledQuery.raw(statement));
+  const queue: Job[] = [];
+  let draining: Promise<void> | undefined;
+
+  async function drain(): Promise<void> {
+    do {
+      await new Promise(setImmediate);
+      const batch = queue.splice(0, MAX_BATCH);
+      const outcomes = await writer
+        .connection()
+        .execute((sql) => runBatch(sql, begin, batch))
+        .catch((error) => batch.map((job) => () => job.reject(error)));
+      for (const settle of outcomes) settle();
+    } while (queue.length > 0);
+    draining = undefined;
+  }
+
+  function write<T>(job: (tx: Transaction) => Promise<T>): Promise<T> {
+    return new Promise((resolve, reject) => {
+      async function run(sql: Sql) {
+        const effects: (() => void)[] = [];
+        const result = await job({ sql, afterCommit: (effect) => effects.push(effect) });
+        return () => {
+          resolve(result);
+          for (const effect of effects) effect();
+        };
+      }
+      queue.push({ run, reject });
+      draining ??= drain();
+    });
+  }
+
+  return { write, idle: async () => draining };
+}

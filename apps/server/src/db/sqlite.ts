@@ -1,0 +1,43 @@
+import BetterSqlite, { type Statement } from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Database } from './database.ts';
+import { groupCommit } from './group-commit.ts';
+import { migrate } from './migrate.ts';
+import type { Sql } from './tables.ts';
+
+export function connectSqlite(file: string, { readonly }: { readonly: boolean }): Sql {
+  const connection = new BetterSqlite(file, { readonly });
+  if (!readonly) {
+    connection.pragma('journal_mode = WAL');
+    // The driver's default for a WAL file is NORMAL, which can lose commits in a power cut.
+    connection.pragma('synchronous = FULL');
+    connection.pragma('foreign_keys = ON');
+  }
+  const statements = new LRUCache<string, Statement>({
+    max: 500,
+    memoMethod: (sql) => connection.prepare(sql),
+  });
+  return new Kysely({
+    dialect: new SqliteDialect({
+      database: { prepare: (sql) => statements.memo(sql), close: () => connection.close() },
+    }),
+  });
+}
+
+export async function openSqlite(file: string): Promise<Database> {
+  const writer = connectSqlite(file, { readonly: false });
+  await migrate(writer);
+  const read = connectSqlite(file, { readonly: true });
+  const { write, idle } = groupCommit(writer, ['begin immediate']);
+  return {
+    engine: 'sqlite',
+    read,
+    write,
+    async close() {
+      await idle();
+      await read.destroy();
+      await writer.destroy();
+    },
+  };
+}

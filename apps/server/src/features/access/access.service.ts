@@ -1,0 +1,99 @@
+import { DAY } from '@visitor-sign/core/time';
+import { hasRole, type Role, worksEverywhere, worksIn } from '@visitor-sign/core/users';
+import type { Context } from '../../context.ts';
+import { type Actor, HttpError, NotPermitted } from '../../http/errors.ts';
+import { bearerToken, type Guard } from '../../http/route.ts';
+import { findKioskAccess, findUserAccess } from './access.repository.ts';
+
+const SESSION_LIFETIME = 14 * DAY;
+
+interface BaseCaller extends Actor {
+  id: string;
+  configVersion: number;
+}
+
+export interface StaffCaller extends BaseCaller {
+  kind: 'staff';
+  role: Role;
+  buildingIds: string[];
+}
+
+export interface KioskCaller extends BaseCaller {
+  kind: 'kiosk';
+  buildingId: string;
+  entryPointId: string;
+}
+
+export type Caller = StaffCaller | KioskCaller;
+
+const unauthorised = () => new HttpError(401, 'unauthorised', 'Sign in to continue');
+
+/** The token says who is calling. What they may do is looked up afresh each time, whatever role it carries. */
+export function sessionToken(
+  ctx: Context,
+  user: { id: string; accountId: string; role: Role; tokenVersion: number },
+) {
+  const { id, accountId, role, tokenVersion } = user;
+  return ctx.tokens.sign('api', { sub: id, kind: 'staff', accountId, role, tokenVersion }, SESSION_LIFETIME);
+}
+
+/** It never expires, since a tablet may be offline for long. Revoking the kiosk ends it. */
+export function kioskToken(ctx: Context, kioskId: string): string {
+  return ctx.tokens.sign('api', { sub: kioskId, kind: 'kiosk' });
+}
+
+export async function identify(ctx: Context, token: string): Promise<Caller> {
+  const claims = ctx.tokens.verify('api', token);
+  if (!claims) throw unauthorised();
+  const id = claims.sub;
+  if (claims.kind === 'kiosk') {
+    const kiosk = await findKioskAccess(ctx.db.read, id);
+    if (!kiosk) throw unauthorised();
+    const { revokedAt, label, ...place } = kiosk;
+    if (revokedAt !== null) throw new HttpError(401, 'kiosk_revoked', 'This kiosk has been revoked');
+    return { kind: 'kiosk', id, name: label, ...place };
+  }
+  const user = await findUserAccess(ctx.db.read, id);
+  if (!user || user.tokenVersion !== claims.tokenVersion) throw unauthorised();
+  const { name, accountId, role, configVersion } = user;
+  return {
+    kind: 'staff',
+    id,
+    name,
+    accountId,
+    role,
+    configVersion,
+    buildingIds: JSON.parse(user.buildingIds),
+  };
+}
+
+/** Staff of at least this role, of the account in the path if there is one. */
+export function staff(least: Role): Guard<StaffCaller> {
+  return {
+    allows: least === 'employee' ? 'any signed-in user' : `the role ${least} and above`,
+    async admit(ctx, request) {
+      const caller = await identify(ctx, bearerToken(request));
+      const { accountId = caller.accountId } = request.params as { accountId?: string };
+      if (caller.kind !== 'staff' || accountId !== caller.accountId || !hasRole(caller, least))
+        throw new NotPermitted(caller);
+      return caller;
+    },
+  };
+}
+
+export const pairedKiosk: Guard<KioskCaller> = {
+  allows: 'a paired kiosk',
+  async admit(ctx, request) {
+    const caller = await identify(ctx, bearerToken(request));
+    if (caller.kind !== 'kiosk') throw new NotPermitted(caller);
+    return caller;
+  },
+};
+
+export function requireBuilding(caller: StaffCaller, buildingId: string): void {
+  if (!worksIn(caller, buildingId)) throw new NotPermitted(caller);
+}
+
+/** The buildings that a caller is limited to. Empty for all of them. */
+export const buildingLimit = (caller: StaffCaller): string[] =>
+  worksEverywhere(caller) ? [] : caller.buildingIds;

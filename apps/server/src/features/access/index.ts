@@ -1,0 +1,2 @@
+export type { AccountRow } from './access.repository.ts';
+export * from './access.service.ts';

@@ -1,0 +1,49 @@
+import { loginInput, me, session, setupInput, setupState } from '@visitor-sign/core/accounts';
+import { anyone, route } from '../../http/route.ts';
+import { staff } from '../access/index.ts';
+import { configurationOf } from '../configuration/index.ts';
+import { requireUser, toUser } from '../users/index.ts';
+import { hasAnyAccount } from './accounts.repository.ts';
+import { logIn } from './login.service.ts';
+import { setUp } from './setup.service.ts';
+
+export const accountRoutes = [
+  route({
+    method: 'GET',
+    path: '/setup/state',
+    summary: 'Tell whether the server still needs its first account',
+    access: anyone,
+    response: setupState,
+    handle: async ({ ctx }) => ({ needed: !(await hasAnyAccount(ctx.db.read)) }),
+  }),
+  route({
+    method: 'POST',
+    path: '/setup',
+    summary: 'Create the first account and its owner, with the token of the set-up link',
+    access: anyone,
+    body: setupInput,
+    response: session,
+    status: 201,
+    handle: ({ ctx, body }) => setUp(ctx, body),
+  }),
+  route({
+    method: 'POST',
+    path: '/auth/login',
+    summary: 'Sign in with e-mail and password',
+    access: anyone,
+    body: loginInput,
+    response: session,
+    handle: ({ ctx, body, request }) => logIn(ctx, body, request.ip),
+  }),
+  route({
+    method: 'GET',
+    path: '/me',
+    summary: 'Read your own user and account',
+    access: staff('employee'),
+    response: me,
+    handle: async ({ ctx, caller }) => ({
+      user: toUser(await requireUser(ctx.db.read, caller.accountId, caller.id)),
+      account: (await configurationOf(ctx, caller)).publicAccount(),
+    }),
+  }),
+];

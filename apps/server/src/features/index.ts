@@ -1,0 +1,32 @@
+import type { Feature } from '../context.ts';
+import { accountsFeature } from './accounts/index.ts';
+import { agreementsFeature } from './agreements/index.ts';
+import { alertsFeature } from './alerts/index.ts';
+import { brandingFeature } from './branding/index.ts';
+import { buildingsFeature } from './buildings/index.ts';
+import { diagnosticsFeature } from './diagnostics/index.ts';
+import { fieldsFeature } from './fields/index.ts';
+import { kiosksFeature } from './kiosks/index.ts';
+import { notificationsFeature } from './notifications/index.ts';
+import { peopleFeature } from './people/index.ts';
+import { usersFeature } from './users/index.ts';
+import { visitorTypesFeature } from './visitor-types/index.ts';
+import { visitsFeature } from './visits/index.ts';
+import { watchlistFeature } from './watchlist/index.ts';
+
+export const features: readonly Feature[] = [
+  accountsFeature,
+  usersFeature,
+  buildingsFeature,
+  visitorTypesFeature,
+  fieldsFeature,
+  agreementsFeature,
+  brandingFeature,
+  watchlistFeature,
+  peopleFeature,
+  visitsFeature,
+  kiosksFeature,
+  notificationsFeature,
+  alertsFeature,
+  diagnosticsFeature,
+];

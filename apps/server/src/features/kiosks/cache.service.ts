@@ -1,0 +1,81 @@
+import { contactHash, type KioskConfig, type Presence, type StaffMember } from '@visitor-sign/core/kiosks';
+import { toIso } from '@visitor-sign/core/time';
+import { hasRole } from '@visitor-sign/core/users';
+import type { Context } from '../../context.ts';
+import type { KioskCaller } from '../access/index.ts';
+import {
+  branding,
+  buildings,
+  type Configuration,
+  configurationOf,
+  entryPoints,
+  expressButtons,
+} from '../configuration/index.ts';
+import { listBuildingStaff } from '../users/index.ts';
+import { listOnSite, type StoredVisit, type VisitChange, type VisitWrite } from '../visits/index.ts';
+import { toKiosk } from './kiosks.repository.ts';
+import { requireKiosk } from './kiosks.service.ts';
+
+export async function kioskConfigOf(ctx: Context, caller: KioskCaller): Promise<KioskConfig> {
+  const config = await configurationOf(ctx, caller);
+  const { id, label, unattended } = toKiosk(await requireKiosk(ctx.db.read, caller, caller.id));
+  const forms = config.forms(caller.buildingId);
+  return {
+    kiosk: { id, label, unattended },
+    account: config.publicAccount(),
+    building: config.referenced(buildings, caller.buildingId, 'buildingId'),
+    entryPoint: config.referenced(entryPoints, caller.entryPointId, 'entryPointId'),
+    branding: config.get(branding),
+    forms,
+    expressButtons: config
+      .all(expressButtons)
+      .filter((button) => forms.some(({ type }) => type.id === button.visitorTypeId))
+      .map(({ notifyUserIds: _, ...button }) => button),
+    hashKey: config.account.hashKey,
+  };
+}
+
+export async function staffOf(ctx: Context, { accountId, buildingId }: KioskCaller): Promise<StaffMember[]> {
+  return (await listBuildingStaff(ctx.db.read, accountId, buildingId)).map((user) => ({
+    id: user.id,
+    name: user.name,
+    department: user.department ?? undefined,
+    pinHash: user.pinHash ?? undefined,
+    passHash: user.passHash ?? undefined,
+    canUnlock: hasRole(user, 'reception') || undefined,
+  }));
+}
+
+export function toPresence({ account }: Configuration, visit: StoredVisit): Presence {
+  const due = visit.closesAt ?? (visit.aliasOf ? visit.dueOutAt : null);
+  return {
+    visitId: visit.id,
+    aliasOf: visit.aliasOf,
+    kind: visit.kind,
+    status: visit.status,
+    name: visit.name,
+    employeeUserId: visit.employeeUserId,
+    contactHashes: [visit.email, visit.phone].flatMap((contact) =>
+      contact ? contactHash(account.hashKey, contact) : [],
+    ),
+    inAt: toIso(visit.inAt),
+    dueOutAt: due === null ? null : toIso(due),
+  };
+}
+
+export async function presenceOf(ctx: Context, caller: KioskCaller): Promise<Presence[]> {
+  const config = await configurationOf(ctx, caller);
+  return (await listOnSite(ctx.db.read, caller.accountId, caller.buildingId)).map((visit) =>
+    toPresence(config, visit),
+  );
+}
+
+export async function publishPresence(
+  { ctx, tx, config }: VisitWrite,
+  { after }: VisitChange,
+): Promise<void> {
+  const audience = { to: 'kiosks', buildingId: after.buildingId } as const;
+  tx.afterCommit(() =>
+    ctx.bus.publish(after.accountId, audience, { type: 'presence', presence: toPresence(config, after) }),
+  );
+}

@@ -1,0 +1,63 @@
+import {
+  kioskConfig,
+  MAX_SYNC_BYTES,
+  presence,
+  staffMember,
+  syncRequest,
+  syncResponse,
+} from '@visitor-sign/core/kiosks';
+import { type Guard, listOf, route } from '../../http/route.ts';
+import { type KioskCaller, pairedKiosk } from '../access/index.ts';
+import { kioskConfigOf, presenceOf, staffOf } from './cache.service.ts';
+import { revokeKiosk } from './kiosks.service.ts';
+import { syncKiosk } from './sync.service.ts';
+
+/** Notes the time before the body is read, since a slow upload would otherwise look like a slow clock. */
+const syncingKiosk: Guard<KioskCaller & { receivedAt: number }> = {
+  allows: pairedKiosk.allows,
+  admit: async (ctx, request) => ({ receivedAt: ctx.now(), ...(await pairedKiosk.admit(ctx, request)) }),
+};
+
+export const deviceRoutes = [
+  route({
+    method: 'GET',
+    path: '/device/config',
+    summary: "Fetch the kiosk's place, branding and forms",
+    access: pairedKiosk,
+    response: kioskConfig,
+    handle: ({ ctx, caller }) => kioskConfigOf(ctx, caller),
+  }),
+  route({
+    method: 'GET',
+    path: '/device/staff',
+    summary: "Fetch the building's hosts and employees",
+    access: pairedKiosk,
+    response: listOf(staffMember),
+    handle: async ({ ctx, caller }) => ({ items: await staffOf(ctx, caller) }),
+  }),
+  route({
+    method: 'GET',
+    path: '/device/presence',
+    summary: 'Fetch who is in the building',
+    access: pairedKiosk,
+    response: listOf(presence),
+    handle: async ({ ctx, caller }) => ({ items: await presenceOf(ctx, caller) }),
+  }),
+  route({
+    method: 'POST',
+    path: '/device/sync',
+    summary: "Send the kiosk's queued facts. With none, this is its heartbeat.",
+    access: syncingKiosk,
+    body: syncRequest,
+    bodyLimit: MAX_SYNC_BYTES,
+    response: syncResponse,
+    handle: ({ ctx, caller, body }) => syncKiosk(ctx, caller, body, caller.receivedAt),
+  }),
+  route({
+    method: 'DELETE',
+    path: '/device',
+    summary: 'Unpair this kiosk',
+    access: pairedKiosk,
+    handle: ({ ctx, caller }) => revokeKiosk(ctx, caller, caller.id),
+  }),
+];

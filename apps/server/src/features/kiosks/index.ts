@@ -1,0 +1,8 @@
+import type { Feature } from '../../context.ts';
+import { publishPresence } from './cache.service.ts';
+import { deviceRoutes } from './device.routes.ts';
+import { kioskRoutes } from './kiosks.routes.ts';
+
+export { listKiosks } from './kiosks.repository.ts';
+
+export const kiosksFeature: Feature = { routes: [...kioskRoutes, ...deviceRoutes], onVisit: publishPresence };

@@ -1,0 +1,1 @@
+export { registerLiveSocket } from './live.socket.ts';

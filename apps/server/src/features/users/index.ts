@@ -1,0 +1,8 @@
+import type { Feature } from '../../context.ts';
+import { userRoutes } from './users.routes.ts';
+
+export { hashPassword, verifyPassword } from './passwords.ts';
+export * from './users.repository.ts';
+export * from './users.service.ts';
+
+export const usersFeature: Feature = { routes: userRoutes };

@@ -1,0 +1,89 @@
+import { pinInput } from '@visitor-sign/core/accounts';
+import { pageOf } from '@visitor-sign/core/common';
+import { user, userInput, userPass, userQuery } from '@visitor-sign/core/users';
+import { changes, route } from '../../http/route.ts';
+import { staff } from '../access/index.ts';
+import { passOf } from './passes.service.ts';
+import { pageUsers, toUser } from './users.repository.ts';
+import { archiveUser, changeUser, createUser, requireUser } from './users.service.ts';
+
+export const userRoutes = [
+  route({
+    method: 'GET',
+    path: '/accounts/:accountId/users',
+    summary: 'List users by name. `q` searches names, e-mail addresses and departments.',
+    access: staff('reception'),
+    query: userQuery,
+    response: pageOf(user),
+    handle: ({ ctx, caller, query }) => pageUsers(ctx.db.read, caller.accountId, query),
+  }),
+  route({
+    method: 'GET',
+    path: '/accounts/:accountId/users/:id',
+    summary: 'Read one user',
+    access: staff('reception'),
+    response: user,
+    handle: async ({ ctx, caller, params }) =>
+      toUser(await requireUser(ctx.db.read, caller.accountId, params.id)),
+  }),
+  route({
+    method: 'POST',
+    path: '/accounts/:accountId/users',
+    summary: 'Create a user. One with no password can be a host, and cannot sign in to the console.',
+    access: staff('owner'),
+    body: userInput,
+    response: user,
+    status: 201,
+    handle: ({ ctx, caller, body }) => createUser(ctx, caller, body),
+  }),
+  route({
+    method: 'PATCH',
+    path: '/accounts/:accountId/users/:id',
+    summary: "Change any fields of one user. A new password ends that user's sessions.",
+    access: staff('owner'),
+    body: changes,
+    response: user,
+    handle: ({ ctx, caller, params, body }) => changeUser(ctx, caller, params.id, body),
+  }),
+  route({
+    method: 'DELETE',
+    path: '/accounts/:accountId/users/:id',
+    summary: 'Archive one user',
+    access: staff('owner'),
+    handle: ({ ctx, caller, params }) => archiveUser(ctx, caller, params.id),
+  }),
+  route({
+    method: 'GET',
+    path: '/accounts/:accountId/users/:id/pass',
+    summary: "Read a user's personal QR pass",
+    access: staff('owner'),
+    response: userPass,
+    handle: ({ ctx, caller, params }) => passOf(ctx, caller, params.id),
+  }),
+  route({
+    method: 'POST',
+    path: '/accounts/:accountId/users/:id/pass',
+    summary: "Replace a user's personal QR pass",
+    access: staff('owner'),
+    response: userPass,
+    handle: ({ ctx, caller, params }) => passOf(ctx, caller, params.id, { replace: true }),
+  }),
+  route({
+    method: 'GET',
+    path: '/me/pass',
+    summary: 'Read your personal QR pass',
+    access: staff('employee'),
+    response: userPass,
+    handle: ({ ctx, caller }) => passOf(ctx, caller, caller.id),
+  }),
+  route({
+    method: 'PUT',
+    path: '/me/pin',
+    summary: 'Set your staff PIN',
+    access: staff('employee'),
+    body: pinInput,
+    async handle({ ctx, caller, body }) {
+      await changeUser(ctx, caller, caller.id, body);
+    },
+  }),
+];

@@ -1,0 +1,135 @@
+import { normalisePhone } from '@visitor-sign/core/contacts';
+import { pinHash, type User, type UserInput, userInput } from '@visitor-sign/core/users';
+import type { Context } from '../../context.ts';
+import type { Transaction } from '../../db/database.ts';
+import { searchText } from '../../db/name-search.ts';
+import { newId, type Sql } from '../../db/tables.ts';
+import { conflict, invalid, notFound, parse } from '../../http/errors.ts';
+import type { StaffCaller } from '../access/index.ts';
+import { buildings, type Configuration, configurationOf } from '../configuration/index.ts';
+import { hashPassword } from './passwords.ts';
+import * as repository from './users.repository.ts';
+import { toUser, type UserRow } from './users.repository.ts';
+
+type Profile = Omit<UserInput, 'password' | 'pin'>;
+
+export function newUserRow(accountId: string, profile: Profile, now: number): UserRow {
+  const secrets = { passwordHash: null, pinHash: null, passSecret: null, passHash: null };
+  return {
+    id: newId(),
+    accountId,
+    ...profileColumns(profile),
+    ...secrets,
+    tokenVersion: 0,
+    createdAt: now,
+    archivedAt: null,
+  };
+}
+
+function profileColumns({ name, email, phone, department, role, buildingIds }: Profile) {
+  const search = searchText(name, email, department);
+  return { name, search, email, phone, department, role, buildingIds: JSON.stringify(buildingIds) };
+}
+
+/** The profile with its phone number in E.164. Buildings must exist, but may since have been archived. */
+function checkedProfile(config: Configuration, input: Profile): Profile {
+  if (input.buildingIds.some((id) => !config.find(buildings, id)))
+    throw invalid({ buildingIds: 'No building has this id' });
+  if (!input.phone) return input;
+  const home =
+    config.find(buildings, input.buildingIds[0]) ?? config.all(buildings).find(({ country }) => country);
+  const phone = normalisePhone(input.phone, home?.country ?? null);
+  if (!phone) throw invalid({ phone: 'Must be a phone number such as +44 20 7946 0123' });
+  return { ...input, phone };
+}
+
+async function checkLogin(sql: Sql, user: UserRow): Promise<void> {
+  if (user.passwordHash && !user.email) throw invalid({ email: 'Is required for a user with a password' });
+  const namesakes = user.email ? await repository.findUsersByEmail(sql, user.email) : [];
+  if (namesakes.some((other) => other.accountId === user.accountId && other.id !== user.id))
+    throw conflict('email_taken', 'Another user has this e-mail address', {
+      email: 'Belongs to another user',
+    });
+}
+
+async function requireAnOwner(sql: Sql, accountId: string): Promise<void> {
+  const owners = await repository.listUsersWithRole(sql, accountId, ['owner']);
+  if (!owners.some((owner) => owner.passwordHash))
+    throw conflict('last_owner', 'The account needs at least one owner who can sign in');
+}
+
+export function announceUser(ctx: Context, tx: Transaction, { accountId, id }: UserRow): void {
+  tx.afterCommit(() => {
+    ctx.bus.accessChanged(accountId, id);
+    ctx.bus.changed(accountId, 'users');
+    ctx.bus.refreshKiosks(accountId, 'staff');
+  });
+}
+
+export async function requireUser(sql: Sql, accountId: string, id: string): Promise<UserRow> {
+  const user = await repository.findUser(sql, accountId, id);
+  if (!user) throw notFound('user');
+  return user;
+}
+
+/** A 400 for `field` unless each id is, or once was, a user of the account. */
+export async function requireUsers(sql: Sql, accountId: string, ids: string[], field: string): Promise<void> {
+  if ((await repository.findUsersEver(sql, accountId, ids)).length < ids.length)
+    throw invalid({ [field]: 'No user has this id' });
+}
+
+export async function createUser(ctx: Context, caller: StaffCaller, input: UserInput): Promise<User> {
+  const config = await configurationOf(ctx, caller);
+  const row = newUserRow(caller.accountId, checkedProfile(config, input), ctx.now());
+  if (input.password) row.passwordHash = await hashPassword(input.password);
+  if (input.pin) row.pinHash = pinHash(config.account.hashKey, row.id, input.pin);
+  return ctx.db.write(async (tx) => {
+    await checkLogin(tx.sql, row);
+    await repository.insertUser(tx.sql, row);
+    announceUser(ctx, tx, row);
+    return toUser(row);
+  });
+}
+
+export async function changeUser(
+  ctx: Context,
+  account: { accountId: string; configVersion?: number },
+  id: string,
+  changes: Record<string, unknown>,
+): Promise<User> {
+  const config = await configurationOf(ctx, account);
+  const { password, pin } = parse(userInput.pick({ password: true, pin: true }), changes);
+  const passwordHash = password && (await hashPassword(password));
+  return ctx.db.write(async (tx) => {
+    const before = await requireUser(tx.sql, account.accountId, id);
+    const columns = {
+      ...profileColumns(checkedProfile(config, parse(userInput, { ...toUser(before), ...changes }))),
+      ...(passwordHash !== undefined && { passwordHash, tokenVersion: before.tokenVersion + 1 }),
+      ...(pin !== undefined && { pinHash: pin && pinHash(config.account.hashKey, id, pin) }),
+    };
+    await checkLogin(tx.sql, { ...before, ...columns });
+    const after = await repository.updateUser(tx.sql, id, columns);
+    if (before.role === 'owner') await requireAnOwner(tx.sql, account.accountId);
+    announceUser(ctx, tx, after);
+    return toUser(after);
+  });
+}
+
+/** The user can no longer sign in or be picked as a host. Their past visits keep their name. */
+export function archiveUser(ctx: Context, { accountId }: StaffCaller, id: string): Promise<void> {
+  return ctx.db.write(async (tx) => {
+    await requireUser(tx.sql, accountId, id);
+    const user = await repository.updateUser(tx.sql, id, { archivedAt: ctx.now() });
+    await requireAnOwner(tx.sql, accountId);
+    announceUser(ctx, tx, user);
+  });
+}
+
+/** Who stands in when nobody in particular is to be told: the building's reception, or else its admins. */
+export async function receptionOf(sql: Sql, accountId: string, buildingId: string): Promise<UserRow[]> {
+  const reception = await repository.listUsersWithRole(sql, accountId, ['reception'], buildingId);
+  const reachable = reception.filter((user) => user.email ?? user.phone);
+  return reachable.length > 0
+    ? reachable
+    : repository.listUsersWithRole(sql, accountId, ['admin', 'owner'], buildingId);
+}

@@ -1,0 +1,140 @@
+import type { EntryPoint } from '@visitor-sign/core/buildings';
+import { localDay } from '@visitor-sign/core/time';
+import { type Arrival, dueOutAt, type VisitChannel } from '@visitor-sign/core/visits';
+import type { Context } from '../../context.ts';
+import { newId } from '../../db/tables.ts';
+import { conflict, HttpError } from '../../http/errors.ts';
+import type { Configuration } from '../configuration/index.ts';
+import { identify } from './arrivals.service.ts';
+import { type Attachments, removeAttachments, storeAttachments } from './attachments.service.ts';
+import { Faults } from './checks.service.ts';
+import { claimSignOuts } from './events.repository.ts';
+import { screen } from './screening.service.ts';
+import { saveVisits, type VisitWrite } from './stays.service.ts';
+import { type StoredVisit, withFlag } from './visits.model.ts';
+import { findVisitAnywhere } from './visits.repository.ts';
+
+export interface SignIn {
+  /** Made by the client, so that sending it again changes nothing. */
+  id?: string;
+  arrival: Arrival;
+  entryPoint: EntryPoint;
+  channel: VisitChannel;
+  at: number;
+  clockCorrected: boolean;
+  /** Set for a kiosk's fact, which is recorded whatever is wrong with it, since that person is inside. */
+  kioskId: string | null;
+}
+
+export interface Recorded {
+  visit: StoredVisit;
+  /** Every visit that the write changed. Empty if it had been applied before. */
+  changed: StoredVisit[];
+}
+
+export const alreadySignedIn = (visitId: string) =>
+  conflict('already_signed_in', 'This person is already signed in to this building. Sign out first?', {
+    visitId,
+  });
+
+function blankVisit({ ctx, config }: VisitWrite, signIn: SignIn, attachments: Attachments): StoredVisit {
+  const { id = newId(), arrival, entryPoint, at } = signIn;
+  return {
+    id,
+    accountId: entryPoint.accountId,
+    kind: 'visitor',
+    buildingId: entryPoint.buildingId,
+    entryPointId: entryPoint.id,
+    visitorTypeId: null,
+    expressButtonId: null,
+    personId: null,
+    employeeUserId: null,
+    subjectId: id,
+    name: null,
+    email: null,
+    phone: null,
+    company: null,
+    hostUserId: null,
+    hostName: null,
+    formVersion: null,
+    answers: {},
+    agreementVersions: {},
+    photoFile: attachments.photoFile,
+    signatureFile: attachments.signatureFile,
+    channel: signIn.channel,
+    language: arrival.language,
+    groupId: arrival.group?.id ?? null,
+    kioskId: signIn.kioskId,
+    inAt: at,
+    dueOutAt: null,
+    held: false,
+    screening: null,
+    watchEntryIds: [],
+    flags: signIn.clockCorrected ? ['clockCorrected'] : [],
+    needsReview: false,
+    createdAt: ctx.now(),
+    day: localDay(config.offsetsOf(entryPoint.buildingId), at),
+    status: 'signedIn',
+    aliasOf: null,
+    outAt: null,
+    signedOutBy: null,
+    closesAt: null,
+  };
+}
+
+async function record(write: VisitWrite, signIn: SignIn, attachments: Attachments): Promise<Recorded> {
+  const { tx, config } = write;
+  const { arrival, entryPoint, kioskId } = signIn;
+  const earlier = signIn.id && (await findVisitAnywhere(tx.sql, signIn.id));
+  if (earlier) {
+    if (earlier.buildingId !== entryPoint.buildingId) throw conflict('id_taken', 'Another visit has this id');
+    return { visit: earlier, changed: [] };
+  }
+
+  const faults = new Faults();
+  if (arrival.person && arrival.photo && !attachments.photoFile)
+    faults.add('photo', 'Must be a picture in base64');
+  const who = await identify(write, blankVisit(write, signIn, attachments), arrival, faults);
+  if (!kioskId) faults.throwIfAny();
+
+  const due = dueOutAt(who.autoSignOut, config.offsetsOf(entryPoint.buildingId), signIn.at);
+  // Reception need not review what it has just done itself.
+  const needsReview = signIn.channel !== 'desk' && who.visit.flags.length > 0;
+  const checked = withFlag({ ...who.visit, dueOutAt: due, needsReview }, 'failedCheck', faults.any);
+  const after = await screen(tx.sql, checked, who.form, arrival.outcome);
+
+  const signedOutAlready =
+    kioskId !== null && after.status !== 'denied' && (await claimSignOuts(tx.sql, after));
+  const { visit, others, changed } = await saveVisits(write, [{ before: null, after, arrival }], {
+    since: signIn.at,
+    alone: !who.known && !signedOutAlready,
+  });
+  if (!kioskId && others[0]) throw alreadySignedIn(others[0].id);
+  return { visit, changed };
+}
+
+/**
+ * Stores the photo and signature, and gives the step that records the sign-in. They are apart so that a
+ * kiosk's facts can be prepared one by one, and then queued in order for one commit.
+ */
+export async function prepareSignIn(
+  ctx: Context,
+  config: Configuration,
+  signIn: SignIn,
+): Promise<() => Promise<Recorded>> {
+  const attachments = await storeAttachments(ctx, config.account.id, signIn.arrival);
+  return async () => {
+    let stored = false;
+    try {
+      const recorded = await ctx.db.write((tx) => record({ ctx, tx, config }, signIn, attachments));
+      stored = recorded.changed.length > 0;
+      return recorded;
+    } catch (error) {
+      // Only a refusal is sure to have left nothing that names the files.
+      stored = !(error instanceof HttpError);
+      throw error;
+    } finally {
+      if (!stored) await removeAttachments(ctx, attachments);
+    }
+  };
+}

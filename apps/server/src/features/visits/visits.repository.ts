@@ -1,0 +1,133 @@
+import { DAY } from '@visitor-sign/core/time';
+import type { VisitQuery } from '@visitor-sign/core/visits';
+import { sql as raw } from 'kysely';
+import { matchesSearch, searchText } from '../../db/name-search.ts';
+import { fetchPage } from '../../db/paging.ts';
+import { type Bit, bit, type Sql } from '../../db/tables.ts';
+import type { StoredVisit } from './visits.model.ts';
+
+type JsonColumn = 'answers' | 'agreementVersions' | 'watchEntryIds' | 'flags';
+type VisitRow = Omit<StoredVisit, JsonColumn | 'held' | 'needsReview'> &
+  Record<JsonColumn | 'search', string> &
+  Record<'held' | 'needsReview', Bit>;
+
+declare module '../../db/tables.ts' {
+  interface Tables {
+    visits: VisitRow;
+  }
+}
+
+const fromRow = (row: VisitRow): StoredVisit => ({
+  ...row,
+  answers: JSON.parse(row.answers),
+  agreementVersions: JSON.parse(row.agreementVersions),
+  watchEntryIds: JSON.parse(row.watchEntryIds),
+  flags: JSON.parse(row.flags),
+  held: row.held === 1,
+  needsReview: row.needsReview === 1,
+});
+
+const toRow = (visit: StoredVisit): VisitRow => ({
+  ...visit,
+  search: searchText(visit.name, visit.company),
+  answers: JSON.stringify(visit.answers),
+  agreementVersions: JSON.stringify(visit.agreementVersions),
+  watchEntryIds: JSON.stringify(visit.watchEntryIds),
+  flags: JSON.stringify(visit.flags),
+  held: bit(visit.held),
+  needsReview: bit(visit.needsReview),
+});
+
+const visits = (sql: Sql) => sql.selectFrom('visits').selectAll();
+const all = async (query: { execute(): Promise<VisitRow[]> }) => (await query.execute()).map(fromRow);
+
+/** In any account, since ids made by clients share one space. */
+export async function findVisitAnywhere(sql: Sql, id: string): Promise<StoredVisit | undefined> {
+  return (await all(visits(sql).where('id', '=', id)))[0];
+}
+
+export async function findVisit(sql: Sql, accountId: string, id: string): Promise<StoredVisit | undefined> {
+  const visit = await findVisitAnywhere(sql, id);
+  return visit?.accountId === accountId ? visit : undefined;
+}
+
+/** A subject's sign-ins in a building that are open, or ended at `since` or later. Denied ones do not count. */
+export function listRecentOfSubject(sql: Sql, subjectId: string, buildingId: string, since: number) {
+  const ofSubject = visits(sql).where('subjectId', '=', subjectId).where('buildingId', '=', buildingId);
+  return all(
+    ofSubject
+      .where('outAt', 'is', null)
+      .unionAll(ofSubject.where('outAt', '>=', since).where('status', '!=', 'denied')),
+  );
+}
+
+export async function hasVisits(sql: Sql, subjectId: string): Promise<boolean> {
+  return (await visits(sql).where('subjectId', '=', subjectId).limit(1).execute()).length > 0;
+}
+
+export async function listAliases(sql: Sql, { id, subjectId }: StoredVisit): Promise<StoredVisit[]> {
+  return subjectId ? all(visits(sql).where('subjectId', '=', subjectId).where('aliasOf', '=', id)) : [];
+}
+
+/** Aliases included. */
+export function listOnSite(sql: Sql, accountId: string, buildingId: string): Promise<StoredVisit[]> {
+  return all(
+    visits(sql)
+      .where('accountId', '=', accountId)
+      .where('outAt', 'is', null)
+      .where('buildingId', '=', buildingId),
+  );
+}
+
+export function listGroup(sql: Sql, accountId: string, groupId: string): Promise<StoredVisit[]> {
+  return all(visits(sql).where('groupId', '=', groupId)).then((members) =>
+    members.filter((member) => member.accountId === accountId).sort((a, b) => a.inAt - b.inAt),
+  );
+}
+
+export function listOverdue(sql: Sql, now: number, limit: number): Promise<StoredVisit[]> {
+  return all(visits(sql).where('closesAt', '<=', now).orderBy('closesAt').limit(limit));
+}
+
+export interface VisitScope {
+  accountId: string;
+  /** Empty for every building. */
+  buildingIds: readonly string[];
+  /** Only the visits that this user hosts or made. */
+  ownUserId?: string;
+}
+
+export function pageVisits<Item>(
+  sql: Sql,
+  scope: VisitScope,
+  query: VisitQuery,
+  toItem: (visit: StoredVisit) => Item,
+) {
+  const { status, needsReview, q, from, to } = query;
+  const { ownUserId } = scope;
+  let found = visits(sql).where('accountId', '=', scope.accountId).where('aliasOf', 'is', null);
+  if (scope.buildingIds.length > 0) found = found.where('buildingId', 'in', scope.buildingIds);
+  if (ownUserId) found = found.where((eb) => eb.or({ hostUserId: ownUserId, subjectId: ownUserId }));
+  if (query.buildingId) found = found.where('buildingId', '=', query.buildingId);
+  if (query.entryPointId) found = found.where('entryPointId', '=', query.entryPointId);
+  if (status === 'onSite' || status === 'signedIn' || status === 'held')
+    found = found.where('outAt', 'is', null);
+  if (status && status !== 'onSite') found = found.where('status', '=', status);
+  // A literal, so that the partial index applies.
+  if (needsReview !== undefined) found = found.where('needsReview', '=', raw.lit(bit(needsReview)));
+  if (q) found = found.where(matchesSearch(q));
+  // No zone is a day or more from UTC, so the bounds on `inAt` only lead the index to the right place.
+  if (from) found = found.where('day', '>=', from).where('inAt', '>', Date.parse(from) - DAY);
+  if (to) found = found.where('day', '<=', to).where('inAt', '<', Date.parse(to) + 2 * DAY);
+  return fetchPage(found, { by: { inAt: 'number', id: 'string' }, direction: 'desc' }, query, (row) =>
+    toItem(fromRow(row)),
+  );
+}
+
+export async function insertVisit(sql: Sql, visit: StoredVisit): Promise<void> {
+  await sql.insertInto('visits').values(toRow(visit)).execute();
+}
+
+export async function updateVisit(sql: Sql, visit: StoredVisit): Promise<void> {
+  await sql.updateTable('visits').set(toRow(visit)).where('id', '=', visit.id).execute();
+}

@@ -1,0 +1,54 @@
+import { existsSync } from 'node:fs';
+import { join, sep } from 'node:path';
+import helmet from '@fastify/helmet';
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+import { HttpError } from './errors.ts';
+
+/** Paths that can only be an API call or a file, and so never get the app's page. */
+const NOT_A_PAGE = /^\/(accounts|auth|device|media)\/|^[^?]*\.\w+(\?|$)/;
+
+/** The build puts a hash of the content into the names of the files in these folders. */
+const HASHED_FOLDERS = ['_expo', 'assets'];
+
+const CONTENT_POLICY = {
+  defaultSrc: ["'self'"],
+  scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+  // React Native for Web writes its styles at run time.
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  imgSrc: ["'self'", 'data:', 'blob:'],
+  // An admin may link an agreement's video from elsewhere.
+  mediaSrc: ["'self'", 'data:', 'blob:', 'https:'],
+  connectSrc: ["'self'", 'data:', 'blob:'],
+  objectSrc: ["'none'"],
+  baseUri: ["'self'"],
+  formAction: ["'self'"],
+  frameAncestors: ["'self'"],
+};
+
+/** Serves the built web app, and its one page for every path that the app's router may know. */
+export async function registerWeb(app: FastifyInstance, root: string): Promise<void> {
+  await app.register(fastifyStatic, { serve: false });
+  await app.register(async (web) => {
+    await web.register(helmet, {
+      contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
+      strictTransportSecurity: false,
+    });
+    await web.register(fastifyStatic, {
+      root,
+      preCompressed: true,
+      suppressWarning: true,
+      setHeaders(reply, path) {
+        const hashed = HASHED_FOLDERS.some((folder) => path.startsWith(join(root, folder) + sep));
+        reply.header('cache-control', hashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+      },
+    });
+    web.setNotFoundHandler(async (request, reply) => {
+      if (!['GET', 'HEAD'].includes(request.method) || NOT_A_PAGE.test(request.url))
+        throw new HttpError(404, 'not_found', 'Nothing is at this address');
+      if (!existsSync(join(root, 'index.html')))
+        throw new HttpError(404, 'not_built', 'The web app is not built. Run npm run build.');
+      return reply.sendFile('index.html');
+    });
+  });
+}

@@ -1,0 +1,93 @@
+import type { AddressInfo } from 'node:net';
+import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
+import { FileStore } from './adapters/file-store.ts';
+import { createMessenger } from './adapters/messenger.ts';
+import { Bus } from './bus.ts';
+import type { Context } from './context.ts';
+import { openDatabase, prepareDataFolder } from './data-folder.ts';
+import { recordRefusedWrite } from './features/diagnostics/index.ts';
+import { features } from './features/index.ts';
+import { registerLiveSocket } from './features/live/index.ts';
+import { registerApi } from './http/api.ts';
+import { sendError } from './http/error-handler.ts';
+import { registerOpenApi } from './http/openapi.ts';
+import { createRateLimits } from './http/rate-limits.ts';
+import { createTokens } from './http/tokens.ts';
+import { registerWeb } from './http/web.ts';
+import { Scheduler } from './jobs/scheduler.ts';
+import { type Settings, StartupError } from './settings.ts';
+
+export interface RunningServer {
+  ctx: Context;
+  /** Where it listens, which a proxy may hide behind `ctx.publicUrl`. */
+  url: string;
+  close(): Promise<void>;
+}
+
+async function listen(app: FastifyInstance, { host, port }: Settings): Promise<string> {
+  await app.ready();
+  await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+    throw new StartupError(
+      error.code === 'EADDRINUSE'
+        ? `Port ${port} is already in use. Stop what is using it, or set PORT to another one.`
+        : `Cannot listen on ${host} port ${port} (${error.code}). Check HOST and PORT.`,
+    );
+  });
+  const name = ['0.0.0.0', '::'].includes(host) ? 'localhost' : host.includes(':') ? `[${host}]` : host;
+  return `http://${name}:${(app.server.address() as AddressInfo).port}`;
+}
+
+export async function startServer(settings: Settings, now: () => number = Date.now): Promise<RunningServer> {
+  const secret = await prepareDataFolder(settings.dataFolder);
+  const app = Fastify({
+    logger: { level: 'warn' },
+    forceCloseConnections: 'idle',
+    routerOptions: { maxParamLength: 1000 },
+    frameworkErrors: sendError,
+  });
+  const ctx: Context = {
+    settings,
+    publicUrl: '',
+    now,
+    log: app.log,
+    db: await openDatabase(settings, (error) => app.log.error({ err: error }, 'Database connection lost')),
+    files: new FileStore(settings.dataFolder, 'files'),
+    messenger: createMessenger(settings),
+    tokens: createTokens(secret, now),
+    limits: createRateLimits(),
+    bus: new Bus(),
+    jobs: new Scheduler(),
+    features,
+  };
+
+  async function close() {
+    await app.close();
+    await ctx.jobs.stop();
+    await ctx.messenger.close();
+    await ctx.db.close();
+  }
+
+  app.setErrorHandler<FastifyError>(async (error, request, reply) => {
+    await recordRefusedWrite(ctx, error, request);
+    return sendError(error, request, reply);
+  });
+  await registerOpenApi(app);
+  await registerWeb(app, settings.webFolder);
+  await registerLiveSocket(app, ctx);
+  await registerApi(
+    app,
+    ctx,
+    features.flatMap((feature) => feature.routes ?? []),
+  );
+
+  const url = await listen(app, settings).catch(async (error) => {
+    await close();
+    throw error;
+  });
+  ctx.publicUrl = settings.publicUrl ?? url;
+  ctx.jobs.start(
+    ctx,
+    features.flatMap((feature) => feature.jobs ?? []),
+  );
+  return { ctx, url, close };
+}

@@ -1,0 +1,47 @@
+import { resolve } from 'node:path';
+import * as z from 'zod';
+
+/** A fault that whoever starts the server can mend. It is printed as one line, with no stack. */
+export class StartupError extends Error {}
+
+const PORT_RANGE = 'must be a number from 0 to 65535';
+
+const environment = z.object({
+  PORT: z.coerce.number(PORT_RANGE).int(PORT_RANGE).min(0, PORT_RANGE).max(65_535, PORT_RANGE).default(4380),
+  HOST: z.string().default('127.0.0.1'),
+  VISITOR_SIGN_DATA: z.string().default('data'),
+  VISITOR_SIGN_URL: z
+    .url({ protocol: /^https?$/, error: 'must be an address such as https://visitors.example.com' })
+    .optional(),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .optional(),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, error: 'must be an address such as smtp://mail.example.com:587' })
+    .optional(),
+  SMTP_FROM: z.string().default('Visitor Sign <visitor-sign@localhost>'),
+});
+
+export function readSettings(variables: Record<string, string | undefined>) {
+  const result = environment.safeParse(
+    Object.fromEntries(Object.entries(variables).filter(([, value]) => value)),
+  );
+  if (!result.success)
+    throw new StartupError(
+      result.error.issues.map(({ path, message }) => `${path.join()} ${message}.`).join(' '),
+    );
+  const env = result.data;
+  return {
+    port: env.PORT,
+    host: env.HOST,
+    dataFolder: resolve(env.VISITOR_SIGN_DATA),
+    publicUrl: env.VISITOR_SIGN_URL?.replace(/\/+$/, ''),
+    databaseUrl: env.DATABASE_URL,
+    smtpUrl: env.SMTP_URL,
+    mailFrom: env.SMTP_FROM,
+    webFolder: resolve(import.meta.dirname, '../../app/dist'),
+  };
+}
+
+export type Settings = ReturnType<typeof readSettings>;
