@@ -54,6 +54,6 @@ export function readableOn(colour: string, background: string, ratio = TEXT_CONT
 export function pressedShade(background: string, amount: number): string {
   const text = textOn(background);
   const towardsText = mix(background, text, amount);
-  if (contrast(text, towardsText) >= TEXT_CONTRAST) return towardsText;
+  if (textOn(towardsText) === text) return towardsText;
   return mix(background, text === WHITE ? BLACK : WHITE, amount);
 }

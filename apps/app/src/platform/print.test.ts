@@ -1,0 +1,10 @@
+import { printAsync } from 'expo-print';
+import { printPass } from './print';
+
+test('a name is printed as text, never as markup', async () => {
+  await printPass({ title: '<b>Ana</b>', lines: ['R&D'], code: 'pass' });
+  const { html } = jest.mocked(printAsync).mock.calls[0][0];
+  expect(html).toContain('&#60;b&#62;Ana');
+  expect(html).toContain('R&#38;D');
+  expect(html).not.toContain('<b>');
+});
