@@ -1,12 +1,12 @@
 import { useCallback, useEffect, useState } from 'react';
 
-type LaterSteps = typeof import('./later');
+import { type LaterSteps, loadLater } from './load-later';
 
 let loaded: LaterSteps | undefined;
 
 /** Fetches the code of the steps after details, so that they show at once and without a network. */
 export async function preloadSignIn(): Promise<void> {
-  loaded ??= await import('./later');
+  loaded ??= await loadLater();
 }
 
 /** Not `React.lazy`, which keeps a failure for good and holds a loaded step back behind its fallback. */

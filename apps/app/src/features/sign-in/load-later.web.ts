@@ -1,0 +1,3 @@
+import type { LaterSteps } from './load-later';
+
+export const loadLater = (): Promise<LaterSteps> => import('./later');
