@@ -109,6 +109,7 @@ export function HostPicker(props: HostPickerProps) {
         <ChoiceRow
           key={host.id}
           label={host.name}
+          aria-label={[host.name, host.department].filter(Boolean).join(', ')}
           detail={host.department ?? undefined}
           leading={<Avatar name={host.name} />}
           onPress={() => pick(host)}

@@ -38,6 +38,7 @@ function Matches({ matches, onAnswer }: MatchesProps) {
               <ChoiceRow
                 key={match.token}
                 label={matchLabel(match, matches)}
+                aria-label={matchLabel(match, matches)}
                 leading={<Avatar name={match.name} />}
                 onPress={() => onAnswer(match)}
               />
