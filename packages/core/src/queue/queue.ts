@@ -36,11 +36,13 @@ export function createQueue(storage: QueueStorage, onChange: (entries: readonly 
   return {
     entries: () => entries,
 
-    /** Picks up what an earlier run, or another browser tab, has written. */
-    async scan(): Promise<void> {
+    /** Picks up what an earlier run or another browser tab wrote, and answers with a line that has no gaps. */
+    async scan(): Promise<QueueEntry[]> {
+      const lastOwn = entries[entries.length - 1]?.seq ?? 0;
       const found = await storage.entriesAfter(scanned);
       include(found);
-      scanned = Math.max(scanned, found[found.length - 1]?.seq ?? 0);
+      scanned = Math.max(scanned, lastOwn, found[found.length - 1]?.seq ?? 0);
+      return entries.filter(({ seq }) => seq <= scanned);
     },
 
     /** Resolves once the write is on disk, and rejects if it is not. */

@@ -8,10 +8,11 @@ import { FAULT, judgeReply, type Verdict } from './reply.ts';
 export function createRound(queue: Queue, ports: SenderPorts): () => Promise<Verdict> {
   /** Halved by a failure and doubled by a success, so that a slow link or a strict proxy still gets its fill. */
   let limit = MAX_FACTS_PER_SYNC;
-  const waiting = () => queue.entries().filter((entry) => isWaiting(entry, ports.buildingId));
+  const waiting = (entries: readonly QueueEntry[]) =>
+    entries.filter((entry) => isWaiting(entry, ports.buildingId));
 
   function ask(facts: SyncRequest['facts']): Promise<Verdict> {
-    const inLine = waiting().length;
+    const inLine = waiting(queue.entries()).length;
     const counts = { queueLength: inLine - facts.length, parked: queue.entries().length - inLine };
     const request = { sentAt: ports.clock.now(), facts, device: { ...ports.report(), ...counts } };
     return ports.send(request).then(judgeReply, () => FAULT);
@@ -32,8 +33,7 @@ export function createRound(queue: Queue, ports: SenderPorts): () => Promise<Ver
   }
 
   return async () => {
-    await queue.scan();
-    const batch = await queue.read(nextBatch(waiting(), limit));
+    const batch = await queue.read(nextBatch(waiting(await queue.scan()), limit));
     const sent = batch.map(({ entry }) => entry);
     const verdict = await ask(batch.map(({ fact }) => fact));
     if (verdict.kind === 'answered') {
