@@ -1,4 +1,4 @@
-import type { Language } from './languages';
+import { directionOf, type Language } from './languages';
 import { type PluralForm, pluralForm } from './plural';
 
 type Plural = Partial<Record<PluralForm, string>> & { other: string };
@@ -41,6 +41,9 @@ export function translator<English extends Messages>(
 ): Translate<English> {
   const language = strings[wanted] ? wanted : 'en';
   const messages: Messages = strings[language] ?? strings.en;
+  // Isolated, a Latin name or a phone number keeps its own order inside a right-to-left sentence.
+  const insert = (value: string | number) =>
+    typeof value === 'string' && directionOf(language) === 'rtl' ? `\u2068${value}\u2069` : String(value);
   return (key, ...rest) => {
     const values: Partial<Values<string>> = rest[0] ?? {};
     const message = messages[key] ?? key;
@@ -48,6 +51,6 @@ export function translator<English extends Messages>(
       typeof message === 'string'
         ? message
         : (message[pluralForm(language, Number(values.count))] ?? message.other);
-    return text.replace(/\{(\w+)\}/g, (placeholder, name: string) => String(values[name] ?? placeholder));
+    return text.replace(/\{(\w+)\}/g, (placeholder, name: string) => insert(values[name] ?? placeholder));
   };
 }

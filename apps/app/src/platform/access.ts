@@ -24,3 +24,12 @@ export function moveFocusTo(element: HostInstance): void {
 export function announce(text: string): void {
   if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
 }
+
+/** For a layer: gives the focus back, when it closes, to the control that opened it. A device does so itself. */
+export function useFocusReturn(): void {}
+
+/** The `textAlign` for a side of the layout, whichever way the text itself runs. */
+export function textSide(side: 'start' | 'end', _direction: 'ltr' | 'rtl'): 'left' | 'right' {
+  // A device swaps left and right in a right-to-left layout.
+  return side === 'start' ? 'left' : 'right';
+}

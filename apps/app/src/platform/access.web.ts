@@ -1,4 +1,4 @@
-import type { KeyboardEvent } from 'react';
+import { type KeyboardEvent, useEffect, useState } from 'react';
 
 export function webOnly(props: Record<string, unknown>): object {
   return props;
@@ -48,3 +48,20 @@ export function moveFocusTo(element: HTMLElement): void {
 
 /** Live regions do this in a browser. */
 export function announce(): void {}
+
+export function useFocusReturn(): void {
+  // Read while rendering, before a field in the layer can take the focus.
+  const [opener] = useState(() => document.activeElement);
+  useEffect(
+    () => () => {
+      queueMicrotask(() => {
+        if (document.activeElement === document.body && opener instanceof HTMLElement) opener.focus();
+      });
+    },
+    [opener],
+  );
+}
+
+export function textSide(side: 'start' | 'end', direction: 'ltr' | 'rtl'): 'left' | 'right' {
+  return (side === 'start') === (direction === 'ltr') ? 'left' : 'right';
+}

@@ -1,6 +1,8 @@
-import { type ReactNode, useEffect, useSyncExternalStore } from 'react';
+import { createContext, useContext, useEffect, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { KeyboardFrameProps } from './keyboard-frame';
 
+const Framed = createContext(false);
 const styles = StyleSheet.create({ frame: { flex: 1, pointerEvents: 'box-none' } });
 
 function subscribe(onChange: () => void) {
@@ -15,12 +17,17 @@ function coveredHeight(): number {
   return Math.max(0, Math.floor(document.documentElement.clientHeight - viewport.height));
 }
 
-export function KeyboardFrame({ children }: { children: ReactNode }) {
-  const covered = useSyncExternalStore(subscribe, coveredHeight);
+export function KeyboardFrame({ layer, children }: KeyboardFrameProps) {
+  const inner = useContext(Framed) && !layer;
+  const covered = useSyncExternalStore(subscribe, () => (inner ? 0 : coveredHeight()));
   useEffect(() => {
     if (covered === 0) return;
     window.scrollTo(0, 0);
     document.activeElement?.scrollIntoView({ block: 'nearest' });
   }, [covered]);
-  return <View style={[styles.frame, { paddingBottom: covered }]}>{children}</View>;
+  return (
+    <View style={[styles.frame, { paddingBottom: covered }]}>
+      <Framed value>{children}</Framed>
+    </View>
+  );
 }

@@ -7,15 +7,19 @@ export type VideoProps = {
   label: string;
   /** Full width and 16:9 unless this says otherwise. */
   style?: StyleProp<ViewStyle>;
+  /** Called about every second while it plays. */
+  onProgress?: () => void;
   onEnd?: () => void;
   onError?: () => void;
 };
 
 /** Plays in place: full screen and picture-in-picture would be ways out of a kiosk. */
-export function Video({ uri, label, style, onEnd, onError }: VideoProps) {
+export function Video({ uri, label, style, onProgress, onEnd, onError }: VideoProps) {
   const player = useVideoPlayer(uri, (created) => {
     created.allowsExternalPlayback = false;
+    created.timeUpdateEventInterval = 1;
   });
+  useEventListener(player, 'timeUpdate', () => player.playing && onProgress?.());
   useEventListener(player, 'playToEnd', () => onEnd?.());
   useEventListener(player, 'statusChange', ({ status }) => status === 'error' && onError?.());
   return (

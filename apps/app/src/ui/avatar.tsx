@@ -39,8 +39,7 @@ export function Avatar({ name, uri, size }: AvatarProps) {
           variant="section"
           tone="brand"
           allowFontScaling={false}
-          // Newsreader sits high on its line.
-          style={{ fontSize: side * 0.4, lineHeight: side * 0.5, marginTop: side * 0.08 }}
+          style={{ fontSize: side * 0.4, lineHeight: side * 0.5, top: side * 0.05 }}
         >
           {monogram(name)}
         </Text>

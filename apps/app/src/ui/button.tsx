@@ -43,7 +43,7 @@ const useStyles = makeStyles(({ space, radius, density, target }) => ({
     borderRadius: radius,
     borderWidth: 1,
   },
-  small: { paddingHorizontal: space.md },
+  small: { paddingHorizontal: density === 'visitor' ? space.lg : space.md },
   wide: { alignSelf: 'stretch' },
   square: { width: target, alignItems: 'center', justifyContent: 'center', borderRadius: radius },
 }));

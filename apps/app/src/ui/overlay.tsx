@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { LanguageProvider, useLanguage } from '@/i18n';
+import { useFocusReturn } from '@/platform/access';
 import { KeyboardFrame } from '@/platform/keyboard-frame';
 import { OnField, useTheme } from './theme-provider';
 
@@ -10,6 +11,7 @@ type OverlayProps = { label: string; onClose: () => void; dim: boolean; children
 export function Overlay({ label, onClose, dim, children }: OverlayProps) {
   const { language } = useLanguage();
   const { colors } = useTheme();
+  useFocusReturn();
   return (
     <Modal
       transparent
@@ -28,7 +30,7 @@ export function Overlay({ label, onClose, dim, children }: OverlayProps) {
           style={[StyleSheet.absoluteFill, dim && { backgroundColor: colors.scrim }]}
         />
         <OnField active={false}>
-          <KeyboardFrame>{children}</KeyboardFrame>
+          <KeyboardFrame layer>{children}</KeyboardFrame>
         </OnField>
       </LanguageProvider>
     </Modal>

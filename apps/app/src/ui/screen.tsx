@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useContext } from 'react';
+import { type ReactNode, type Ref, useContext, useState } from 'react';
 import { ScrollView, type ScrollViewInstance, View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { KeyboardFrame } from '@/platform/keyboard-frame';
@@ -30,7 +30,11 @@ const useStyles = makeStyles(({ colors, space, compact, column, density }) => {
     fill: { flex: 1 },
     header: { paddingHorizontal: gutter, paddingTop: compact ? space.sm : space.lg },
     body: { flexGrow: 1, paddingHorizontal: gutter, paddingVertical: compact ? space.lg : space.xl },
+    // Shows that content passes under the footer.
+    ruled: { borderColor: colors.hairline },
     footer: {
+      borderTopWidth: 1,
+      borderColor: 'transparent',
       paddingHorizontal: gutter,
       paddingTop: space.md,
       paddingBottom: density === 'visitor' && !compact ? space.xl : space.md,
@@ -68,6 +72,9 @@ function Frame({
 }: ScreenProps) {
   const styles = useStyles();
   const safe = useSafePadding();
+  const [viewHeight, setViewHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const overflows = viewHeight > 0 && contentHeight > viewHeight + 1;
   const content = [styles.content, styles[width]];
   const body = (
     <View style={[content, scroll ? { flexGrow: 1 } : styles.fill, centered && styles.centered]}>
@@ -78,14 +85,20 @@ function Frame({
     <View style={[styles.fill, !nested && safe]}>
       {header ? <View style={styles.header}>{header}</View> : null}
       {scroll ? (
-        <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+        <ScrollView
+          ref={scrollRef}
+          onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
+          onContentSizeChange={(_, height) => setContentHeight(height)}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.body}
+        >
           {body}
         </ScrollView>
       ) : (
         <View style={[styles.body, styles.fill]}>{body}</View>
       )}
       {footer ? (
-        <View style={styles.footer}>
+        <View style={[styles.footer, overflows && styles.ruled]}>
           <View style={[content, styles.actions]}>{footer}</View>
         </View>
       ) : null}

@@ -18,24 +18,29 @@ function plain(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/[\s/_(-]+/g, ' ');
 }
 
 function useMatches<Value extends string>(options: readonly Option<Value>[], query: string) {
   const index = useMemo(
-    () => options.map((option) => plain(`${option.label} ${option.detail ?? ''}`)),
+    () => options.map((option) => plain(` ${option.label} ${option.detail ?? ''}`)),
     [options],
   );
-  const words = plain(query).split(/\s+/);
-  return options.filter((_, position) => words.every((word) => index[position]?.includes(word)));
+  const words = plain(query).split(' ');
+  const having = (prefix: string) =>
+    options.filter((_, position) => words.every((word) => index[position]?.includes(prefix + word)));
+  // Options in which words begin with the query come first.
+  return [...new Set([...having(' '), ...having('')])];
 }
 
 type SelectListProps<Value extends string> = Pick<
   OneOfProps<Value>,
   'label' | 'options' | 'value' | 'onChange'
->;
+> & { id: string };
 
 export function SelectList<Value extends string>({
+  id,
   label,
   options,
   value,
@@ -53,7 +58,7 @@ export function SelectList<Value extends string>({
     if (first && query) onChange(first.value);
   };
   return (
-    <View {...arrowKeys({ select: false })} style={{ flexShrink: 1 }}>
+    <View id={id} {...arrowKeys({ select: false })} style={{ flexShrink: 1 }}>
       {searchable && (
         <Stack pad="sm">
           <TextField

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useId, useRef, useState } from 'react';
 import type { HostInstance } from 'react-native';
 import { useStrings } from '@/i18n';
 import { webOnly } from '@/platform/access';
@@ -32,6 +32,7 @@ export function Select<Value extends string>({
   const { density, compact } = useTheme();
   const trigger = useRef<HostInstance>(null);
   const [opened, setOpened] = useState<{ anchor?: Anchor }>();
+  const listId = useId();
   const chosen = options.find((option) => option.value === value);
   const open = () => {
     const atDesk = density === 'console' && !compact;
@@ -52,7 +53,11 @@ export function Select<Value extends string>({
             aria-expanded={opened !== undefined}
             accessibilityValue={chosen && { text: chosen.label }}
             {...access}
-            {...webOnly({ 'aria-haspopup': 'dialog', 'aria-required': field.required })}
+            {...webOnly({
+              'aria-controls': opened && listId,
+              'aria-haspopup': 'dialog',
+              'aria-required': field.required,
+            })}
             disabled={field.disabled}
             onPress={open}
             style={[box.box, styles.trigger, Boolean(field.error) && box.invalid]}
@@ -66,7 +71,7 @@ export function Select<Value extends string>({
       </Field>
       {opened && (
         <Popover label={field.label} anchor={opened.anchor} onClose={close}>
-          <SelectList label={field.label} options={options} value={value} onChange={choose} />
+          <SelectList id={listId} label={field.label} options={options} value={value} onChange={choose} />
         </Popover>
       )}
     </>

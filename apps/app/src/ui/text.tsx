@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { type HostInstance, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useLanguage } from '@/i18n';
-import { announce, moveFocusTo, webOnly } from '@/platform/access';
+import { announce, moveFocusTo, textSide, webOnly } from '@/platform/access';
 import { type TextVariant, type Tone, toneColor } from './theme';
 import { makeStyles, useTheme } from './theme-provider';
 
@@ -48,13 +48,12 @@ export function Text({
     <NativeText
       numberOfLines={lines}
       aria-live={live ? 'polite' : undefined}
-      {...webOnly({ dir: direction })}
       {...rest}
       style={[
         styles[variant],
         caseless && styles.caseless,
         tabular && styles.tabular,
-        { color, textAlign: align, flexShrink: 1 },
+        { color, textAlign: align === 'center' ? align : textSide(align, direction), flexShrink: 1 },
         style,
       ]}
     />

@@ -32,13 +32,18 @@ function face(name: FontName, fontSize: number, leading: number) {
   return { fontFamily: fontFamily(name), fontSize, lineHeight: Math.round(fontSize * leading) };
 }
 
+/** Newsreader sits high on its line, so it is lowered to meet whatever stands beside it. */
+function serif(name: FontName, fontSize: number, leading: number) {
+  return { ...face(name, fontSize, leading), top: Math.round(fontSize * 0.12) };
+}
+
 export function createTheme(settings: ThemeSettings) {
   const size = settings.density === 'console' ? sizes.console : settings.compact ? sizes.phone : sizes.kiosk;
   const colors = palette(settings.scheme, settings.brand);
   const type = {
-    greeting: face('Newsreader', size.greeting, 1.15),
-    title: face('Newsreader', size.title, 1.2),
-    section: face('NewsreaderMedium', size.section, 1.3),
+    greeting: serif('Newsreader', size.greeting, 1.15),
+    title: serif('Newsreader', size.title, 1.2),
+    section: serif('NewsreaderMedium', size.section, 1.3),
     body: face('InstrumentSans', size.body, 1.45),
     strong: face('InstrumentSansSemiBold', size.body, 1.45),
     hint: face('InstrumentSans', size.hint, 1.4),
