@@ -1,0 +1,1 @@
+export { KiosksScreen as default } from '@/features/kiosks';

@@ -1,0 +1,1 @@
+export { VisitorTypesScreen as default } from '@/features/visitor-types';

@@ -1,0 +1,2 @@
+export { AgreementEditor } from './agreement-editor';
+export { AgreementsScreen } from './agreements-screen';

@@ -1,0 +1,88 @@
+import { buildingInput } from '@visitor-sign/core/buildings';
+import { useController } from 'react-hook-form';
+import { Columns, RecordEditor, Section, type Slot, useRecordForm } from '@/features/editor';
+import { useStrings } from '@/i18n';
+import { FormSwitch, FormTextField } from '@/ui/form';
+import { EntryPoints } from './entry-points';
+import { OpeningHours } from './opening-hours';
+import { CountryPicker, TimeZonePicker } from './place-pickers';
+import { countryOfZone, deviceCountry, deviceTimeZone } from './places';
+import { strings } from './strings';
+
+export function BuildingEditor({ slot }: { slot: Slot<'buildings'> }) {
+  const t = useStrings(strings);
+  const editor = useRecordForm(slot, {
+    schema: buildingInput,
+    blank: {
+      name: '',
+      timezone: deviceTimeZone(),
+      country: deviceCountry(),
+      employeePin: false,
+      openingHours: buildingInput.shape.openingHours.parse(undefined),
+    },
+    valuesOf: (building) => building,
+    nameOf: (building) => building.name,
+  });
+  const { control, formState } = editor.form;
+  const { errors } = formState;
+  const zone = useController({ control, name: 'timezone' }).field;
+  const country = useController({ control, name: 'country' }).field;
+  const hours = useController({ control, name: 'openingHours' }).field;
+
+  const chooseZone = (next: string) => {
+    // The country follows the zone until someone picks another.
+    if (!country.value || country.value === countryOfZone(zone.value)) country.onChange(countryOfZone(next));
+    zone.onChange(next);
+  };
+
+  return (
+    <RecordEditor editor={editor} newTitle={t('newTitle')} removal={{ message: t('removal') }}>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('name')}
+        required
+        autoFocus={!slot.record}
+        onSubmit={editor.submit}
+      />
+      <Columns>
+        <TimeZonePicker
+          label={t('timeZone')}
+          hint={t('timeZoneHint')}
+          error={errors.timezone?.message}
+          value={zone.value}
+          onChange={chooseZone}
+        />
+        <CountryPicker
+          label={t('country')}
+          hint={t('countryHint')}
+          error={errors.country?.message}
+          value={country.value}
+          onChange={country.onChange}
+        />
+      </Columns>
+      <FormTextField
+        control={control}
+        name="receptionPhone"
+        kind="phone"
+        autofill={false}
+        label={t('receptionPhone')}
+        hint={t('receptionPhoneHint')}
+        optional
+      />
+      <FormSwitch control={control} name="employeePin" label={t('employeePin')} hint={t('employeePinHint')} />
+      {slot.record ? (
+        <EntryPoints buildingId={slot.record.id} />
+      ) : (
+        <Section title={t('entryPoints')} hint={t('entryPointsLater')} />
+      )}
+      <Section title={t('hours')} hint={t('hoursHint')}>
+        <OpeningHours
+          value={hours.value ?? []}
+          onChange={hours.onChange}
+          errorAt={(index, end) => errors.openingHours?.[index]?.[end]?.message}
+        />
+      </Section>
+    </RecordEditor>
+  );
+}

@@ -1,0 +1,28 @@
+import { entryPointInput } from '@visitor-sign/core/buildings';
+import { RecordEditor, type Slot, useRecordForm } from '@/features/editor';
+import { useStrings } from '@/i18n';
+import { FormTextField } from '@/ui/form';
+import { strings } from './strings';
+
+export function EntryPointEditor({ slot, buildingId }: { slot: Slot<'entry-points'>; buildingId: string }) {
+  const t = useStrings(strings);
+  const editor = useRecordForm(slot, {
+    schema: entryPointInput,
+    blank: { buildingId, name: '' },
+    valuesOf: (entryPoint) => entryPoint,
+    nameOf: (entryPoint) => entryPoint.name,
+  });
+  return (
+    <RecordEditor editor={editor} newTitle={t('newEntryPoint')} removal={{ message: t('entryPointRemoval') }}>
+      <FormTextField
+        control={editor.form.control}
+        name="name"
+        label={t('name')}
+        placeholder={t('entryPointExample')}
+        required
+        autoFocus
+        onSubmit={editor.submit}
+      />
+    </RecordEditor>
+  );
+}

@@ -1,0 +1,3 @@
+export { BuildingsScreen } from './buildings-screen';
+export { CountryPicker, TimeZonePicker } from './place-pickers';
+export { countryOfZone, deviceCountry, deviceTimeZone } from './places';

@@ -1,0 +1,107 @@
+import { type ReactNode, useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { ScrollView, View } from 'react-native';
+import { useStrings } from '@/i18n';
+import { Button, makeStyles, Row, Stack, Text } from '@/ui';
+import { FormStatus } from './form-status';
+import { strings } from './strings';
+import type { DraftForm } from './use-draft-form';
+
+/** From this width the preview stands beside the inputs, and below them otherwise. */
+const TWO_COLUMNS = 780;
+
+interface EditorPaneProps<Values extends FieldValues> {
+  draft: DraftForm<Values>;
+  label: string;
+  header?: ReactNode;
+  /** At the other end of the bar from Save. */
+  secondary?: ReactNode;
+  saveLabel?: string;
+  warning?: string;
+  canSave: boolean;
+  preview?: ReactNode;
+  /** The preview's share of the width, where the inputs have 1. */
+  previewShare?: number;
+  children: ReactNode;
+}
+
+export function EditorPane<Values extends FieldValues>({
+  draft,
+  label,
+  header,
+  secondary,
+  saveLabel,
+  warning,
+  canSave,
+  preview,
+  previewShare = 0.7,
+  children,
+}: EditorPaneProps<Values>) {
+  const t = useStrings(strings);
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  const beside = Boolean(preview) && width >= TWO_COLUMNS;
+  return (
+    <View
+      role="form"
+      aria-label={label}
+      style={styles.pane}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      {header ? <View style={styles.header}>{header}</View> : null}
+      <Row align="stretch" style={styles.fill}>
+        <ScrollView style={styles.fill} keyboardShouldPersistTaps="handled">
+          <View style={styles.inputs}>{children}</View>
+          {preview && !beside ? <View style={[styles.preview, styles.below]}>{preview}</View> : null}
+        </ScrollView>
+        {beside && (
+          <View style={[styles.beside, { flex: previewShare }]}>
+            <ScrollView tabIndex={0} contentContainerStyle={styles.preview}>
+              {preview}
+            </ScrollView>
+          </View>
+        )}
+      </Row>
+      <Stack gap="sm" style={styles.bar}>
+        <FormStatus draft={draft} warning={warning} />
+        <Row gap="md">
+          {secondary}
+          <Stack grow>
+            <Text variant="hint" align="end" lines={1}>
+              {draft.dirty ? t('unsaved') : ''}
+            </Text>
+          </Stack>
+          <Button
+            label={saveLabel ?? t('save')}
+            busy={draft.form.formState.isSubmitting}
+            disabled={!canSave}
+            onPress={draft.submit}
+          />
+        </Row>
+      </Stack>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius, compact, column }) => {
+  const gutter = compact ? space.lg : space.xl;
+  const rule = { borderColor: colors.hairline };
+  return {
+    pane: {
+      ...rule,
+      flex: 1,
+      backgroundColor: colors.surface,
+      // On a phone the editor takes the page's margins too.
+      ...(compact
+        ? { marginHorizontal: -space.lg, borderTopWidth: 1 }
+        : { marginBottom: space.xl, borderWidth: 1, borderRadius: radius }),
+    },
+    fill: { flex: 1 },
+    header: { ...rule, borderBottomWidth: 1, padding: space.xs },
+    inputs: { gap: space.lg, padding: gutter, maxWidth: column + 2 * gutter },
+    preview: { flexGrow: 1, padding: space.lg },
+    beside: { ...rule, borderStartWidth: 1, backgroundColor: colors.ground },
+    below: { ...rule, borderTopWidth: 1, backgroundColor: colors.ground },
+    bar: { ...rule, borderTopWidth: 1, paddingHorizontal: space.md, paddingVertical: space.sm },
+  };
+});

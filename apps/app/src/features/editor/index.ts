@@ -1,0 +1,18 @@
+export { AddButton } from './add-button';
+export { fingerprint } from './changes';
+export { useDraftKey } from './drafts';
+export { EditorPane } from './editor-pane';
+export { ItemRow, ItemRows } from './item-rows';
+export { ListAndEditor } from './list-and-editor';
+export { ListPage } from './list-page';
+export { MediaField } from './media-field';
+export { OrderButtons } from './ordering';
+export { RecordEditor } from './record-editor';
+export { Columns, Section } from './section';
+export { type Slot, useDialogSlot } from './slot';
+export { tidyTime } from './tidy-time';
+export { type Translatable, Translations, type TranslationsOf, translatable } from './translations';
+export { type DraftForm, useDraftForm } from './use-draft-form';
+export { useSettledText } from './use-pages';
+export { useRecordForm } from './use-record-form';
+export { useUsedBy } from './use-used-by';

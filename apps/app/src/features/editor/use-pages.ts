@@ -1,0 +1,37 @@
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import type { Page } from '@visitor-sign/core/common';
+import { useEffect, useState } from 'react';
+import type { Resource, Resources } from '@/features/console';
+import { useSession } from '@/features/session';
+
+const PAGE_SIZE = 50;
+const TYPING_PAUSE_MS = 150;
+
+/** The text once typing has paused, so that a word costs one request. */
+export function useSettledText(text: string): string {
+  const [settled, setSettled] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return settled;
+}
+
+/** A list too long to load whole: the server searches it, and hands it over a page at a time. */
+export function usePages<R extends Resource>(resource: R, search: string, enabled: boolean) {
+  const { api, accountPath } = useSession();
+  const q = useSettledText(search.trim());
+  return useInfiniteQuery({
+    queryKey: [resource, 'pages', q],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api.get<Page<Resources[R]>>(`${accountPath}/${resource}`, {
+        query: { q, cursor, limit: PAGE_SIZE },
+        signal,
+      }),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.next,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+    placeholderData: keepPreviousData,
+    enabled,
+  });
+}

@@ -1,0 +1,110 @@
+import { FIELD_KINDS, isChoice } from '@visitor-sign/core/fields';
+import { useController } from 'react-hook-form';
+import { RecordEditor, Section, type Slot, useRecordForm } from '@/features/editor';
+import { useStrings } from '@/i18n';
+import { Select, Switch } from '@/ui';
+import { FormSwitch, FormTextField } from '@/ui/form';
+import { FieldPreview } from './field-preview';
+import { FieldTranslations } from './field-translations';
+import {
+  blankField,
+  canDo,
+  checkOnlyAfter,
+  type FieldValues,
+  fieldSchema,
+  valuesOfField,
+} from './field-values';
+import { OptionsEditor } from './options-editor';
+import { strings } from './strings';
+
+export function FieldEditor({ slot }: { slot: Slot<'fields'> }) {
+  const t = useStrings(strings);
+  const editor = useRecordForm(slot, {
+    schema: fieldSchema,
+    blank: blankField,
+    valuesOf: valuesOfField,
+    nameOf: (field) => field.label,
+  });
+  const { values } = editor;
+  const { control, formState, trigger } = editor.form;
+  const kind = useController({ control, name: 'kind' }).field;
+  const options = useController({ control, name: 'options' }).field;
+  const checkOnly = useController({ control, name: 'checkOnly' }).field;
+  const { errors } = formState;
+  const [holds, denies] = [canDo(values, 'hold'), canDo(values, 'deny')];
+
+  const change = (part: Partial<Pick<FieldValues, 'kind' | 'options'>>) => {
+    checkOnly.onChange(checkOnlyAfter(values, { ...values, ...part }));
+    if (part.kind) kind.onChange(part.kind);
+    if (part.options) options.onChange(part.options);
+    // Options are also checked as rules, whose errors no input of its own would clear.
+    if (formState.isSubmitted) void trigger();
+  };
+
+  return (
+    <RecordEditor
+      editor={editor}
+      newTitle={t('newTitle')}
+      removal={{ message: t('removal') }}
+      preview={<FieldPreview values={values} />}
+    >
+      <FormTextField
+        control={control}
+        name="label"
+        label={t('label')}
+        required
+        autoFocus={!slot.record}
+        onSubmit={editor.submit}
+      />
+      <Select
+        label={t('kind')}
+        options={FIELD_KINDS.map((value) => ({ value, label: t(value), detail: t(`${value}Detail`) }))}
+        value={values.kind}
+        onChange={(next) => change({ kind: next })}
+      />
+      <FormSwitch control={control} name="required" label={t('required')} hint={t('requiredHint')} />
+      {isChoice(values.kind) && (
+        <Section title={t('options')}>
+          <OptionsEditor
+            value={values.options}
+            onChange={(next) => change({ options: next })}
+            error={errors.options?.message ?? errors.options?.root?.message}
+            errorAt={(index) => errors.options?.[index]?.message}
+          />
+        </Section>
+      )}
+      <Section title={t('privacy')}>
+        {holds || denies ? (
+          <Switch
+            label={t('askEveryVisit')}
+            hint={t('askEveryVisitForced')}
+            value
+            disabled
+            onChange={() => undefined}
+          />
+        ) : (
+          <FormSwitch
+            control={control}
+            name="askEveryVisit"
+            label={t('askEveryVisit')}
+            hint={t('askEveryVisitHint')}
+          />
+        )}
+        <FormSwitch
+          control={control}
+          name="keepOutOfAlerts"
+          label={t('keepOutOfAlerts')}
+          hint={t('keepOutOfAlertsHint')}
+        />
+        <FormSwitch
+          control={control}
+          name="checkOnly"
+          label={t('checkOnly')}
+          hint={t(holds ? 'checkOnlyHolds' : denies ? 'checkOnlyDenies' : 'checkOnlyHint')}
+          disabled={holds}
+        />
+      </Section>
+      <FieldTranslations control={control} values={values} onOptions={options.onChange} />
+    </RecordEditor>
+  );
+}

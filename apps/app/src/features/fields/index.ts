@@ -1,0 +1,3 @@
+export { describeField } from './describe-field';
+export { FieldEditor } from './field-editor';
+export { FieldsScreen } from './fields-screen';

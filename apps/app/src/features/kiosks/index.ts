@@ -1,0 +1,2 @@
+export { KiosksScreen } from './kiosks-screen';
+export { PairingCodePanel } from './pairing-code-panel';

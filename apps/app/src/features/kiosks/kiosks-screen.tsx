@@ -1,0 +1,80 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { type Kiosk, type KioskWithCode, kioskWithCode } from '@visitor-sign/core/kiosks';
+import { useEffect, useState } from 'react';
+import { formatAgo, useNow } from '@/features/console';
+import { ListAndEditor, ListPage } from '@/features/editor';
+import { useStrings } from '@/i18n';
+import { KioskEditor } from './kiosk-editor';
+import { kioskState, lastSeenAt, STATE_TONES } from './kiosk-state';
+import { PinWarning } from './pin-warning';
+import { strings } from './strings';
+import { usePlaces } from './use-places';
+
+const POLL_MS = 30_000;
+
+/** A kiosk's heartbeat is no change that the server announces, so "last seen" has to be asked for. */
+function useFreshKiosks(): void {
+  const client = useQueryClient();
+  useEffect(() => {
+    const reload = () => void client.invalidateQueries({ queryKey: ['kiosks'] });
+    const timer = setInterval(reload, POLL_MS);
+    reload();
+    return () => clearInterval(timer);
+  }, [client]);
+}
+
+function Kiosks() {
+  const t = useStrings(strings);
+  const now = useNow();
+  const places = usePlaces();
+  const [created, setCreated] = useState<KioskWithCode>();
+  useFreshKiosks();
+  const seen = (kiosk: Kiosk) => {
+    const at = lastSeenAt(kiosk);
+    return at ? formatAgo(at, now) : '';
+  };
+  return (
+    <ListAndEditor
+      resource="kiosks"
+      icon="tablet"
+      words={t}
+      above={<PinWarning />}
+      columns={[
+        { key: 'label', title: t('label'), text: (kiosk) => kiosk.label },
+        {
+          key: 'place',
+          title: t('entryPoint'),
+          text: (kiosk) => places?.find((place) => place.value === kiosk.entryPointId)?.label ?? '',
+        },
+        {
+          key: 'status',
+          title: t('status'),
+          text: (kiosk) => t(kioskState(kiosk, now)),
+          tone: (kiosk) => STATE_TONES[kioskState(kiosk, now)],
+        },
+        {
+          key: 'seen',
+          title: t('lastSeen'),
+          text: seen,
+          rank: (kiosk) => -Date.parse(lastSeenAt(kiosk) ?? kiosk.createdAt),
+        },
+      ]}
+      editor={(slot) => {
+        const onSaved = (kiosk: Kiosk) => {
+          if (!slot.record) setCreated(kioskWithCode.safeParse(kiosk).data);
+          slot.onSaved(kiosk);
+        };
+        return <KioskEditor slot={{ ...slot, onSaved }} places={places} created={created} />;
+      }}
+    />
+  );
+}
+
+export function KiosksScreen() {
+  const t = useStrings(strings);
+  return (
+    <ListPage title={t('title')} subtitle={t('subtitle')}>
+      <Kiosks />
+    </ListPage>
+  );
+}

@@ -1,0 +1,2 @@
+export { Preview, VisitorFrame } from './preview';
+export { UNSAVED, unsavedType } from './unsaved';

@@ -1,0 +1,2 @@
+export { PeoplePicker } from './people-picker';
+export { UsersScreen } from './users-screen';

@@ -1,0 +1,25 @@
+import { ListAndEditor, ListPage } from '@/features/editor';
+import { useStrings } from '@/i18n';
+import { strings } from './strings';
+import { UserEditor } from './user-editor';
+
+export function UsersScreen() {
+  const t = useStrings(strings);
+  return (
+    <ListPage title={t('title')} subtitle={t('subtitle')} least="owner">
+      <ListAndEditor
+        resource="users"
+        paged
+        icon="people"
+        words={t}
+        columns={[
+          { key: 'name', title: t('name'), text: (user) => user.name },
+          { key: 'role', title: t('role'), text: (user) => t(user.role) },
+          { key: 'department', title: t('department'), text: (user) => user.department ?? '' },
+          { key: 'email', title: t('email'), text: (user) => user.email ?? '', flex: 2, phone: 'hidden' },
+        ]}
+        editor={(slot) => <UserEditor slot={slot} />}
+      />
+    </ListPage>
+  );
+}

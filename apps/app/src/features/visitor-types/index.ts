@@ -1,0 +1,1 @@
+export { VisitorTypesScreen } from './visitor-types-screen';
