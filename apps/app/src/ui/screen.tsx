@@ -1,8 +1,10 @@
+import { textOn } from '@visitor-sign/core/branding';
 import { type ReactNode, type Ref, useContext, useState } from 'react';
-import { ScrollView, type ScrollViewInstance, View } from 'react-native';
+import { ScrollView, type ScrollViewInstance, StatusBar, View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { KeyboardFrame } from '@/platform/keyboard-frame';
-import { makeStyles, OnField } from './theme-provider';
+import { paper } from './palette';
+import { makeStyles, OnField, useTheme } from './theme-provider';
 
 export type ScreenProps = {
   children: ReactNode;
@@ -71,6 +73,7 @@ function Frame({
   scrollRef,
 }: ScreenProps) {
   const styles = useStyles();
+  const onDark = textOn(useTheme().colors.ground) === paper.ground;
   const safe = useSafePadding();
   const [viewHeight, setViewHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
@@ -106,6 +109,7 @@ function Frame({
   );
   return (
     <View role={nested ? undefined : 'main'} style={styles.screen}>
+      {!nested && <StatusBar barStyle={onDark ? 'light-content' : 'dark-content'} />}
       {backdrop}
       <KeyboardFrame>{parts}</KeyboardFrame>
     </View>
