@@ -20,6 +20,10 @@ export const formatTime = (iso: string, clock?: Clock): string => format(iso, cl
 
 export const formatDateTime = (iso: string, clock?: Clock): string => format(iso, clock, 'D MMM YYYY, HH:mm');
 
+/** A calendar day, given as `YYYY-MM-DD`. */
+export const formatDay = (day: string): string =>
+  localTime(() => 0, Date.parse(day)).format('ddd D MMM YYYY');
+
 /** The time alone if it is today on that clock, else with its day. */
 export function formatRecent(iso: string, now: number, clock?: Clock): string {
   const offsets = offsetsOf(clock);

@@ -14,7 +14,7 @@ interface EntranceFrameProps {
   aside?: ReactNode;
   /** A line above the title. */
   eyebrow?: string;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** The page around signing in and setting up: a door plate beside one narrow form. */

@@ -76,7 +76,7 @@ function useNeedsSetup(): boolean {
   useEffect(() => {
     if (needsServerAddress) return;
     createClient()
-      .get<{ needed: boolean }>('/setup')
+      .get<{ needed: boolean }>('/setup/state')
       .then((state) => setNeeded(state.needed))
       // Signing in reports a server that is down.
       .catch(() => undefined);

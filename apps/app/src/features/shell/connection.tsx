@@ -1,8 +1,8 @@
 import { toIso } from '@visitor-sign/core/time';
 import { useState } from 'react';
-import { formatTime, useLiveStatus } from '@/features/console';
+import { formatTime, PageNotice, useLiveStatus } from '@/features/console';
 import { useStrings } from '@/i18n';
-import { Notice, StatusTag } from '@/ui';
+import { StatusTag } from '@/ui';
 import { strings } from './strings';
 
 export function LiveTag() {
@@ -21,5 +21,5 @@ export function StaleNotice() {
   const t = useStrings(strings);
   const [since] = useState(Date.now);
   const message = t('staleMessage', { time: formatTime(toIso(since)) });
-  return <Notice tone="caution" icon="offline" title={t('staleTitle')} message={message} />;
+  return <PageNotice tone="caution" icon="offline" title={t('staleTitle')} message={message} />;
 }

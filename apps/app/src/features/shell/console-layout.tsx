@@ -1,6 +1,8 @@
 import { Slot } from 'expo-router';
 import { LiveProvider, useLiveStatus } from '@/features/console';
-import { SessionGate } from '@/features/session';
+import { useMessaging } from '@/features/diagnostics';
+import { SessionGate, useSession } from '@/features/session';
+import { ArrivalAlerts, useFollowVisits, useVisitList } from '@/features/visits';
 import { StaleNotice } from './connection';
 import { Frame } from './frame';
 
@@ -15,9 +17,17 @@ export function ConsoleLayout() {
 }
 
 function Shell() {
+  const atDesk = useSession().can('reception');
+  const status = useLiveStatus();
+  useFollowVisits();
+  const counts = {
+    review: useVisitList('review', { enabled: atDesk }).data?.length,
+    diagnostics: useMessaging().data?.failed,
+  };
   return (
-    <Frame counts={{}}>
-      {useLiveStatus() === 'stale' && <StaleNotice />}
+    <Frame counts={counts}>
+      {atDesk && <ArrivalAlerts />}
+      {status === 'stale' && <StaleNotice />}
       <Slot />
     </Frame>
   );

@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import { ScrollView, View } from 'react-native';
+import { useDeliveryWarning } from '@/features/diagnostics';
 import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
-import { Divider, IconButton, makeStyles, Row, Stack, Text } from '@/ui';
+import { Divider, Icon, IconButton, makeStyles, Row, Stack, Text, Touchable } from '@/ui';
 import { LiveTag } from './connection';
 import { ENTRIES, type EntryName } from './entries';
 import { NavLink } from './nav-link';
@@ -22,6 +24,11 @@ export function SideBar({ counts, onClose }: SideBarProps) {
   const t = useStrings(strings);
   const styles = useStyles();
   const { me, can, signOut } = useSession();
+  const warning = useDeliveryWarning();
+  const openDiagnostics = () => {
+    onClose?.();
+    router.navigate('/admin/diagnostics');
+  };
   const entries = ENTRIES.filter((entry) => can(entry.least));
 
   return (
@@ -54,6 +61,12 @@ export function SideBar({ counts, onClose }: SideBarProps) {
           </View>
         ))}
       </ScrollView>
+      {warning && (
+        <Touchable role="link" onPress={openDiagnostics} style={styles.warning}>
+          <Icon name="mail" tone="caution" />
+          <Text variant="hint">{warning}</Text>
+        </Touchable>
+      )}
       <Divider />
       <Row gap="sm" padY="sm" style={styles.foot}>
         <Stack grow>
@@ -76,5 +89,14 @@ const useStyles = makeStyles(({ colors, space }) => ({
   rule: { marginHorizontal: space.xl, borderTopWidth: 1, borderColor: colors.brass },
   entries: { paddingVertical: space.md },
   group: { paddingHorizontal: space.xl, paddingTop: space.lg, paddingBottom: space.xs },
+  warning: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingStart: space.xl,
+    paddingEnd: space.lg,
+    paddingVertical: space.sm,
+    outlineOffset: -2,
+  },
   foot: { paddingStart: space.xl, paddingEnd: space.sm },
 }));

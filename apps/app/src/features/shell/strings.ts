@@ -26,6 +26,4 @@ export const strings = defineEnglish({
   staleTitle: 'This page may be out of date',
   staleMessage:
     'The connection to the server was lost at {time}. It catches up by itself when the server is back.',
-  emailAndSmsOff: 'E-mail and SMS are not set up',
-  smsOff: 'SMS is not set up',
 });

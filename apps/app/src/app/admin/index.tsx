@@ -1,0 +1,1 @@
+export { OnSiteScreen as default } from '@/features/visits';

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { Heading, makeStyles, Row, Stack, Text } from '@/ui';
+
+interface SectionProps {
+  title: string;
+  hint?: string;
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+/** A titled part of a page that is read from top to bottom. */
+export function Section({ title, hint, action, children }: SectionProps) {
+  const styles = useStyles();
+  return (
+    <Stack gap="md" style={styles.section}>
+      <Row gap="md" justify="between">
+        <Stack grow gap="xs">
+          <Heading level={2}>{title}</Heading>
+          {hint && <Text tone="muted">{hint}</Text>}
+        </Stack>
+        {action}
+      </Row>
+      {children}
+    </Stack>
+  );
+}
+
+/** One row of a list between hairlines. Its actions drop below the text where there is no room beside it. */
+export function RuledRow({ actions, children }: { actions?: ReactNode; children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <Row gap="md" padY="md" wrap style={styles.row}>
+      <Stack gap="xs" style={styles.words}>
+        {children}
+      </Stack>
+      {actions && (
+        <Row gap="sm" wrap style={styles.actions}>
+          {actions}
+        </Row>
+      )}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  section: { maxWidth: 920, paddingTop: space.lg },
+  row: { borderTopWidth: 1, borderColor: colors.hairline },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
+  actions: { flexShrink: 1 },
+}));

@@ -1,0 +1,61 @@
+import type { MessagingState } from '@visitor-sign/core/diagnostics';
+import { Loaded, RuledRow, Section, useAccountQuery } from '@/features/console';
+import { useSession } from '@/features/session';
+import { useStrings } from '@/i18n';
+import { Row, Stack, StatusTag, Text } from '@/ui';
+import { strings } from './strings';
+
+export function useMessaging() {
+  const enabled = useSession().can('reception');
+  return useAccountQuery<MessagingState>('notifications', 'messaging', { enabled });
+}
+
+/** One line on why alerts reach nobody, or null. Texts count as set up while something collects them. */
+export function useDeliveryWarning(): string | null {
+  const t = useStrings(strings);
+  const state = useMessaging().data;
+  if (state?.email === 'outbox') return t('notSetUp');
+  return state?.waiting ? t('uncollected', { count: state.waiting }) : null;
+}
+
+export function Delivery() {
+  const t = useStrings(strings);
+  return (
+    <Section title={t('delivery')}>
+      <Loaded query={useMessaging()}>
+        {({ email }) => (
+          <Stack>
+            {email === 'smtp' ? (
+              <Channel name={t('email')} works state={t('emailOn')} help={t('emailOnHelp')} />
+            ) : (
+              <Channel name={t('email')} state={t('emailOff')} help={t('emailOffHelp')} />
+            )}
+            <Channel name={t('sms')} state={t('smsOutbox')} help={t('smsOutboxHelp')} />
+          </Stack>
+        )}
+      </Loaded>
+    </Section>
+  );
+}
+
+function Channel({
+  name,
+  state,
+  help,
+  works,
+}: {
+  name: string;
+  state: string;
+  help: string;
+  works?: boolean;
+}) {
+  return (
+    <RuledRow>
+      <Row gap="md" justify="between">
+        <Text variant="strong">{name}</Text>
+        <StatusTag tone={works ? 'good' : 'caution'} label={state} />
+      </Row>
+      <Text tone="muted">{help}</Text>
+    </RuledRow>
+  );
+}

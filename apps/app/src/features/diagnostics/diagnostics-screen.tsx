@@ -1,0 +1,55 @@
+import type { Refusal } from '@visitor-sign/core/diagnostics';
+import { ConsolePage, formatDateTime, RuledRow } from '@/features/console';
+import { useStrings } from '@/i18n';
+import { Text } from '@/ui';
+import { Delivery } from './delivery';
+import { KioskHealth } from './kiosk-health';
+import { Latest } from './latest';
+import { MessageRow } from './message-row';
+import { strings } from './strings';
+
+export function DiagnosticsScreen() {
+  const t = useStrings(strings);
+  return (
+    <ConsolePage title={t('title')} subtitle={t('subtitle')} least="reception">
+      <Latest
+        resource="notifications"
+        query={{ status: 'failed' }}
+        title={t('failedTitle')}
+        hint={t('failedHint')}
+        empty={t('noneFailed')}
+      >
+        {(message) => <MessageRow key={message.id} message={message} linkToVisit />}
+      </Latest>
+      <KioskHealth />
+      <Delivery />
+      <Latest
+        resource="notifications"
+        query={{ status: 'waiting' }}
+        title={t('waitingTitle')}
+        hint={t('waitingHint')}
+        empty={t('noneWaiting')}
+      >
+        {(message) => <MessageRow key={message.id} message={message} linkToVisit />}
+      </Latest>
+      <Latest resource="refusals" title={t('refusals')} hint={t('refusalsHint')} empty={t('noRefusals')}>
+        {(refusal) => <RefusalRow key={refusal.id} refusal={refusal} />}
+      </Latest>
+    </ConsolePage>
+  );
+}
+
+function RefusalRow({ refusal }: { refusal: Refusal }) {
+  const t = useStrings(strings);
+  return (
+    <RuledRow>
+      <Text variant="strong">
+        {refusal.actor} <Text>{refusal.message}</Text>
+      </Text>
+      <Text variant="hint" tabular selectable>
+        {`${formatDateTime(refusal.at)} · ${refusal.action}`}
+      </Text>
+      <Text tone="muted">{t(refusal.code === 'not_permitted' ? 'refusalRole' : 'refusalFact')}</Text>
+    </RuledRow>
+  );
+}

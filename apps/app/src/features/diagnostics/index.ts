@@ -1,0 +1,3 @@
+export { useDeliveryWarning, useMessaging } from './delivery';
+export { DiagnosticsScreen } from './diagnostics-screen';
+export { MessageRow } from './message-row';

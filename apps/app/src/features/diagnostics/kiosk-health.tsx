@@ -1,0 +1,80 @@
+import type { Kiosk } from '@visitor-sign/core/kiosks';
+import { useEffect } from 'react';
+import { formatAgo, formatDuration, Loaded, RuledRow, Section, useList, useNow } from '@/features/console';
+import { useStrings } from '@/i18n';
+import { Row, Stack, StatusTag, Text } from '@/ui';
+import { kioskProblems } from './kiosk-problems';
+import { strings } from './strings';
+
+export function KioskHealth() {
+  const t = useStrings(strings);
+  const now = useNow();
+  const kiosks = useList('kiosks');
+  const entryPoints = useList('entry-points').data;
+  const buildings = useList('buildings').data;
+
+  // A heartbeat raises no live event.
+  const { refetch, dataUpdatedAt } = kiosks;
+  useEffect(() => {
+    if (now > dataUpdatedAt) void refetch({ cancelRefetch: false });
+  }, [now, dataUpdatedAt, refetch]);
+
+  const placeOf = (kiosk: Kiosk) =>
+    [
+      buildings?.find(({ id }) => id === kiosk.buildingId),
+      entryPoints?.find(({ id }) => id === kiosk.entryPointId),
+    ]
+      .flatMap((place) => place?.name ?? [])
+      .join(' · ');
+
+  return (
+    <Section title={t('kiosks')}>
+      <Loaded query={kiosks}>
+        {(all) => {
+          const paired = all.filter((kiosk) => kiosk.pairedAt !== null);
+          if (paired.length === 0) return <Text tone="muted">{t('noKiosks')}</Text>;
+          return (
+            <Stack>
+              {paired.map((kiosk) => (
+                <KioskRow key={kiosk.id} kiosk={kiosk} place={placeOf(kiosk)} now={dataUpdatedAt} />
+              ))}
+            </Stack>
+          );
+        }}
+      </Loaded>
+    </Section>
+  );
+}
+
+function KioskRow({ kiosk, place, now }: { kiosk: Kiosk; place: string; now: number }) {
+  const t = useStrings(strings);
+  const problems = kioskProblems(kiosk, now);
+  const { lastSeenAt, clockSkewMs, device } = kiosk;
+  const facts = [
+    lastSeenAt ? t('lastSync', { ago: formatAgo(lastSeenAt, now) }) : t('neverSynced'),
+    device.queueLength !== undefined && t('queue', { count: device.queueLength }),
+    clockSkewMs !== null &&
+      (problems.includes('skewed')
+        ? t(clockSkewMs > 0 ? 'clockSlow' : 'clockFast', { by: formatDuration(Math.abs(clockSkewMs)) })
+        : t('clockRight')),
+    device.appVersion && t('version', { version: device.appVersion }),
+  ];
+  // Most browsers promise nothing about storage, so that alone is advice and not a fault.
+  const faulty = problems.some((problem) => problem !== 'volatile');
+  return (
+    <RuledRow>
+      <Row gap="md" justify="between">
+        <Text variant="strong">
+          {kiosk.label} <Text tone="muted">{place}</Text>
+        </Text>
+        <StatusTag tone={faulty ? 'caution' : 'good'} label={t(faulty ? 'needsAttention' : 'healthy')} />
+      </Row>
+      <Text variant="hint" tabular>
+        {facts.filter(Boolean).join(' · ')}
+      </Text>
+      {problems.map((problem) => (
+        <Text key={problem}>{t(problem)}</Text>
+      ))}
+    </RuledRow>
+  );
+}

@@ -1,0 +1,41 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { pinInput } from '@visitor-sign/core/accounts';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod';
+import { applyServerError, FormError, useAction } from '@/features/console';
+import { translator } from '@/i18n';
+import { toast } from '@/platform/toast';
+import { Button, Stack } from '@/ui';
+import { FormTextField } from '@/ui/form';
+import { strings } from './strings';
+
+const t = translator(strings, 'en');
+
+const pinForm = pinInput
+  .extend({ again: z.string() })
+  .refine(({ pin, again }) => pin === again, { path: ['again'], error: t('pinsDiffer') });
+
+/** Sets the user's own staff PIN. It is typed twice, since a mistyped one would lock them out of a kiosk. */
+export function PinForm() {
+  const form = useForm({ resolver: zodResolver(pinForm), defaultValues: { pin: '', again: '' } });
+  const setPin = useAction('users', (api, _, pin: string) => api.put('/me/pin', { pin }));
+  const save = form.handleSubmit(async ({ pin }) => {
+    try {
+      await setPin.mutateAsync(pin);
+      form.reset();
+      toast(t('pinSaved'));
+    } catch (error) {
+      applyServerError(form, error);
+    }
+  });
+  const submit = () => void save();
+  const input = { control: form.control, kind: 'pin', maxLength: 8, onSubmit: submit } as const;
+  return (
+    <Stack gap="lg">
+      <FormTextField {...input} name="pin" label={t('newPin')} hint={t('pinHint')} />
+      <FormTextField {...input} name="again" label={t('repeatPin')} />
+      <FormError form={form} />
+      <Button label={t('savePin')} busy={form.formState.isSubmitting} onPress={submit} />
+    </Stack>
+  );
+}

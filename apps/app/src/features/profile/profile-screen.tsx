@@ -1,0 +1,52 @@
+import { useQuery } from '@tanstack/react-query';
+import type { UserPass } from '@visitor-sign/core/users';
+import { ConsolePage, Loaded, Section } from '@/features/console';
+import { useSession } from '@/features/session';
+import { useStrings } from '@/i18n';
+import { Avatar, Divider, makeStyles, Row, Stack, StatusTag, Text } from '@/ui';
+import { PinForm } from './pin-form';
+import { StaffPass } from './staff-pass';
+import { strings } from './strings';
+
+export function ProfileScreen() {
+  const t = useStrings(strings);
+  const styles = useStyles();
+  const { me, api, can } = useSession();
+  const { user } = me;
+  const pass = useQuery({
+    queryKey: ['users', 'my-pass'],
+    queryFn: ({ signal }) => api.get<UserPass>('/me/pass', { signal }),
+  });
+  const contacts = [user.email, user.phone].filter(Boolean).join(t('and'));
+
+  return (
+    <ConsolePage title={t('title')}>
+      <Row gap="lg" align="start">
+        <Avatar name={user.name} size={56} />
+        <Stack grow gap="xs">
+          <Text variant="strong">
+            {[user.name, user.department, t(user.role)].filter(Boolean).join(' · ')}
+          </Text>
+          <Text>{t('alerts', { contacts })}</Text>
+          <Text variant="hint">{t('changedByOwner')}</Text>
+        </Stack>
+      </Row>
+      <Divider />
+      <Row gap="xxxl" align="start" wrap>
+        <Stack style={styles.column}>
+          <Section title={t('pass')} hint={t('passHint')}>
+            <Loaded query={pass}>{({ code }) => <StaffPass user={user} code={code} />}</Loaded>
+          </Section>
+        </Stack>
+        <Stack style={styles.column}>
+          <Section title={t('pin')} hint={t(can('reception') ? 'pinForReception' : 'pinForEmployee')}>
+            <StatusTag tone={user.hasPin ? 'good' : 'neutral'} label={t(user.hasPin ? 'hasPin' : 'noPin')} />
+            <PinForm />
+          </Section>
+        </Stack>
+      </Row>
+    </ConsolePage>
+  );
+}
+
+const useStyles = makeStyles(() => ({ column: { width: 360, maxWidth: '100%' } }));

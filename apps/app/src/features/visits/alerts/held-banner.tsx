@@ -1,0 +1,100 @@
+import type { Visit } from '@visitor-sign/core/visits';
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { formatRecent, useNow } from '@/features/console';
+import { useStrings } from '@/i18n';
+import { announce } from '@/platform/access';
+import { usePageAlert } from '@/platform/page-title';
+import { Button, IconButton, makeStyles, Row, Stack, Text, useTheme } from '@/ui';
+import { wash } from '@/ui/palette';
+import { useBuildings } from '../buildings';
+import { hostOf, line, nameOf } from '../describe';
+import { Portrait } from '../portrait';
+import { Decision } from './decision';
+import { Findings } from './findings';
+import { strings } from './strings';
+import { useChime } from './use-chime';
+
+/** Shows one held visitor at a time, from whoever has waited longest. `held` is not empty. */
+export function HeldBanner({ held }: { held: Visit[] }) {
+  const t = useStrings(strings);
+  const styles = useStyles();
+  const { compact } = useTheme();
+  const now = useNow();
+  const buildings = useBuildings();
+  const chime = useChime(held.map(({ id }) => id));
+  const [shownId, setShownId] = useState<string>();
+  const index = Math.max(
+    0,
+    held.findIndex(({ id }) => id === shownId),
+  );
+  const visit = held[index];
+  const title = visit
+    ? t(visit.flags.includes('heldLate') ? 'inside' : 'waiting', { name: nameOf(visit) })
+    : '';
+  usePageAlert(t('tab', { count: held.length }));
+  useEffect(() => announce(title), [title]);
+  if (!visit) return null;
+
+  const building = buildings.find(({ id }) => id === visit.buildingId);
+  const where = line(
+    buildings.length > 1 && building?.name,
+    visit.entryPointName,
+    t('since', { time: formatRecent(visit.inAt, now, building) }),
+    hostOf(visit),
+  );
+  return (
+    <View role="alert" aria-label={t('banner')} style={styles.banner}>
+      <Row gap="lg" align="start" style={styles.who}>
+        <Portrait visit={visit} size={compact ? 56 : 80} />
+        <Stack grow gap="xs">
+          <Text variant="section" tone="danger" lines={2}>
+            {title}
+          </Text>
+          <Findings visit={visit} lines={3} />
+          <Text variant="hint">{where}</Text>
+        </Stack>
+      </Row>
+      <Row gap="sm" wrap style={styles.actions}>
+        <Decision key={visit.id} visit={visit} />
+        <Button
+          variant="quiet"
+          small
+          label={t('details')}
+          onPress={() => router.navigate(`/admin?visit=${visit.id}`)}
+        />
+        {chime.sounding && <IconButton icon="bell" label={t('silence')} onPress={chime.silence} />}
+        {held.length > 1 && (
+          <Row>
+            <Text variant="label" tabular>
+              {t('position', { position: index + 1, count: held.length })}
+            </Text>
+            <IconButton
+              icon="chevron-forward"
+              label={t('next')}
+              onPress={() => setShownId(held[(index + 1) % held.length]?.id)}
+            />
+          </Row>
+        )}
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, compact }) => ({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: compact ? space.lg : space.xxl,
+    paddingVertical: compact ? space.md : space.lg,
+    borderTopWidth: space.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.danger,
+    backgroundColor: wash(colors.danger, colors),
+  },
+  who: { flexGrow: 1, flexShrink: 1, flexBasis: 420 },
+  actions: { flexShrink: 1 },
+}));

@@ -1,0 +1,18 @@
+import type { Visit } from '@visitor-sign/core/visits';
+import { translator } from '@/i18n';
+import { strings } from './strings';
+
+const t = translator(strings, 'en');
+
+export const nameOf = (visit: Visit): string =>
+  visit.name ?? (visit.kind === 'express' ? visit.typeName : null) ?? t('noName');
+
+export const typeOf = (visit: Visit): string =>
+  visit.typeName ?? (visit.kind === 'employee' ? t('employee') : '');
+
+export const hostOf = (visit: Visit): string | null =>
+  visit.hostName && t('visiting', { host: visit.hostName });
+
+/** The parts that are there, as one line. */
+export const line = (...parts: (string | null | undefined | false)[]): string =>
+  parts.filter(Boolean).join(' · ');

@@ -1,0 +1,88 @@
+import type { EntryPoint } from '@visitor-sign/core/buildings';
+import type { Draft } from '@visitor-sign/core/flow';
+import { type Form, storableAnswers, triggeredRule } from '@visitor-sign/core/forms';
+import { type ReactNode, useState } from 'react';
+import { ApiError } from '@/api';
+import { errorMessage } from '@/features/console';
+import { DetailsForm, useDetailsForm } from '@/features/sign-in';
+import { useStrings } from '@/i18n';
+import { toast } from '@/platform/toast';
+import { ConfirmDialog, Notice, Text } from '@/ui';
+import { useBuilding } from '../buildings';
+import { nameOf } from '../describe';
+import { FormDialog } from './form-dialog';
+import { useHostSearch } from './host-search';
+import { strings } from './strings';
+import { useDeskSignIn } from './use-desk-sign-in';
+
+interface DeskFormProps {
+  form: Form;
+  door: EntryPoint;
+  initial: Draft | undefined;
+  choices(read: () => Draft): ReactNode;
+  onClose(): void;
+}
+
+export function DeskForm({ door, initial, choices, onClose, ...given }: DeskFormProps) {
+  const t = useStrings(strings);
+  // An admin's change never lands in the middle of a form.
+  const [form] = useState(given.form);
+  const details = useDetailsForm({ form, initial, country: useBuilding(door.buildingId)?.country ?? null });
+  const { attempt, openVisitId } = useDeskSignIn((visit) => {
+    toast(t(visit.status, { name: nameOf(visit) }), visit.status === 'signedIn' ? 'done' : 'error');
+    onClose();
+  });
+
+  const { person, host, answers } = details.read();
+  const triggered = triggeredRule(form.fields, answers);
+  const anonymous = triggered?.field.checkOnly;
+  const { signature, photo } = form.type;
+
+  function submit(closing?: string) {
+    const where = { entryPointId: door.id, visitorTypeId: form.type.id };
+    const named = {
+      person,
+      hostUserId: host?.id,
+      answers: storableAnswers(form.fields, answers),
+      formVersion: form.version,
+    };
+    attempt.mutate(
+      { arrival: anonymous ? { ...where, outcome: 'denied' } : { ...where, ...named }, closing },
+      { onError: (error) => details.showErrors(error instanceof ApiError ? error.fields : {}) },
+    );
+  }
+
+  return (
+    <FormDialog
+      wide
+      title={t('signInTitle')}
+      dirty={details.dirty || Boolean(initial?.person.name)}
+      missing={anonymous ? null : details.missing}
+      error={attempt.error && !openVisitId ? errorMessage(attempt.error) : null}
+      submit={{
+        label: t(triggered?.rule.action === 'deny' ? 'recordDenial' : 'signIn'),
+        busy: attempt.isPending,
+        onPress: () => submit(),
+      }}
+      onClose={onClose}
+    >
+      {choices(details.read)}
+      <DetailsForm details={details} searchHosts={useHostSearch(door.buildingId)} focus="person.name" />
+      {triggered?.rule.action === 'deny' && (
+        <Notice tone="caution" title={t('turnsAway')} message={anonymous ? t('turnsAwayHelp') : undefined} />
+      )}
+      {(form.agreements.length > 0 || signature || photo === 'required') && (
+        <Text variant="hint">{t('skipsSteps')}</Text>
+      )}
+      <ConfirmDialog
+        open={openVisitId !== undefined}
+        title={t('signOutFirst')}
+        message={t('alreadyIn')}
+        confirmLabel={t('signOutAndContinue')}
+        cancelLabel={t('staySignedIn')}
+        onConfirm={() => submit(openVisitId)}
+        onCancel={attempt.reset}
+      />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,119 @@
+import type { Visit } from '@visitor-sign/core/visits';
+import { useMemo } from 'react';
+import { formatRecent, useNow } from '@/features/console';
+import { useSession } from '@/features/session';
+import { useStrings } from '@/i18n';
+import { Row, Stack, Text, useTheme } from '@/ui';
+import type { Column } from '@/ui/table';
+import { useBuildings } from '../buildings';
+import { hostOf, line, nameOf, typeOf } from '../describe';
+import { Portrait } from '../portrait';
+import { SignOutButton, StillHereButton } from '../visit-buttons';
+import { RemarkOn } from '../visit-tags';
+import { strings } from './strings';
+
+function Who({ visit, below }: { visit: Visit; below: string }) {
+  return (
+    <Row gap="md">
+      <Portrait visit={visit} size={36} />
+      <Stack grow>
+        <Row gap="md">
+          <Text variant="strong" lines={1}>
+            {nameOf(visit)}
+          </Text>
+          <RemarkOn visit={visit} />
+        </Row>
+        {below !== '' && (
+          <Text variant="hint" lines={1} tabular>
+            {below}
+          </Text>
+        )}
+      </Stack>
+    </Row>
+  );
+}
+
+export function useColumns(left: boolean, onSignedOut: (visit: Visit) => void): Column<Visit>[] {
+  const t = useStrings(strings);
+  const now = useNow();
+  const buildings = useBuildings();
+  const atDesk = useSession().can('reception');
+  const { compact } = useTheme();
+
+  return useMemo(() => {
+    const buildingOf = (visit: Visit) => buildings.find(({ id }) => id === visit.buildingId);
+    const timeOf = (visit: Visit, key: 'inAt' | 'outAt') => {
+      const at = visit[key];
+      return at ? formatRecent(at, now, buildingOf(visit)) : '';
+    };
+    const time = (key: 'inAt' | 'outAt'): Column<Visit> => ({
+      key,
+      title: t(key),
+      width: 112,
+      phone: 'hidden',
+      render: (visit) => <Text tabular>{timeOf(visit, key)}</Text>,
+      sortValue: (visit) => visit[key] && Date.parse(visit[key]),
+    });
+    const below = (visit: Visit) =>
+      compact
+        ? line(timeOf(visit, left ? 'outAt' : 'inAt'), (atDesk && hostOf(visit)) || typeOf(visit))
+        : (visit.person?.company ?? '');
+    const action = (visit: Visit) => {
+      if (visit.status === 'signedOut') return <StillHereButton visit={visit} variant="quiet" />;
+      return (
+        visit.status === 'signedIn' && (
+          <SignOutButton visit={visit} variant="quiet" onDone={() => onSignedOut(visit)} />
+        )
+      );
+    };
+
+    const columns: (Column<Visit> | false)[] = [
+      {
+        key: 'name',
+        title: t('name'),
+        flex: 2,
+        sortValue: nameOf,
+        render: (visit) => <Who visit={visit} below={below(visit)} />,
+      },
+      atDesk && {
+        key: 'host',
+        title: t('host'),
+        flex: 1.2,
+        phone: 'hidden',
+        render: ({ hostName }) => hostName,
+        sortValue: ({ hostName }) => hostName,
+      },
+      { key: 'type', title: t('type'), hideBelow: 780, phone: 'hidden', render: typeOf, sortValue: typeOf },
+      {
+        key: 'where',
+        title: t('where'),
+        flex: 1.2,
+        hideBelow: 880,
+        phone: 'hidden',
+        sortValue: (visit) => line(buildingOf(visit)?.name, visit.entryPointName),
+        render: (visit) => (
+          <>
+            <Text lines={1}>{visit.entryPointName}</Text>
+            {buildings.length > 1 && (
+              <Text variant="hint" lines={1}>
+                {buildingOf(visit)?.name}
+              </Text>
+            )}
+          </>
+        ),
+      },
+      time('inAt'),
+      left && time('outAt'),
+      atDesk && {
+        key: 'action',
+        title: t('action'),
+        hideTitle: true,
+        width: 108,
+        align: 'end',
+        phone: 'end',
+        render: action,
+      },
+    ];
+    return columns.filter((column) => column !== false);
+  }, [t, now, buildings, atDesk, compact, left, onSignedOut]);
+}
