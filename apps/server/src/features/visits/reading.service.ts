@@ -79,6 +79,12 @@ export async function describeVisit(ctx: Context, caller: StaffCaller, id: strin
       .filter((agreement) => agreement.id in visit.agreementVersions)
       .map(({ id, title, version }) => ({ id, title, version })),
     watchMatches: matches.map(({ id, name, email, kind, note }) => ({ id, name, email, kind, note })),
-    events: events.map(({ kind, at, byName }) => ({ kind, at: toIso(at), byName })),
+    events: events
+      // A corrected visit's sign-out is entered again at the same time.
+      .filter(
+        (event, index) =>
+          events.findIndex(({ kind, at }) => kind === event.kind && at === event.at) === index,
+      )
+      .map(({ kind, at, byName }) => ({ kind, at: toIso(at), byName })),
   };
 }

@@ -1,0 +1,44 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { sql as raw } from 'kysely';
+import { testServer } from '../testing/server.ts';
+
+const addAccount = ({ sql }, id) =>
+  sql.insertInto('accounts').values({ id, name: id, hashKey: '', configVersion: 0, createdAt: 0 }).execute();
+const accountIds = async (db) =>
+  (await db.read.selectFrom('accounts').select('id').orderBy('id').execute()).map(({ id }) => id);
+
+test('a job that fails leaves nothing, and takes no other in its commit with it', async (t) => {
+  const { db } = (await testServer(t)).ctx;
+  const effects = [];
+  const job = (id, ...more) =>
+    db.write(async (tx) => {
+      tx.afterCommit(() => effects.push(id));
+      for (const each of [id, ...more]) await addAccount(tx, each);
+    });
+  const outcomes = await Promise.allSettled([job('a'), job('b', 'a'), job('c')]);
+  assert.deepEqual(
+    outcomes.map(({ status }) => status),
+    ['fulfilled', 'rejected', 'fulfilled'],
+  );
+  assert.deepEqual(await accountIds(db), ['a', 'c']);
+  assert.deepEqual(effects, ['a', 'c']);
+});
+
+test('readers see nothing of a write until it is committed', async (t) => {
+  const { db } = (await testServer(t)).ctx;
+  const seen = await db.write(async (tx) => {
+    await addAccount(tx, 'a');
+    return accountIds(db);
+  });
+  assert.deepEqual([seen, await accountIds(db)], [[], ['a']]);
+});
+
+test('a commit waits for the disk', async (t) => {
+  const { db } = (await testServer(t)).ctx;
+  const [query, expected] =
+    db.engine === 'sqlite'
+      ? [raw`pragma synchronous`, { synchronous: 2 }]
+      : [raw`show synchronous_commit`, { synchronous_commit: 'on' }];
+  assert.deepEqual((await db.write(({ sql }) => query.execute(sql))).rows, [expected]);
+});
