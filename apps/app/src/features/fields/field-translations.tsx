@@ -25,10 +25,14 @@ export function FieldTranslations({ control, values, onOptions }: FieldTranslati
       original: option.text,
       maxLength: 200,
     });
-    if (option.action === 'allow' || !option.message) return [text];
+    if (option.action === 'allow' || !option.ruleMessage) return [text];
     return [
       text,
-      translatable(kept, 'message', { label: t('message', which), original: option.message, maxLength: 500 }),
+      translatable(kept, 'message', {
+        label: t('message', which),
+        original: option.ruleMessage,
+        maxLength: 500,
+      }),
     ];
   };
   const label = translatable(translations, 'label', {

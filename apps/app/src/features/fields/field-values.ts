@@ -7,7 +7,7 @@ import type { TranslationsOf } from '@/features/editor';
 export interface OptionValues {
   text: string;
   action: 'allow' | 'hold' | 'deny';
-  message: string;
+  ruleMessage: string;
   translations: TranslationsOf<'text' | 'message'>;
 }
 
@@ -17,7 +17,7 @@ export interface FieldValues
   translations: TranslationsOf<'label'>;
 }
 
-export const blankOption: OptionValues = { text: '', action: 'allow', message: '', translations: {} };
+export const blankOption: OptionValues = { text: '', action: 'allow', ruleMessage: '', translations: {} };
 
 export const blankField: FieldValues = {
   label: '',
@@ -44,7 +44,7 @@ export function valuesOfField({ options, rules, translations, ...field }: Field)
     return {
       text,
       action: rule?.action ?? 'allow',
-      message: rule?.message ?? '',
+      ruleMessage: rule?.message ?? '',
       translations: perLanguage((language) => ({
         text: translations[language]?.options?.[index],
         message: rule?.translations[language]?.message,
@@ -85,13 +85,13 @@ function toInput(values: FieldValues): z.input<typeof fieldInput> {
   return {
     ...values,
     options: options.map((option) => option.text),
-    rules: options.flatMap(({ text, action, message, translations }) =>
+    rules: options.flatMap(({ text, action, ruleMessage, translations }) =>
       action === 'allow'
         ? []
         : {
             option: text,
             action,
-            message,
+            message: ruleMessage,
             translations: perLanguage((language) => ({ message: translations[language]?.message })),
           },
     ),

@@ -70,8 +70,8 @@ export function OptionsEditor({ value, onChange, error, errorAt }: OptionsEditor
             multiline
             rows={2}
             maxLength={500}
-            value={option.message}
-            onChange={(message) => change({ message })}
+            value={option.ruleMessage}
+            onChange={(ruleMessage) => change({ ruleMessage })}
           />
         )}
       </Stack>
