@@ -5,7 +5,9 @@ type Task = { run(args: string[]): Promise<number> };
 
 // Loaded on demand, since a task may import packages that are not installed yet.
 const tasks: Record<string, () => Promise<Task>> = {
+  bench: () => import('./tasks/bench.ts'),
   build: () => import('./tasks/build.ts'),
+  demo: () => import('./tasks/demo.ts'),
   lint: () => import('./tasks/lint.ts'),
   start: () => import('./tasks/start.ts'),
   test: () => import('./tasks/test.ts'),

@@ -2,7 +2,7 @@ import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { globSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { freePort } from '../lib/free-port.ts';
 import { serverEntry } from '../lib/paths.ts';
 import { waitFor } from './wait.ts';
@@ -53,7 +53,10 @@ export class ServerProcess implements AsyncDisposable {
     const from = this.output.length;
     const child = spawn(process.execPath, [serverEntry, 'serve'], { env: this.#env });
     this.#child = child;
+    const leaveNoOrphan = () => child.kill();
+    process.on('exit', leaveNoOrphan);
     child.on('close', () => {
+      process.off('exit', leaveNoOrphan);
       this.#child = undefined;
     });
     for (const stream of [child.stdout, child.stderr]) {
@@ -72,15 +75,16 @@ export class ServerProcess implements AsyncDisposable {
     await this.start();
   }
 
-  /** The text of every file in the SMS outbox. */
+  /** Every message in the SMS outbox, as `number: text`. */
   sms() {
-    const files = globSync(join(this.dataDir, 'outbox', 'sms', '*'), { exclude: ['**/*.tmp'] });
-    return files.toSorted().map((file) => readFileSync(file, 'utf8'));
+    const files = globSync(join(this.dataDir, 'outbox', 'sms', 'OUT*.txt')).toSorted();
+    const text = (file: string) => new TextDecoder('utf-16le').decode(readFileSync(file));
+    return files.map((file) => `${basename(file).split('_')[3]}: ${text(file)}`);
   }
 
   waitForSms(to: string, text = /./) {
     return waitFor(
-      () => this.sms().find((sms) => sms.includes(to) && text.test(sms)),
+      () => this.sms().find((sms) => sms.startsWith(`${to}:`) && text.test(sms)),
       () => `an SMS to ${to} that matches ${text}. The outbox holds: ${JSON.stringify(this.sms())}`,
     );
   }

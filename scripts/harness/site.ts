@@ -1,6 +1,6 @@
 import type { Session } from '@visitor-sign/core/accounts';
 import type { Building, EntryPoint } from '@visitor-sign/core/buildings';
-import type { KioskWithCode } from '@visitor-sign/core/kiosks';
+import type { KioskCredential, KioskWithCode } from '@visitor-sign/core/kiosks';
 import type { User } from '@visitor-sign/core/users';
 import type { VisitorType } from '@visitor-sign/core/visitor-types';
 import type { Visit } from '@visitor-sign/core/visits';
@@ -67,4 +67,10 @@ export const signInVisitor = (site: Site, name: string, fields?: object) =>
 export async function kioskLink(api: Api, kiosk: { entryPointId: string }) {
   const { pairingCode } = await api.post<KioskWithCode>('kiosks', kiosk);
   return `${api.origin}/kiosk?code=${encodeURIComponent(pairingCode)}`;
+}
+
+/** Pairs a kiosk that has no screen, and gives the API as that kiosk sees it. */
+export async function pairKiosk(api: Api, entryPointId: string) {
+  const { pairingCode } = await api.post<KioskWithCode>('kiosks', { entryPointId });
+  return new Api(api.origin, await new Api(api.origin).post<KioskCredential>('/pair', { code: pairingCode }));
 }
