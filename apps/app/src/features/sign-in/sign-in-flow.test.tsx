@@ -121,7 +121,7 @@ describe('the host picker', () => {
     const ports = await start(sampleForm());
     await type('Full name', 'Ana');
     await type(HOST, query);
-    await press(name);
+    await fireEvent.press(screen.getByText(name));
     await press('Sign in');
     expect(ports.finish).toHaveBeenCalledWith(expect.objectContaining({ hostName: name }));
   });
@@ -146,7 +146,7 @@ describe('the host picker', () => {
     expect(screen.queryByText('Hana Lee')).toBeNull();
     await press('Search again');
     await act(async () => calls[2].resolve([staff[1]]));
-    expect(button('Inés Muñoz')).toBeOnTheScreen();
+    expect(button(/Inés Muñoz/)).toBeOnTheScreen();
   });
 });
 
@@ -195,7 +195,7 @@ describe('the returning check', () => {
     });
     await type('E-mail or phone', 'office@example.com');
     await press('Next');
-    await press('Rui C.');
+    await press(/Rui C\./);
     expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Rui Costa');
   });
 

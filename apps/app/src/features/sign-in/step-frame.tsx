@@ -3,6 +3,7 @@ import { type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { type HostInstance, Keyboard, type ScrollViewInstance, TextInput, View } from 'react-native';
 import { useStrings } from '@/i18n';
 import { Heading, makeStyles, Notice, Screen, Stack, Text } from '@/ui';
+import { useIsolate } from './isolate';
 import { RevealContext } from './reveal';
 import { StepHeader } from './step-header';
 import { strings } from './strings';
@@ -15,18 +16,23 @@ type StepFrameProps = {
   footer?: ReactNode;
   /** Off where a finger must draw and not scroll. */
   scroll?: boolean;
+  /** For a step with no keyboard and no footer. */
+  centered?: boolean;
   children?: ReactNode;
 };
 
 const useStyles = makeStyles(({ space, compact, density }) => ({
   content: { gap: compact || density === 'console' ? space.lg : space.xl },
   fill: { flex: 1 },
+  // Makes up for the header, so that the question sits in the middle of the screen.
+  raised: { paddingBottom: space.huge },
 }));
 
 /** What every step shares: the way back, the step rule, one question, and its buttons above the keyboard. */
-export function StepFrame({ flow, title, intro, footer, scroll = true, children }: StepFrameProps) {
+export function StepFrame({ flow, title, intro, footer, scroll = true, centered, children }: StepFrameProps) {
   const t = useStrings(strings);
   const styles = useStyles();
+  const isolate = useIsolate();
   const scroller = useRef<ScrollViewInstance>(null);
   const content = useRef<HostInstance>(null);
   const { setup, group, at, phase } = flow.state;
@@ -45,10 +51,21 @@ export function StepFrame({ flow, title, intro, footer, scroll = true, children 
   }, [reveal]);
 
   return (
-    <Screen header={<StepHeader flow={flow} />} scrollRef={scroller} {...{ footer, scroll, nested }}>
-      <View ref={content} collapsable={false} style={[styles.content, !scroll && styles.fill]}>
+    <Screen
+      header={<StepHeader flow={flow} />}
+      scrollRef={scroller}
+      {...{ footer, scroll, centered, nested }}
+    >
+      <View
+        ref={content}
+        collapsable={false}
+        style={[styles.content, !scroll && styles.fill, centered && styles.raised]}
+      >
         {justIn && (
-          <Notice tone="good" message={t('memberIn', { name: shortName(group.previous.name ?? '') })} />
+          <Notice
+            tone="good"
+            message={t('memberIn', { name: isolate(shortName(group.previous.name ?? '')) })}
+          />
         )}
         <Stack gap="sm">
           <Heading level={nested ? 2 : 1} variant="title" align="center" focusOnMount={!flow.preview}>

@@ -1,5 +1,5 @@
 import { progressOf } from '@visitor-sign/core/flow';
-import { Fragment, useState } from 'react';
+import { Fragment, memo, useState } from 'react';
 import { View } from 'react-native';
 import { useStrings } from '@/i18n';
 import { Button, ConfirmDialog, IconButton, makeStyles, Row, Stack, Text, useTheme } from '@/ui';
@@ -42,18 +42,23 @@ function StepRule({ step, of }: { step: number; of: number }) {
   );
 }
 
-export function StepHeader({ flow: { state, send } }: { flow: Flow }) {
+type BarProps = {
+  send: Flow['send'];
+  step: number;
+  of: number;
+  first: boolean;
+  /** Leaving would erase something. */
+  typed: boolean;
+};
+
+// Memoised, since the flow's state changes with every keystroke.
+const Bar = memo(({ send, step, of, first, typed }: BarProps) => {
   const t = useStrings(strings);
   const styles = useStyles();
   const { compact } = useTheme();
   const [confirming, setConfirming] = useState(false);
-  const asking = state.phase.kind === 'asking';
-  const progress = asking || state.phase.kind === 'saving' ? progressOf(state) : null;
-  const cancel = () => {
-    if (asking && state.visitor.draft.person.name) setConfirming(true);
-    else send({ kind: 'cancel' });
-  };
-  const back = () => (asking && state.at === 0 ? cancel() : send({ kind: 'back' }));
+  const cancel = () => (typed ? setConfirming(true) : send({ kind: 'cancel' }));
+  const back = () => (first ? cancel() : send({ kind: 'back' }));
   const control = (icon: 'back' | 'close', label: string, onPress: () => void) =>
     compact ? (
       <IconButton {...{ icon, label, onPress }} />
@@ -64,7 +69,7 @@ export function StepHeader({ flow: { state, send } }: { flow: Flow }) {
     <Row gap="sm">
       <Row style={styles.side}>{control('back', t('back'), back)}</Row>
       <Stack gap="sm" align="center" style={styles.rule}>
-        {progress && progress.of > 1 && <StepRule {...progress} />}
+        {of > 1 && <StepRule step={step} of={of} />}
       </Stack>
       <Row justify="end" style={styles.side}>
         {control('close', t('cancel'), cancel)}
@@ -82,5 +87,19 @@ export function StepHeader({ flow: { state, send } }: { flow: Flow }) {
         />
       )}
     </Row>
+  );
+});
+
+export function StepHeader({ flow: { state, send } }: { flow: Flow }) {
+  const asking = state.phase.kind === 'asking';
+  const progress = asking || state.phase.kind === 'saving' ? progressOf(state) : null;
+  return (
+    <Bar
+      send={send}
+      step={progress?.step ?? 0}
+      of={progress?.of ?? 0}
+      first={asking && state.at === 0}
+      typed={asking && state.visitor.draft.person.name !== ''}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import { translated } from '@visitor-sign/core/common';
 import { isChoice, MAX_ANSWER_LENGTH } from '@visitor-sign/core/fields';
-import { useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { useLanguage, useStrings } from '@/i18n';
 import { makeStyles } from '@/ui';
@@ -19,6 +19,8 @@ export type DetailsFormProps = {
   focus?: DetailName | undefined;
   /** Only for a visitor's own phone. A shared device must not offer one person's details to the next. */
   autofill?: boolean;
+  /** Shown after the last question. */
+  children?: ReactNode;
 };
 
 const PERSON = [
@@ -50,19 +52,27 @@ function HostInput({ details, searchHosts, focus }: DetailsFormProps) {
       inputRef={field.ref}
       search={searchHosts}
       value={field.value}
-      error={details.hostQuery ? undefined : error}
+      error={details.searching ? undefined : error}
       onChange={field.onChange}
-      onQuery={details.setHostQuery}
+      onSearching={details.setSearching}
     />
   );
 }
 
 /** The inputs of a visitor type: who the visitor is, whom they visit, and the admin's own questions. */
-export function DetailsForm({ details, searchHosts, autofill = false, ...props }: DetailsFormProps) {
+export function DetailsForm({
+  details,
+  searchHosts,
+  autofill = false,
+  children,
+  ...props
+}: DetailsFormProps) {
   const t = useStrings(strings);
   const { language } = useLanguage();
   const styles = useStyles();
   const [focus] = useState(props.focus);
+  // The questions follow a frame later, so that a long form opens as fast as a short one.
+  const whole = useDeferredValue(true, false);
   const { form, masks, control, setFocus } = details;
   const asked = PERSON.filter(({ key }) => key === 'name' || form.type[key] !== 'off');
   const order: (DetailName | undefined)[] = [
@@ -94,21 +104,23 @@ export function DetailsForm({ details, searchHosts, autofill = false, ...props }
         ))}
       </View>
       {form.type.host !== 'off' && <HostInput {...{ details, searchHosts, focus }} />}
-      {form.fields.map((question) =>
-        isChoice(question.kind) ? (
-          <ChoiceInput key={question.id} control={control} question={question} />
-        ) : (
-          <TypedInput
-            key={question.id}
-            {...typed(`answers.${question.id}`)}
-            label={translated(question, 'label', language)}
-            required={question.required}
-            multiline={question.kind === 'essay'}
-            maxLength={MAX_ANSWER_LENGTH[question.kind]}
-            autofill={false}
-          />
-        ),
-      )}
+      {whole &&
+        form.fields.map((question) =>
+          isChoice(question.kind) ? (
+            <ChoiceInput key={question.id} control={control} question={question} />
+          ) : (
+            <TypedInput
+              key={question.id}
+              {...typed(`answers.${question.id}`)}
+              label={translated(question, 'label', language)}
+              required={question.required}
+              multiline={question.kind === 'essay'}
+              maxLength={MAX_ANSWER_LENGTH[question.kind]}
+              autofill={false}
+            />
+          ),
+        )}
+      {whole && children}
     </View>
   );
 }

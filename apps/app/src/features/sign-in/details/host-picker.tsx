@@ -1,8 +1,9 @@
 import type { Host } from '@visitor-sign/core/flow';
-import { type Ref, useEffect, useRef, useState } from 'react';
+import { memo, type Ref, useEffect, useRef, useState } from 'react';
 import { type HostInstance, Keyboard, View } from 'react-native';
 import { useStrings } from '@/i18n';
 import { moveFocusTo } from '@/platform/access';
+import { useLatest } from '@/platform/use-latest';
 import {
   Avatar,
   Button,
@@ -25,7 +26,8 @@ export type HostPickerProps = FieldProps & {
   value: Host | null;
   onChange: (host: Host | null) => void;
   search: HostSearch;
-  onQuery?: (query: string) => void;
+  /** Whether a name is typed and not yet picked. */
+  onSearching?: (searching: boolean) => void;
   autoFocus?: boolean;
   inputRef?: Ref<TextFieldHandle>;
 };
@@ -68,9 +70,18 @@ function Chosen({ field, host, justPicked, onClear }: ChosenProps) {
   );
 }
 
+const Match = memo(({ host, onPick }: { host: Host; onPick: (host: Host) => void }) => (
+  <ChoiceRow
+    label={host.name}
+    detail={host.department ?? undefined}
+    leading={<Avatar name={host.name} />}
+    onPress={() => onPick(host)}
+  />
+));
+
 /** Finds a host by name. It shows nobody until a name is typed. */
 export function HostPicker(props: HostPickerProps) {
-  const { value, onChange, search, onQuery, autoFocus, inputRef, ...field } = props;
+  const { value, onChange, search, onSearching, autoFocus, inputRef, ...field } = props;
   const t = useStrings(strings);
   const [query, setQuery] = useState('');
   const [used, setUsed] = useState(false);
@@ -78,7 +89,7 @@ export function HostPicker(props: HostPickerProps) {
   const frame = useReveal(hosts.length);
   const type = (typed: string) => {
     setQuery(typed);
-    onQuery?.(typed);
+    onSearching?.(typed.trim() !== '');
     find(typed);
   };
   const pick = (host: Host | null) => {
@@ -87,6 +98,7 @@ export function HostPicker(props: HostPickerProps) {
     type('');
     onChange(host);
   };
+  const pickMatch = useLatest(pick);
   if (value) return <Chosen field={field} host={value} justPicked={used} onClear={() => pick(null)} />;
 
   const [first] = hosts;
@@ -106,14 +118,7 @@ export function HostPicker(props: HostPickerProps) {
         onSubmit={first && hosts.length === 1 ? () => pick(first) : undefined}
       />
       {hosts.map((host) => (
-        <ChoiceRow
-          key={host.id}
-          label={host.name}
-          aria-label={[host.name, host.department].filter(Boolean).join(', ')}
-          detail={host.department ?? undefined}
-          leading={<Avatar name={host.name} />}
-          onPress={() => pick(host)}
-        />
+        <Match key={host.id} host={host} onPick={pickMatch} />
       ))}
       {status === 'failed' && (
         <Stack padY="sm">

@@ -22,7 +22,7 @@ export const strings = defineStrings({
     pickOne: 'Pick from the options shown.',
     emailInvalid: 'Enter an address like ana@example.com.',
     phoneInvalid: 'Enter the whole number, with + and the country code if it is from abroad.',
-    kept: 'Kept from your last visit. Type to replace it.',
+    kept: 'As last time. Type to change it.',
     noAnswer: 'No answer',
   },
   es: {
@@ -46,7 +46,7 @@ export const strings = defineStrings({
     pickOne: 'Elija entre las opciones.',
     emailInvalid: 'Escriba una dirección como ana@example.com.',
     phoneInvalid: 'Escriba el número completo, con + y el prefijo si es extranjero.',
-    kept: 'Guardado de su última visita. Escriba para cambiarlo.',
+    kept: 'Como la última vez. Puede cambiarlo.',
     noAnswer: 'Sin respuesta',
   },
   fr: {
@@ -70,7 +70,7 @@ export const strings = defineStrings({
     pickOne: 'Choisissez parmi les options.',
     emailInvalid: 'Saisissez une adresse comme ana@example.com.',
     phoneInvalid: 'Saisissez le numéro complet, avec + et l’indicatif s’il est étranger.',
-    kept: 'Conservé de votre dernière visite. Saisissez pour le remplacer.',
+    kept: 'Comme la dernière fois. Modifiable.',
     noAnswer: 'Pas de réponse',
   },
   de: {
@@ -94,7 +94,7 @@ export const strings = defineStrings({
     pickOne: 'Wählen Sie aus den Optionen.',
     emailInvalid: 'Geben Sie eine Adresse wie ana@example.com ein.',
     phoneInvalid: 'Geben Sie die ganze Nummer ein, aus dem Ausland mit + und Ländervorwahl.',
-    kept: 'Vom letzten Besuch übernommen. Zum Ersetzen tippen.',
+    kept: 'Wie zuletzt. Zum Ändern tippen.',
     noAnswer: 'Keine Angabe',
   },
   zh: {

@@ -39,7 +39,7 @@ export function useDetailsForm({ form, country, initial = {}, masks = NO_MASKS, 
     resolver: detailsResolver(form, check),
   });
   // A name that is typed and never picked would leave the host untold.
-  const [hostQuery, setHostQuery] = useState('');
+  const [searching, setSearching] = useState(false);
   const read = () => tidyDraft(form, getValues());
 
   const applying = useRef(false);
@@ -65,7 +65,7 @@ export function useDetailsForm({ form, country, initial = {}, masks = NO_MASKS, 
   };
   useWatch({ control });
   const [problem] = check(getValues());
-  const unpicked = hostQuery.trim() !== '' && !getValues('host');
+  const unpicked = searching && !getValues('host');
   const missing = problem ? describe(problem) : unpicked ? t('hostUnpicked') : null;
 
   return {
@@ -73,8 +73,8 @@ export function useDetailsForm({ form, country, initial = {}, masks = NO_MASKS, 
     masks,
     control,
     setFocus,
-    hostQuery,
-    setHostQuery,
+    searching,
+    setSearching,
     read,
     /** Names the first thing that is in the way. */
     missing,

@@ -6,7 +6,7 @@ import { Image } from 'react-native';
 import { useLanguage, useStrings } from '@/i18n';
 import { webOnly } from '@/platform/access';
 import { Video } from '@/platform/video';
-import { Checkbox, Divider, makeStyles, Notice, Stack, Text } from '@/ui';
+import { Checkbox, makeStyles, Notice, Stack, Text } from '@/ui';
 import { StepFooter } from '../step-footer';
 import { StepFrame } from '../step-frame';
 import type { Flow } from '../use-flow';
@@ -53,7 +53,6 @@ export function AgreementStep({ flow, agreement }: { flow: Flow; agreement: Agre
   const paragraphs = translated(agreement, 'body', language).split(/\n\s*\n/);
   const footer = (
     <StepFooter flow={flow}>
-      <Divider />
       <Checkbox
         label={t('agree')}
         value={isAnswered(state)}
@@ -64,15 +63,18 @@ export function AgreementStep({ flow, agreement }: { flow: Flow; agreement: Agre
   return (
     <StepFrame flow={flow} title={title} footer={footer}>
       {video && !videoFailed && (
-        <Video uri={video} label={t('video', { title })} onError={() => setVideoFailed(true)} />
+        <Video
+          uri={video}
+          label={t('video', { title })}
+          onProgress={ports.activity}
+          onError={() => setVideoFailed(true)}
+        />
       )}
       {videoFailed && <Notice tone="caution" message={t('videoFailed')} />}
       {/* It takes the focus, so that a keyboard can scroll it. */}
       <Stack gap="lg" {...webOnly({ role: 'article', tabIndex: 0, 'aria-label': title })}>
         {paragraphs.map((paragraph, index) => (
-          <Text key={index} {...webOnly({ dir: 'auto' })}>
-            {paragraph}
-          </Text>
+          <Text key={index}>{paragraph}</Text>
         ))}
       </Stack>
       {diagram && <Diagram uri={diagram} title={title} />}

@@ -45,15 +45,16 @@ export function DetailsStep({ flow, form }: { flow: Flow; form: Form }) {
         searchHosts={ports.searchHosts}
         focus={flow.preview ? undefined : focus}
         autofill={setup.channel === 'phone'}
-      />
-      {contactKinds(form.type).length > 0 && !atDesk && (
-        <Checkbox
-          label={t('remember')}
-          hint={t('rememberHint')}
-          value={visitor.remember}
-          onChange={(remember) => send({ kind: 'remember', remember })}
-        />
-      )}
+      >
+        {contactKinds(form.type).length > 0 && !atDesk && (
+          <Checkbox
+            label={t('remember')}
+            hint={t('rememberHint')}
+            value={visitor.remember}
+            onChange={(remember) => send({ kind: 'remember', remember })}
+          />
+        )}
+      </DetailsForm>
     </StepFrame>
   );
 }

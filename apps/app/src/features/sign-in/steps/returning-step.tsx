@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useStrings } from '@/i18n';
 import { Avatar, ChoiceRow, Divider, Heading, Stack, TextField } from '@/ui';
 import { strings as detailStrings } from '../details/strings';
+import { useIsolate } from '../isolate';
 import { useReveal } from '../reveal';
 import { Buttons, Waiting } from '../step-footer';
 import { StepFrame } from '../step-frame';
@@ -18,13 +19,14 @@ type MatchesProps = { matches: ReturningMatch[]; onAnswer: (match: ReturningMatc
 
 function Matches({ matches, onAnswer }: MatchesProps) {
   const t = useStrings(strings);
+  const isolate = useIsolate();
   const ref = useReveal(matches);
   const only = matches.length === 1 ? matches[0] : undefined;
   return (
     <View ref={ref} collapsable={false}>
       <Stack gap="md">
         <Heading level={2} align="center" live>
-          {only ? t('areYou', { name: matchLabel(only, matches) }) : t('whichAreYou')}
+          {only ? t('areYou', { name: isolate(matchLabel(only, matches)) }) : t('whichAreYou')}
         </Heading>
         {only ? (
           <Buttons
@@ -38,7 +40,6 @@ function Matches({ matches, onAnswer }: MatchesProps) {
               <ChoiceRow
                 key={match.token}
                 label={matchLabel(match, matches)}
-                aria-label={matchLabel(match, matches)}
                 leading={<Avatar name={match.name} />}
                 onPress={() => onAnswer(match)}
               />

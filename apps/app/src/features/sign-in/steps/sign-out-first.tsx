@@ -2,6 +2,7 @@ import { shortName } from '@visitor-sign/core/names';
 import { useRef, useState } from 'react';
 import { useStrings } from '@/i18n';
 import { Ornament } from '@/ui';
+import { useIsolate } from '../isolate';
 import { Buttons, Failure } from '../step-footer';
 import { StepFrame } from '../step-frame';
 import type { Flow } from '../use-flow';
@@ -10,6 +11,7 @@ import { strings } from './strings';
 export function SignOutFirst({ flow, visitId }: { flow: Flow; visitId: string }) {
   const t = useStrings(strings);
   const { state, send, ports } = flow;
+  const isolate = useIsolate();
   const started = useRef(false);
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<Flow['failure']>(null);
@@ -29,8 +31,9 @@ export function SignOutFirst({ flow, visitId }: { flow: Flow; visitId: string })
   return (
     <StepFrame
       flow={flow}
+      centered
       title={t('signOutFirst')}
-      intro={t('stillSignedIn', { name: shortName(state.visitor.draft.person.name) })}
+      intro={t('stillSignedIn', { name: isolate(shortName(state.visitor.draft.person.name)) })}
     >
       <Ornament />
       {failure && <Failure error={failure.error} ports={ports} />}

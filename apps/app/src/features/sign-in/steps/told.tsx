@@ -15,6 +15,7 @@ export function Told({ flow, result }: { flow: Flow; result: SignInResult }) {
   return (
     <StepFrame
       flow={flow}
+      centered
       title={t(denied ? 'denied' : 'held')}
       intro={result.message ?? (denied ? common('askReception') : undefined)}
     >

@@ -10,7 +10,7 @@ export function TypeStep({ flow }: { flow: Flow }) {
   const { language } = useLanguage();
   const { setup, form } = flow.state;
   return (
-    <StepFrame flow={flow} title={t('typeTitle')}>
+    <StepFrame flow={flow} centered title={t('typeTitle')}>
       {setup.forms.length === 0 ? (
         <EmptyState title={t('noTypes')} message={t('askReception')} />
       ) : (
