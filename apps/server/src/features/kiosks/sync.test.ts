@@ -106,7 +106,7 @@ test('whichever kiosk syncs when, and however often, the visits come out the sam
     fc.asyncProperty(fc.array(move, { minLength: 3, maxLength: 9 }), async (moves) => {
       assert.deepEqual(await play(moves, [2, 1, 2, 0, 1]), await play(moves, [0, 1, 2]));
     }),
-    { seed: 11, numRuns: 25 },
+    { seed: 11, numRuns: 40 },
   );
 });
 

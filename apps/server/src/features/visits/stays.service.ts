@@ -72,9 +72,12 @@ async function settle(
   const { subjectId, buildingId } = drafts[0].after;
   if (!subjectId) return drafts.map((draft) => ({ ...draft, others: [] }));
 
-  const stored = options.alone
-    ? []
-    : await listRecentOfSubject(tx.sql, subjectId, buildingId, options.since - MAY_STILL_BE_INSIDE);
+  // Far enough back to hold every stay that the write can change, each with all of its sign-ins.
+  const reach = Math.min(
+    options.since - MAY_STILL_BE_INSIDE,
+    drafts[0].before?.outAt ?? Number.POSITIVE_INFINITY,
+  );
+  const stored = options.alone ? [] : await listRecentOfSubject(tx.sql, subjectId, buildingId, reach);
   const byId = new Map<string, Draft>(stored.map((visit) => [visit.id, { before: visit, after: visit }]));
   for (const draft of drafts) byId.set(draft.after.id, draft);
   const { denied = [], counted = [] } = Object.groupBy(byId.values(), ({ after }) =>
