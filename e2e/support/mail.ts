@@ -10,10 +10,13 @@ type Wanted = { to?: string; subject?: RegExp; text?: RegExp };
 /** A real SMTP server on loopback that keeps what it is sent. */
 export class Mailbox implements AsyncDisposable {
   readonly messages: Received[] = [];
+  /** Addresses that are turned down with a 550. */
+  readonly unknown = new Set<string>();
   readonly #smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo: ({ address }, _, done) => done(this.unknown.has(address) ? new Error('No such user') : null),
     onData: (stream, { envelope }, done) => {
       const recipients = envelope.rcptTo.map(({ address }) => address);
       simpleParser(stream).then((mail) => {
