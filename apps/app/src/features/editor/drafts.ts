@@ -15,6 +15,10 @@ export const useDraftKey = (name: string): string => `${useSession().me.user.id}
 
 export const hasDraft = (key: string): boolean => drafts.has(key);
 
+/** What follows `prefix` in the key of each draft that starts with it. */
+export const draftsUnder = (prefix: string): string[] =>
+  [...drafts.keys()].filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+
 export const readDraft = <Values>(key: string) => drafts.get(key) as Draft<Values> | undefined;
 
 export function keepDraft(key: string, draft: Draft<unknown>): void {

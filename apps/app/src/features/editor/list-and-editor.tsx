@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Loaded, type Resources, useList, useUrlParams } from '@/features/console';
 import { useStrings } from '@/i18n';
@@ -13,7 +13,7 @@ import {
   TextField,
   useTheme,
 } from '@/ui';
-import { useDraftKey } from './drafts';
+import { draftsUnder, useDraftKey } from './drafts';
 import { OpenedRecord } from './opened-record';
 import { type ListColumn, RecordTable, searchItems } from './record-table';
 import type { Editable, Slot } from './slot';
@@ -56,8 +56,16 @@ export function ListAndEditor<R extends Editable>(props: ListAndEditorProps<R>) 
   const whole = useList(resource, buildingId ? { buildingId } : {}, { enabled: !paged });
   const pages = usePages(resource, search, paged);
   const query = paged ? pages : whole;
-  const draftKey = useDraftKey(`${resource}/${id === NEW ? `${NEW}/${buildingId ?? ''}` : id}`);
+  const prefix = useDraftKey(`${resource}/${buildingId ?? ''}/`);
+  const draftKey = prefix + id;
   const { leave, question } = useDiscardQuestion(draftKey);
+
+  // Coming back to the page reopens what was left unsaved on it.
+  const resume = useEffectEvent((under: string) => {
+    const [left] = draftsUnder(under);
+    if (left && !id) setParams({ id: left });
+  });
+  useEffect(() => resume(prefix), [prefix]);
 
   const open = (next: string | null) => {
     if (next !== id) leave(() => setParams({ id: next }));

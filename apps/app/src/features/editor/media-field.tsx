@@ -8,6 +8,8 @@ import { pickFile } from '@/platform/file-picker';
 import { Button, Field, Icon, makeStyles, Row } from '@/ui';
 import { strings } from './strings';
 
+const VIDEO_FILE = /\.(mp4|webm)$/;
+
 interface MediaFieldProps {
   label: string;
   kind: 'image' | 'video';
@@ -34,7 +36,10 @@ export function MediaField({ label, kind, hint, error, value, onChange }: MediaF
       if (file.size > MEDIA_LIMITS[kind]) return setRefusal(t('tooLarge', { file: file.name, megabytes }));
       setRefusal(undefined);
       setBusy(true);
-      onChange((await api.upload<Media>(`${accountPath}/media`, file)).url);
+      const { url } = await api.upload<Media>(`${accountPath}/media`, file);
+      // The server takes pictures and videos alike, and names each by what it really is.
+      if (VIDEO_FILE.test(url) === (kind === 'video')) onChange(url);
+      else setRefusal(t(kind === 'video' ? 'notVideo' : 'notImage', { file: file.name }));
     } catch (failure) {
       setRefusal(errorMessage(failure));
     } finally {

@@ -26,7 +26,7 @@ export function useDialogSlot<R extends Editable>(
   onSaved?: (record: Resources[R]) => void,
 ) {
   const [opened, setOpened] = useState<{ record: Resources[R] | null }>();
-  const draftKey = useDraftKey(`${resource}/${opened?.record?.id ?? `new/${scope}`}`);
+  const draftKey = useDraftKey(`dialog/${resource}/${scope}/${opened?.record?.id}`);
   const { leave, question } = useDiscardQuestion(draftKey);
   const close = () => setOpened(undefined);
   const slot: Slot<R> | undefined = opened && {

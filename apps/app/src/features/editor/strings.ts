@@ -37,5 +37,7 @@ export const strings = defineEnglish({
   actionOn: '{action} {name}',
   imageRules: 'PNG, JPEG, WebP or SVG, up to {megabytes} MB.',
   videoRules: 'MP4 or WebM, up to {megabytes} MB.',
+  notImage: '{file} is a video. Choose a picture.',
+  notVideo: '{file} is a picture. Choose a video.',
   tooLarge: '{file} is larger than {megabytes} MB. Choose a smaller file.',
 });

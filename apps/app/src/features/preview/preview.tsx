@@ -1,7 +1,9 @@
 import type { Branding } from '@visitor-sign/core/branding';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { useAccountQuery } from '@/features/console';
+import { brandOf } from '@/features/welcome';
 import { type Language, LanguageProvider, languageNames, languages, useStrings } from '@/i18n';
 import { Heading, makeStyles, Row, Select, Stack, Text, ThemeProvider } from '@/ui';
 import { strings } from './strings';
@@ -52,8 +54,8 @@ export function VisitorFrame({ language, tall, children }: VisitorFrameProps) {
   return (
     <View style={[styles.frame, tall && styles.tall]}>
       <LanguageProvider language={language}>
-        <ThemeProvider density="visitor" compact brand={{ brand: branding?.primaryColor }}>
-          {children}
+        <ThemeProvider density="visitor" compact brand={branding && brandOf(branding)}>
+          <SafeAreaInsetsContext value={null}>{children}</SafeAreaInsetsContext>
         </ThemeProvider>
       </LanguageProvider>
     </View>

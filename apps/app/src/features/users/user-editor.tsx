@@ -5,6 +5,7 @@ import { useStrings } from '@/i18n';
 import { Stack } from '@/ui';
 import { FormCheckbox, FormCheckboxGroup, FormRadioGroup, FormTextField } from '@/ui/form';
 import { strings } from './strings';
+import { UserPassSection } from './user-pass';
 import { blankUser, userSchema, valuesOfUser } from './user-values';
 
 export function UserEditor({ slot }: { slot: Slot<'users'> }) {
@@ -109,6 +110,7 @@ export function UserEditor({ slot }: { slot: Slot<'users'> }) {
           </Stack>
         </Columns>
       </Section>
+      {user && <UserPassSection user={user} />}
     </RecordEditor>
   );
 }

@@ -1,0 +1,1 @@
+export { BrandingScreen } from './branding-screen';

@@ -1,0 +1,42 @@
+import { defineEnglish } from '@/i18n';
+
+export const strings = defineEnglish({
+  title: 'Branding',
+  subtitle: 'How Welcome and the visitor’s steps look, on every kiosk.',
+  saved: 'Saved the branding',
+  undo: 'Undo changes',
+  welcomeText: 'Welcome text',
+  welcomeExample: 'Welcome',
+  pictures: 'Pictures',
+  logo: 'Logo',
+  logoHint: 'It stands on the brand colour, so a transparent one works best.',
+  background: 'Background',
+  backgroundHint: 'Tinted with the brand colour, to keep the text readable.',
+
+  colours: 'Colours',
+  primaryColor: 'Brand colour',
+  textColor: 'Greeting colour',
+  colourHint: 'Such as #12382B. Leave empty for the standard look.',
+  swatches: '{label} swatches',
+  primaryAdjusted:
+    'Welcome uses this colour as it is. Buttons on the other screens use {shade}, so that they stay readable.',
+  textAdjusted: 'Hard to read on the brand colour, so the greeting uses {shade}.',
+  forest: 'Forest',
+  teal: 'Teal',
+  navy: 'Navy',
+  cobalt: 'Cobalt',
+  plum: 'Plum',
+  burgundy: 'Burgundy',
+  rust: 'Rust',
+  charcoal: 'Charcoal',
+  white: 'White',
+  cream: 'Cream',
+  gold: 'Gold',
+  sky: 'Sky',
+  black: 'Black',
+
+  orientation: 'Orientation',
+  landscape: 'Landscape',
+  portrait: 'Portrait',
+  previewOf: 'Welcome as a tablet shows it',
+});
