@@ -1,8 +1,9 @@
-import { QueryClientProvider } from '@tanstack/react-query';
+import { type QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { cleanup, configure, render } from '@testing-library/react-native';
 import type { Me } from '@visitor-sign/core/accounts';
 import { hasRole, type Role } from '@visitor-sign/core/users';
-import { Slot } from 'expo-router';
-import { renderRouter } from 'expo-router/testing-library';
+import { ExpoRoot, Slot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
 import type { ReactElement } from 'react';
 import { createClient } from '@/api';
 import { LiveProvider } from '@/features/console';
@@ -13,6 +14,16 @@ import { SERVER } from './server';
 
 /** Where the test account's routes are, for msw's handlers. */
 export const ACCOUNT = `${SERVER}/accounts/acc`;
+
+configure({ asyncUtilTimeout: 15_000 });
+
+const clients: QueryClient[] = [];
+
+// A cache's timers would keep Jest from ending.
+afterEach(async () => {
+  await cleanup();
+  for (const client of clients.splice(0)) client.clear();
+});
 
 const createdAt = '2027-01-01T09:00:00.000Z';
 
@@ -49,7 +60,7 @@ export async function renderInConsole(
     expire: jest.fn(),
   };
   const client = createQueryClient();
-  // No timer may outlive a test.
+  clients.push(client);
   const { queries, mutations } = client.getDefaultOptions();
   client.setDefaultOptions({
     queries: { ...queries, retry: false, gcTime: Number.POSITIVE_INFINITY },
@@ -66,8 +77,8 @@ export async function renderInConsole(
       </QueryClientProvider>
     </UiRoot>
   );
-  const view = await renderRouter({ _layout: Layout, index: () => element }, { initialUrl: url });
-  // The router's helper turns on fake timers, under which msw never answers.
-  jest.useRealTimers();
-  return view;
+  // Not `renderRouter`, which turns on fake timers, under which msw never answers.
+  return render(
+    <ExpoRoot context={getMockContext({ _layout: Layout, index: () => element })} location={url} />,
+  );
 }

@@ -1,0 +1,79 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { HttpResponse, http } from 'msw';
+import { getServerAddress, setServerAddress } from '@/api';
+import { secrets } from '@/platform/secrets';
+import { renderUi, SERVER, server } from '@/testing';
+import { meAs } from '@/testing/console';
+import { Text } from '@/ui';
+import { SessionGate, useSession } from '.';
+import { useSessionStore } from './session-store';
+
+const session = { token: 'signed', accountId: 'acc' };
+const refuse = (status: number, code: string, headers = {}) =>
+  HttpResponse.json({ code, message: code }, { status, headers });
+
+const Inside = () => <Text>Hello {useSession().me.user.name}</Text>;
+const open = () =>
+  renderUi(
+    <SessionGate>
+      <Inside />
+    </SessionGate>,
+  );
+
+async function signIn() {
+  await fireEvent.changeText(await screen.findByLabelText('Server address'), `${SERVER}/`);
+  await fireEvent.changeText(screen.getByLabelText('E-mail'), 'robin@example.com');
+  await fireEvent.changeText(screen.getByLabelText('Password'), 'correct horse');
+  await fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+}
+
+beforeEach(() => useSessionStore.setState({ session: undefined, expired: false }));
+
+test('signing in keeps the address and the token on the device', async () => {
+  setServerAddress('');
+  server.use(
+    http.post(`${SERVER}/auth/login`, () => HttpResponse.json(session)),
+    http.get(`${SERVER}/me`, ({ request }) =>
+      request.headers.get('authorization') === 'Bearer signed'
+        ? HttpResponse.json(meAs('admin'))
+        : refuse(401, 'unauthorised'),
+    ),
+  );
+  await open();
+  await signIn();
+  await screen.findByText('Hello Robin Reyes');
+  expect(getServerAddress()).toBe(SERVER);
+  expect(JSON.parse((await secrets.get('staff-session'))!)).toEqual(session);
+});
+
+test.each([
+  ["Can't reach sign-in", () => HttpResponse.error()],
+  ["Can't reach sign-in", () => new HttpResponse('Bad gateway', { status: 502 })],
+  ['Wrong e-mail or password', () => refuse(401, 'wrong_credentials')],
+  ['Try again in 5 minutes.', () => refuse(429, 'rate_limited', { 'retry-after': '290' })],
+])('a failure says "%s" and keeps what was typed', async (message, answer) => {
+  setServerAddress('');
+  server.use(http.post(`${SERVER}/auth/login`, answer));
+  await open();
+  await signIn();
+  await screen.findByText(message);
+  expect(screen.getByDisplayValue('robin@example.com')).toBeTruthy();
+  expect(getServerAddress()).toBe('');
+});
+
+test('a stored session that the server no longer takes leads back to the form, and is forgotten', async () => {
+  await secrets.set('staff-session', JSON.stringify(session));
+  server.use(http.get(`${SERVER}/me`, () => refuse(401, 'unauthorised')));
+  await open();
+  await screen.findByText(/Your session has ended/);
+  expect(await secrets.get('staff-session')).toBeNull();
+});
+
+test('a stored session survives a server that is down', async () => {
+  await secrets.set('staff-session', JSON.stringify(session));
+  await open();
+  await screen.findByText("Can't reach sign-in");
+  server.use(http.get(`${SERVER}/me`, () => HttpResponse.json(meAs('admin'))));
+  await fireEvent.press(screen.getByRole('button', { name: /again/i }));
+  await screen.findByText('Hello Robin Reyes');
+});
