@@ -2,17 +2,7 @@ import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Loaded, type Resources, useList, useUrlParams } from '@/features/console';
 import { useStrings } from '@/i18n';
-import {
-  Button,
-  EmptyState,
-  IconButton,
-  type IconName,
-  makeStyles,
-  Row,
-  Stack,
-  TextField,
-  useTheme,
-} from '@/ui';
+import { Button, EmptyState, type IconName, makeStyles, Row, Stack, TextField, useTheme } from '@/ui';
 import { draftsUnder, useDraftKey } from './drafts';
 import { OpenedRecord } from './opened-record';
 import { type ListColumn, RecordTable, searchItems } from './record-table';
@@ -135,13 +125,17 @@ export function ListAndEditor<R extends Editable>(props: ListAndEditorProps<R>) 
                 <TextField
                   kind="search"
                   label={words('search')}
-                  placeholder={words('search')}
+                  placeholder={narrow ? t('search') : words('search')}
                   hideLabel
                   value={search}
                   onChange={find}
                 />
               </View>
-              {narrow ? <IconButton {...add} tone="brand" /> : <Button {...add} />}
+              <Button
+                {...add}
+                {...(narrow && { label: t('add'), spokenLabel: add.label, small: true })}
+                variant={id ? 'secondary' : 'primary'}
+              />
             </Row>
           )}
           <Loaded query={query}>{list}</Loaded>

@@ -1,9 +1,11 @@
 import { defineEnglish } from '@/i18n';
 
 export const strings = defineEnglish({
+  add: 'Add',
+  search: 'Search',
   save: 'Save',
   cancel: 'Cancel',
-  saved: 'Saved {name}',
+  saved: 'Saved “{name}”',
   unsaved: 'Unsaved changes',
   undo: 'Undo changes',
   invalid: 'Not saved yet. Correct what is marked above.',
@@ -16,8 +18,8 @@ export const strings = defineEnglish({
   close: 'Close editor',
   back: 'Back to the list',
   delete: 'Delete',
-  removeTitle: '{action} {name}?',
-  removed: 'Removed {name}',
+  removeTitle: '{action} “{name}”?',
+  removed: 'Removed “{name}”',
   noMatchTitle: 'Nothing matches “{search}”',
   noMatchMessage: 'Check the spelling, or try fewer letters.',
   clearSearch: 'Clear search',

@@ -12,6 +12,7 @@ import {
   checkOnlyAfter,
   type FieldValues,
   fieldSchema,
+  screens,
   valuesOfField,
 } from './field-values';
 import { OptionsEditor } from './options-editor';
@@ -26,7 +27,7 @@ export function FieldEditor({ slot }: { slot: Slot<'fields'> }) {
     nameOf: (field) => field.label,
   });
   const { values } = editor;
-  const { control, formState, trigger } = editor.form;
+  const { control, formState, setValue, trigger } = editor.form;
   const kind = useController({ control, name: 'kind' }).field;
   const options = useController({ control, name: 'options' }).field;
   const checkOnly = useController({ control, name: 'checkOnly' }).field;
@@ -34,7 +35,10 @@ export function FieldEditor({ slot }: { slot: Slot<'fields'> }) {
   const [holds, denies] = [canDo(values, 'hold'), canDo(values, 'deny')];
 
   const change = (part: Partial<Pick<FieldValues, 'kind' | 'options'>>) => {
-    checkOnly.onChange(checkOnlyAfter(values, { ...values, ...part }));
+    const after = { ...values, ...part };
+    checkOnly.onChange(checkOnlyAfter(values, after));
+    // A question that can be skipped screens nobody.
+    if (screens(after) && !screens(values)) setValue('required', true);
     if (part.kind) kind.onChange(part.kind);
     if (part.options) options.onChange(part.options);
     // Options are also checked as rules, whose errors no input of its own would clear.
@@ -74,7 +78,7 @@ export function FieldEditor({ slot }: { slot: Slot<'fields'> }) {
         </Section>
       )}
       <Section title={t('privacy')}>
-        {holds || denies ? (
+        {screens(values) ? (
           <Switch
             label={t('askEveryVisit')}
             hint={t('askEveryVisitForced')}

@@ -66,6 +66,8 @@ export const offeredOptions = ({ kind, options }: Choices): OptionValues[] => (i
 export const canDo = (values: Choices, action: 'hold' | 'deny'): boolean =>
   offeredOptions(values).some((option) => option.action === action);
 
+export const screens = (values: Choices): boolean => canDo(values, 'hold') || canDo(values, 'deny');
+
 /** Check-only comes on with the first denial and goes off with the last. A hold rules it out. */
 export function checkOnlyAfter(before: FieldValues, after: Choices): boolean {
   if (canDo(after, 'hold')) return false;
