@@ -13,6 +13,10 @@ export function connectSqlite(file: string, { readonly }: { readonly: boolean })
     // The driver's default for a WAL file is NORMAL, which can lose commits in a power cut.
     connection.pragma('synchronous = FULL');
     connection.pragma('foreign_keys = ON');
+    // Each job's savepoint would otherwise copy the pages that it changes into a temporary file.
+    connection.pragma('temp_store = MEMORY');
+    // A longer log lets one checkpoint write a busy page once for many commits.
+    connection.pragma('wal_autocheckpoint = 4000');
   }
   const statements = new LRUCache<string, Statement>({
     max: 500,

@@ -1,5 +1,6 @@
 import { createHmac } from 'node:crypto';
 import { createSigner, createVerifier } from 'fast-jwt';
+import { LRUCache } from 'lru-cache';
 
 export interface Claims {
   sub: string;
@@ -19,12 +20,13 @@ export function createTokens(secret: string, now: () => number): Tokens {
   const sign = createSigner({ key: secret, algorithm: 'HS256', noTimestamp: true });
   // Expiry is judged below, by the server's clock.
   const verify = createVerifier({ key: secret, algorithms: ['HS256'], ignoreExpiration: true });
+  const verified = new LRUCache<string, Claims>({ max: 5000, memoMethod: (token) => verify(token) });
   return {
     sign: (purpose, claims, lifetimeMs) =>
       sign({ ...claims, aud: purpose, ...(lifetimeMs && { exp: Math.floor((now() + lifetimeMs) / 1000) }) }),
     verify(purpose, token) {
       try {
-        const claims: Claims = verify(token);
+        const claims = verified.memo(token);
         const expired = claims.exp !== undefined && Number(claims.exp) * 1000 <= now();
         return claims.aud === purpose && !expired ? claims : null;
       } catch {

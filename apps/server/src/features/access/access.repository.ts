@@ -1,4 +1,6 @@
-import type { Sql } from '../../db/tables.ts';
+import type { ExpressionBuilder } from 'kysely';
+import { prepared } from '../../db/prepared.ts';
+import type { Tables } from '../../db/tables.ts';
 
 export interface AccountRow {
   id: string;
@@ -16,21 +18,27 @@ declare module '../../db/tables.ts' {
   }
 }
 
-export function findUserAccess(sql: Sql, userId: string) {
-  return sql
-    .selectFrom('users')
-    .innerJoin('accounts', 'accounts.id', 'users.accountId')
-    .select(['users.name', 'accountId', 'role', 'buildingIds', 'tokenVersion', 'configVersion'])
-    .where('users.id', '=', userId)
-    .where('archivedAt', 'is', null)
-    .executeTakeFirst();
-}
+/** As a join, SQLite would plan the query again on every call, at five times the cost. */
+const configVersion = (eb: ExpressionBuilder<Tables, 'users' | 'kiosks'>) =>
+  eb
+    .selectFrom('accounts')
+    .select('configVersion')
+    .whereRef('accounts.id', '=', 'accountId')
+    .$asScalar()
+    .$notNull()
+    .as('configVersion');
 
-export function findKioskAccess(sql: Sql, kioskId: string) {
-  return sql
+export const findUserAccess = prepared((sql, { id }: { id: string }) =>
+  sql
+    .selectFrom('users')
+    .select(['name', 'accountId', 'role', 'buildingIds', 'tokenVersion', configVersion])
+    .where('id', '=', id)
+    .where('archivedAt', 'is', null),
+);
+
+export const findKioskAccess = prepared((sql, { id }: { id: string }) =>
+  sql
     .selectFrom('kiosks')
-    .innerJoin('accounts', 'accounts.id', 'kiosks.accountId')
-    .select(['label', 'accountId', 'buildingId', 'entryPointId', 'revokedAt', 'configVersion'])
-    .where('kiosks.id', '=', kioskId)
-    .executeTakeFirst();
-}
+    .select(['label', 'accountId', 'buildingId', 'entryPointId', 'revokedAt', configVersion])
+    .where('id', '=', id),
+);

@@ -47,13 +47,13 @@ export async function identify(ctx: Context, token: string): Promise<Caller> {
   if (!claims) throw unauthorised();
   const id = claims.sub;
   if (claims.kind === 'kiosk') {
-    const kiosk = await findKioskAccess(ctx.db.read, id);
+    const [kiosk] = await findKioskAccess(ctx.db.read, { id });
     if (!kiosk) throw unauthorised();
     const { revokedAt, label, ...place } = kiosk;
     if (revokedAt !== null) throw new HttpError(401, 'kiosk_revoked', 'This kiosk has been revoked');
     return { kind: 'kiosk', id, name: label, ...place };
   }
-  const user = await findUserAccess(ctx.db.read, id);
+  const [user] = await findUserAccess(ctx.db.read, { id });
   if (!user || user.tokenVersion !== claims.tokenVersion) throw unauthorised();
   const { name, accountId, role, configVersion } = user;
   return {

@@ -7,6 +7,7 @@ import type {
 import { toIso } from '@visitor-sign/core/time';
 import { sql as raw } from 'kysely';
 import { fetchPage } from '../../db/paging.ts';
+import { prepared } from '../../db/prepared.ts';
 import type { Sql } from '../../db/tables.ts';
 
 /** A message to be sent. Its text is written when it is sent, so none is stored. */
@@ -50,9 +51,9 @@ export function toNotification(row: NotificationRow): Notification {
 /** A literal, so that the partial index applies. */
 const QUEUED = raw.lit('queued' as const);
 
-export async function insertNotifications(sql: Sql, rows: NotificationRow[]): Promise<void> {
-  if (rows.length > 0) await sql.insertInto('notifications').values(rows).execute();
-}
+export const insertNotification = prepared((sql, row: NotificationRow) =>
+  sql.insertInto('notifications').values(row),
+);
 
 export function listDue(
   sql: Sql,

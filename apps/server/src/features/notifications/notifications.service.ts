@@ -62,7 +62,7 @@ export async function queueMessages(
       updatedAt: now,
     }),
   );
-  await repository.insertNotifications(tx.sql, rows);
+  for (const row of rows) await repository.insertNotification(tx.sql, row);
   wakeWorkers(ctx, tx, rows);
 }
 

@@ -1,4 +1,5 @@
 import type { Answers, PersonDetails } from '@visitor-sign/core/forms';
+import { prepared } from '../../db/prepared.ts';
 import { type Bit, bit, type Sql } from '../../db/tables.ts';
 
 /** A contact plus a name. E-mail and phone are normalised. */
@@ -40,23 +41,24 @@ const toRow = (person: Person): PersonRow => ({
   agreementVersions: JSON.stringify(person.agreementVersions),
 });
 
+const selectBy = (column: 'id' | 'email' | 'phone') =>
+  prepared((sql, { accountId, value }: { accountId: string; value: string }) =>
+    sql.selectFrom('people').selectAll().where(column, '=', value).where('accountId', '=', accountId),
+  );
+const select = { id: selectBy('id'), email: selectBy('email'), phone: selectBy('phone') };
+const insert = prepared((sql, row: PersonRow) => sql.insertInto('people').values(row));
+
 export async function findPeople(
   sql: Sql,
   accountId: string,
-  by: 'id' | 'email' | 'phone',
+  by: keyof typeof select,
   value: string,
 ): Promise<Person[]> {
-  const rows = await sql
-    .selectFrom('people')
-    .selectAll()
-    .where(by, '=', value)
-    .where('accountId', '=', accountId)
-    .execute();
-  return rows.map(toPerson);
+  return (await select[by](sql, { accountId, value })).map(toPerson);
 }
 
 export async function insertPerson(sql: Sql, person: Person): Promise<void> {
-  await sql.insertInto('people').values(toRow(person)).execute();
+  await insert(sql, toRow(person));
 }
 
 export async function updatePerson(sql: Sql, person: Person): Promise<void> {

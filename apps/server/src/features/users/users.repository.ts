@@ -3,6 +3,7 @@ import type { Role, User, UserQuery } from '@visitor-sign/core/users';
 import { type ExpressionBuilder, expressionBuilder } from 'kysely';
 import { matchesSearch } from '../../db/name-search.ts';
 import { fetchPage } from '../../db/paging.ts';
+import { prepared } from '../../db/prepared.ts';
 import type { Sql, Tables } from '../../db/tables.ts';
 
 export interface UserRow {
@@ -65,15 +66,15 @@ export function findUser(sql: Sql, accountId: string, id: string): Promise<UserR
   return activeUsers(sql, accountId).selectAll().where('id', '=', id).executeTakeFirst();
 }
 
+const selectByIds = prepared(
+  (sql, { accountId, ids }: { accountId: string; ids: readonly string[] }) =>
+    sql.selectFrom('users').selectAll().where('id', 'in', ids).where('accountId', '=', accountId),
+  ({ ids }) => ids.length,
+);
+
 /** Archived users too, for a record that still names one. */
 export async function findUsersEver(sql: Sql, accountId: string, ids: readonly string[]): Promise<UserRow[]> {
-  if (ids.length === 0) return [];
-  return sql
-    .selectFrom('users')
-    .selectAll()
-    .where('id', 'in', ids)
-    .where('accountId', '=', accountId)
-    .execute();
+  return ids.length === 0 ? [] : selectByIds(sql, { accountId, ids });
 }
 
 /** In every account, since one address may belong to several. */

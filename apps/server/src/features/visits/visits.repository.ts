@@ -3,6 +3,7 @@ import type { VisitQuery } from '@visitor-sign/core/visits';
 import { sql as raw } from 'kysely';
 import { matchesSearch, searchText } from '../../db/name-search.ts';
 import { fetchPage } from '../../db/paging.ts';
+import { prepared } from '../../db/prepared.ts';
 import { type Bit, bit, type Sql } from '../../db/tables.ts';
 import type { StoredVisit } from './visits.model.ts';
 
@@ -41,9 +42,15 @@ const toRow = (visit: StoredVisit): VisitRow => ({
 const visits = (sql: Sql) => sql.selectFrom('visits').selectAll();
 const all = async (query: { execute(): Promise<VisitRow[]> }) => (await query.execute()).map(fromRow);
 
+const selectById = prepared((sql, { id }: { id: string }) => visits(sql).where('id', '=', id));
+const insert = prepared((sql, row: VisitRow) => sql.insertInto('visits').values(row));
+const update = prepared((sql, { id, ...row }: VisitRow) =>
+  sql.updateTable('visits').set(row).where('id', '=', id),
+);
+
 /** In any account, since ids made by clients share one space. */
 export async function findVisitAnywhere(sql: Sql, id: string): Promise<StoredVisit | undefined> {
-  return (await all(visits(sql).where('id', '=', id)))[0];
+  return (await selectById(sql, { id })).map(fromRow)[0];
 }
 
 export async function findVisit(sql: Sql, accountId: string, id: string): Promise<StoredVisit | undefined> {
@@ -125,9 +132,9 @@ export function pageVisits<Item>(
 }
 
 export async function insertVisit(sql: Sql, visit: StoredVisit): Promise<void> {
-  await sql.insertInto('visits').values(toRow(visit)).execute();
+  await insert(sql, toRow(visit));
 }
 
 export async function updateVisit(sql: Sql, visit: StoredVisit): Promise<void> {
-  await sql.updateTable('visits').set(toRow(visit)).where('id', '=', visit.id).execute();
+  await update(sql, toRow(visit));
 }

@@ -3,6 +3,7 @@ import { toIso } from '@visitor-sign/core/time';
 import { type WatchEntry, watchHash, watchKeys } from '@visitor-sign/core/watchlist';
 import { matchesSearch, searchText } from '../../db/name-search.ts';
 import { fetchPage } from '../../db/paging.ts';
+import { prepared } from '../../db/prepared.ts';
 import type { Sql } from '../../db/tables.ts';
 
 type WatchRow = Omit<WatchEntry, 'notifyUserIds' | 'createdAt'> & {
@@ -39,19 +40,23 @@ export function pageWatchEntries(sql: Sql, accountId: string, query: PageQuery &
   return fetchPage(entries, { by: { search: 'string', id: 'string' }, direction: 'asc' }, query, toEntry);
 }
 
+const selectHits = prepared(
+  (sql, { accountId, keys }: { accountId: string; keys: string[] }) =>
+    sql
+      .selectFrom('watch_keys')
+      .select('entryId')
+      .where('accountId', '=', accountId)
+      .where('key', 'in', keys),
+  ({ keys }) => keys.length,
+);
+
 export async function matchWatchlist(
   sql: Sql,
   accountId: string,
   visitor: { name: string; email: string | null },
 ): Promise<WatchEntry[]> {
   const keys = watchKeys(visitor);
-  if (keys.length === 0) return [];
-  const hits = await sql
-    .selectFrom('watch_keys')
-    .select('entryId')
-    .where('accountId', '=', accountId)
-    .where('key', 'in', keys)
-    .execute();
+  const hits = keys.length === 0 ? [] : await selectHits(sql, { accountId, keys });
   return findWatchEntries(
     sql,
     accountId,

@@ -1,0 +1,56 @@
+import type { Compilable, CompiledQuery } from 'kysely';
+import type { Sql } from './tables.ts';
+
+interface Template<Row> {
+  query: CompiledQuery<Row>;
+  /** For each of the query's parameters, how to get it from a call's values. */
+  slots: ((values: Values) => unknown)[];
+}
+
+type Values = Record<string, unknown>;
+
+/** No stored text holds a control character, so a stand-in cannot be mistaken for a constant. */
+const STAND_IN = '\0';
+
+function compile<Params, Row>(build: (params: Params) => Compilable<Row>, sample: Values): Template<Row> {
+  const getters = new Map<unknown, Template<Row>['slots'][number]>();
+  function standIn(get: (values: Values) => unknown): string {
+    const name = `${STAND_IN}${getters.size}`;
+    getters.set(name, get);
+    return name;
+  }
+  const standIns = Object.entries(sample).map(([key, value]) => [
+    key,
+    Array.isArray(value)
+      ? value.map((_, index) => standIn((values) => (values[key] as unknown[])[index]))
+      : standIn((values) => values[key]),
+  ]);
+  const query = build(Object.fromEntries(standIns)).compile();
+  return { query, slots: query.parameters.map((parameter) => getters.get(parameter) ?? (() => parameter)) };
+}
+
+/**
+ * For the queries that every sign-in makes, where building the SQL costs as much as running it. It is built
+ * once, from stand-ins, so `build` must only pass its parameters on, and every call must give the same keys.
+ * `listLength` is needed if one of them is a list.
+ */
+export function prepared<Params extends object, Row>(
+  build: (sql: Sql, params: Params) => Compilable<Row>,
+  listLength?: (params: Params) => number,
+): (sql: Sql, params: Params) => Promise<Row[]> {
+  const byDialect = new Map<unknown, Template<Row>[]>();
+  return async (sql, params) => {
+    const values = params as Values;
+    const dialect = sql.getExecutor().adapter.constructor;
+    const templates = byDialect.get(dialect) ?? [];
+    const length = listLength?.(params) ?? 0;
+    let template = templates[length];
+    if (!template) {
+      template = compile((standIns: Params) => build(sql, standIns), values);
+      templates[length] = template;
+      byDialect.set(dialect, templates);
+    }
+    const parameters = template.slots.map((get) => get(values));
+    return (await sql.executeQuery<Row>({ ...template.query, parameters })).rows;
+  };
+}
