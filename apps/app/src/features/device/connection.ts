@@ -1,0 +1,109 @@
+import type { KioskConfig, Presence, StaffMember } from '@visitor-sign/core/kiosks';
+import type { LiveEvent } from '@visitor-sign/core/live';
+import { withChanges, withSnapshot } from '@visitor-sign/core/presence';
+import { HEARTBEAT, type Link } from '@visitor-sign/core/queue';
+import type { KioskWatchlist } from '@visitor-sign/core/watchlist';
+import { createClient, openLive } from '@/api';
+import { deliver, wakeSender } from '@/features/queue';
+import appConfig from '../../../app.json';
+import { hold, useDevice } from './device-store';
+import { keepMedia } from './media';
+import { refresher } from './refresher';
+
+/** Presence events come in bursts, and each save writes the whole list. */
+const SAVE_DELAY_MS = 250;
+
+/** Keeps the tablet's cache fresh and its queue flowing, until the function that it gives is called. */
+export function connect(token: string, onRevoked: () => void): () => void {
+  const controller = new AbortController();
+  const { signal } = controller;
+  const api = createClient({ token: () => token, onUnauthorized: () => signal.aborted || onRevoked() });
+  const get = <T>(part: string) => api.get<T>(`/device/${part}`, { signal });
+  const known = () => useDevice.getState().presence;
+  let meanwhile: Presence[] | undefined;
+  let stopSending: (() => void) | undefined;
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+  let following = false;
+
+  function hear(changes: Presence[]) {
+    meanwhile?.push(...changes);
+    return { presence: withChanges(known(), changes) };
+  }
+
+  function onLink(link: Link) {
+    useDevice.setState({ offline: link.state !== 'online' });
+    if (link.state === 'online') void hold({ lastSync: { at: link.at, skew: link.skew } });
+  }
+
+  function startSending({ building }: KioskConfig) {
+    stopSending ??= deliver(api, {
+      buildingId: building.id,
+      report: () => ({
+        appVersion: appConfig.expo.version,
+        storagePersisted: useDevice.getState().storagePersisted,
+      }),
+      keep: (changes) => hold(hear(changes)),
+      onLink,
+    });
+  }
+
+  const loads = {
+    async config() {
+      const config = await get<KioskConfig>('config');
+      startSending(config);
+      await hold({ config });
+      void keepMedia();
+    },
+    staff: async () => hold({ staff: (await get<{ items: StaffMember[] }>('staff')).items }),
+    watchlist: async () => hold({ watchlist: (await get<KioskWatchlist>('watchlist')).hashes }),
+    async presence() {
+      const heard: Presence[] = [];
+      meanwhile = heard;
+      const { items } = await get<{ items: Presence[] }>('presence').finally(() => {
+        meanwhile = undefined;
+      });
+      await hold({ presence: withSnapshot(known(), items, heard) });
+    },
+  };
+  const refreshers = new Map(Object.entries(loads).map(([part, load]) => [part, refresher(load, signal)]));
+  const refreshAll = () => {
+    for (const refresh of refreshers.values()) refresh();
+  };
+
+  const live = openLive<LiveEvent>({
+    token,
+    onEvent(event) {
+      if (event.type === 'changed') refreshers.get(event.resource)?.();
+      if (event.type !== 'presence') return;
+      useDevice.setState(hear([event.presence]));
+      saveTimer ??= setTimeout(() => {
+        saveTimer = undefined;
+        void hold({ presence: known() });
+      }, SAVE_DELAY_MS);
+    },
+    onStatus(status) {
+      following = status === 'live';
+      if (status === 'refused') return onRevoked();
+      if (following) refreshAll();
+      // The sender's attempt also tells whether the server is gone, or only the socket.
+      wakeSender();
+    },
+  });
+  // Some proxies let no socket through.
+  const poll = setInterval(() => following || refreshAll(), HEARTBEAT);
+
+  const { config } = useDevice.getState();
+  if (config) {
+    startSending(config);
+    void keepMedia();
+  }
+  refreshAll();
+
+  return () => {
+    controller.abort();
+    clearInterval(poll);
+    clearTimeout(saveTimer);
+    live.close();
+    stopSending?.();
+  };
+}

@@ -1,0 +1,76 @@
+import type { WrongTries } from '@visitor-sign/core/attempts';
+import type { KioskConfig, KioskCredential, Presence, StaffMember } from '@visitor-sign/core/kiosks';
+import { indexByName, type NameSearch } from '@visitor-sign/core/names';
+import { create } from 'zustand';
+import { createClient } from '@/api';
+import { cache } from '@/platform/cache';
+
+/** What the tablet keeps on its disk, so that it starts and works with no network. */
+export interface Held {
+  config: KioskConfig | null;
+  staff: StaffMember[];
+  watchlist: string[];
+  presence: Presence[];
+  lastSync: { at: number; skew: number } | null;
+  wrongPins: Record<string, WrongTries>;
+}
+
+interface Derived {
+  searchStaff: NameSearch<StaffMember>;
+  blocked: ReadonlySet<string>;
+}
+
+interface Device extends Held, Derived {
+  phase: 'starting' | 'broken' | 'unpaired' | 'revoked' | 'paired';
+  credential: KioskCredential | null;
+  /** Whether the last attempt to reach the server failed. */
+  offline: boolean;
+  storagePersisted: boolean | undefined;
+  /** The device's own copies of uploaded files, by their path on the server. */
+  media: Record<string, string>;
+}
+
+const NOTHING: Held = { config: null, staff: [], watchlist: [], presence: [], lastSync: null, wrongPins: {} };
+const PARTS = Object.keys(NOTHING);
+const keyOf = (part: string) => `kiosk/${part}`;
+
+export const useDevice = create<Device>(() => ({
+  ...NOTHING,
+  searchStaff: () => [],
+  blocked: new Set(),
+  phase: 'starting',
+  credential: null,
+  offline: false,
+  storagePersisted: undefined,
+  media: {},
+}));
+
+export const deviceApi = createClient({ token: () => useDevice.getState().credential?.token });
+
+/** The time by the server's clock, as far as the tablet knows it. */
+export const serverNow = (): number => Date.now() + (useDevice.getState().lastSync?.skew ?? 0);
+
+function show(parts: Partial<Held>) {
+  useDevice.setState({
+    ...parts,
+    ...(parts.staff && { searchStaff: indexByName(parts.staff) }),
+    ...(parts.watchlist && { blocked: new Set(parts.watchlist) }),
+  });
+}
+
+/** Shows a change at once and stores it. A full disk must not stop the sending that would free it. */
+export async function hold(parts: Partial<Held>): Promise<void> {
+  if (!useDevice.getState().credential) return;
+  show(parts);
+  await Promise.allSettled(Object.entries(parts).map(([part, value]) => cache.set(keyOf(part), value)));
+}
+
+export async function loadHeld(): Promise<void> {
+  const stored = await Promise.all(PARTS.map(async (part) => [part, await cache.get(keyOf(part))]));
+  show({ ...NOTHING, ...Object.fromEntries(stored.filter(([, value]) => value !== undefined)) });
+}
+
+export async function wipeHeld(): Promise<void> {
+  show(NOTHING);
+  await Promise.allSettled(PARTS.map((part) => cache.remove(keyOf(part))));
+}

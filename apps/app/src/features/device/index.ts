@@ -1,0 +1,5 @@
+export { deviceApi, serverNow, useDevice } from './device-store';
+export { pair, startDevice, stopDevice, unpair } from './lifecycle';
+export { mediaUri } from './media';
+export { tryPin } from './pins';
+export { currentVisits, insideNow, recordGroupEnd, recordSignIn, recordSignOut, useVisits } from './visits';

@@ -1,0 +1,14 @@
+import { afterWrongTry, lockedFor } from '@visitor-sign/core/attempts';
+import type { StaffMember } from '@visitor-sign/core/kiosks';
+import { pinHash } from '@visitor-sign/core/users';
+import { hold, useDevice } from './device-store';
+
+/** Whether the PIN belongs to one of these people. Wrong tries count against `lock`, through restarts too. */
+export function tryPin(lock: string, people: readonly StaffMember[], pin: string): boolean {
+  const { config, wrongPins } = useDevice.getState();
+  const { [lock]: tries, ...others } = wrongPins;
+  if (!config || lockedFor(tries, Date.now()) > 0) return false;
+  const right = people.some((one) => one.pinHash === pinHash(config.hashKey, one.id, pin));
+  void hold({ wrongPins: right ? others : { ...others, [lock]: afterWrongTry(tries, Date.now()) } });
+  return right;
+}

@@ -1,0 +1,45 @@
+import type { KioskConfig, Presence } from '@visitor-sign/core/kiosks';
+import { entering, overlay, peopleInside, type Visits } from '@visitor-sign/core/presence';
+import type { QueueEntry } from '@visitor-sign/core/queue';
+import type { ArrivalInput } from '@visitor-sign/core/visits';
+import { useMemo } from 'react';
+import { enqueue, useQueue } from '@/features/queue';
+import { randomId } from '@/platform/ids';
+import { serverNow, useDevice } from './device-store';
+
+function visitsOf(known: Presence[], entries: readonly QueueEntry[]): Visits {
+  const here = useDevice.getState().config?.building.id;
+  return overlay(
+    known,
+    entries.filter(({ buildingId }) => buildingId === here),
+  );
+}
+
+/** The building's visits as the tablet knows them: the server's word, and what it has yet to send. */
+export const currentVisits = () => visitsOf(useDevice.getState().presence, useQueue.getState().entries);
+
+export function useVisits(): Visits {
+  const known = useDevice((device) => device.presence);
+  const entries = useQueue((queue) => queue.entries);
+  return useMemo(() => visitsOf(known, entries), [known, entries]);
+}
+
+export const insideNow = (visits = currentVisits()): Presence[] => peopleInside(visits, serverNow());
+
+/** A fact carries the tablet's own time, which the server corrects. */
+const stamp = (id = randomId()) => ({ id, at: Date.now() });
+
+export function recordSignIn(config: KioskConfig, arrival: ArrivalInput, id?: string): Promise<void> {
+  const fact = { kind: 'signIn' as const, ...stamp(id), arrival };
+  const { employeeUserId } = arrival;
+  const employee = employeeUserId
+    ? useDevice.getState().staff.find((one) => one.id === employeeUserId)
+    : null;
+  return enqueue(fact, config.building.id, entering(config, { ...fact, at: serverNow() }, employee?.name));
+}
+
+export const recordSignOut = (config: KioskConfig, visitId: string): Promise<void> =>
+  enqueue({ kind: 'signOut', ...stamp(), visitId }, config.building.id);
+
+export const recordGroupEnd = (config: KioskConfig, groupId: string): Promise<void> =>
+  enqueue({ kind: 'groupEnd', ...stamp(), groupId }, config.building.id);

@@ -1,0 +1,109 @@
+import { statusOf } from '@visitor-sign/core/presence';
+import { useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { useDevice, useVisits } from '@/features/device';
+import { useQueue } from '@/features/queue';
+import { DoorPlate } from '@/features/welcome';
+import { useStrings } from '@/i18n';
+import { webOnly } from '@/platform/access';
+import { Button, Heading, Icon, makeStyles, Ornament, Row, Screen, Stack, Text } from '@/ui';
+import type { Ending, SceneProps } from '../scenes';
+import { useCountdown } from '../timers';
+import { SignOutCode } from './sign-out-code';
+import { strings } from './strings';
+import { type Wording, wordingOf } from './wording';
+
+const RETURN_SECONDS = 10;
+/** The second half of a double tap lands on this screen, and must not dismiss it. */
+const DOUBLE_TAP_MS = 500;
+
+const useStyles = makeStyles(({ colors, space, type }) => ({
+  medallion: { padding: space.lg, borderRadius: space.huge, borderWidth: 1, borderColor: colors.brass },
+  action: { flexGrow: 1, flexBasis: 240 },
+  count: { minHeight: type.hint.lineHeight },
+  digits: { writingDirection: 'ltr' },
+}));
+
+function Countdown({ onEnd }: { onEnd: () => void }) {
+  const t = useStrings(strings);
+  return (
+    <Text variant="hint" align="center" tabular>
+      {t('returning', { seconds: useCountdown(RETURN_SECONDS, onEnd) })}
+    </Text>
+  );
+}
+
+function Message({ icon, title, detail, unheard, codeOf, phone }: Wording & { phone: string | null }) {
+  const t = useStrings(strings);
+  const styles = useStyles();
+  return (
+    <>
+      <Stack gap="lg" align="center">
+        <View style={styles.medallion}>
+          <Icon name={icon} tone="brass" />
+        </View>
+        <Heading key={title} align="center" focusOnMount>
+          {title}
+        </Heading>
+        <Ornament />
+        {detail ? <Text align="center">{detail}</Text> : null}
+        {unheard && (
+          <Row role="status" gap="sm" justify="center" wrap>
+            <Text align="center">{t(phone ? 'call' : 'findStaff')}</Text>
+            {phone ? (
+              <Text variant="strong" tabular style={styles.digits} {...webOnly({ dir: 'ltr' })}>
+                {phone}
+              </Text>
+            ) : null}
+          </Row>
+        )}
+      </Stack>
+      {codeOf ? <SignOutCode visitId={codeOf} /> : null}
+    </>
+  );
+}
+
+export function DoneScreen({ config, ending, onHome }: SceneProps & { ending: Ending }) {
+  const t = useStrings(strings);
+  const styles = useStyles();
+  const visits = useVisits();
+  const offline = useDevice((device) => device.offline);
+  const unsent = useQueue(({ entries }) => entries.length > 0);
+  const status = ending.kind === 'visit' ? statusOf(visits, ending.visitId) : undefined;
+  const wording = wordingOf(t, ending, status, offline && (unsent || status === 'held'));
+  const [kept, setKept] = useState(false);
+  const stays = kept || wording.waits;
+
+  const settled = useRef(false);
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      settled.current = true;
+    }, DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  const leave = () => settled.current && onHome();
+
+  const footer = (
+    <Stack gap="sm" padY="xs">
+      <Row gap="lg" wrap align="stretch">
+        {!stays && (
+          <Button variant="secondary" label={t('keep')} style={styles.action} onPress={() => setKept(true)} />
+        )}
+        <Button
+          variant={wording.waits ? 'secondary' : 'primary'}
+          label={t('done')}
+          style={styles.action}
+          onPress={leave}
+        />
+      </Row>
+      <View style={styles.count}>{!stays && <Countdown onEnd={onHome} />}</View>
+    </Stack>
+  );
+  return (
+    <Stack grow onStartShouldSetResponder={() => !stays} onResponderRelease={leave}>
+      <Screen tone="field" centered backdrop={<DoorPlate />} footer={footer}>
+        <Message {...wording} phone={config.building.receptionPhone} />
+      </Screen>
+    </Stack>
+  );
+}

@@ -1,0 +1,52 @@
+import type { VisitStatus } from '@visitor-sign/core/visits';
+import type { Translate } from '@/i18n';
+import type { IconName } from '@/ui';
+import type { Ending } from '../scenes';
+import type { strings } from './strings';
+
+export interface Wording {
+  icon: IconName;
+  title: string;
+  detail?: string | null;
+  /** Nobody knows yet that this person is at the door, so they need reception's number. */
+  unheard?: boolean;
+  /** The screen stays until reception answers. */
+  waits?: boolean;
+  /** The visit whose sign-out code to show. */
+  codeOf?: string;
+}
+
+type T = Translate<typeof strings.en>;
+
+export const firstName = (name: string): string => name.trim().split(/\s+/)[0] ?? name;
+
+/** `status` is the visit's latest, which the server or reception may have changed since the tablet spoke. */
+export function wordingOf(t: T, ending: Ending, status: VisitStatus | undefined, unheard: boolean): Wording {
+  const told = (detail: string) => ({ detail: unheard ? t('notToldYet') : detail, unheard });
+  switch (ending.kind) {
+    case 'signedOut':
+      return { icon: 'sign-out', title: t('signedOut'), detail: t('goodbye') };
+    case 'announced':
+      return { icon: 'bell', title: t('thanks'), ...told(t('someoneTold')) };
+    case 'employeeIn':
+      return {
+        icon: 'check',
+        title: t('signedInAs', { name: firstName(ending.name) }),
+        detail: t('goodDay'),
+      };
+  }
+  const { outcome, name, hostName, people, visitId } = ending;
+  const now = status ?? outcome;
+  const message = now === outcome ? ending.message : null;
+  if (now === 'held') return { icon: 'desk', title: t('wait'), detail: message, waits: true, unheard };
+  if (now === 'signedOut') return wordingOf(t, { kind: 'signedOut' }, now, unheard);
+  if (now === 'denied') return { icon: 'info', title: t('denied'), detail: message ?? t('findStaff') };
+  const title =
+    people > 1 ? t('allSignedIn') : name ? t('signedInAs', { name: firstName(name) }) : t('signedIn');
+  return {
+    icon: 'check',
+    title,
+    ...told(hostName ? t('hostTold', { host: hostName }) : t('someoneTold')),
+    codeOf: people > 1 ? undefined : visitId,
+  };
+}

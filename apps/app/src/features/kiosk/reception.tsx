@@ -1,0 +1,83 @@
+import type { KioskConfig } from '@visitor-sign/core/kiosks';
+import { MINUTE } from '@visitor-sign/core/time';
+import { useEffect, useState } from 'react';
+import { preloadSignIn } from '@/features/sign-in';
+import { brandOf } from '@/features/welcome';
+import { type Language, LanguageProvider } from '@/i18n';
+import { useKeepAwake } from '@/platform/keep-awake';
+import { kioskMode, useBackGuard } from '@/platform/kiosk-mode';
+import { prepareScanner } from '@/platform/scanner';
+import { ThemeProvider } from '@/ui';
+import { DoneScreen } from './done/done-screen';
+import { EmployeeScreen } from './employee/employee-screen';
+import { NamedExpress } from './express';
+import { Home } from './home';
+import { IdleGuard } from './idle-guard';
+import type { Scene, SceneProps } from './scenes';
+import { SignOutScreen } from './sign-out/sign-out-screen';
+import { StaffScreen } from './staff/staff-screen';
+import { VisitorSignIn } from './visitor-sign-in';
+
+/** One person's turn at the tablet. All that they typed lives below this, and goes when it ends. */
+type Turn = { number: number; language: Language; open?: { scene: Scene; config: KioskConfig } };
+
+function SceneScreen({ scene, ...props }: SceneProps & { scene: Scene }) {
+  switch (scene.kind) {
+    case 'signIn':
+      return <VisitorSignIn {...props} typeId={scene.typeId} />;
+    case 'signOut':
+      return <SignOutScreen {...props} />;
+    case 'employee':
+      return <EmployeeScreen {...props} />;
+    case 'namedExpress':
+      return <NamedExpress {...props} />;
+    case 'staff':
+      return <StaffScreen {...props} />;
+    case 'done':
+      return <DoneScreen {...props} ending={scene.ending} />;
+  }
+}
+
+export function Reception({ config }: { config: KioskConfig }) {
+  const [{ number, language, open }, setTurn] = useState<Turn>({ number: 0, language: 'en' });
+  // A save that ends after its turn must not show its Done screen to the next person.
+  const change = (to: Partial<Turn>) =>
+    setTurn((turn) => (turn.number === number ? { ...turn, ...to } : turn));
+  const endTurn = () => change({ number: number + 1, language: 'en', open: undefined });
+  const show = (scene: Scene) => change({ open: { scene, config: open?.config ?? config } });
+  const onDone: SceneProps['onDone'] = (ending) => show({ kind: 'done', ending });
+
+  useKeepAwake();
+  useBackGuard(endTurn);
+  useEffect(() => {
+    kioskMode.set(true);
+    prepareScanner();
+    // A step that could not be fetched now is tried again when a visitor reaches it.
+    preloadSignIn().catch(() => {});
+  }, []);
+
+  const waitsForReception = open?.scene.kind === 'done';
+  return (
+    <LanguageProvider language={open?.scene.kind === 'staff' ? 'en' : language}>
+      <ThemeProvider density="visitor" brand={brandOf((open?.config ?? config).branding)}>
+        <IdleGuard
+          key={number}
+          patience={waitsForReception ? 3 * MINUTE : MINUTE}
+          active={Boolean(open) || language !== 'en'}
+          onIdle={endTurn}
+        >
+          {open ? (
+            <SceneScreen {...open} onDone={onDone} onHome={endTurn} />
+          ) : (
+            <Home
+              config={config}
+              onOpen={show}
+              onDone={onDone}
+              onLanguage={(picked) => change({ language: picked })}
+            />
+          )}
+        </IdleGuard>
+      </ThemeProvider>
+    </LanguageProvider>
+  );
+}

@@ -1,0 +1,113 @@
+import { isWaiting } from '@visitor-sign/core/queue';
+import { localTime, tableOffsets } from '@visitor-sign/core/time';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { unpair, useDevice } from '@/features/device';
+import { retryParked, useQueue, wakeSender } from '@/features/queue';
+import { useStrings } from '@/i18n';
+import { kioskMode } from '@/platform/kiosk-mode';
+import { Button, ConfirmDialog, Divider, Notice, Row, Stack, StatusTag, Text } from '@/ui';
+import { Question } from '../question';
+import type { SceneProps } from '../scenes';
+import { strings } from './strings';
+
+const PARKED_SHOWN = 5;
+
+function Line({ label, children }: { label: string; children: ReactNode }) {
+  return (
+    <>
+      <Row justify="between" gap="xl" padY="md">
+        <Text variant="hint">{label}</Text>
+        {typeof children === 'string' ? (
+          <Text variant="label" align="end" tabular>
+            {children}
+          </Text>
+        ) : (
+          children
+        )}
+      </Row>
+      <Divider />
+    </>
+  );
+}
+
+export function StaffMenu({ config: { kiosk, building, entryPoint }, onHome }: SceneProps) {
+  const t = useStrings(strings);
+  const { offline, lastSync, storagePersisted } = useDevice();
+  const { entries } = useQueue();
+  const [confirming, setConfirming] = useState(false);
+  const [failure, setFailure] = useState<string>();
+  const parked = entries.filter((entry) => !isWaiting(entry, building.id));
+  const waiting = entries.length - parked.length;
+  const timeOf = (at: number) => localTime(tableOffsets(building.offsets), at).format('D MMM, HH:mm');
+
+  function leave() {
+    kioskMode.set(false);
+    router.replace('/');
+  }
+
+  function confirmUnpair() {
+    setConfirming(false);
+    unpair().then(
+      (unpaired) => (unpaired ? kioskMode.set(false) : setFailure(t('unpairRefused'))),
+      () => setFailure(t('unpairFailed')),
+    );
+  }
+
+  const footer = (
+    <Row gap="sm" justify="between" wrap>
+      <Button variant="secondary" small icon="door" label={t('leave')} onPress={leave} />
+      <Button
+        variant="secondary"
+        small
+        icon="plug"
+        label={t('unpair')}
+        onPress={() => (entries.length > 0 ? setFailure(t('unpairRefused')) : setConfirming(true))}
+      />
+    </Row>
+  );
+  const sync = <Button variant="secondary" small icon="refresh" label={t('syncNow')} onPress={wakeSender} />;
+  const retry = {
+    label: t('retry'),
+    onPress: () => void retryParked().catch(() => setFailure(t('retryFailed'))),
+  };
+  return (
+    <Question title={kiosk.label} onBack={onHome} aside={sync} failure={failure} footer={footer}>
+      <Stack>
+        <Divider />
+        <Line label={t('place')}>{`${building.name} · ${entryPoint.name}`}</Line>
+        <Line label={t('server')}>
+          <StatusTag tone={offline ? 'caution' : 'good'} label={t(offline ? 'offline' : 'online')} />
+        </Line>
+        <Line label={t('lastSync')}>{lastSync ? timeOf(lastSync.at) : t('never')}</Line>
+        <Line label={t('waiting')}>{waiting > 0 ? t('writes', { count: waiting }) : t('nothing')}</Line>
+        <Line label={t('storage')}>{t(storagePersisted ? 'persisted' : 'notPersisted')}</Line>
+      </Stack>
+      {parked.length > 0 && (
+        <Notice tone="caution" title={t('parked', { count: parked.length })} action={retry}>
+          {parked.slice(0, PARKED_SHOWN).map(({ seq, kind, at, refusal }) => (
+            <Text key={seq} variant="hint">
+              {t('parkedLine', {
+                kind: t(kind),
+                time: timeOf(at),
+                reason: refusal?.message ?? t('otherBuilding'),
+              })}
+            </Text>
+          ))}
+          {parked.length > PARKED_SHOWN && (
+            <Text variant="hint">{t('parkedMore', { count: parked.length - PARKED_SHOWN })}</Text>
+          )}
+        </Notice>
+      )}
+      <ConfirmDialog
+        open={confirming}
+        danger
+        title={t('unpairTitle')}
+        message={t('unpairMessage')}
+        confirmLabel={t('unpair')}
+        onConfirm={confirmUnpair}
+        onCancel={() => setConfirming(false)}
+      />
+    </Question>
+  );
+}

@@ -1,0 +1,1 @@
+export { deliver, enqueue, loadQueue, retryParked, useQueue, wakeSender } from './queue-store';
