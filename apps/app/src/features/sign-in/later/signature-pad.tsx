@@ -9,6 +9,7 @@ import { strings } from './strings';
 
 /** Strokes are kept in these units, so that turning the tablet only scales them. */
 export const PAD = { width: 640, height: 320 };
+const MIN_HEIGHT = 160;
 const PEN_WIDTH = 3;
 /** A finger at rest still reports points, which would only use up the limit. */
 const MIN_MOVE = 1.5;
@@ -16,8 +17,8 @@ const MIN_MOVE = 1.5;
 type Strokes = number[][];
 type PadProps = { strokes: Strokes; onChange: (strokes: Strokes) => void; children: ReactNode };
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
-  room: { flex: 1, alignItems: 'center', minHeight: 120 },
+const useStyles = makeStyles(({ colors, space, radius, target }) => ({
+  room: { flex: 1, alignItems: 'center', minHeight: MIN_HEIGHT + space.sm + target },
   pad: {
     overflow: 'hidden',
     borderWidth: 1,
@@ -103,7 +104,7 @@ export function SignaturePad({ strokes, onChange, children }: PadProps) {
       testID="signature-room"
       style={styles.room}
       onLayout={({ nativeEvent: { layout } }) =>
-        setWidth(Math.min(layout.width, Math.max(layout.height - target - space.sm, 120) * ratio))
+        setWidth(Math.min(layout.width, Math.max(layout.height - target - space.sm, MIN_HEIGHT) * ratio))
       }
     >
       {width > 0 && (

@@ -1,5 +1,6 @@
 import { tidyText } from '@visitor-sign/core/flow';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useStrings } from '@/i18n';
 import { Button, Row, Stack, TextField } from '@/ui';
 import { StepFooter } from '../step-footer';
@@ -10,9 +11,12 @@ import { strings } from './strings';
 
 /** A stray touch is not a signature. */
 const MIN_POINTS = 3;
+/** Below this, as on a phone on its side, the pad and its buttons do not fit without scrolling. */
+const SHORT_SCREEN = 560;
 
 export function SignatureStep({ flow }: { flow: Flow }) {
   const t = useStrings(strings);
+  const short = useWindowDimensions().height < SHORT_SCREEN;
   const { signature } = flow.state.visitor;
   const [typing, setTyping] = useState(signature?.kind === 'typed');
   const [typed, setTyped] = useState(signature?.kind === 'typed' ? signature.text : '');
@@ -31,7 +35,12 @@ export function SignatureStep({ flow }: { flow: Flow }) {
     flow.send({ kind: 'sign', signature: text ? { kind: 'typed', text } : null });
   };
   return (
-    <StepFrame flow={flow} title={t('signTitle')} scroll={typing} footer={<StepFooter flow={flow} />}>
+    <StepFrame
+      flow={flow}
+      title={t('signTitle')}
+      scroll={typing || short}
+      footer={<StepFooter flow={flow} />}
+    >
       {typing ? (
         <Stack gap="sm">
           <TextField
