@@ -18,9 +18,11 @@ export function NavLink({ path, icon, label, count, onPress }: NavLinkProps) {
   const current = usePathname() === path;
   const [lit, setLit] = useState(false);
   return (
-    <Link href={path} asChild onPress={onPress}>
+    // An `onPress` on the Link would replace its own, and the browser would then load the page anew.
+    <Link href={path} asChild>
       <Pressable
         role="link"
+        onPress={onPress}
         {...webOnly({ 'aria-current': current ? 'page' : undefined })}
         onHoverIn={() => setLit(true)}
         onHoverOut={() => setLit(false)}
