@@ -10,12 +10,10 @@ import { strings } from './strings';
 import type { Attempt } from './use-attempt';
 
 // Asked twice, since a mistyped PIN would lock staff into kiosk mode.
-const twice = pinInput
-  .extend({ again: z.string() })
-  .refine(({ pin, again }) => pin === again, {
-    path: ['again'],
-    error: translator(strings, 'en')('pinsDiffer'),
-  });
+const twice = pinInput.extend({ again: z.string() }).refine(({ pin, again }) => pin === again, {
+  path: ['again'],
+  error: translator(strings, 'en')('pinsDiffer'),
+});
 
 type PinStepProps = { attempt: Attempt; onPin: (pin: string) => void; onBack: () => void };
 

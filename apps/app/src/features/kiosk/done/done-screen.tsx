@@ -1,6 +1,6 @@
 import { statusOf } from '@visitor-sign/core/presence';
-import { useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useDevice, useVisits } from '@/features/device';
 import { useQueue } from '@/features/queue';
 import { DoorPlate } from '@/features/welcome';
@@ -14,7 +14,6 @@ import { strings } from './strings';
 import { type Wording, wordingOf } from './wording';
 
 const RETURN_SECONDS = 10;
-/** The second half of a double tap lands on this screen, and must not dismiss it. */
 const DOUBLE_TAP_MS = 500;
 
 const useStyles = makeStyles(({ colors, space, type }) => ({
@@ -31,6 +30,16 @@ function Countdown({ onEnd }: { onEnd: () => void }) {
       {t('returning', { seconds: useCountdown(RETURN_SECONDS, onEnd) })}
     </Text>
   );
+}
+
+/** The second half of a double tap lands on this screen, and must not dismiss it. */
+function DoubleTapShield() {
+  const [up, setUp] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return up ? <View onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} /> : null;
 }
 
 function Message({ icon, title, detail, unheard, codeOf, phone }: Wording & { phone: string | null }) {
@@ -74,15 +83,6 @@ export function DoneScreen({ config, ending, onHome }: SceneProps & { ending: En
   const [kept, setKept] = useState(false);
   const stays = kept || wording.waits;
 
-  const settled = useRef(false);
-  useEffect(() => {
-    const timer = setTimeout(() => {
-      settled.current = true;
-    }, DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  const leave = () => settled.current && onHome();
-
   const footer = (
     <Stack gap="sm" padY="xs">
       <Row gap="lg" wrap align="stretch">
@@ -93,17 +93,18 @@ export function DoneScreen({ config, ending, onHome }: SceneProps & { ending: En
           variant={wording.waits ? 'secondary' : 'primary'}
           label={t('done')}
           style={styles.action}
-          onPress={leave}
+          onPress={onHome}
         />
       </Row>
       <View style={styles.count}>{!stays && <Countdown onEnd={onHome} />}</View>
     </Stack>
   );
   return (
-    <Stack grow onStartShouldSetResponder={() => !stays} onResponderRelease={leave}>
+    <Stack grow onStartShouldSetResponder={() => !stays} onResponderRelease={onHome}>
       <Screen tone="field" centered backdrop={<DoorPlate />} footer={footer}>
         <Message {...wording} phone={config.building.receptionPhone} />
       </Screen>
+      <DoubleTapShield />
     </Stack>
   );
 }
