@@ -18,7 +18,7 @@ test('Diagnostics shows what failed, waits or was refused, and a retry delivers'
 
   const reception = await Api.login(server.url, await addUser(site, 'reception'));
   expect((await reception.send('POST', 'fields', { label: 'Shoe size' })).status).toBe(403);
-  await expect(desk.getByText(/^Robin reception/)).toBeVisible();
+  await expect(desk.getByText(/^Robin reception\s/)).toBeVisible();
 
   const { pairingCode: code } = await site.api.post('kiosks', {
     entryPointId: site.entryPoint.id,

@@ -1,6 +1,7 @@
 export { ConsolePage } from './console-page';
 export { applyServerError, errorMessage, showError } from './errors';
 export { FormError } from './form-error';
+export { line } from './line';
 export { LiveProvider, useLiveStatus, useVisitEvents, type VisitEvents } from './live-provider';
 export { Loaded } from './loaded';
 export { PageNotice } from './page-notice';

@@ -20,7 +20,7 @@ export function PageNotice({ tone, icon, title, message, dismiss }: PageNoticePr
         <Text variant="strong" tone={tone}>
           {title}
         </Text>
-        {`  ${message}`}
+        {`\u2003${message}`}
       </Text>
       {dismiss && <IconButton icon="close" tone="muted" label={dismiss.label} onPress={dismiss.onPress} />}
     </Row>

@@ -1,5 +1,5 @@
 import type { Refusal } from '@visitor-sign/core/diagnostics';
-import { ConsolePage, formatDateTime, RuledRow } from '@/features/console';
+import { ConsolePage, formatDateTime, line, RuledRow } from '@/features/console';
 import { useStrings } from '@/i18n';
 import { Text } from '@/ui';
 import { Delivery } from './delivery';
@@ -43,11 +43,9 @@ function RefusalRow({ refusal }: { refusal: Refusal }) {
   const t = useStrings(strings);
   return (
     <RuledRow>
-      <Text variant="strong">
-        {refusal.actor} <Text>{refusal.message}</Text>
-      </Text>
+      <Text>{refusal.message}</Text>
       <Text variant="hint" tabular selectable>
-        {`${formatDateTime(refusal.at)} · ${refusal.action}`}
+        {line(refusal.actor, formatDateTime(refusal.at), refusal.action)}
       </Text>
       <Text tone="muted">{t(refusal.code === 'not_permitted' ? 'refusalRole' : 'refusalFact')}</Text>
     </RuledRow>

@@ -1,3 +1,4 @@
 export { useDeliveryWarning, useMessaging } from './delivery';
 export { DiagnosticsScreen } from './diagnostics-screen';
 export { MessageRow } from './message-row';
+export { SilentKiosks } from './silent-kiosks';

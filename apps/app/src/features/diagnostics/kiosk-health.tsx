@@ -1,31 +1,22 @@
 import type { Kiosk } from '@visitor-sign/core/kiosks';
-import { useEffect } from 'react';
-import { formatAgo, formatDuration, Loaded, RuledRow, Section, useList, useNow } from '@/features/console';
+import { formatAgo, formatDuration, Loaded, line, RuledRow, Section, useList } from '@/features/console';
 import { useStrings } from '@/i18n';
 import { Row, Stack, StatusTag, Text } from '@/ui';
 import { kioskProblems } from './kiosk-problems';
 import { strings } from './strings';
+import { useKioskHealth } from './use-kiosk-health';
 
 export function KioskHealth() {
   const t = useStrings(strings);
-  const now = useNow();
-  const kiosks = useList('kiosks');
+  const kiosks = useKioskHealth();
   const entryPoints = useList('entry-points').data;
   const buildings = useList('buildings').data;
 
-  // A heartbeat raises no live event.
-  const { refetch, dataUpdatedAt } = kiosks;
-  useEffect(() => {
-    if (now > dataUpdatedAt) void refetch({ cancelRefetch: false });
-  }, [now, dataUpdatedAt, refetch]);
-
   const placeOf = (kiosk: Kiosk) =>
-    [
-      buildings?.find(({ id }) => id === kiosk.buildingId),
-      entryPoints?.find(({ id }) => id === kiosk.entryPointId),
-    ]
-      .flatMap((place) => place?.name ?? [])
-      .join(' · ');
+    line(
+      buildings?.find(({ id }) => id === kiosk.buildingId)?.name,
+      entryPoints?.find(({ id }) => id === kiosk.entryPointId)?.name,
+    );
 
   return (
     <Section title={t('kiosks')}>
@@ -36,7 +27,7 @@ export function KioskHealth() {
           return (
             <Stack>
               {paired.map((kiosk) => (
-                <KioskRow key={kiosk.id} kiosk={kiosk} place={placeOf(kiosk)} now={dataUpdatedAt} />
+                <KioskRow key={kiosk.id} kiosk={kiosk} place={placeOf(kiosk)} now={kiosks.dataUpdatedAt} />
               ))}
             </Stack>
           );
@@ -51,6 +42,7 @@ function KioskRow({ kiosk, place, now }: { kiosk: Kiosk; place: string; now: num
   const problems = kioskProblems(kiosk, now);
   const { lastSeenAt, clockSkewMs, device } = kiosk;
   const facts = [
+    place,
     lastSeenAt ? t('lastSync', { ago: formatAgo(lastSeenAt, now) }) : t('neverSynced'),
     device.queueLength !== undefined && t('queue', { count: device.queueLength }),
     clockSkewMs !== null &&
@@ -64,13 +56,11 @@ function KioskRow({ kiosk, place, now }: { kiosk: Kiosk; place: string; now: num
   return (
     <RuledRow>
       <Row gap="md" justify="between">
-        <Text variant="strong">
-          {kiosk.label} <Text tone="muted">{place}</Text>
-        </Text>
+        <Text variant="strong">{kiosk.label}</Text>
         <StatusTag tone={faulty ? 'caution' : 'good'} label={t(faulty ? 'needsAttention' : 'healthy')} />
       </Row>
       <Text variant="hint" tabular>
-        {facts.filter(Boolean).join(' · ')}
+        {line(...facts)}
       </Text>
       {problems.map((problem) => (
         <Text key={problem}>{t(problem)}</Text>

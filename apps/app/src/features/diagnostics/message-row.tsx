@@ -1,6 +1,6 @@
 import type { Notification } from '@visitor-sign/core/notifications';
 import { router } from 'expo-router';
-import { type Clock, formatRecent, RuledRow, showError, useAction, useNow } from '@/features/console';
+import { type Clock, formatRecent, line, RuledRow, showError, useAction, useNow } from '@/features/console';
 import { useStrings } from '@/i18n';
 import { toast } from '@/platform/toast';
 import { Button, Row, StatusTag, Text } from '@/ui';
@@ -58,7 +58,7 @@ export function MessageRow({ message, clock, linkToVisit }: MessageRowProps) {
       <Row gap="md" wrap>
         <StatusTag tone={TONES[status]} label={t(status)} />
         <Text variant="hint" tabular>
-          {facts.filter(Boolean).join(' · ')}
+          {line(...facts)}
         </Text>
       </Row>
       {error && status !== 'sent' && (

@@ -43,6 +43,8 @@ export const strings = defineEnglish({
 
   kiosks: 'Kiosks',
   noKiosks: 'No tablet is paired yet. An admin pairs one under Kiosks.',
+  oneSilent: '{label} is out of touch. Anyone who signs in there is not listed until it is back.',
+  manySilent: '{count} kiosks are out of touch. Anyone who signs in there is not listed until they are back.',
   healthy: 'Working',
   needsAttention: 'Needs attention',
   lastSync: 'Last sync {ago}',
@@ -56,7 +58,8 @@ export const strings = defineEnglish({
     'It is not in touch, so people who sign in there are missing from On site now. It keeps their sign-ins until it is back: check its power and Wi-Fi.',
   backlog: 'It holds sign-ins that it has not sent yet. If the queue does not shrink, check its Wi-Fi.',
   parked: 'The server refused some of its writes. See Refused writes, and enter those visits at the desk.',
-  skewed: "Its times are corrected on arrival. Turn on automatic date and time in the tablet's settings.",
+  skewed:
+    "Its clock is wrong, so the server corrects its times. Turn on automatic date and time in the tablet's settings.",
   volatile:
     'Its browser may clear what it has stored when space runs low. Add the kiosk to the home screen, or use the app.',
 

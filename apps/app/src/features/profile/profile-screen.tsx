@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import type { UserPass } from '@visitor-sign/core/users';
-import { ConsolePage, Loaded, Section } from '@/features/console';
+import { ConsolePage, Loaded, line, Section } from '@/features/console';
 import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
 import { Avatar, Divider, makeStyles, Row, Stack, StatusTag, Text } from '@/ui';
@@ -24,9 +24,7 @@ export function ProfileScreen() {
       <Row gap="lg" align="start">
         <Avatar name={user.name} size={56} />
         <Stack grow gap="xs">
-          <Text variant="strong">
-            {[user.name, user.department, t(user.role)].filter(Boolean).join(' · ')}
-          </Text>
+          <Text variant="strong">{line(user.name, user.department, t(user.role))}</Text>
           <Text>{t('alerts', { contacts })}</Text>
           <Text variant="hint">{t('changedByOwner')}</Text>
         </Stack>

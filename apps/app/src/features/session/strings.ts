@@ -12,7 +12,7 @@ export const strings = defineEnglish({
   password: 'Password',
   signIn: 'Sign in',
   signOut: 'Sign out',
-  forgotten: 'Forgotten your password? The owner of the account can set a new one.',
+  forgotten: 'Forgotten your password? The account owner can reset it.',
   expired: 'Your session has ended. Sign in to carry on where you were.',
   notSetUp: 'This server has no account yet. Open the set-up link that it printed when it started.',
   unreachable: "Can't reach sign-in",

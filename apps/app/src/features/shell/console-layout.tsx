@@ -1,4 +1,4 @@
-import { Slot } from 'expo-router';
+import { Navigator } from 'expo-router';
 import { LiveProvider, useLiveStatus } from '@/features/console';
 import { useMessaging } from '@/features/diagnostics';
 import { SessionGate, useSession } from '@/features/session';
@@ -6,13 +6,16 @@ import { ArrivalAlerts, useFollowVisits, useVisitList } from '@/features/visits'
 import { StaleNotice } from './connection';
 import { Frame } from './frame';
 
+/** The navigator stands outside the gate, so that the address outlives a session that ends. */
 export function ConsoleLayout() {
   return (
-    <SessionGate>
-      <LiveProvider>
-        <Shell />
-      </LiveProvider>
-    </SessionGate>
+    <Navigator>
+      <SessionGate>
+        <LiveProvider>
+          <Shell />
+        </LiveProvider>
+      </SessionGate>
+    </Navigator>
   );
 }
 
@@ -28,7 +31,7 @@ function Shell() {
     <Frame counts={counts}>
       {atDesk && <ArrivalAlerts />}
       {status === 'stale' && <StaleNotice />}
-      <Slot />
+      <Navigator.Slot />
     </Frame>
   );
 }

@@ -12,7 +12,3 @@ export const typeOf = (visit: Visit): string =>
 
 export const hostOf = (visit: Visit): string | null =>
   visit.hostName && t('visiting', { host: visit.hostName });
-
-/** The parts that are there, as one line. */
-export const line = (...parts: (string | null | undefined | false)[]): string =>
-  parts.filter(Boolean).join(' · ');

@@ -1,10 +1,10 @@
 import { MINUTE } from '@visitor-sign/core/time';
 import type { Visit } from '@visitor-sign/core/visits';
 import { useState } from 'react';
-import { formatTime, PageNotice, useNow } from '@/features/console';
+import { formatTime, line, PageNotice, useNow } from '@/features/console';
 import { useStrings } from '@/i18n';
 import { useBuilding } from '../buildings';
-import { hostOf, line, nameOf } from '../describe';
+import { hostOf, nameOf } from '../describe';
 import { useVisitDetail } from '../visit-actions';
 import { byArrival } from '../visit-filters';
 import { useVisitList } from '../visit-lists';

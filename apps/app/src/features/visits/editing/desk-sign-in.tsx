@@ -1,10 +1,9 @@
 import type { Draft } from '@visitor-sign/core/flow';
 import { type ReactNode, useState } from 'react';
-import { Loaded, useList } from '@/features/console';
+import { Loaded, line, useList } from '@/features/console';
 import { useStrings } from '@/i18n';
 import { Row, Select, Stack, Text } from '@/ui';
 import { useBuildings } from '../buildings';
-import { line } from '../describe';
 import type { VisitFilters } from '../visit-filters';
 import { DeskForm } from './desk-form';
 import { FormDialog } from './form-dialog';

@@ -1,11 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { useList } from '@/features/console';
+import { line, useList } from '@/features/console';
 import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
 import { makeStyles, Row, Select, Tabs, TextField } from '@/ui';
 import { useBuildings } from '../buildings';
-import { line } from '../describe';
 import { strings } from './strings';
 import { type ListView, TABS } from './use-list-view';
 

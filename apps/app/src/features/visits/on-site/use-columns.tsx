@@ -1,12 +1,12 @@
 import type { Visit } from '@visitor-sign/core/visits';
 import { useMemo } from 'react';
-import { formatRecent, useNow } from '@/features/console';
+import { formatRecent, line, useNow } from '@/features/console';
 import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
 import { Row, Stack, Text, useTheme } from '@/ui';
 import type { Column } from '@/ui/table';
 import { useBuildings } from '../buildings';
-import { hostOf, line, nameOf, typeOf } from '../describe';
+import { hostOf, nameOf, typeOf } from '../describe';
 import { Portrait } from '../portrait';
 import { SignOutButton, StillHereButton } from '../visit-buttons';
 import { RemarkOn } from '../visit-tags';

@@ -1,14 +1,14 @@
 import type { Building } from '@visitor-sign/core/buildings';
 import type { VisitDetail } from '@visitor-sign/core/visits';
 import { View } from 'react-native';
-import { formatDuration, formatRecent, Loaded, useList, useNow } from '@/features/console';
+import { formatDuration, formatRecent, Loaded, line, useList, useNow } from '@/features/console';
 import { MessageRow } from '@/features/diagnostics';
 import { useSession } from '@/features/session';
 import { languageNames, useStrings } from '@/i18n';
 import { VectorImage } from '@/platform/vector-image';
 import { makeStyles, paper, Stack, Text } from '@/ui';
 import { useBuilding } from '../buildings';
-import { line, nameOf, typeOf } from '../describe';
+import { nameOf, typeOf } from '../describe';
 import { useProtectedImage } from '../portrait';
 import { Fact, Part } from './parts';
 import { strings } from './strings';

@@ -1,10 +1,10 @@
 import type { Building } from '@visitor-sign/core/buildings';
 import type { Visit } from '@visitor-sign/core/visits';
-import { formatRecent } from '@/features/console';
+import { formatRecent, line } from '@/features/console';
 import { useStrings } from '@/i18n';
 import { Button, makeStyles, Row, Stack, Text, Touchable } from '@/ui';
 import { Decision } from '../alerts/decision';
-import { hostOf, line, nameOf } from '../describe';
+import { hostOf, nameOf } from '../describe';
 import { Portrait } from '../portrait';
 import { strings as shared } from '../strings';
 import { ReviewedButton, StillHereButton } from '../visit-buttons';
@@ -32,14 +32,12 @@ export function ReviewRow({ visit, building, now, selected, onOpen, onCorrect }:
       <Touchable onPress={onOpen} style={styles.who}>
         <Portrait visit={visit} />
         <Stack grow>
-          <Text variant="strong">
-            {nameOf(visit)} <Text tone="muted">{hostOf(visit)}</Text>
-          </Text>
+          <Text variant="strong">{nameOf(visit)}</Text>
           <Text variant="label" tone="caution">
             {line(...visit.flags.map((flag) => words(`${flag}Title`)))}
           </Text>
           <Text variant="hint" tabular>
-            {line(building?.name, visit.entryPointName, times)}
+            {line(building?.name, visit.entryPointName, times, hostOf(visit))}
           </Text>
         </Stack>
       </Touchable>
