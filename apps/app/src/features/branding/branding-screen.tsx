@@ -1,4 +1,4 @@
-import { type Branding, branding as brandingSchema } from '@visitor-sign/core/branding';
+import type { Branding } from '@visitor-sign/core/branding';
 import { useController } from 'react-hook-form';
 import { ConsolePage, Loaded, useAccountQuery, useAction } from '@/features/console';
 import {
@@ -15,7 +15,7 @@ import { toast } from '@/platform/toast';
 import { Button } from '@/ui';
 import { FormTextField } from '@/ui/form';
 import { ColourField } from './colour-field';
-import { adjustedShades, BRAND_SWATCHES, TEXT_SWATCHES } from './colours';
+import { adjustedShades, BRAND_SWATCHES, brandingSchema, TEXT_SWATCHES, withTidyColours } from './colours';
 import { strings } from './strings';
 import { WelcomePreview } from './welcome-preview';
 
@@ -34,14 +34,14 @@ function BrandingEditor({ stored }: { stored: Branding }) {
     valuesOf: (saved) => saved,
     onSaved: () => toast(t('saved'), 'done'),
   });
-  const { values } = draft;
+  const values = withTidyColours(draft.values);
   const { control, formState } = draft.form;
   const logo = useController({ control, name: 'logoUrl' }).field;
   const background = useController({ control, name: 'backgroundUrl' }).field;
   const primary = useController({ control, name: 'primaryColor' }).field;
   const text = useController({ control, name: 'textColor' }).field;
   const translations = useController({ control, name: 'translations' }).field;
-  const shades = adjustedShades(primary.value, text.value);
+  const shades = adjustedShades(values.primaryColor, values.textColor);
   const greeting = { label: t('welcomeText'), original: values.welcomeText, maxLength: MOST_LETTERS };
 
   return (

@@ -1,4 +1,5 @@
-import { isHexColour, readableOn } from '@visitor-sign/core/branding';
+import { branding, isHexColour, readableOn } from '@visitor-sign/core/branding';
+import * as z from 'zod';
 import { palette } from '@/ui/palette';
 
 export const BRAND_SWATCHES = [
@@ -28,6 +29,16 @@ export function tidyColour(typed: string): string {
   if (!digits) return typed;
   return `#${digits.length === 3 ? digits.replace(/./g, '$&$&') : digits}`.toUpperCase();
 }
+
+type BrandingValues = z.input<typeof branding>;
+
+export const withTidyColours = (values: BrandingValues): BrandingValues => ({
+  ...values,
+  primaryColor: tidyColour(values.primaryColor ?? ''),
+  textColor: tidyColour(values.textColor ?? ''),
+});
+
+export const brandingSchema = z.custom<BrandingValues>().transform(withTidyColours).pipe(branding);
 
 type Typed = string | null | undefined;
 

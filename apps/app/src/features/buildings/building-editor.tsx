@@ -1,6 +1,7 @@
 import { buildingInput } from '@visitor-sign/core/buildings';
 import { useController } from 'react-hook-form';
-import { Columns, RecordEditor, Section, type Slot, useRecordForm } from '@/features/editor';
+import * as z from 'zod';
+import { Columns, RecordEditor, Section, type Slot, tidyTime, useRecordForm } from '@/features/editor';
 import { useStrings } from '@/i18n';
 import { FormSwitch, FormTextField } from '@/ui/form';
 import { EntryPoints } from './entry-points';
@@ -9,10 +10,27 @@ import { CountryPicker, TimeZonePicker } from './place-pickers';
 import { countryOfZone, deviceCountry, deviceTimeZone } from './places';
 import { strings } from './strings';
 
+type BuildingValues = z.input<typeof buildingInput>;
+
+/** Takes a time as it is typed, such as `930`, without waiting for its input to be left. */
+const schema = z
+  .custom<BuildingValues>()
+  .transform(
+    (values): BuildingValues => ({
+      ...values,
+      openingHours: values.openingHours?.map(({ day, from, to }) => ({
+        day,
+        from: tidyTime(from),
+        to: tidyTime(to),
+      })),
+    }),
+  )
+  .pipe(buildingInput);
+
 export function BuildingEditor({ slot }: { slot: Slot<'buildings'> }) {
   const t = useStrings(strings);
   const editor = useRecordForm(slot, {
-    schema: buildingInput,
+    schema,
     blank: {
       name: '',
       timezone: deviceTimeZone(),

@@ -182,8 +182,13 @@ test('deleting asks first, and says what still uses the record', async () => {
   expect(screen.queryByText('Car')).toBeNull();
 });
 
-test('a link to a deleted record says so', async () => {
-  url.setState({ id: 'gone' });
+test('an edit left on a record that was then deleted says so, and can be discarded', async () => {
+  await (await editCar()).unmount();
+  records.shift();
+  client.clear();
   await show();
   expect(await screen.findByText('This no longer exists')).toBeOnTheScreen();
+  await press('Back to the list');
+  await press('Discard');
+  expect(await screen.findByText('Büro')).toBeOnTheScreen();
 });

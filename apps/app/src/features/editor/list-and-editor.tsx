@@ -70,7 +70,6 @@ export function ListAndEditor<R extends Editable>(props: ListAndEditorProps<R>) 
       record,
       place: beside ? 'beside' : 'over',
       draftKey,
-      question,
       onSaved: (saved) => setParams({ id: saved.id }),
       onRemoved: () => setParams({ id: null }),
       onClose: () => open(null),
@@ -157,6 +156,7 @@ export function ListAndEditor<R extends Editable>(props: ListAndEditorProps<R>) 
           )}
         </View>
       )}
+      {question}
     </Row>
   );
 }

@@ -82,7 +82,6 @@ export function RecordEditor<R extends Editable, Values extends FieldValues>({
       {...{ header, saveLabel, warning, canSave, preview }}
     >
       {children}
-      {slot.question}
     </EditorPane>
   );
 }

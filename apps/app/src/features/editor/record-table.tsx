@@ -1,7 +1,9 @@
 import { foldName, nameWords } from '@visitor-sign/core/names';
+import { View } from 'react-native';
 import { useUrlParams } from '@/features/console';
 import { StatusTag, type StatusTagProps } from '@/ui';
 import { type Column, type Sort, Table } from '@/ui/table';
+import { space } from '@/ui/theme';
 
 /** The first of a list's columns names the record. */
 export interface ListColumn<Item> extends Pick<Column<Item>, 'key' | 'title' | 'flex' | 'phone'> {
@@ -26,7 +28,12 @@ function tableColumn<Item>(
 ): Column<Item> {
   const sortValue = sortable ? (rank ?? text) : undefined;
   if (!tone) return { ...column, sortValue, render: text };
-  const render = (item: Item) => text(item) && <StatusTag tone={tone(item)} label={text(item)} />;
+  const render = (item: Item) =>
+    text(item) && (
+      <View style={{ paddingEnd: space.md }}>
+        <StatusTag tone={tone(item)} label={text(item)} />
+      </View>
+    );
   return { phone: 'end', ...column, sortValue, render };
 }
 

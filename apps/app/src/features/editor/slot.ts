@@ -12,8 +12,8 @@ export interface Slot<R extends Editable> {
   record: Resources[R] | null;
   place: 'beside' | 'over' | 'dialog';
   draftKey: string;
-  /** Drawn inside the editor, because iOS shows a dialog over another only if it is nested in it. */
-  question: ReactNode;
+  /** Drawn inside a dialog's editor, because iOS shows a dialog over another only if it is nested in it. */
+  question?: ReactNode;
   onSaved(record: Resources[R]): void;
   onRemoved(): void;
   onClose(): void;

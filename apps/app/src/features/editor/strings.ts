@@ -31,7 +31,7 @@ export const strings = defineEnglish({
   translations: 'Translations',
   translationsNone: 'Visitors see this as written, in every language',
   translationsHint: 'Whatever is left empty shows as first written.',
-  language: 'Language',
+  language: 'Translate into',
   translationOf: '{label} ({language})',
   upload: 'Upload',
   replace: 'Replace',

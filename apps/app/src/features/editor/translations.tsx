@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { type Language, languageNames, languages, useStrings } from '@/i18n';
-import { ChoiceRow, Icon, makeStyles, Stack, Tabs, Text, TextField } from '@/ui';
+import { ChoiceRow, Icon, makeStyles, Select, Stack, Text, TextField } from '@/ui';
 import { strings } from './strings';
 
 export type TranslationsOf<Key extends string> = Partial<Record<Language, Partial<Record<Key, string>>>>;
@@ -56,27 +56,25 @@ export function Translations({ texts }: { texts: Translatable[] }) {
         style={!open && styles.closed}
       />
       {open && (
-        <>
-          <Tabs
+        <Stack gap="md" pad="md">
+          <Select
             label={t('language')}
             options={languages.map((value) => ({ value, label: languageNames[value] }))}
             value={language}
             onChange={setLanguage}
           />
-          <Stack gap="md" pad="md">
-            {texts.map(({ label, original, read, write, ...input }) => (
-              <TextField
-                key={label}
-                {...input}
-                label={t('translationOf', { label, language: languageNames[language] })}
-                placeholder={original ?? undefined}
-                value={read(language)}
-                onChange={(text) => write(language, text)}
-              />
-            ))}
-            <Text variant="hint">{t('translationsHint')}</Text>
-          </Stack>
-        </>
+          {texts.map(({ label, original, read, write, ...input }) => (
+            <TextField
+              key={label}
+              {...input}
+              label={t('translationOf', { label, language: languageNames[language] })}
+              placeholder={original ?? undefined}
+              value={read(language)}
+              onChange={(text) => write(language, text)}
+            />
+          ))}
+          <Text variant="hint">{t('translationsHint')}</Text>
+        </Stack>
       )}
     </Stack>
   );

@@ -48,7 +48,8 @@ export function useDraftForm<Values extends FieldValues, Saved>({
   });
   const values = form.watch();
   const typed = fingerprint(values);
-  const dirty = typed !== fingerprint(baseline);
+  const started = fingerprint(baseline);
+  const dirty = typed !== started;
 
   const startFrom = (next: Values) => {
     setLeft(undefined);
@@ -56,10 +57,10 @@ export function useDraftForm<Values extends FieldValues, Saved>({
     form.reset(next);
   };
 
-  const remember = useEffectEvent((edits: string | null) =>
-    edits === null ? dropDraft(draftKey) : keepDraft(draftKey, { values, baseline }),
+  const remember = useEffectEvent((before: string, now: string) =>
+    before === now ? dropDraft(draftKey) : keepDraft(draftKey, { values, baseline }),
   );
-  useEffect(() => remember(dirty ? typed : null), [dirty, typed]);
+  useEffect(() => remember(started, typed), [started, typed]);
 
   const follow = useEffectEvent((latest: string) => {
     if (!dirty && latest !== typed) startFrom(stored);

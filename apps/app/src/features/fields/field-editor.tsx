@@ -2,7 +2,7 @@ import { FIELD_KINDS, isChoice } from '@visitor-sign/core/fields';
 import { useController } from 'react-hook-form';
 import { RecordEditor, Section, type Slot, useRecordForm } from '@/features/editor';
 import { useStrings } from '@/i18n';
-import { Select, Switch } from '@/ui';
+import { Select, Stack, Switch, Text } from '@/ui';
 import { FormSwitch, FormTextField } from '@/ui/form';
 import { FieldPreview } from './field-preview';
 import { FieldTranslations } from './field-translations';
@@ -18,6 +18,16 @@ import {
 import { OptionsEditor } from './options-editor';
 import { strings } from './strings';
 
+/** The reason stands outside the switch, which is dimmed. */
+function FixedSwitch({ label, on, reason }: { label: string; on: boolean; reason: string }) {
+  return (
+    <Stack>
+      <Switch label={label} value={on} disabled onChange={() => undefined} />
+      <Text variant="hint">{reason}</Text>
+    </Stack>
+  );
+}
+
 export function FieldEditor({ slot }: { slot: Slot<'fields'> }) {
   const t = useStrings(strings);
   const editor = useRecordForm(slot, {
@@ -32,7 +42,6 @@ export function FieldEditor({ slot }: { slot: Slot<'fields'> }) {
   const options = useController({ control, name: 'options' }).field;
   const checkOnly = useController({ control, name: 'checkOnly' }).field;
   const { errors } = formState;
-  const [holds, denies] = [canDo(values, 'hold'), canDo(values, 'deny')];
 
   const change = (part: Partial<Pick<FieldValues, 'kind' | 'options'>>) => {
     const after = { ...values, ...part };
@@ -79,13 +88,7 @@ export function FieldEditor({ slot }: { slot: Slot<'fields'> }) {
       )}
       <Section title={t('privacy')}>
         {screens(values) ? (
-          <Switch
-            label={t('askEveryVisit')}
-            hint={t('askEveryVisitForced')}
-            value
-            disabled
-            onChange={() => undefined}
-          />
+          <FixedSwitch label={t('askEveryVisit')} on reason={t('askEveryVisitForced')} />
         ) : (
           <FormSwitch
             control={control}
@@ -100,13 +103,16 @@ export function FieldEditor({ slot }: { slot: Slot<'fields'> }) {
           label={t('keepOutOfAlerts')}
           hint={t('keepOutOfAlertsHint')}
         />
-        <FormSwitch
-          control={control}
-          name="checkOnly"
-          label={t('checkOnly')}
-          hint={t(holds ? 'checkOnlyHolds' : denies ? 'checkOnlyDenies' : 'checkOnlyHint')}
-          disabled={holds}
-        />
+        {canDo(values, 'hold') ? (
+          <FixedSwitch label={t('checkOnly')} on={false} reason={t('checkOnlyHolds')} />
+        ) : (
+          <FormSwitch
+            control={control}
+            name="checkOnly"
+            label={t('checkOnly')}
+            hint={t(canDo(values, 'deny') ? 'checkOnlyDenies' : 'checkOnlyHint')}
+          />
+        )}
       </Section>
       <FieldTranslations control={control} values={values} onOptions={options.onChange} />
     </RecordEditor>
