@@ -44,6 +44,7 @@ const useStyles = makeStyles(({ space, radius, density, target }) => ({
     borderWidth: 1,
   },
   small: { paddingHorizontal: density === 'visitor' ? space.lg : space.md },
+  opaque: { opacity: 1 },
   wide: { alignSelf: 'stretch' },
   square: { width: target, alignItems: 'center', justifyContent: 'center', borderRadius: radius },
 }));
@@ -69,7 +70,13 @@ export function Button({
   ...rest
 }: ButtonProps) {
   const styles = useStyles();
-  const { fill, text, border } = look(variant, useTheme().colors);
+  const { colors } = useTheme();
+  const usual = look(variant, colors);
+  // A faded fill would still look like the thing to press, and its label could not be read.
+  const dormant = rest.disabled && usual.fill !== undefined;
+  const { fill, text, border } = dormant
+    ? { fill: colors.sunken, text: colors.inkMuted, border: colors.hairline }
+    : usual;
   return (
     <Touchable
       {...rest}
@@ -77,7 +84,14 @@ export function Button({
       aria-busy={busy}
       onPress={() => busy || onPress()}
       fill={fill}
-      style={[styles.button, small && styles.small, wide && styles.wide, { borderColor: border }, style]}
+      style={[
+        styles.button,
+        small && styles.small,
+        wide && styles.wide,
+        { borderColor: border },
+        dormant && styles.opaque,
+        style,
+      ]}
     >
       {busy ? (
         <View aria-hidden>

@@ -1,4 +1,4 @@
-import { isHexColour, mix, pressedShade, readableOn, textOn } from '@visitor-sign/core/branding';
+import { brighten, isHexColour, mix, pressedShade, readableOn, textOn } from '@visitor-sign/core/branding';
 
 const light = {
   ground: '#F7F8F6',
@@ -44,12 +44,18 @@ const dark: Colors = {
 /** For what must be dark on white in any scheme: QR codes and signatures. */
 export const paper = { ink: '#000000', ground: '#FFFFFF' };
 
+/** On a dark page, a brand colour at the bare 4.5:1 looks disabled. */
+const DARK_BRAND_CONTRAST = 7.5;
+
 export function palette(scheme: Scheme, { brand, field }: Brand): Colors {
   const colors = { ...(scheme === 'dark' ? dark : light) };
   if (field && isHexColour(field)) colors.field = field;
   if (brand && isHexColour(brand)) {
     // Of the three backgrounds, `sunken` has the least contrast with text.
-    colors.brand = readableOn(brand, colors.sunken);
+    colors.brand =
+      scheme === 'dark'
+        ? readableOn(brighten(brand), colors.sunken, DARK_BRAND_CONTRAST)
+        : readableOn(brand, colors.sunken);
     colors.onBrand = textOn(colors.brand);
   }
   return colors;

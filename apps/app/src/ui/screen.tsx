@@ -77,7 +77,7 @@ function Frame({
   const safe = useSafePadding();
   const [viewHeight, setViewHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
-  const overflows = viewHeight > 0 && contentHeight > viewHeight + 1;
+  const overflows = !backdrop && viewHeight > 0 && contentHeight > viewHeight + styles.body.paddingVertical;
   const content = [styles.content, styles[width]];
   const body = (
     <View style={[content, scroll ? { flexGrow: 1 } : styles.fill, centered && styles.centered]}>

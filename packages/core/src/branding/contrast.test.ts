@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { contrast, pressedShade, readableOn, textOn } from './contrast.ts';
+import { brighten, contrast, pressedShade, readableOn, textOn } from './contrast.ts';
 
 const colour = fc.nat(0xffffff).map((value) => `#${value.toString(16).padStart(6, '0').toUpperCase()}`);
 const seeded = { seed: 7, numRuns: 1000 };
@@ -26,4 +26,8 @@ test('any colour can be made to read on any background', () => {
 
 test('a colour that already reads is left alone', () => {
   assert.equal(readableOn('#12382B', '#F7F8F6'), '#12382B');
+});
+
+test('brightening keeps the hue, and leaves black and light colours alone', () => {
+  assert.deepEqual(['#102028', '#000000', '#FFEE00'].map(brighten), ['#50A0C8', '#000000', '#FFEE00']);
 });

@@ -2,6 +2,7 @@
 const BLACK = '#000000';
 const WHITE = '#FFFFFF';
 const STEPS = 20;
+const BRIGHT = 200;
 
 export const TEXT_CONTRAST = 4.5;
 
@@ -11,6 +12,11 @@ export function isHexColour(value: string): boolean {
 
 function channel(colour: string, index: number): number {
   return Number.parseInt(colour.slice(1 + index * 2, 3 + index * 2), 16);
+}
+
+function fromChannels(value: (index: number) => number): string {
+  const digits = [0, 1, 2].map((index) => Math.round(value(index)).toString(16).padStart(2, '0'));
+  return `#${digits.join('').toUpperCase()}`;
 }
 
 function luminance(colour: string): number {
@@ -28,11 +34,13 @@ export function contrast(a: string, b: string): number {
 
 /** Moves `from` towards `to`: an amount of 0 gives `from`, and 1 gives `to`. */
 export function mix(from: string, to: string, amount: number): string {
-  const digits = [0, 1, 2].map((index) => {
-    const value = Math.round(channel(from, index) * (1 - amount) + channel(to, index) * amount);
-    return value.toString(16).padStart(2, '0');
-  });
-  return `#${digits.join('').toUpperCase()}`;
+  return fromChannels((index) => channel(from, index) * (1 - amount) + channel(to, index) * amount);
+}
+
+/** Lights a dark colour up without greying it, as mixing it with white would. */
+export function brighten(colour: string): string {
+  const strongest = Math.max(1, channel(colour, 0), channel(colour, 1), channel(colour, 2));
+  return fromChannels((index) => channel(colour, index) * Math.max(1, BRIGHT / strongest));
 }
 
 /** Black or white, whichever reads better. One of them always reaches 4.5:1. */

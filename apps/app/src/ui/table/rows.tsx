@@ -28,7 +28,7 @@ function content(value: ReactNode, variant: TextVariant): ReactNode {
 
 export function TableRow<Item>({ item, index, columns, selected, height, onPress }: RowProps<Item>) {
   const styles = useTableStyles();
-  const cells = columns.map((column, position) => {
+  const contents = columns.map((column, position) => {
     const value = content(column.render(item), position === 0 ? 'strong' : 'body');
     return (
       <View key={column.key} role="cell" style={[styles.cell, columnStyle(column)]}>
@@ -48,6 +48,12 @@ export function TableRow<Item>({ item, index, columns, selected, height, onPress
       </View>
     );
   });
+  const cells = (
+    <>
+      {contents}
+      {selected && <View aria-hidden style={styles.bar} />}
+    </>
+  );
   const row = {
     role: 'row' as const,
     ...webOnly({ 'aria-rowindex': index + 2 }),
@@ -91,6 +97,7 @@ export function ListRow<Item>({ item, columns, selected, onPress }: RowProps<Ite
         <View style={styles.itemWords}>{words}</View>
       )}
       <Row gap="sm">{placed('end')}</Row>
+      {selected && <View aria-hidden style={styles.bar} />}
     </View>
   );
 }

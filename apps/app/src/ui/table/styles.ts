@@ -32,6 +32,8 @@ export const useTableStyles = makeStyles(({ colors, space, radius, target }) => 
     borderColor: colors.hairline,
     outlineOffset: -2,
   },
+  // Hover has the same shade, so the selected row has a bar as well.
+  bar: { position: 'absolute', start: 0, top: 0, bottom: 0, width: 3, backgroundColor: colors.brand },
   selected: { backgroundColor: colors.sunken },
   cell: { justifyContent: 'center', paddingHorizontal: space.sm, minWidth: 0 },
   opener: { justifyContent: 'center', minHeight: target, outlineColor: colors.ink },
