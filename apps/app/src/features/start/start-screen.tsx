@@ -1,10 +1,12 @@
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import { useStrings } from '@/i18n';
+import { kioskMode } from '@/platform/kiosk-mode';
 import { ChoiceRow, Divider, Heading, Icon, Ornament, Screen, Stack, Text, ThemeProvider } from '@/ui';
 import { strings } from './strings';
 
 export function StartScreen() {
   const t = useStrings(strings);
+  if (kioskMode.isOn()) return <Redirect href="/kiosk" />;
   return (
     <ThemeProvider density="visitor">
       <Screen tone="field" centered>
