@@ -127,7 +127,8 @@ test('reception signs someone in once despite a lost answer, and corrects the vi
     { id: earlier.id, status: 'signedOut' },
   ]);
 
-  await row(desk, 'Ana Costa').click();
+  const opener = row(desk, 'Costa').getByRole('button').first();
+  await opener.press('Enter');
   const panel = desk.getByRole('region', { name: 'Visit' });
   await expect(panel).toContainText('AB12 CDE');
   await expect(panel).toContainText(/E-mail to hana@example.com\s*Sent/);
@@ -145,6 +146,37 @@ test('reception signs someone in once despite a lost answer, and corrects the vi
   await expect(panel).toContainText('Corrected by Robin reception');
   await desk.keyboard.press('Escape');
   await expect(panel).toBeHidden();
+  await expect(opener).toBeFocused();
+});
+
+test('at the desk an answer can hold a visitor, and a check-only answer never leaves the browser', async ({
+  site,
+  consolePage: desk,
+}) => {
+  const question = (label: string, option: string, action: string) =>
+    site.api.post('fields', { label, kind: 'radio', options: ['No', option], rules: [{ option, action }] });
+  const fields = [await question('Hot work?', 'Welding', 'hold'), await question('Unwell?', 'Fever', 'deny')];
+  await site.api.patch(`visitor-types/${site.visitorType.id}`, { fieldIds: fields.map(({ id }) => id) });
+  const answer = async (name: string, option: string) => {
+    await button(desk, 'Sign someone in').click();
+    await desk.getByRole('textbox', { name: /^Full name/ }).fill(name);
+    await desk.getByRole('radio', { name: option }).click();
+  };
+
+  await answer('Ana Costa', 'Fever');
+  const sent = desk.waitForRequest((request) => request.method() === 'POST');
+  await button(desk, 'Record as turned away').click();
+  expect((await sent).postData()).not.toMatch(/Ana|Fever/);
+  await expect(desk.getByText('Entry is denied')).toBeVisible();
+
+  await answer('Ben Adler', 'Welding');
+  await button(desk, 'Sign in').click();
+  const alert = desk.getByRole('alert', { name: 'Held visitors' });
+  await expect(alert).toContainText('Answered "Welding" to: Hot work?');
+  await alert.getByRole('button', { name: 'Deny' }).click();
+  await desk.getByRole('dialog').getByRole('button', { name: 'Deny' }).click();
+  await expect(desk.getByText('Nobody is on site')).toBeVisible();
+  expect(await site.api.list('visits?status=denied')).toHaveLength(2);
 });
 
 test('an employee sees only the visitors that they host, and their own PIN and pass', async ({

@@ -30,7 +30,7 @@ export function ProfileScreen() {
         </Stack>
       </Row>
       <Divider />
-      <Row gap="xxxl" align="start" wrap>
+      <Row align="start" wrap style={styles.columns}>
         <Stack style={styles.column}>
           <Section title={t('pass')} hint={t('passHint')}>
             <Loaded query={pass}>{({ code }) => <StaffPass user={user} code={code} />}</Loaded>
@@ -47,4 +47,7 @@ export function ProfileScreen() {
   );
 }
 
-const useStyles = makeStyles(() => ({ column: { width: 360, maxWidth: '100%' } }));
+const useStyles = makeStyles(({ space }) => ({
+  columns: { columnGap: space.xxxl, rowGap: space.lg },
+  column: { width: 360, maxWidth: '100%' },
+}));

@@ -22,7 +22,7 @@ export const strings = defineEnglish({
   pinSaved: 'PIN saved',
   pass: 'Personal pass',
   passHint:
-    "At a kiosk, choose I'm an employee and hold this up to the camera. Keep it to yourself: it signs you in.",
+    "At a kiosk, choose “I'm an employee” and hold this up to the camera. Keep it to yourself: it signs you in.",
   passOf: 'QR pass of {name}',
   print: 'Print pass',
   printFailed: 'Could not print the pass. Check the printer and try again.',

@@ -61,13 +61,13 @@ export function SideBar({ counts, onClose }: SideBarProps) {
           </View>
         ))}
       </ScrollView>
+      <Divider />
       {warning && (
         <Touchable role="link" onPress={openDiagnostics} style={styles.warning}>
           <Icon name="mail" tone="caution" />
           <Text variant="hint">{warning}</Text>
         </Touchable>
       )}
-      <Divider />
       <Row gap="sm" padY="sm" style={styles.foot}>
         <Stack grow>
           <Text variant="label" lines={1}>

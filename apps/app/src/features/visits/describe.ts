@@ -12,3 +12,7 @@ export const typeOf = (visit: Visit): string =>
 
 export const hostOf = (visit: Visit): string | null =>
   visit.hostName && t('visiting', { host: visit.hostName });
+
+/** False for someone denied, and for a delivery that stayed at the door: such a visit has no stay to reopen or correct. */
+export const cameIn = (visit: Visit): boolean =>
+  visit.status !== 'denied' && !(visit.kind === 'express' && visit.outAt === visit.inAt);

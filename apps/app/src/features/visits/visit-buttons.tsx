@@ -2,7 +2,7 @@ import type { Visit } from '@visitor-sign/core/visits';
 import { useStrings } from '@/i18n';
 import type { ButtonProps } from '@/ui';
 import { ChangeButton } from './change-button';
-import { nameOf } from './describe';
+import { cameIn, nameOf } from './describe';
 import { strings } from './strings';
 
 type Props = Pick<ButtonProps, 'variant'> & { visit: Visit; onDone?(): void };
@@ -28,10 +28,11 @@ export function ReviewedButton(props: Props) {
   );
 }
 
-/** Reopens a visit that was closed while the person was inside. */
+/** Reopens a visit that was closed while the person was inside. Any other visit gets no button. */
 export function StillHereButton(props: Props) {
   const t = useStrings(strings);
   const name = nameOf(props.visit);
+  if (props.visit.status !== 'signedOut' || !cameIn(props.visit)) return null;
   return (
     <ChangeButton
       {...props}

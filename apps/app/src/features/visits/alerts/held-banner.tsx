@@ -1,7 +1,7 @@
 import type { Visit } from '@visitor-sign/core/visits';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formatRecent, line, useNow } from '@/features/console';
 import { useStrings } from '@/i18n';
 import { announce } from '@/platform/access';
@@ -16,11 +16,16 @@ import { Findings } from './findings';
 import { strings } from './strings';
 import { useChime } from './use-chime';
 
+/** On a lower screen the banner says less, to leave room for the page. */
+const FULL_FROM_HEIGHT = 600;
+
 /** Shows one held visitor at a time, from whoever has waited longest. `held` is not empty. */
 export function HeldBanner({ held }: { held: Visit[] }) {
   const t = useStrings(strings);
   const styles = useStyles();
   const { compact } = useTheme();
+  const low = useWindowDimensions().height < FULL_FROM_HEIGHT;
+  const onList = usePathname() === '/admin';
   const now = useNow();
   const buildings = useBuildings();
   const chime = useChime(held.map(({ id }) => id));
@@ -47,13 +52,13 @@ export function HeldBanner({ held }: { held: Visit[] }) {
   return (
     <View role="alert" aria-label={t('banner')} style={styles.banner}>
       <Row gap="lg" align="start" style={styles.who}>
-        <Portrait visit={visit} size={compact ? 56 : 80} />
+        <Portrait visit={visit} size={compact || low ? 48 : 80} />
         <Stack grow gap="xs">
           <Text variant="section" tone="danger" lines={2}>
             {title}
           </Text>
-          <Findings visit={visit} lines={3} />
-          <Text variant="hint">{where}</Text>
+          <Findings visit={visit} lines={low ? 1 : 3} />
+          {!low && <Text variant="hint">{where}</Text>}
         </Stack>
       </Row>
       <Row gap="sm" wrap style={styles.actions}>
@@ -62,9 +67,16 @@ export function HeldBanner({ held }: { held: Visit[] }) {
           variant="quiet"
           small
           label={t('details')}
-          onPress={() => router.navigate(`/admin?visit=${visit.id}`)}
+          onPress={() =>
+            onList ? router.setParams({ visit: visit.id }) : router.navigate(`/admin?visit=${visit.id}`)
+          }
         />
-        {chime.sounding && <IconButton icon="bell" label={t('silence')} onPress={chime.silence} />}
+        {chime.sounding &&
+          (compact ? (
+            <IconButton icon="bell" label={t('silence')} onPress={chime.silence} />
+          ) : (
+            <Button variant="quiet" small icon="bell" label={t('silence')} onPress={chime.silence} />
+          ))}
         {held.length > 1 && (
           <Row>
             <Text variant="label" tabular>

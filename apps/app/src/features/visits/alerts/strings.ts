@@ -8,7 +8,7 @@ export const strings = defineEnglish({
   since: 'since {time}',
   position: '{position} of {count}',
   next: 'Next held visitor',
-  silence: 'Silence the alert',
+  silence: 'Silence',
   details: 'Details',
   blockedMatch: 'Blocked on the watchlist: {entry}',
   vipMatch: 'VIP on the watchlist: {entry}',

@@ -38,7 +38,7 @@ export function DeskSignIn({ filters, onClose }: { filters: VisitFilters; onClos
             value={door?.id ?? null}
             options={doors.map(({ id, name, buildingId }) => ({
               value: id,
-              label: line(nameOfBuilding(buildingId), name),
+              label: line(name, nameOfBuilding(buildingId)),
             }))}
             onChange={(entry) => setPicked({ ...picked, entry, typed: read() })}
           />

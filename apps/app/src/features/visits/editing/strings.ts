@@ -15,7 +15,7 @@ export const strings = defineEnglish({
   noEntryPoint:
     'There is no entry point with a visitor type yet. An admin adds them under Buildings and Visitor types.',
   skipsSteps:
-    'At the kiosk this type also takes an agreement, signature or photo. The visit is marked for review without them.',
+    'At the kiosk this type also takes an agreement, signature or photo. The visit will say that they are missing.',
   turnsAway: 'This answer turns a visitor away',
   turnsAwayHelp: 'Only the fact that someone was turned away is recorded, with no name or answer.',
   recordDenial: 'Record as turned away',

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { line, useList } from '@/features/console';
 import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
-import { makeStyles, Row, Select, Tabs, TextField } from '@/ui';
+import { IconButton, makeStyles, Row, Select, Tabs, TextField, useTheme } from '@/ui';
 import { useBuildings } from '../buildings';
 import { strings } from './strings';
 import { type ListView, TABS } from './use-list-view';
@@ -21,6 +21,9 @@ export function FilterBar({ view }: { view: ListView }) {
   const doors = entryPoints.filter(({ buildingId }) => !params.building || buildingId === params.building);
   const buildingOf = (id: string) =>
     buildings.length > 1 && !params.building && buildings.find((one) => one.id === id)?.name;
+  // A phone needs its height for the list, but never hides a filter that is in force.
+  const [unfolded, setUnfolded] = useState(false);
+  const folded = useTheme().compact && !unfolded && !params.building && !params.entry;
   const tabs = TABS.filter((name) =>
     name === 'everyone' || name === 'left' || name === tab
       ? true
@@ -39,7 +42,10 @@ export function FilterBar({ view }: { view: ListView }) {
         <View style={styles.search}>
           <Search value={params.q ?? ''} onChange={(q) => setParams({ q })} />
         </View>
-        {buildings.length > 1 && (
+        {folded && (buildings.length > 1 || entryPoints.length > 1) && (
+          <IconButton icon="filter" label={t('filters')} onPress={() => setUnfolded(true)} />
+        )}
+        {!folded && buildings.length > 1 && (
           <View style={styles.filter}>
             <Select
               hideLabel
@@ -53,7 +59,7 @@ export function FilterBar({ view }: { view: ListView }) {
             />
           </View>
         )}
-        {entryPoints.length > 1 && (
+        {!folded && entryPoints.length > 1 && (
           <View style={styles.filter}>
             <Select
               hideLabel
@@ -108,6 +114,6 @@ function Search({ value, onChange }: { value: string; onChange(text: string): vo
 }
 
 const useStyles = makeStyles(({ compact }) => ({
-  search: { flexGrow: 2, flexBasis: compact ? '100%' : 220 },
+  search: { flexGrow: 2, flexBasis: 220 },
   filter: { flexGrow: 1, flexBasis: 140, minWidth: 0, maxWidth: compact ? undefined : 260 },
 }));

@@ -15,6 +15,7 @@ export const strings = defineEnglish({
   left: 'Left recently',
   search: 'Search',
   searchHint: 'Name, company or host',
+  filters: 'Show filters',
   building: 'Building',
   allBuildings: 'All buildings',
   entryPoint: 'Entry point',

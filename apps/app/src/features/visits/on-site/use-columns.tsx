@@ -1,6 +1,6 @@
 import type { Visit } from '@visitor-sign/core/visits';
 import { useMemo } from 'react';
-import { formatRecent, line, useNow } from '@/features/console';
+import { formatAgo, formatRecent, line, useNow } from '@/features/console';
 import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
 import { Row, Stack, Text, useTheme } from '@/ui';
@@ -33,6 +33,21 @@ function Who({ visit, below }: { visit: Visit; below: string }) {
   );
 }
 
+function Stacked({ above, below }: { above: string; below: string | undefined }) {
+  return (
+    <>
+      <Text lines={1} tabular>
+        {above}
+      </Text>
+      {below && (
+        <Text variant="hint" lines={1}>
+          {below}
+        </Text>
+      )}
+    </>
+  );
+}
+
 export function useColumns(left: boolean, onSignedOut: (visit: Visit) => void): Column<Visit>[] {
   const t = useStrings(strings);
   const now = useNow();
@@ -51,13 +66,16 @@ export function useColumns(left: boolean, onSignedOut: (visit: Visit) => void): 
       title: t(key),
       width: 112,
       phone: 'hidden',
-      render: (visit) => <Text tabular>{timeOf(visit, key)}</Text>,
+      render(visit) {
+        const at = visit[key];
+        return at && <Stacked above={timeOf(visit, key)} below={formatAgo(at, now)} />;
+      },
       sortValue: (visit) => visit[key] && Date.parse(visit[key]),
     });
     const below = (visit: Visit) =>
       compact
         ? line(timeOf(visit, left ? 'outAt' : 'inAt'), (atDesk && hostOf(visit)) || typeOf(visit))
-        : (visit.person?.company ?? '');
+        : (visit.person?.company ?? (visit.kind === 'employee' ? typeOf(visit) : ''));
     const action = (visit: Visit) => {
       if (visit.status === 'signedOut') return <StillHereButton visit={visit} variant="quiet" />;
       return (
@@ -92,14 +110,10 @@ export function useColumns(left: boolean, onSignedOut: (visit: Visit) => void): 
         phone: 'hidden',
         sortValue: (visit) => line(buildingOf(visit)?.name, visit.entryPointName),
         render: (visit) => (
-          <>
-            <Text lines={1}>{visit.entryPointName}</Text>
-            {buildings.length > 1 && (
-              <Text variant="hint" lines={1}>
-                {buildingOf(visit)?.name}
-              </Text>
-            )}
-          </>
+          <Stacked
+            above={visit.entryPointName}
+            below={buildings.length > 1 ? buildingOf(visit)?.name : undefined}
+          />
         ),
       },
       time('inAt'),

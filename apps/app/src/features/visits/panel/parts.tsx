@@ -1,12 +1,24 @@
 import type { ReactNode } from 'react';
-import { Heading, makeStyles, Row, Stack, Text } from '@/ui';
+import { type Action, Button, Heading, makeStyles, Row, Stack, Text } from '@/ui';
 
-export function Part({ title, children }: { title: string; children: ReactNode }) {
+export function Part({
+  title,
+  action,
+  children,
+}: {
+  title: string;
+  action?: Action | false;
+  children: ReactNode;
+}) {
+  const styles = useStyles();
   return (
-    <Stack gap="sm" padY="lg" style={useStyles().part}>
-      <Heading level={3} variant="caps">
-        {title}
-      </Heading>
+    <Stack gap="sm" padY="lg" style={styles.part}>
+      <Row justify="between">
+        <Heading level={3} variant="caps">
+          {title}
+        </Heading>
+        {action && <Button variant="quiet" small {...action} style={styles.action} />}
+      </Row>
       {children}
     </Stack>
   );
@@ -28,8 +40,10 @@ export function Fact({ label, value }: { label: string; value: string | null | u
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, space }) => ({
   part: { borderTopWidth: 1, borderColor: colors.hairline },
-  label: { width: 92, flexShrink: 0 },
+  // A full-size target that leaves the heading's line as low as the others.
+  action: { marginVertical: -space.md, marginEnd: -space.md },
+  label: { minWidth: 64, flexShrink: 0 },
   value: { flex: 1, minWidth: 0 },
 }));

@@ -34,5 +34,5 @@ export const strings = defineEnglish({
   reviewed: 'Reviewed',
   by: '{what} by {name}',
   messages: 'Messages',
-  noMessages: 'Nobody has been told of this visit.',
+  noMessages: 'No messages about this visit.',
 });

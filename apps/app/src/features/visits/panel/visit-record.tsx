@@ -1,5 +1,6 @@
 import type { Building } from '@visitor-sign/core/buildings';
 import type { VisitDetail } from '@visitor-sign/core/visits';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { formatDuration, formatRecent, Loaded, line, useList, useNow } from '@/features/console';
 import { MessageRow } from '@/features/diagnostics';
@@ -8,8 +9,11 @@ import { languageNames, useStrings } from '@/i18n';
 import { VectorImage } from '@/platform/vector-image';
 import { makeStyles, paper, Stack, Text } from '@/ui';
 import { useBuilding } from '../buildings';
-import { nameOf, typeOf } from '../describe';
+import { cameIn, nameOf, typeOf } from '../describe';
+import { CorrectDetails } from '../editing/correct-details';
+import { CorrectTimes } from '../editing/correct-times';
 import { useProtectedImage } from '../portrait';
+import { strings as shared } from '../strings';
 import { Fact, Part } from './parts';
 import { strings } from './strings';
 
@@ -21,14 +25,20 @@ export function VisitRecord({ visit }: { visit: VisitDetail }) {
   const now = useNow();
   const { can } = useSession();
   const building = useBuilding(visit.buildingId);
+  const [correcting, setCorrecting] = useState(false);
+  const correctable = can('reception') && cameIn(visit) && visit.person !== null;
   const stay = (visit.outAt ? Date.parse(visit.outAt) : now) - Date.parse(visit.inAt);
   return (
     <Stack>
-      <Part title={t('details')}>
+      {correcting && <CorrectDetails visit={visit} onClose={() => setCorrecting(false)} />}
+      <Part
+        title={t('details')}
+        action={correctable && { label: t('correctDetails'), onPress: () => setCorrecting(true) }}
+      >
         <Fact label={t('host')} value={visit.hostName} />
         <Fact label={t('type')} value={typeOf(visit)} />
         <Fact label={t('where')} value={line(building?.name, visit.entryPointName)} />
-        <Fact label={t('stay')} value={visit.status !== 'denied' && formatDuration(stay)} />
+        <Fact label={t('stay')} value={cameIn(visit) && formatDuration(stay)} />
         <Fact label={t('email')} value={visit.person?.email} />
         <Fact label={t('phone')} value={visit.person?.phone} />
         <Fact label={t('language')} value={visit.language !== 'en' && languageNames[visit.language]} />
@@ -52,9 +62,7 @@ export function VisitRecord({ visit }: { visit: VisitDetail }) {
       {visit.agreements.length > 0 && (
         <Part title={t('agreements')}>
           {visit.agreements.map(({ id, title, version }) => (
-            <Text key={id}>
-              {title} <Text variant="hint">{t('version', { version })}</Text>
-            </Text>
+            <Text key={id}>{line(title, t('version', { version }))}</Text>
           ))}
         </Part>
       )}
@@ -85,6 +93,9 @@ function Signature({ visit }: { visit: VisitDetail }) {
 function Timeline({ visit, building }: Props) {
   const t = useStrings(strings);
   const now = useNow();
+  const words = useStrings(shared);
+  const correctable = useSession().can('reception') && cameIn(visit);
+  const [correcting, setCorrecting] = useState(false);
   // The sign-out that stands is the visit's own time, which a correction may have moved.
   const closing = visit.outAt ? visit.events.filter(({ kind }) => kind === 'signedOut').pop() : undefined;
   const by = (what: string, name: string | null | undefined) => (name ? t('by', { what, name }) : what);
@@ -94,13 +105,17 @@ function Timeline({ visit, building }: Props) {
       .filter((event) => event !== closing)
       .map(({ at, kind, byName }) => ({ at, what: by(t(kind), byName) })),
   ];
-  if (visit.outAt && visit.status === 'signedOut')
+  if (visit.outAt && cameIn(visit))
     steps.push({
       at: visit.outAt,
       what: visit.signedOutBy === 'auto' ? t('autoSignedOut') : by(t('signedOut'), closing?.byName),
     });
   return (
-    <Part title={t('timeline')}>
+    <Part
+      title={t('timeline')}
+      action={correctable && { label: words('correctTimes'), onPress: () => setCorrecting(true) }}
+    >
+      {correcting && <CorrectTimes visit={visit} onClose={() => setCorrecting(false)} />}
       {steps
         .sort((a, b) => Date.parse(a.at) - Date.parse(b.at))
         .map(({ at, what }) => (

@@ -4,7 +4,7 @@ import { formatRecent, line } from '@/features/console';
 import { useStrings } from '@/i18n';
 import { Button, makeStyles, Row, Stack, Text, Touchable } from '@/ui';
 import { Decision } from '../alerts/decision';
-import { hostOf, nameOf } from '../describe';
+import { cameIn, hostOf, nameOf } from '../describe';
 import { Portrait } from '../portrait';
 import { strings as shared } from '../strings';
 import { ReviewedButton, StillHereButton } from '../visit-buttons';
@@ -42,10 +42,8 @@ export function ReviewRow({ visit, building, now, selected, onOpen, onCorrect }:
         </Stack>
       </Touchable>
       <Row gap="sm" padX="md" padY="sm" wrap style={styles.actions}>
-        {visit.status === 'signedOut' && <StillHereButton visit={visit} variant="quiet" />}
-        {visit.status !== 'denied' && (
-          <Button variant="quiet" small label={words('correctTimes')} onPress={onCorrect} />
-        )}
+        <StillHereButton visit={visit} variant="quiet" />
+        {cameIn(visit) && <Button variant="quiet" small label={words('correctTimes')} onPress={onCorrect} />}
         {visit.status === 'held' ? <Decision visit={visit} /> : <ReviewedButton visit={visit} />}
       </Row>
     </Row>

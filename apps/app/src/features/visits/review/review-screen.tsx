@@ -69,6 +69,7 @@ function ReviewList() {
 
 const useStyles = makeStyles(({ colors, radius }) => ({
   list: {
+    flexGrow: 0,
     borderWidth: 1,
     borderRadius: radius,
     borderColor: colors.hairline,
