@@ -4,6 +4,7 @@ import { type GestureResponderEvent, View } from 'react-native';
 import { useStrings } from '@/i18n';
 import { webOnly } from '@/platform/access';
 import { Drawing } from '@/platform/drawing';
+import { ownTouches } from '@/platform/own-touches';
 import { makeStyles, Text, useTheme } from '@/ui';
 import { strings } from './strings';
 
@@ -74,6 +75,7 @@ function Pen({
   };
   return (
     <View
+      ref={ownTouches}
       accessible
       role="img"
       aria-label={t('pad')}
