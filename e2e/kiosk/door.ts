@@ -28,14 +28,14 @@ export async function fillIn(page: Page, name: string, email?: string) {
 export async function signIn(page: Page, name: string, email?: string) {
   await fillIn(page, name, email);
   await button(page, 'Sign in').click();
-  await dismiss(page, /You're signed in/);
+  await dismiss(page, /You’re signed in/);
 }
 
 export async function signOut(page: Page, typed: string, label: string | RegExp) {
   await button(page, 'Sign out').click();
   await field(page, 'Your name').fill(typed);
   await button(page, label).click();
-  await dismiss(page, "You're signed out");
+  await dismiss(page, 'You’re signed out');
 }
 
 export async function openStaffMenu(page: Page, pin: string) {

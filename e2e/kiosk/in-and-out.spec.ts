@@ -22,7 +22,7 @@ test('sign-out finds short names, look-alikes and namesakes, and lists nobody', 
   await button(page, /Jo P\./)
     .last()
     .click();
-  await dismiss(page, "You're signed out");
+  await dismiss(page, 'You’re signed out');
   for (const name of ['王', 'Li', 'O']) await signOut(page, name, name);
   await signOut(page, 'ana cr', 'Ana C.');
 
@@ -46,7 +46,7 @@ test('a wrong code gives one error, and the right one then signs out with the ca
   await expect(page.getByRole('alert')).toHaveText(/Code not recognised/);
   await look(page, 'scan');
   await camera.showQr(`vs:visit:${visit.id}`);
-  await dismiss(page, "You're signed out");
+  await dismiss(page, 'You’re signed out');
   await expect.poll(() => visitsOf(site)).toEqual(['Ana Costa: signedOut']);
 });
 
@@ -64,13 +64,13 @@ test('an employee signs in by name and PIN, and out by pass', async ({ site, ope
   await look(page, 'employee-pin');
   await field(page, 'PIN').fill('9753');
   await button(page, 'Sign in').click();
-  await dismiss(page, "You're signed in, Inés");
+  await dismiss(page, 'You’re signed in, Inés');
   await expect.poll(() => visitsOf(site)).toEqual(['Inés Muñoz: signedIn']);
 
   await camera.showQr((await site.api.get<any>(`users/${ines.id}/pass`)).code);
   await button(page, "I'm an employee").click();
   await button(page, 'Scan your pass').click();
-  await dismiss(page, "You're signed out");
+  await dismiss(page, 'You’re signed out');
   await expect.poll(() => visitsOf(site)).toEqual(['Inés Muñoz: signedOut']);
 });
 

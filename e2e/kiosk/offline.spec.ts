@@ -115,5 +115,5 @@ test('someone held while offline gets reception’s number, and later its answer
   await expect(page.getByText('+44 20 7946 0000')).toBeHidden();
   const [visit] = await site.api.list<any>('visits?status=held');
   await site.api.patch(`visits/${visit.id}`, { status: 'signedIn' });
-  await dismiss(page, /You're signed in/);
+  await dismiss(page, /You’re signed in/);
 });

@@ -50,6 +50,9 @@ export function connect(token: string, onRevoked: () => void): () => void {
   const loads = {
     async config() {
       const config = await get<KioskConfig>('config');
+      // The first Welcome waits for these, or its first visitor would find no host and pass no watchlist.
+      if (!useDevice.getState().config) await Promise.all([loads.staff(), loads.watchlist()]);
+      if (signal.aborted) return;
       startSending(config);
       await hold({ config });
       void keepMedia();

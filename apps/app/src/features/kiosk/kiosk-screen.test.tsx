@@ -99,7 +99,6 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
-  await screen.unmount();
   stopDevice();
   useDevice.setState(useDevice.getInitialState());
   // The queue has no way to drop a write, so what a test left in it is delivered.
@@ -148,7 +147,7 @@ test('with no server it starts cold, signs in and out, and sends both in order l
   await press('Sign out');
   await type(/^Your name/, 'ana');
   await press('Ana C.');
-  await sees("You're signed out");
+  await sees('You’re signed out');
 
   serverUp();
   await act(async () => FakeSocket.latest.accept());
@@ -177,7 +176,7 @@ test('a full disk says so in place of Done, and keeps what was typed', async () 
 test('Done follows the server: held after all, and then denied', async () => {
   await startPaired();
   await signIn('Sam Reed');
-  await sees("You're signed in, Sam");
+  await sees('You’re signed in, Sam');
   await until(() => expect(useQueue.getState().entries).toEqual([]));
   const tell = (status) =>
     act(async () =>
@@ -217,7 +216,7 @@ test('an employee’s pass signs them in, then out, with no network', async () =
   await startPaired();
   serverDown();
   deviceCamera.code = 'vs:pass:s3';
-  for (const outcome of ["You're signed in, Inés", "You're signed out"]) {
+  for (const outcome of ['You’re signed in, Inés', 'You’re signed out']) {
     await press("I'm an employee");
     await press('Scan your pass');
     await sees(outcome);
@@ -258,7 +257,7 @@ test('a revoked tablet forgets all but its unsent visits', async () => {
   await startPaired();
   serverDown();
   await signIn('Ana Costa');
-  await sees("You're signed in, Ana");
+  await sees('You’re signed in, Ana');
   await act(async () => FakeSocket.latest.drop(4401));
   await sees(/1 unsent record is kept/);
   expect([...deviceStorage.values.keys()].filter((key) => key.startsWith('cache/'))).toEqual([]);

@@ -1,5 +1,6 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
+import { create } from 'zustand';
 import { startDevice, useDevice } from '@/features/device';
 import { Pairing } from '@/features/pairing';
 import { useStrings } from '@/i18n';
@@ -8,27 +9,20 @@ import { ErrorState, LoadingState, Screen, ThemeProvider } from '@/ui';
 import { Reception } from './reception';
 import { strings } from './staff/strings';
 
-/** The code of a pairing link, which is taken out of the address at once and used at most once. */
-function useLinkedCode() {
-  const { code } = useLocalSearchParams<{ code?: string }>();
-  const [linked, setLinked] = useState<string>();
-  useEffect(() => {
-    if (!code) return;
-    setLinked(code);
-    router.setParams({ code: undefined });
-  }, [code]);
-  return { code: linked, onCodeUsed: () => setLinked(undefined) };
-}
+/** The code of a pairing link. It outlives the screen, which is mounted anew as the code leaves the address. */
+const useLinkedCode = create<{ code?: string }>(() => ({}));
+const onCodeUsed = () => useLinkedCode.setState({ code: undefined });
 
 function Stage() {
   const t = useStrings(strings);
   const phase = useDevice((device) => device.phase);
   const config = useDevice((device) => device.config);
-  const link = useLinkedCode();
+  const { code } = useLinkedCode();
   usePageTitle(t('kiosk'));
   useEffect(() => void startDevice(), []);
 
-  if (phase === 'unpaired' || phase === 'revoked') return <Pairing revoked={phase === 'revoked'} {...link} />;
+  if (phase === 'unpaired' || phase === 'revoked')
+    return <Pairing revoked={phase === 'revoked'} {...{ code, onCodeUsed }} />;
   if (phase === 'paired' && config) return <Reception config={config} />;
   return (
     <Screen tone="field" centered>
@@ -41,6 +35,11 @@ function Stage() {
 }
 
 export function KioskScreen() {
+  const { code } = useLocalSearchParams<{ code?: string }>();
+  useEffect(() => {
+    if (code) useLinkedCode.setState({ code });
+  }, [code]);
+  if (code) return <Redirect href="/kiosk" />;
   return (
     <ThemeProvider density="visitor">
       <Stage />

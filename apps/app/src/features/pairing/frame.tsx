@@ -30,7 +30,7 @@ export function Frame({ title, intro, onBack, failure, children }: FrameProps) {
   );
   return (
     <Screen centered header={header}>
-      <Stack gap="md">
+      <Stack gap="lg">
         {!onBack && (
           <Text variant="caps" align="center">
             {t('product')}

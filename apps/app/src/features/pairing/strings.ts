@@ -22,19 +22,20 @@ export const strings = defineEnglish({
   scan: 'Scan the code',
   asAdmin: 'Sign in as an admin',
   revoked: 'This kiosk was revoked',
-  revokedDetail: 'It has forgotten its settings, staff and visitors. Pair it again to use it.',
+  revokedDetail: 'Its settings and lists are wiped. Pair it again to use it.',
   unsent: {
     one: '{count} unsent record is kept, and goes to the server once this tablet is paired to the same building.',
     other:
       '{count} unsent records are kept, and go to the server once this tablet is paired to the same building.',
   },
   pinTitle: 'Choose a staff PIN',
-  pinIntro: 'It is the way out of kiosk mode, and works with no network. It goes to whoever made the code.',
+  pinIntro:
+    'It is the way out of kiosk mode, even with no network. It becomes the PIN of the admin who began this pairing.',
   pin: 'Staff PIN',
   pinHint: '4 to 8 digits',
   pinAgain: 'Staff PIN again',
   pinsDiffer: 'The two PINs differ',
-  adminIntro: 'The tablet keeps a kiosk’s credential only, never your sign-in.',
+  adminIntro: 'Your sign-in is not kept on this tablet.',
   email: 'E-mail',
   password: 'Password',
   signIn: 'Sign in',

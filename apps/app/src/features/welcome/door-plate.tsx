@@ -1,10 +1,9 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { makeStyles, useSafePadding } from '@/ui';
+import type { Veil } from './veil';
 
 const useStyles = makeStyles(({ colors, space, compact }) => ({
   layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  // Dense enough that text keeps its contrast over any picture.
-  veil: { backgroundColor: colors.field, opacity: 0.82 },
   frame: {
     flex: 1,
     margin: compact ? space.sm : space.lg,
@@ -15,14 +14,15 @@ const useStyles = makeStyles(({ colors, space, compact }) => ({
 }));
 
 /** The backdrop of a screen on the field: the account's picture, if any, and a thin brass frame. */
-export function DoorPlate({ pictureUri }: { pictureUri?: string | null }) {
+export function DoorPlate({ picture }: { picture?: Veil & { uri: string } }) {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.layer}>
-      {pictureUri ? (
+      {picture ? (
         <>
-          <Image source={{ uri: pictureUri }} resizeMode="cover" style={StyleSheet.absoluteFill} />
-          <View style={[styles.layer, styles.veil]} />
+          <View style={[styles.layer, { backgroundColor: picture.colour }]} />
+          <Image source={{ uri: picture.uri }} resizeMode="cover" style={StyleSheet.absoluteFill} />
+          <View style={[styles.layer, { backgroundColor: picture.colour, opacity: picture.opacity }]} />
         </>
       ) : null}
       <View style={[styles.layer, useSafePadding()]}>

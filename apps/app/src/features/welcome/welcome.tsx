@@ -1,6 +1,8 @@
+import { isHexColour } from '@visitor-sign/core/branding';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStrings } from '@/i18n';
+import { webOnly } from '@/platform/access';
 import { IconButton, Row, Screen, Stack, Text, ThemeProvider, useTheme } from '@/ui';
 import { brandOf } from './brand';
 import { DoorPlate } from './door-plate';
@@ -8,20 +10,28 @@ import { Greeting } from './greeting';
 import { LanguageRow } from './language-row';
 import type { WelcomeProps } from './props';
 import { strings } from './strings';
+import { veilOf } from './veil';
 import { WaysIn } from './ways-in';
 
 const NARROW = 700;
+const LOW = 500;
+const ROOMY = 800;
 const TALL = 900;
 
 /** The kiosk's first screen. It holds no state of the kiosk, so the console shows it as a preview too. */
 export function Welcome(props: WelcomeProps) {
   const t = useStrings(strings);
-  const { scheme } = useTheme();
+  const { scheme, colors } = useTheme();
+  const { branding, backgroundUri } = props;
+  const field =
+    branding.primaryColor && isHexColour(branding.primaryColor) ? branding.primaryColor : colors.field;
+  const picture = backgroundUri ? { uri: backgroundUri, ...veilOf(field) } : undefined;
   const windowSize = useWindowDimensions();
   const [measured, setMeasured] = useState<{ width: number; height: number }>();
   const { width, height } = measured ?? windowSize;
-  const compact = width < NARROW || height < NARROW - 200;
+  const compact = width < NARROW || height < LOW;
   const tall = height >= TALL;
+  const crowded = height < ROOMY && (props.types.length > 2 || Boolean(props.expressButtons?.length));
   const header = (
     <Row gap="md" padX="sm">
       <Stack grow>
@@ -39,17 +49,26 @@ export function Welcome(props: WelcomeProps) {
     </Row>
   );
   return (
-    <Stack grow onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout)}>
-      <ThemeProvider density="visitor" scheme={scheme} compact={compact} brand={brandOf(props.branding)}>
+    <Stack
+      grow
+      style={webOnly({ userSelect: 'none' })}
+      onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout)}
+    >
+      <ThemeProvider
+        density="visitor"
+        scheme={scheme}
+        compact={compact}
+        brand={{ ...brandOf(branding), field: picture?.worst ?? field }}
+      >
         <Screen
           tone="field"
           centered
           nested={!props.onAction}
-          backdrop={<DoorPlate pictureUri={props.backgroundUri} />}
+          backdrop={<DoorPlate picture={picture} />}
           header={header}
           footer={<LanguageRow onLanguage={props.onLanguage} />}
         >
-          <Stack gap={tall ? 'xxxl' : 'xl'}>
+          <Stack gap={crowded ? 'xl' : 'xxxl'} padX={compact ? 'sm' : undefined}>
             <Greeting {...props} />
             <WaysIn {...props} twoColumns={width >= NARROW && props.types.length > (tall ? 4 : 1)} />
           </Stack>

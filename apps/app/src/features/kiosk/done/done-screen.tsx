@@ -18,6 +18,7 @@ const DOUBLE_TAP_MS = 500;
 
 const useStyles = makeStyles(({ colors, space, type }) => ({
   medallion: { padding: space.lg, borderRadius: space.huge, borderWidth: 1, borderColor: colors.brass },
+  detail: { paddingTop: space.sm },
   action: { flexGrow: 1, flexBasis: 240 },
   count: { minHeight: type.hint.lineHeight },
   digits: { writingDirection: 'ltr' },
@@ -47,7 +48,7 @@ function Message({ icon, title, detail, unheard, codeOf, phone }: Wording & { ph
   const styles = useStyles();
   return (
     <>
-      <Stack gap="lg" align="center">
+      <Stack gap="lg" padX="sm" align="center">
         <View style={styles.medallion}>
           <Icon name={icon} tone="brass" />
         </View>
@@ -55,7 +56,11 @@ function Message({ icon, title, detail, unheard, codeOf, phone }: Wording & { ph
           {title}
         </Heading>
         <Ornament />
-        {detail ? <Text align="center">{detail}</Text> : null}
+        {detail ? (
+          <Text align="center" style={styles.detail}>
+            {detail}
+          </Text>
+        ) : null}
         {unheard && (
           <Row role="status" gap="sm" justify="center" wrap>
             <Text align="center">{t(phone ? 'call' : 'findStaff')}</Text>
@@ -84,7 +89,8 @@ export function DoneScreen({ config, ending, onHome }: SceneProps & { ending: En
   const stays = kept || wording.waits;
 
   const footer = (
-    <Stack gap="sm" padY="xs">
+    <Stack gap="md" padX="sm" padY="lg">
+      <View style={styles.count}>{!stays && <Countdown onEnd={onHome} />}</View>
       <Row gap="lg" wrap align="stretch">
         {!stays && (
           <Button variant="secondary" label={t('keep')} style={styles.action} onPress={() => setKept(true)} />
@@ -96,11 +102,15 @@ export function DoneScreen({ config, ending, onHome }: SceneProps & { ending: En
           onPress={onHome}
         />
       </Row>
-      <View style={styles.count}>{!stays && <Countdown onEnd={onHome} />}</View>
     </Stack>
   );
   return (
-    <Stack grow onStartShouldSetResponder={() => !stays} onResponderRelease={onHome}>
+    <Stack
+      grow
+      style={webOnly({ userSelect: 'none' })}
+      onStartShouldSetResponder={() => !stays}
+      onResponderRelease={onHome}
+    >
       <Screen tone="field" centered backdrop={<DoorPlate />} footer={footer}>
         <Message {...wording} phone={config.building.receptionPhone} />
       </Screen>

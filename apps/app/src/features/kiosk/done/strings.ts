@@ -2,9 +2,9 @@ import { defineStrings } from '@/i18n';
 
 export const strings = defineStrings({
   en: {
-    signedIn: "You're signed in",
-    signedInAs: "You're signed in, {name}",
-    allSignedIn: "You're all signed in",
+    signedIn: 'You’re signed in',
+    signedInAs: 'You’re signed in, {name}',
+    allSignedIn: 'You’re all signed in',
     hostTold: 'We’re letting {host} know that you’re here.',
     someoneTold: 'We’re letting the team know that you’re here.',
     notToldYet: 'Your arrival is saved, but this tablet is offline, so nobody has been told yet.',
@@ -14,7 +14,7 @@ export const strings = defineStrings({
     codeHint: 'Take a photo of it, and show it here when you leave. Your name works too.',
     wait: 'Please wait for reception',
     denied: 'We can’t sign you in',
-    signedOut: "You're signed out",
+    signedOut: 'You’re signed out',
     goodbye: 'Thank you, and travel safely.',
     goodDay: 'Have a good day.',
     thanks: 'Thank you',
