@@ -1,0 +1,2 @@
+export * from './channels.schema.ts';
+export * from './secrets.schema.ts';
