@@ -65,7 +65,7 @@ function BrandingEditor({ stored }: { stored: Branding }) {
         onSubmit={draft.submit}
       />
       <Translations texts={[translatable(translations, 'welcomeText', greeting)]} />
-      <Section title={t('colours')}>
+      <Section title={t('colours')} level={2}>
         <ColourField
           label={t('primaryColor')}
           swatches={BRAND_SWATCHES}
@@ -83,7 +83,7 @@ function BrandingEditor({ stored }: { stored: Branding }) {
           adjustment={shades.text && t('textAdjusted', { shade: shades.text })}
         />
       </Section>
-      <Section title={t('pictures')}>
+      <Section title={t('pictures')} level={2}>
         <MediaField
           label={t('logo')}
           kind="image"

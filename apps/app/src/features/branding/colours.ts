@@ -6,7 +6,6 @@ export const BRAND_SWATCHES = [
   { name: 'forest', colour: '#12382B' },
   { name: 'teal', colour: '#0B4F55' },
   { name: 'navy', colour: '#14284B' },
-  { name: 'cobalt', colour: '#1F4AA8' },
   { name: 'plum', colour: '#47234F' },
   { name: 'burgundy', colour: '#641B2B' },
   { name: 'rust', colour: '#8F3D17' },

@@ -24,7 +24,6 @@ export const strings = defineEnglish({
   forest: 'Forest',
   teal: 'Teal',
   navy: 'Navy',
-  cobalt: 'Cobalt',
   plum: 'Plum',
   burgundy: 'Burgundy',
   rust: 'Rust',

@@ -95,6 +95,6 @@ export function OpeningHours(props: OpeningHoursProps) {
 
 const useStyles = makeStyles(({ target }) => ({
   day: { width: 120 },
-  spans: { flexGrow: 1, flexBasis: 220, minHeight: target, justifyContent: 'center' },
+  spans: { minHeight: target, justifyContent: 'center' },
   time: { width: 74 },
 }));

@@ -3,25 +3,29 @@ import { IconButton, Row } from '@/ui';
 import { strings } from './strings';
 
 interface OrderButtonsProps<Item> {
-  items: readonly Item[];
   index: number;
+  count: number;
   name: string;
-  onChange(items: Item[]): void;
+  /** Gets what to do to the list, so that a row need not be redrawn when another one changes. */
+  onEdit(edit: (items: Item[]) => Item[]): void;
   removable?: boolean;
 }
 
 /** Moves one of a list's items up or down, or takes it out. */
 export function OrderButtons<Item>({
-  items,
   index,
+  count,
   name,
-  onChange,
+  onEdit,
   removable = true,
 }: OrderButtonsProps<Item>) {
   const t = useStrings(strings);
-  const others = items.filter((_, position) => position !== index);
+  const without = (items: Item[]) => items.filter((_, position) => position !== index);
   const moveTo = (position: number) =>
-    onChange([...others.slice(0, position), ...items.slice(index, index + 1), ...others.slice(position)]);
+    onEdit((items) => {
+      const others = without(items);
+      return [...others.slice(0, position), ...items.slice(index, index + 1), ...others.slice(position)];
+    });
   return (
     <Row>
       <IconButton
@@ -33,16 +37,11 @@ export function OrderButtons<Item>({
       <IconButton
         icon="chevron-down"
         label={t('moveDown', { name })}
-        disabled={index === items.length - 1}
+        disabled={index === count - 1}
         onPress={() => moveTo(index + 1)}
       />
       {removable && (
-        <IconButton
-          icon="close"
-          tone="muted"
-          label={t('remove', { name })}
-          onPress={() => onChange(others)}
-        />
+        <IconButton icon="close" tone="muted" label={t('remove', { name })} onPress={() => onEdit(without)} />
       )}
     </Row>
   );

@@ -5,15 +5,17 @@ import { Heading, makeStyles, Stack, Text } from '@/ui';
 interface SectionProps {
   title: string;
   hint?: string;
+  /** 3 under an editor's title, or 2 where the page's is the only one. */
+  level?: 2 | 3;
   children?: ReactNode;
 }
 
 /** A ruled group of an editor's inputs. */
-export function Section({ title, hint, children }: SectionProps) {
+export function Section({ title, hint, level = 3, children }: SectionProps) {
   return (
     <View role="group" aria-label={title} style={useStyles().section}>
       <Stack gap="xs">
-        <Heading level={3} variant="caps">
+        <Heading level={level} variant="caps">
           {title}
         </Heading>
         {hint ? <Text variant="hint">{hint}</Text> : null}

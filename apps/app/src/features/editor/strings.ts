@@ -29,7 +29,7 @@ export const strings = defineEnglish({
   moveDown: 'Move {name} down',
   remove: 'Remove {name}',
   translations: 'Translations',
-  translationsNone: 'Visitors see this as written, in every language',
+  translationsNone: 'None yet, so all see it as written',
   translationsHint: 'Whatever is left empty shows as first written.',
   language: 'Translate into',
   translationOf: '{label} ({language})',

@@ -33,11 +33,11 @@ export function OrderDialog({ types, onClose }: { types: VisitorType[]; onClose(
         {ordered.map((type, index) => (
           <ItemRow key={type.id} label={type.name}>
             <OrderButtons
-              items={ordered}
+              count={ordered.length}
               index={index}
               name={type.name}
               removable={false}
-              onChange={setOrdered}
+              onEdit={setOrdered}
             />
           </ItemRow>
         ))}

@@ -33,11 +33,11 @@ export function LinkedRecords<R extends keyof typeof ID_LISTS>(props: LinkedReco
         <ItemRows>
           {linked.map((record, index) => (
             <ItemRow key={record.id} {...describe(record)} onPress={() => open(record)}>
-              <OrderButtons
-                items={linked.map(({ id }) => id)}
+              <OrderButtons<string>
+                count={linked.length}
                 index={index}
                 name={describe(record).label}
-                onChange={field.onChange}
+                onEdit={(edit) => field.onChange(edit(linked.map(({ id }) => id)))}
               />
             </ItemRow>
           ))}
