@@ -24,6 +24,7 @@ export const programs = {
     packages: ['fonts-noto-core', 'fonts-noto-cjk'],
     paths: ['/usr/share/fonts/**/NotoSans*CJK*', '/System/Library/Fonts/Helvetica.ttc'],
   },
+  gammu: { packages: ['gammu-smsd'], commands: ['gammu-smsd'] },
   postgresql: {
     packages: ['postgresql'],
     commands: ['initdb'],

@@ -20,6 +20,15 @@ const environment = z.object({
   SMTP_URL: z
     .url({ protocol: /^smtps?$/, error: 'must be an address such as smtp://mail.example.com:587' })
     .optional(),
+  VISITOR_SIGN_INBOUND_SECRET: z.string().optional(),
+  VISITOR_SIGN_WEBHOOK_NETWORKS: z
+    .string()
+    .transform((list) => list.split(',').map((network) => network.trim()))
+    .refine(
+      (networks) => networks.every((network) => z.union([z.cidrv4(), z.cidrv6()]).safeParse(network).success),
+      'must be a list of networks such as 10.1.0.0/16,127.0.0.1/32',
+    )
+    .default([]),
   SMTP_FROM: z.string().default('Visitor Sign <visitor-sign@localhost>'),
 });
 
@@ -40,6 +49,8 @@ export function readSettings(variables: Record<string, string | undefined>) {
     databaseUrl: env.DATABASE_URL,
     smtpUrl: env.SMTP_URL,
     mailFrom: env.SMTP_FROM,
+    inboundSecret: env.VISITOR_SIGN_INBOUND_SECRET,
+    webhookNetworks: env.VISITOR_SIGN_WEBHOOK_NETWORKS,
     webFolder: resolve(import.meta.dirname, '../../app/dist'),
   };
 }

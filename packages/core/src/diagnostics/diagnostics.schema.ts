@@ -16,7 +16,7 @@ export type Refusal = z.output<typeof refusal>;
 /** Where messages go, and how many have not arrived. */
 export const messagingState = z.object({
   email: z.enum(['smtp', 'outbox']),
-  sms: z.enum(['outbox']),
+  sms: z.enum(['twilio', 'outbox']),
   queued: z.int(),
   waiting: z.int(),
   failed: z.int(),

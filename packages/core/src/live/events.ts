@@ -1,4 +1,5 @@
 import type { Presence } from '../kiosks/index.ts';
+import type { Push } from '../notifications/index.ts';
 import type { Visit } from '../visits/index.ts';
 
 /** The socket's close code for a credential that is wrong, expired or revoked. */
@@ -11,5 +12,7 @@ export type LiveEvent =
   | { type: 'visit'; visit: Visit }
   /** To the building's kiosks. */
   | { type: 'presence'; presence: Presence }
+  /** To one user, whose device raises a notification and confirms it. */
+  | ({ type: 'push' } & Push)
   /** Something under this API path changed, such as `buildings`, `users` or `watch-entries`. */
   | { type: 'changed'; resource: string };

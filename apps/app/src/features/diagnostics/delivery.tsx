@@ -23,14 +23,18 @@ export function Delivery() {
   return (
     <Section title={t('delivery')}>
       <Loaded query={useMessaging()}>
-        {({ email }) => (
+        {({ email, sms }) => (
           <Stack>
             {email === 'smtp' ? (
               <Channel name={t('email')} works state={t('emailOn')} help={t('emailOnHelp')} />
             ) : (
               <Channel name={t('email')} state={t('emailOff')} help={t('emailOffHelp')} />
             )}
-            <Channel name={t('sms')} state={t('smsOutbox')} help={t('smsOutboxHelp')} />
+            {sms === 'twilio' ? (
+              <Channel name={t('sms')} works state={t('smsTwilio')} help={t('smsTwilioHelp')} />
+            ) : (
+              <Channel name={t('sms')} state={t('smsOutbox')} help={t('smsOutboxHelp')} />
+            )}
           </Stack>
         )}
       </Loaded>

@@ -6,8 +6,23 @@ import { toast } from '@/platform/toast';
 import { Button, Row, StatusTag, Text } from '@/ui';
 import { strings } from './strings';
 
-const TONES = { queued: 'neutral', waiting: 'caution', sent: 'good', failed: 'danger' } as const;
-const KINDS = ['arrival', 'departure', 'held', 'vip'] as const;
+const TONES = {
+  queued: 'neutral',
+  waiting: 'caution',
+  sent: 'good',
+  failed: 'danger',
+  withdrawn: 'neutral',
+} as const;
+const KINDS = [
+  'arrival',
+  'departure',
+  'held',
+  'vip',
+  'digest',
+  'unanswered',
+  'unreachable',
+  'followUp',
+] as const;
 
 interface MessageRowProps {
   message: Notification;
