@@ -1,11 +1,14 @@
 import * as z from 'zod';
-import { id, instant, pageQuery, recordMeta } from '../common/index.ts';
+import { id, instant, pageQuery, recordMeta, requiredText, text } from '../common/index.ts';
 
-export const notificationChannel = z.enum(['email', 'sms']);
+export const notificationChannel = z.enum(['email', 'sms', 'push', 'slack', 'teams', 'webhook']);
 export type NotificationChannel = z.output<typeof notificationChannel>;
 
-/** `waiting` is a message that lies in the outbox folder, and that nothing has collected yet. */
-export const notificationStatus = z.enum(['queued', 'waiting', 'sent', 'failed']);
+/**
+ * `waiting` is a message that lies in the outbox folder, and that nothing has collected yet.
+ * `withdrawn` is one that was no longer needed when its turn came.
+ */
+export const notificationStatus = z.enum(['queued', 'waiting', 'sent', 'failed', 'withdrawn']);
 export type NotificationStatus = z.output<typeof notificationStatus>;
 
 export const notification = z.object({
@@ -27,3 +30,5 @@ export const notificationQuery = pageQuery.extend({
   visitId: id.optional(),
 });
 export type NotificationQuery = z.output<typeof notificationQuery>;
+
+export const inboundSms = z.object({ from: requiredText(40), body: text(2000) });

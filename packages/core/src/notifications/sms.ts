@@ -22,12 +22,12 @@ export function smsParts(text: string): number {
 }
 
 /** The whole text if it goes in four parts, or else as much as does, followed by a link to the rest. */
-export function fitSms(whole: string, link: string): string {
+export function fitSms(whole: string, link = ''): string {
   // A phone's curly apostrophe alone would halve the room.
   const text = whole.replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
   if (smsParts(text) <= MAX_PARTS) return text;
   const characters = [...text];
-  const cutAt = (length: number) => `${characters.slice(0, length).join('').trimEnd()}...\n${link}`;
+  const cutAt = (length: number) => `${characters.slice(0, length).join('').trimEnd()}...\n${link}`.trimEnd();
   let [fits, tooLong] = [0, characters.length];
   while (tooLong - fits > 1) {
     const middle = Math.floor((fits + tooLong) / 2);

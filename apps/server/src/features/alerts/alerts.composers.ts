@@ -14,7 +14,7 @@ import { findVisit, listGroup, type StoredVisit, typeNameOf } from '../visits/in
 import { findWatchEntries } from '../watchlist/index.ts';
 import { isLetIn } from './alerts.service.ts';
 
-type Details = Message['details'];
+type Details = NonNullable<Message['details']>;
 
 interface Scene {
   ctx: Context;
@@ -65,13 +65,13 @@ function composer(write: (scene: Scene, topic: string | null) => Promise<Omit<Me
           localDay(offsets, instant) === today ? 'HH:mm' : 'HH:mm [on] D MMMM',
         ),
     };
-    const { subject, lead, details } = await write(scene, topic);
+    const { subject, lead, details = [] } = await write(scene, topic);
     const about = visit.kind === 'visitor' ? filled([['Visitor type', type]]) : [];
     return {
       subject,
       lead,
       details: [...details, ...about],
-      link: `${ctx.publicUrl}/admin?visit=${visit.id}`,
+      link: { label: 'Open the visit', url: `${ctx.publicUrl}/admin?visit=${visit.id}` },
     };
   };
 }

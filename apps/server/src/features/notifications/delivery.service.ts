@@ -1,84 +1,64 @@
-import { type NotificationChannel, notificationChannel } from '@visitor-sign/core/notifications';
 import { MINUTE } from '@visitor-sign/core/time';
-import { PermanentFailure } from '../../adapters/delivery.ts';
 import { type Context, perServer } from '../../context.ts';
 import type { Job } from '../../jobs/scheduler.ts';
-import { channels } from './channels.ts';
-import {
-  listDue,
-  type NotificationRow,
-  releaseLeases,
-  updateNotifications,
-} from './notifications.repository.ts';
+import { type Configuration, configurationOf } from '../configuration/index.ts';
+import { attempt, recordProgress } from './attempts.service.ts';
+import { channelOf } from './channel.model.ts';
+import { Lane } from './lane.model.ts';
+import type { NotificationRow } from './notifications.repository.ts';
+import { type LaneId, leaseMessages, listDueLanes, listHead, releaseLeases } from './queue.repository.ts';
 
-/** The waits after the first and second attempts. The third is the last. */
-const BACKOFF_MS = [5000, 20_000];
-const BATCH = 12;
-/** Longer than a batch takes when every message in it times out. */
-const LEASE = 3 * MINUTE;
+/** Longer than an attempt takes when every step of it times out. */
+const LEASE = 2 * MINUTE;
 
-export const deliveryJobName = (channel: NotificationChannel) => `deliver-${channel}`;
+const stateOf = perServer(() => ({ lanes: new Map<string, Lane>(), started: false }));
 
-async function attempt(ctx: Context, notification: NotificationRow): Promise<Partial<NotificationRow>> {
-  try {
-    const compose = ctx.features.find((feature) => feature.composers?.[notification.kind])?.composers?.[
-      notification.kind
-    ];
-    if (!compose) throw new PermanentFailure(`Nothing writes messages of the kind ${notification.kind}`);
-    const delivery = await channels[notification.channel](
-      ctx,
-      notification,
-      await compose(ctx, notification),
-    );
-    return { ...delivery, error: null };
-  } catch (failure) {
-    const error = (failure instanceof Error ? failure.message : String(failure)).slice(0, 500);
-    const wait = failure instanceof PermanentFailure ? undefined : BACKOFF_MS[notification.attempts];
-    return wait === undefined ? { status: 'failed', error } : { dueAt: ctx.now() + wait, error };
-  }
+function inBackground(ctx: Context, work: Promise<void>): void {
+  ctx.messenger.stayOpenFor(work.catch((error) => ctx.log.error({ err: error }, 'Delivery failed')));
 }
 
-const recoveredChannels = perServer(() => new Set<NotificationChannel>());
-
-/** On SQLite this is the only process, so a lease found at start-up was left by one that died. */
-async function recover(ctx: Context, channel: NotificationChannel): Promise<void> {
-  if (ctx.db.engine !== 'sqlite' || recoveredChannels(ctx).has(channel)) return;
-  await ctx.db.write(({ sql }) => releaseLeases(sql, channel));
-  recoveredChannels(ctx).add(channel);
+async function send(ctx: Context, config: Configuration, lane: Lane, row: NotificationRow): Promise<void> {
+  const finish = lane.begin(row.recipient);
+  const { progress, pauseMs } = await attempt(ctx, config, row).finally(finish);
+  if (pauseMs) lane.pausedUntil = ctx.now() + pauseMs;
+  // The next lease is asked for first, so that it shares a commit with this outcome.
+  wakeLane(ctx, row);
+  await recordProgress(ctx, row, progress);
 }
 
-async function deliverBatch(ctx: Context, channel: NotificationChannel): Promise<boolean> {
-  await recover(ctx, channel);
-  if ((await listDue(ctx.db.read, channel, ctx.now(), 1)).length === 0) return false;
-  const batch = await ctx.db.write(async ({ sql }) => {
-    const due = await listDue(sql, channel, ctx.now(), BATCH);
-    await updateNotifications(
-      sql,
-      due.map(({ id }) => id),
-      { leasedUntil: ctx.now() + LEASE },
-    );
-    return due;
-  });
-  await Promise.all(
-    batch.map(async (notification) => {
-      const outcome = await attempt(ctx, notification);
-      const changes = {
-        ...outcome,
-        attempts: notification.attempts + 1,
-        leasedUntil: 0,
-        updatedAt: ctx.now(),
-      };
-      await ctx.db.write(({ sql }) => updateNotifications(sql, [notification.id], changes));
-    }),
-  );
-  for (const accountId of new Set(batch.map((notification) => notification.accountId)))
-    ctx.bus.changed(accountId, 'notifications');
-  return batch.length === BATCH;
+async function startNext(ctx: Context, id: LaneId, lane: Lane): Promise<void> {
+  const now = ctx.now();
+  if (lane.isFull || lane.pausedUntil > now || ctx.messenger.closing.aborted) return;
+  const head = await listHead(ctx.db.read, { ...id, now, slow: lane.slowRecipients() });
+  if (!head[0]) return;
+  const config = await configurationOf(ctx, head[0]);
+  const ids = lane.pick(head, channelOf(ctx, id.channel).capacity(ctx, config)).map((row) => row.id);
+  if (ids.length === 0) return;
+  const leased = await ctx.db.write(({ sql }) => leaseMessages(sql, { ids, now, leasedUntil: now + LEASE }));
+  for (const row of leased) inBackground(ctx, send(ctx, config, lane, row));
 }
 
-/** One worker for each channel, so that a slow one holds up no other. */
-export const deliveryJobs: Job[] = notificationChannel.options.map((channel) => ({
-  name: deliveryJobName(channel),
+/** Starts as many of a lane's due messages as it has room for. No lane ever waits for another. */
+export function wakeLane(ctx: Context, { channel, lane: laneId }: LaneId): void {
+  const { lanes, started } = stateOf(ctx);
+  if (!started) return;
+  const key = `${channel} ${laneId}`;
+  const lane = lanes.get(key) ?? new Lane();
+  lanes.set(key, lane);
+  const run = lane.takeTurn(() => startNext(ctx, { channel, lane: laneId }, lane));
+  if (run) inBackground(ctx, run);
+}
+
+/** Finds what no commit of this process has woken: retries, planned messages and other processes' leftovers. */
+export const deliveryJob: Job = {
+  name: 'deliver',
   everyMs: 1000,
-  run: (ctx) => deliverBatch(ctx, channel),
-}));
+  async run(ctx) {
+    const state = stateOf(ctx);
+    // On SQLite this is the only process, so a lease found at start-up was left by one that died.
+    if (!state.started && ctx.db.engine === 'sqlite') await ctx.db.write(({ sql }) => releaseLeases(sql));
+    state.started = true;
+    for (const id of await listDueLanes(ctx.db.read, { now: ctx.now() })) wakeLane(ctx, id);
+    return false;
+  },
+};

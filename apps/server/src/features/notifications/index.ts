@@ -1,12 +1,30 @@
 import type { Feature } from '../../context.ts';
-import { collectionJob } from './collection.service.ts';
-import { deliveryJobs } from './delivery.service.ts';
+import { channels } from './channels.ts';
+import { collectionJob, recallJob } from './collection.service.ts';
+import { deliveryJob } from './delivery.service.ts';
+import { inboundRoutes } from './inbound.routes.ts';
+import { inboxJob } from './inbound.service.ts';
 import { notificationRoutes } from './notifications.routes.ts';
 
-export type { Composer, Message } from './message.model.ts';
-export { addressesOf, PRIORITY, queueMessages, rescheduleMessages } from './notifications.service.ts';
+export { type Addressee, addressesOf, chatAddressesOf } from './addressees.model.ts';
+export type { Channel } from './channel.model.ts';
+export { wholeSms } from './forms/text.ts';
+export type { Composer, InlinePicture, Link, Message, ReceivedSms } from './message.model.ts';
+export { findNotificationById, listOfVisit, type NotificationRow } from './notifications.repository.ts';
+export {
+  type Outgoing,
+  PRIORITY,
+  queueMessages,
+  rescheduleMessages,
+  withdrawMessages,
+} from './queue.service.ts';
+export { senders } from './senders.ts';
+export { type ChannelSettings, channelSettings, twilioInboundUrl } from './settings.model.ts';
+export { readShortLink, shortCode, shortLink } from './short-links.ts';
+export { amendTopic, listTopic } from './topics.repository.ts';
 
 export const notificationsFeature: Feature = {
-  routes: notificationRoutes,
-  jobs: [...deliveryJobs, collectionJob],
+  routes: [...notificationRoutes, ...inboundRoutes],
+  jobs: [deliveryJob, collectionJob, recallJob, inboxJob],
+  channels,
 };

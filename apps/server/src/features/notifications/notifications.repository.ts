@@ -5,24 +5,28 @@ import type {
   NotificationStatus,
 } from '@visitor-sign/core/notifications';
 import { toIso } from '@visitor-sign/core/time';
-import { sql as raw } from 'kysely';
 import { fetchPage } from '../../db/paging.ts';
-import { prepared } from '../../db/prepared.ts';
-import type { Sql } from '../../db/tables.ts';
+import type { Bit, Sql } from '../../db/tables.ts';
 
 /** A message to be sent. Its text is written when it is sent, so none is stored. */
 export interface NotificationRow {
   id: string;
   accountId: string;
   visitId: string | null;
+  buildingId: string | null;
   userId: string | null;
   kind: string;
   channel: NotificationChannel;
   recipient: string;
+  /** Messages of one channel and lane wait for each other, and for no others. */
+  lane: string;
   /** JSON for the kind's composer. */
   payload: string;
   /** Names messages that may be moved or withdrawn together while they are queued. */
   topic: string | null;
+  personKey: string | null;
+  /** Whether it is tried until it is sent or withdrawn, and not just three times. */
+  persistent: Bit;
   /** Lower goes first. */
   priority: number;
   status: NotificationStatus;
@@ -48,30 +52,12 @@ export function toNotification(row: NotificationRow): Notification {
   return { id, accountId, visitId, kind, channel, to: row.recipient, status, attempts, error, ...times };
 }
 
-/** A literal, so that the partial index applies. */
-const QUEUED = raw.lit('queued' as const);
+export function findNotificationById(sql: Sql, id: string): Promise<NotificationRow | undefined> {
+  return sql.selectFrom('notifications').selectAll().where('id', '=', id).executeTakeFirst();
+}
 
-export const insertNotification = prepared((sql, row: NotificationRow) =>
-  sql.insertInto('notifications').values(row),
-);
-
-export function listDue(
-  sql: Sql,
-  channel: NotificationChannel,
-  now: number,
-  limit: number,
-): Promise<NotificationRow[]> {
-  return sql
-    .selectFrom('notifications')
-    .selectAll()
-    .where('status', '=', QUEUED)
-    .where('channel', '=', channel)
-    .where('dueAt', '<=', now)
-    .where('leasedUntil', '<=', now)
-    .orderBy('priority')
-    .orderBy('dueAt')
-    .limit(limit)
-    .execute();
+export function listOfVisit(sql: Sql, visitId: string): Promise<NotificationRow[]> {
+  return sql.selectFrom('notifications').selectAll().where('visitId', '=', visitId).execute();
 }
 
 export async function updateNotifications(
@@ -82,56 +68,21 @@ export async function updateNotifications(
   if (ids.length > 0) await sql.updateTable('notifications').set(changes).where('id', 'in', ids).execute();
 }
 
-export async function releaseLeases(sql: Sql, channel: NotificationChannel): Promise<void> {
-  await sql
-    .updateTable('notifications')
-    .set({ leasedUntil: 0 })
-    .where('status', '=', QUEUED)
-    .where('channel', '=', channel)
-    .where('leasedUntil', '>', 0)
-    .execute();
-}
-
-/** Moves a topic's messages that nobody has tried to send yet, and gives whom they are for. */
-export function rescheduleTopic(sql: Sql, topic: string, dueAt: number) {
-  return sql
-    .updateTable('notifications')
-    .set({ dueAt })
-    .where('topic', '=', topic)
-    .where('status', '=', 'queued')
-    .where('leasedUntil', '=', 0)
-    .returning(['userId', 'channel'])
-    .execute();
-}
-
-export async function listAccountIds(sql: Sql): Promise<string[]> {
-  return (await sql.selectFrom('accounts').select('id').execute()).map(({ id }) => id);
-}
-
-export function listWaiting(sql: Sql, accountId: string, after: string, limit: number) {
-  return sql
-    .selectFrom('notifications')
-    .select(['id', 'outboxFile'])
-    .where('accountId', '=', accountId)
-    .where('status', '=', 'waiting')
-    .where('id', '>', after)
-    .orderBy('id')
-    .limit(limit)
-    .execute();
-}
-
 /** An account's messages, without those about visits to other buildings than `buildingIds`, if any are given. */
 function visibleTo(sql: Sql, accountId: string, buildingIds: readonly string[]) {
   const all = sql.selectFrom('notifications').where('accountId', '=', accountId);
   if (buildingIds.length === 0) return all;
   return all.where((eb) =>
-    eb.exists(
-      eb
-        .selectFrom('visits')
-        .select('visits.id')
-        .whereRef('visits.id', '=', 'notifications.visitId')
-        .where('buildingId', 'in', buildingIds),
-    ),
+    eb.or([
+      eb('buildingId', 'in', buildingIds),
+      eb.exists(
+        eb
+          .selectFrom('visits')
+          .select('visits.id')
+          .whereRef('visits.id', '=', 'notifications.visitId')
+          .where('visits.buildingId', 'in', buildingIds),
+      ),
+    ]),
   );
 }
 
@@ -151,10 +102,12 @@ export function pageNotifications(
   return fetchPage(found, { by: { id: 'string' }, direction: 'desc' }, query, toNotification);
 }
 
-export async function countUnsent(sql: Sql, accountId: string, buildingIds: readonly string[]) {
+/** A message that is planned for later, such as a follow-up, is not behind and is not counted. */
+export async function countUnsent(sql: Sql, accountId: string, buildingIds: readonly string[], now: number) {
   const rows = await visibleTo(sql, accountId, buildingIds)
     .select(['status', (eb) => eb.fn.countAll<number>().as('count')])
     .where('status', 'in', ['queued', 'waiting', 'failed'])
+    .where((eb) => eb.or([eb('dueAt', '<=', now), eb('attempts', '>', 0)]))
     .groupBy('status')
     .execute();
   const count = (status: NotificationStatus) => rows.find((row) => row.status === status)?.count ?? 0;

@@ -3,8 +3,10 @@ import { messagingState } from '@visitor-sign/core/diagnostics';
 import { notification, notificationQuery } from '@visitor-sign/core/notifications';
 import { route } from '../../http/route.ts';
 import { buildingLimit, staff } from '../access/index.ts';
+import { configurationOf } from '../configuration/index.ts';
 import { countUnsent, pageNotifications } from './notifications.repository.ts';
-import { retryNotification } from './notifications.service.ts';
+import { confirmPush, retryNotification } from './notifications.service.ts';
+import { channelSettings } from './settings.model.ts';
 
 export const notificationRoutes = [
   route({
@@ -31,10 +33,20 @@ export const notificationRoutes = [
     summary: 'Tell where messages go, and how many have not arrived',
     access: staff('reception'),
     response: messagingState,
-    handle: async ({ ctx, caller }) => ({
-      email: ctx.settings.smtpUrl ? ('smtp' as const) : ('outbox' as const),
-      sms: 'outbox' as const,
-      ...(await countUnsent(ctx.db.read, caller.accountId, buildingLimit(caller))),
-    }),
+    async handle({ ctx, caller }) {
+      const { smtp, twilio } = (await configurationOf(ctx, caller)).get(channelSettings);
+      return {
+        email: smtp || ctx.settings.smtpUrl ? ('smtp' as const) : ('outbox' as const),
+        sms: twilio ? ('twilio' as const) : ('outbox' as const),
+        ...(await countUnsent(ctx.db.read, caller.accountId, buildingLimit(caller), ctx.now())),
+      };
+    },
+  }),
+  route({
+    method: 'POST',
+    path: '/me/pushes/:id/receipt',
+    summary: 'Confirm that a device has shown a push notification',
+    access: staff('employee'),
+    handle: ({ ctx, caller, params }) => confirmPush(ctx, caller, params.id),
   }),
 ];
