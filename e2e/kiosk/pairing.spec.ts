@@ -62,6 +62,11 @@ test('an admin pairs on the tablet, and leaves no sign-in behind', async ({ site
   await expect(page.getByText('Head Office · South Door')).toBeVisible();
   expect(await storedText(page)).toContain('kiosk-credential');
   expect(await storedText(page)).not.toContain(token);
+
+  await page.goto('/');
+  await openStaffMenu(page, site.owner.pin);
+  await button(page, 'Leave kiosk mode').click();
+  await expect(heading(page, 'Visitor Sign')).toBeVisible();
 });
 
 test('a revoked kiosk wipes its caches, and delivers its unsent visit once paired again by camera', async ({
@@ -77,6 +82,7 @@ test('a revoked kiosk wipes its caches, and delivers its unsent visit once paire
   await expect(heading(page, 'This kiosk was revoked')).toBeVisible();
   await page.reload();
   await expect(page.getByText('1 unsent record is kept')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
   await look(page, 'revoked');
   expect(await storedText(page)).not.toMatch(/Hana Lee|Head Office/);
 

@@ -1,4 +1,5 @@
 export { deviceApi, serverNow, useDevice } from './device-store';
+export { leaveKioskMode } from './leave';
 export { pair, startDevice, stopDevice, unpair } from './lifecycle';
 export { mediaUri } from './media';
 export { tryPin } from './pins';

@@ -4,6 +4,7 @@ import { mediaUri, recordSignIn, serverNow, useDevice } from '@/features/device'
 import { Welcome, type WelcomeAction } from '@/features/welcome';
 import { type Language, useLanguage } from '@/i18n';
 import { toast } from '@/platform/toast';
+import { DoubleTapShield } from './double-tap-shield';
 import type { Ending, Scene } from './scenes';
 import { SyncStatus } from './sync-status';
 import { useTick } from './timers';
@@ -32,17 +33,21 @@ export function Home({ config, onOpen, onDone, onLanguage }: HomeProps) {
   }
 
   return (
-    <Welcome
-      accountName={account.name}
-      place={`${building.name} · ${entryPoint.name}`}
-      branding={branding}
-      logoUri={branding.logoUrl && mediaUri(branding.logoUrl, media)}
-      backgroundUri={branding.backgroundUrl && mediaUri(branding.backgroundUrl, media)}
-      types={forms.map(({ type }) => type)}
-      expressButtons={expressOnOffer(config, serverNow()) ? config.expressButtons : []}
-      onAction={act}
-      onLanguage={onLanguage}
-      status={<SyncStatus />}
-    />
+    <>
+      <Welcome
+        accountName={account.name}
+        place={`${building.name} · ${entryPoint.name}`}
+        branding={branding}
+        logoUri={branding.logoUrl && mediaUri(branding.logoUrl, media)}
+        backgroundUri={branding.backgroundUrl && mediaUri(branding.backgroundUrl, media)}
+        types={forms.map(({ type }) => type)}
+        expressButtons={expressOnOffer(config, serverNow()) ? config.expressButtons : []}
+        onAction={act}
+        onLanguage={onLanguage}
+        status={<SyncStatus />}
+      />
+      {/* The languages lie where Done's button was. */}
+      <DoubleTapShield over="footer" />
+    </>
   );
 }

@@ -10,7 +10,9 @@ import { useAttempt } from './use-attempt';
 
 const TIMEOUT_MS = 8000;
 
-export function AddressStep({ onFound, onScan }: { onFound: () => void; onScan: () => void }) {
+type AddressStepProps = { onFound: () => void; onScan: () => void; onBack: () => void };
+
+export function AddressStep({ onFound, onScan, onBack }: AddressStepProps) {
   const t = useStrings(strings);
   const [typed, setTyped] = useState(getServerAddress);
   const { run, busy, failure, clear } = useAttempt();
@@ -23,7 +25,7 @@ export function AddressStep({ onFound, onScan }: { onFound: () => void; onScan: 
       onFound();
     });
   return (
-    <Frame title={t('addressTitle')} intro={t('addressIntro')}>
+    <Frame title={t('addressTitle')} intro={t('addressIntro')} onBack={onBack}>
       <TextField
         label={t('address')}
         kind="url"

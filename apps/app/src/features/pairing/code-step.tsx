@@ -13,10 +13,11 @@ type CodeStepProps = {
   attempt: Attempt;
   onChange: (code: string) => void;
   onSubmit: () => void;
+  onBack: () => void;
   onGo: (step: 'scan' | 'admin' | 'address') => void;
 };
 
-export function CodeStep({ revoked, code, attempt, onChange, onSubmit, onGo }: CodeStepProps) {
+export function CodeStep({ revoked, code, attempt, onChange, onSubmit, onGo, onBack }: CodeStepProps) {
   const t = useStrings(strings);
   const unsent = useQueue(({ entries }) => entries.length);
   const [tried, setTried] = useState(false);
@@ -27,6 +28,7 @@ export function CodeStep({ revoked, code, attempt, onChange, onSubmit, onGo }: C
       title={t(revoked ? 'revoked' : 'title')}
       intro={t(revoked ? 'revokedDetail' : 'intro')}
       failure={attempt.failure}
+      onBack={onBack}
     >
       {unsent > 0 && <Notice tone="caution" message={t('unsent', { count: unsent })} />}
       <TextField

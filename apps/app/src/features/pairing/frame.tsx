@@ -7,7 +7,7 @@ import { strings } from './strings';
 type FrameProps = {
   title: string;
   intro?: string;
-  onBack?: () => void;
+  onBack: () => void;
   failure?: unknown;
   children: ReactNode;
 };
@@ -23,19 +23,15 @@ function Failure({ error }: { error: unknown }) {
 
 export function Frame({ title, intro, onBack, failure, children }: FrameProps) {
   const t = useStrings(strings);
-  const header = onBack && (
-    <Row>
+  const header = (
+    <Row justify="between">
       <Button variant="quiet" small icon="back" label={t('back')} onPress={onBack} />
+      <Text variant="caps">{t('product')}</Text>
     </Row>
   );
   return (
     <Screen centered header={header}>
       <Stack gap="lg">
-        {!onBack && (
-          <Text variant="caps" align="center">
-            {t('product')}
-          </Text>
-        )}
         <Heading align="center">{title}</Heading>
         <Ornament />
         {intro ? (

@@ -1,7 +1,7 @@
 import type { PairInput } from '@visitor-sign/core/kiosks';
 import { useEffect, useState } from 'react';
 import { ApiError, getServerAddress, needsServerAddress, setServerAddress } from '@/api';
-import { pair } from '@/features/device';
+import { leaveKioskMode, pair } from '@/features/device';
 import { useLatest } from '@/platform/use-latest';
 import { AddressStep } from './address-step';
 import { AdminStep } from './admin-step';
@@ -56,7 +56,13 @@ export function Pairing({ revoked, code: linked, onCodeUsed }: PairingProps) {
   const onBack = () => go(firstStep());
   switch (step) {
     case 'address':
-      return <AddressStep onFound={() => go('code')} onScan={() => go('scan')} />;
+      return (
+        <AddressStep
+          onFound={() => go('code')}
+          onScan={() => go('scan')}
+          onBack={getServerAddress() ? onBack : leaveKioskMode}
+        />
+      );
     case 'code':
       return (
         <CodeStep
@@ -64,6 +70,7 @@ export function Pairing({ revoked, code: linked, onCodeUsed }: PairingProps) {
           onChange={setCode}
           onSubmit={() => submit({ code })}
           onGo={go}
+          onBack={leaveKioskMode}
         />
       );
     case 'scan':

@@ -1,7 +1,7 @@
 import { mix, textOn } from '@visitor-sign/core/branding';
 
 /** How much of a background picture may show through the brand's colour, from most to least. */
-const SHOWINGS = [0.3, 0.2, 0.1];
+const SHOWINGS = [0.2, 0.1];
 
 export interface Veil {
   colour: string;

@@ -1,12 +1,13 @@
 import { statusOf } from '@visitor-sign/core/presence';
-import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 import { useDevice, useVisits } from '@/features/device';
 import { useQueue } from '@/features/queue';
 import { DoorPlate } from '@/features/welcome';
 import { useStrings } from '@/i18n';
 import { webOnly } from '@/platform/access';
 import { Button, Heading, Icon, makeStyles, Ornament, Row, Screen, Stack, Text } from '@/ui';
+import { DoubleTapShield } from '../double-tap-shield';
 import type { Ending, SceneProps } from '../scenes';
 import { useCountdown } from '../timers';
 import { SignOutCode } from './sign-out-code';
@@ -14,7 +15,6 @@ import { strings } from './strings';
 import { type Wording, wordingOf } from './wording';
 
 const RETURN_SECONDS = 10;
-const DOUBLE_TAP_MS = 500;
 
 const useStyles = makeStyles(({ colors, space, type }) => ({
   medallion: { padding: space.lg, borderRadius: space.huge, borderWidth: 1, borderColor: colors.brass },
@@ -31,16 +31,6 @@ function Countdown({ onEnd }: { onEnd: () => void }) {
       {t('returning', { seconds: useCountdown(RETURN_SECONDS, onEnd) })}
     </Text>
   );
-}
-
-/** The second half of a double tap lands on this screen, and must not dismiss it. */
-function DoubleTapShield() {
-  const [up, setUp] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return up ? <View onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} /> : null;
 }
 
 function Message({ icon, title, detail, unheard, codeOf, phone }: Wording & { phone: string | null }) {

@@ -1,11 +1,9 @@
 import { isWaiting } from '@visitor-sign/core/queue';
 import { localTime, tableOffsets } from '@visitor-sign/core/time';
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { unpair, useDevice } from '@/features/device';
+import { leaveKioskMode, unpair, useDevice } from '@/features/device';
 import { retryParked, useQueue, wakeSender } from '@/features/queue';
 import { useStrings } from '@/i18n';
-import { kioskMode } from '@/platform/kiosk-mode';
 import { Button, ConfirmDialog, Divider, Notice, Row, Stack, StatusTag, Text } from '@/ui';
 import { Question } from '../question';
 import type { SceneProps } from '../scenes';
@@ -41,22 +39,17 @@ export function StaffMenu({ config: { kiosk, building, entryPoint }, onHome }: S
   const waiting = entries.length - parked.length;
   const timeOf = (at: number) => localTime(tableOffsets(building.offsets), at).format('D MMM, HH:mm');
 
-  function leave() {
-    kioskMode.set(false);
-    router.replace('/');
-  }
-
   function confirmUnpair() {
     setConfirming(false);
     unpair().then(
-      (unpaired) => (unpaired ? kioskMode.set(false) : setFailure(t('unpairRefused'))),
+      (unpaired) => unpaired || setFailure(t('unpairRefused')),
       () => setFailure(t('unpairFailed')),
     );
   }
 
   const footer = (
     <Row gap="sm" justify="between" wrap>
-      <Button variant="secondary" small icon="door" label={t('leave')} onPress={leave} />
+      <Button variant="secondary" small icon="door" label={t('leave')} onPress={leaveKioskMode} />
       <Button
         variant="secondary"
         small
