@@ -61,10 +61,12 @@ export function ReturningStep({ flow, form: { type } }: { flow: Flow; form: Form
   const [pressed, setPressed] = useState(false);
   const [waiting, setWaiting] = useState(false);
   const contact = readContact(type, typed, state.setup.country)?.value ?? null;
-  const { matches, lookUpNow } = useLookup(ports.findReturning, type.id, contact);
+  const { matches, answered, lookUpNow } = useLookup(ports.findReturning, type.id, contact);
   const kinds = contactKinds(type);
   const only = kinds.length === 1 ? kinds[0] : undefined;
   const asking = matches.length > 0;
+
+  const asSomeoneNew = () => send({ kind: 'identify', contact: typed, match: null });
 
   // An effect, so that typing on or leaving the step calls the wait off.
   useEffect(() => {
@@ -73,7 +75,7 @@ export function ReturningStep({ flow, form: { type } }: { flow: Flow; form: Form
     void lookUpNow(contact).then((found) => {
       if (!wanted) return;
       setWaiting(false);
-      if (found.length === 0) send({ kind: 'identify', contact: typed, match: null });
+      if (found.length === 0) asSomeoneNew();
     });
     return () => {
       wanted = false;
@@ -82,7 +84,8 @@ export function ReturningStep({ flow, form: { type } }: { flow: Flow; form: Form
 
   const next = () => {
     setPressed(true);
-    setWaiting(contact !== null);
+    if (!answered) setWaiting(contact !== null);
+    else if (!asking) asSomeoneNew();
   };
   const footer = (
     <>

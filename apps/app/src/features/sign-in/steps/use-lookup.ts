@@ -25,7 +25,7 @@ export function useLookup(find: SignInPorts['findReturning'], visitorTypeId: str
         asked.get(contact) ??
         request().then(
           (matches) => {
-            setAnswers((known) => ({ ...known, [contact]: matches }));
+            setAnswers((earlier) => ({ ...earlier, [contact]: matches }));
             return matches;
           },
           () => {
@@ -55,5 +55,6 @@ export function useLookup(find: SignInPorts['findReturning'], visitorTypeId: str
       });
     });
 
-  return { matches: (contact && answers[contact]) || NOBODY, lookUpNow };
+  const known = contact ? answers[contact] : undefined;
+  return { matches: known ?? NOBODY, answered: known !== undefined, lookUpNow };
 }
