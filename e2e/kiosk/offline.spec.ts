@@ -88,8 +88,11 @@ test('two tabs of one kiosk never use a sequence number twice', async ({ site, k
     if (!request.url().endsWith('/device/sync')) return;
     for (const { seq, arrival } of request.postDataJSON().facts) numbers.set(arrival.person.name, seq);
   });
+  await first.bringToFront();
   await signIn(first, 'Ana');
+  await second.bringToFront();
   await signIn(second, 'Ben');
+  await first.bringToFront();
   await first.reload();
   await signIn(first, 'Cy');
   await expect.poll(() => Object.fromEntries(numbers)).toEqual({ Ana: 1, Ben: 2, Cy: 3 });
