@@ -6,10 +6,13 @@ import type { FastifyInstance } from 'fastify';
 import { HttpError } from './errors.ts';
 
 /** Paths that can only be an API call or a file, and so never get the app's page. */
-const NOT_A_PAGE = /^\/(accounts|auth|device|media)\/|^[^?]*\.\w+(\?|$)/;
+const NOT_A_PAGE = /^\/(accounts|auth|device|media|phone)\/|^[^?]*\.\w+(\?|$)/;
 
 /** The build puts a hash of the content into the names of the files in these folders. */
-const HASHED_FOLDERS = ['_expo', 'assets'];
+const HASHED_FOLDERS = ['_expo', '_slim', 'assets'];
+
+/** An address such as `/v/{token}`, for which the build may have made a page without the router. */
+const SLIM_PAGE = /^\/([a-z-]+)\/([\w.-]+)(\?|$)/;
 
 const CONTENT_POLICY = {
   defaultSrc: ["'self'"],
@@ -44,7 +47,15 @@ export async function registerWeb(app: FastifyInstance, root: string): Promise<v
       },
     });
     web.setNotFoundHandler(async (request, reply) => {
-      if (!['GET', 'HEAD'].includes(request.method) || NOT_A_PAGE.test(request.url))
+      const reads = ['GET', 'HEAD'].includes(request.method);
+      const [, prefix, token] = SLIM_PAGE.exec(request.url) ?? [];
+      if (reads && prefix && existsSync(join(root, 'slim', `${prefix}.html`))) {
+        // The door's forms then travel beside the scripts, and not after them.
+        if (prefix === 'v')
+          reply.header('link', `</phone/doors/${token}>; rel=preload; as=fetch; crossorigin`);
+        return reply.sendFile(`slim/${prefix}.html`);
+      }
+      if (!reads || NOT_A_PAGE.test(request.url))
         throw new HttpError(404, 'not_found', 'Nothing is at this address');
       if (!existsSync(join(root, 'index.html')))
         throw new HttpError(404, 'not_built', 'The web app is not built. Run npm run build.');

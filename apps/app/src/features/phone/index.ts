@@ -1,0 +1,3 @@
+export { Message } from './page/message';
+export { VisitorPage } from './page/visitor-page';
+export { PhoneScreen } from './phone-screen';

@@ -1,0 +1,29 @@
+import { cache } from '@/platform/cache';
+
+let turn: Promise<unknown> = Promise.resolve();
+
+/** In the order asked. A browser that refuses storage still signs in, and only forgets on a reload. */
+function inTurn<T>(work: () => Promise<T>): Promise<T | undefined> {
+  const done = turn.then(work).catch(() => undefined);
+  turn = done;
+  return done;
+}
+
+/** One value in the phone's storage. */
+export function kept<T>(name: string) {
+  const key = `phone/${name}`;
+  let latest: T | undefined;
+  return {
+    read: () => inTurn(() => cache.get<T>(key)),
+    /** Of a burst of keystrokes, only the last is written. */
+    write(value: T | undefined) {
+      latest = value;
+      return inTurn(async () => {
+        if (latest === value) await (value === undefined ? cache.remove(key) : cache.set(key, value));
+      });
+    },
+    /** Starts from what is stored, which another tab may have changed. */
+    change: (change: (stored: T | undefined) => T) =>
+      inTurn(async () => cache.set(key, change(await cache.get<T>(key)))),
+  };
+}

@@ -1,0 +1,40 @@
+import type { Branding } from '@visitor-sign/core/branding';
+import { type ReactNode, useContext, useEffect, useMemo, useState } from 'react';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { brandOf } from '@/features/welcome';
+import { type Language, LanguageProvider } from '@/i18n';
+import { deviceLanguage } from '@/platform/device-language';
+import { usePageTitle } from '@/platform/page-title';
+import { ConfirmProvider, OnField, ThemeProvider } from '@/ui';
+import { kept } from '../kept';
+import { TopBar } from './top-bar';
+
+type VisitorPageProps = { branding?: Branding; accountName?: string; place?: string; children: ReactNode };
+
+const pickedLanguage = kept<Language>('language');
+
+/** The frame of every page on a visitor's own device: the account's colours, the place and the language. */
+export function VisitorPage({ branding, accountName = '', place, children }: VisitorPageProps) {
+  const [language, setLanguage] = useState(deviceLanguage);
+  const insets = useContext(SafeAreaInsetsContext);
+  const belowBar = useMemo(() => insets && { ...insets, top: 0 }, [insets]);
+  usePageTitle(accountName);
+  useEffect(() => void pickedLanguage.read().then((picked) => picked && setLanguage(picked)), []);
+
+  function pick(picked: Language) {
+    setLanguage(picked);
+    void pickedLanguage.write(picked);
+  }
+  return (
+    <LanguageProvider language={language}>
+      <ThemeProvider density="visitor" brand={branding && brandOf(branding)}>
+        <ConfirmProvider>
+          <OnField>
+            <TopBar accountName={accountName} place={place} onLanguage={pick} />
+          </OnField>
+          <SafeAreaInsetsContext value={belowBar}>{children}</SafeAreaInsetsContext>
+        </ConfirmProvider>
+      </ThemeProvider>
+    </LanguageProvider>
+  );
+}

@@ -1,0 +1,66 @@
+import { type ReactNode, useMemo } from 'react';
+import { useStrings } from '@/i18n';
+import { QrCode, Stack, Text } from '@/ui';
+import { Facts } from '../page/facts';
+import { Message } from '../page/message';
+import { clientWith, type Entry, type Sitting } from '../sitting/sitting';
+import { strings as doorStrings } from '../strings';
+import { CallReception } from './call-reception';
+import { PassNotices } from './pass-notices';
+import { SignOut } from './sign-out';
+import { strings } from './strings';
+import { useLivePass } from './use-live-pass';
+
+const CODE_SIDE = 164;
+
+type IssuedPassProps = {
+  sitting: Sitting;
+  entry: Entry;
+  issued: NonNullable<Entry['issued']>;
+  entries: Entry[];
+  picker: ReactNode;
+  children: ReactNode;
+};
+
+export function IssuedPass({ sitting, entry, issued, entries, picker, children }: IssuedPassProps) {
+  const t = useStrings(strings);
+  const word = useStrings(doorStrings);
+  const { token, pass } = issued;
+  const api = useMemo(() => clientWith(token), [token]);
+  const { stale } = useLivePass(sitting, entry.id, token);
+  const wording = {
+    signedIn: { title: t('signedIn') },
+    held: { icon: 'desk', title: t('held'), detail: entry.message ?? t('heldDetail') },
+    denied: { icon: 'info', title: t('denied'), detail: entry.message ?? t('findStaff') },
+    signedOut: { icon: 'sign-out', title: t('signedOut'), detail: t('goodbye') },
+  } as const;
+  const above = (
+    <>
+      <PassNotices pass={pass} api={api} stale={stale} />
+      {picker}
+    </>
+  );
+  return (
+    <Message {...wording[pass.status]} above={above} footer={<SignOut {...{ sitting, entry, entries }} />}>
+      {pass.status === 'signedIn' && (
+        <>
+          <Stack gap="sm" align="center">
+            <QrCode value={pass.code} size={CODE_SIDE} label={t('code')} />
+            <Text variant="hint" align="center">
+              {t('codeHint')}
+            </Text>
+          </Stack>
+          <Facts
+            facts={[
+              [t('visitor'), pass.name],
+              [word('visiting'), pass.hostName],
+              [t('arrived'), pass.inTime],
+            ]}
+          />
+        </>
+      )}
+      {pass.status === 'held' && <CallReception phone={sitting.door.receptionPhone} />}
+      {children}
+    </Message>
+  );
+}

@@ -1,0 +1,1 @@
+export { PostersScreen } from './posters-screen';

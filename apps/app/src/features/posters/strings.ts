@@ -1,0 +1,26 @@
+import { defineEnglish } from '@/i18n';
+
+export const strings = defineEnglish({
+  title: 'Posters',
+  subtitle: 'Printed codes that let visitors sign in on their own phones at a door with no tablet.',
+  add: 'Add poster',
+  search: 'Search posters',
+  emptyTitle: 'No posters yet',
+  emptyMessage: 'A kiosk shows a code of its own. Add a poster for a gate or a side door that has no kiosk.',
+  newTitle: 'New poster',
+  create: 'Create poster',
+  label: 'Name',
+  labelHint: 'Where it hangs, such as “Loading bay, left of the gate”. Visitors do not see it.',
+  entryPoint: 'Entry point',
+  entryPointHint: 'Whoever scans it is signed in here.',
+  chooseEntryPoint: 'Choose an entry point',
+  noEntryPoints: 'There is no entry point yet. Add one under Buildings.',
+  made: 'Made',
+  revoke: 'Revoke',
+  removal: 'Every printed copy stops working at once. Visitors who have signed in keep their passes.',
+  code: 'The poster’s QR code',
+  print: 'Print poster',
+  lasting: 'Unlike a kiosk’s code, a photo of this one works from anywhere. Revoke it if it gets out.',
+  loopback: 'Phones cannot reach this address. Set VISITOR_SIGN_URL on the server before you print.',
+  switchedOff: 'Phone sign-in is switched off for this building, so this code does not work.',
+});

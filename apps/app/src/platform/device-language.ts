@@ -1,0 +1,4 @@
+import { firstKnownLanguage, type Language } from '@visitor-sign/core/common';
+
+export const deviceLanguage = (): Language =>
+  firstKnownLanguage([Intl.DateTimeFormat().resolvedOptions().locale]);

@@ -1,0 +1,6 @@
+export function onWake(callback: () => void): () => void {
+  const stop = new AbortController();
+  window.addEventListener('online', callback, stop);
+  document.addEventListener('visibilitychange', () => document.hidden || callback(), stop);
+  return () => stop.abort();
+}

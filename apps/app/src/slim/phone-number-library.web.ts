@@ -1,0 +1,1 @@
+export { getCountries, isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';

@@ -1,0 +1,32 @@
+import { foldName } from '@visitor-sign/core/names';
+import { isAskedFor } from '@visitor-sign/core/phone';
+import { LRUCache } from 'lru-cache';
+import { type Context, perServer } from '../../context.ts';
+import { pageUsers } from '../users/index.ts';
+import type { PhoneCaller } from './door.service.ts';
+import { NEW_SEARCHES_PER_ADDRESS, SEARCHES_PER_SCAN } from './limits.ts';
+
+const MAX_HOSTS = 5;
+/** The database finds the letters anywhere in a name, so it finds more than is shown. */
+const MAX_CANDIDATES = 1000;
+
+const askedLately = perServer(
+  () => new LRUCache<string, true>({ max: 5000, ttl: NEW_SEARCHES_PER_ADDRESS.seconds * 1000 }),
+);
+
+export async function searchHosts(ctx: Context, phone: PhoneCaller, q: string) {
+  const { config, building, scanId, address } = phone;
+  await ctx.limits.spend(SEARCHES_PER_SCAN, scanId);
+  if (config.forms(building.id).every(({ type }) => type.host === 'off')) return [];
+
+  const search = `${address} ${foldName(q)}`;
+  if (!askedLately(ctx).has(search)) {
+    await ctx.limits.spend(NEW_SEARCHES_PER_ADDRESS, address);
+    askedLately(ctx).set(search, true);
+  }
+  const query = { q, buildingId: building.id, limit: MAX_CANDIDATES };
+  return (await pageUsers(ctx.db.read, config.account.id, query)).items
+    .filter(({ name }) => isAskedFor(name, q))
+    .slice(0, MAX_HOSTS)
+    .map(({ id, name }) => ({ id, name }));
+}

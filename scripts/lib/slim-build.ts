@@ -1,0 +1,87 @@
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import { build, type Metafile, type Plugin } from 'esbuild';
+import { appDir } from './paths.ts';
+
+const ENTRY = 'src/slim/main.web.tsx';
+const ROUTE_FILE = /^src\/app\/([a-z-]+)\/\[token\]\.tsx$/;
+const FOLDER = '_slim';
+
+/** The app's modules do nothing by being imported, so whatever a page does not use of a feature is left out. */
+const pureModules: Plugin = {
+  name: 'pure-modules',
+  setup({ onResolve, resolve }) {
+    onResolve({ filter: /^(@\/|\.|react-native-safe-area-context$)/ }, async (request) => {
+      const { path, kind, resolveDir, importer, pluginData } = request;
+      if (pluginData || kind !== 'import-statement' || importer.includes('node_modules')) return undefined;
+      return {
+        ...(await resolve(path, { kind, resolveDir, importer, pluginData: true })),
+        sideEffects: false,
+      };
+    });
+  },
+};
+
+function bundle(folder: string) {
+  return build({
+    absWorkingDir: appDir,
+    entryPoints: [ENTRY],
+    outdir: join(folder, FOLDER),
+    publicPath: `/${FOLDER}`,
+    entryNames: 'main-[hash]',
+    chunkNames: '[hash]',
+    bundle: true,
+    splitting: true,
+    minify: true,
+    metafile: true,
+    format: 'esm',
+    charset: 'utf8',
+    target: ['es2022', 'safari16'],
+    resolveExtensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.js', '.json'],
+    alias: {
+      'react-native': 'react-native-web',
+      'expo-router': './src/slim/router.web.ts',
+      'libphonenumber-js/min': './src/slim/phone-numbers.web.ts',
+    },
+    define: { 'process.env.NODE_ENV': '"production"', __DEV__: 'false', global: 'globalThis' },
+    loader: { '.ttf': 'file', '.wasm': 'file' },
+    plugins: [pureModules],
+    logLevel: 'error',
+  });
+}
+
+/** A script with all that must load before it runs. */
+function withImports(outputs: Metafile['outputs'], file: string): string[] {
+  const imports = outputs[file]?.imports.filter(({ kind }) => kind === 'import-statement') ?? [];
+  return [file, ...imports.flatMap(({ path }) => withImports(outputs, path))];
+}
+
+/**
+ * Adds the pages for visitors' phones to a web build. Metro keeps unused code and the router doubles the
+ * load time, so these are bundled apart. Each page names all of its scripts, which then load side by side.
+ */
+export async function buildSlimPages(folder: string): Promise<void> {
+  const { outputs } = (await bundle(folder)).metafile;
+  const entries = Object.entries(outputs).map(([file, { entryPoint = '' }]) => ({ file, entryPoint }));
+  const main = entries.find(({ entryPoint }) => entryPoint === ENTRY)?.file ?? '';
+  const address = (file: string) => `/${FOLDER}/${basename(file)}`;
+  const appPage = await readFile(join(appDir, 'public', 'index.html'), 'utf8');
+  // Nothing here measures a notch, so the browser is left to keep the page clear of it.
+  const template = appPage.replace('viewport-fit=cover, ', '');
+  await mkdir(join(folder, 'slim'), { recursive: true });
+
+  for (const { file, entryPoint } of entries) {
+    const [, prefix] = ROUTE_FILE.exec(entryPoint) ?? [];
+    if (!prefix) continue;
+    const scripts = new Set([main, file].flatMap((script) => withImports(outputs, script)));
+    const tags = [
+      '<meta name="robots" content="noindex" />',
+      ...[...scripts].map((script) => `<link rel="modulepreload" href="${address(script)}" />`),
+      `<script type="module" src="${address(main)}"></script>`,
+    ];
+    await writeFile(
+      join(folder, 'slim', `${prefix}.html`),
+      template.replace('</head>', `${tags.join('')}$&`),
+    );
+  }
+}
