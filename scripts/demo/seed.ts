@@ -6,6 +6,7 @@ import { type Place, seedBuildings } from './seeds/buildings.ts';
 import { seedFields } from './seeds/fields.ts';
 import { seedHistory } from './seeds/history.ts';
 import { seedOnSite } from './seeds/on-site.ts';
+import { seedPosters } from './seeds/posters.ts';
 import { seedHosts, seedLogins } from './seeds/users.ts';
 import { seedVisitorTypes } from './seeds/visitor-types.ts';
 import { HELD_VISITOR, seedWatchlist, VIP_VISITOR } from './seeds/watchlist.ts';
@@ -32,5 +33,5 @@ export async function seedDemo(api: Api, dropAlerts: () => Promise<unknown>) {
   await seedWatchlist(api);
   await seedOnSite(api, works, random, { firstNumber: 1010, guests: ['Zofia Wróbel'] });
   await seedOnSite(api, office, random, { firstNumber: 1000, guests: [VIP_VISITOR], held: HELD_VISITOR });
-  return { lobby: office.frontDoor };
+  return { lobby: office.frontDoor, poster: await seedPosters(api, office, works) };
 }

@@ -1,5 +1,6 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import type { PosterLink } from '@visitor-sign/core/phone';
 import { logins, PASSWORD, PIN } from '../demo/seeds/users.ts';
 import { BLOCKED_VISITOR } from '../demo/seeds/watchlist.ts';
 import { startDemo } from '../demo/start.ts';
@@ -22,10 +23,11 @@ export async function run() {
   const dataDir = join(root, '.demo');
   await rm(dataDir, { recursive: true, force: true });
 
-  const { url, api, lobby } = await withProgress('Filling the sample company', () =>
+  const { url, api, lobby, poster } = await withProgress('Filling the sample company', () =>
     startDemo(dataDir, port),
   );
   const kiosk = { entryPointId: lobby.id, label: 'Lobby tablet', unattended: true };
+  const phone = await api.get<PosterLink>(`posters/${poster.id}/link`);
   console.log(`
 Halden Instruments, a sample company, is running. It is made afresh on every start.
 
@@ -35,6 +37,8 @@ Halden Instruments, a sample company, is running. It is made afresh on every sta
 
   Kiosk      ${await kioskLink(api, kiosk)}  (pairs one browser, within 15 minutes)
   Staff PIN  ${PIN}
+
+  Phone      ${phone.url}  (a poster's code)
 
 Sign in at the kiosk as "${BLOCKED_VISITOR}" to see the watchlist at work.
 Alerts are files under ${join(dataDir, 'outbox')}. Press Ctrl+C to stop.`);

@@ -7,7 +7,9 @@ export type Audience =
   | { to: 'staff'; least: Role; buildingId?: string }
   /** One user, and with `only` only while they have that very role. */
   | { to: 'user'; userId: string; only?: Role }
-  | { to: 'kiosks'; buildingId?: string };
+  | { to: 'kiosks'; buildingId?: string }
+  /** The passes that are open on visitors' phones, or only one visit's. */
+  | { to: 'passes'; visitId?: string };
 
 /** Plain data, so that it can also travel between processes. */
 export type Notice =

@@ -24,6 +24,8 @@ export interface Context {
   bus: Bus;
   jobs: Scheduler;
   features: readonly Feature[];
+  /** Aborted when the server begins to stop, so that requests that wait for something answer at once. */
+  closing: AbortSignal;
 }
 
 /** How a feature joins the server. A feature that others can plug into adds its own members here. */

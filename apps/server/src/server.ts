@@ -45,6 +45,7 @@ export async function startServer(settings: Settings, now: () => number = Date.n
     routerOptions: { maxParamLength: 1000 },
     frameworkErrors: sendError,
   });
+  const closing = new AbortController();
   const ctx: Context = {
     settings,
     publicUrl: '',
@@ -58,9 +59,11 @@ export async function startServer(settings: Settings, now: () => number = Date.n
     bus: new Bus(),
     jobs: new Scheduler(),
     features,
+    closing: closing.signal,
   };
 
   async function close() {
+    closing.abort();
     await app.close();
     await ctx.jobs.stop();
     await ctx.messenger.close();

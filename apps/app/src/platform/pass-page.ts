@@ -2,7 +2,8 @@ import { qrPath } from './qr-path';
 
 export type Pass = { title: string; lines: string[]; code: string };
 
-const asText = (text: string) => text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+export const asText = (text: string) =>
+  text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 
 /** A page with one card to cut out: a title, a QR code and some lines. */
 export function passPage({ title, lines, code }: Pass): string {

@@ -9,6 +9,7 @@ import { fieldsFeature } from './fields/index.ts';
 import { kiosksFeature } from './kiosks/index.ts';
 import { notificationsFeature } from './notifications/index.ts';
 import { peopleFeature } from './people/index.ts';
+import { phoneFeature } from './phone/index.ts';
 import { usersFeature } from './users/index.ts';
 import { visitorTypesFeature } from './visitor-types/index.ts';
 import { visitsFeature } from './visits/index.ts';
@@ -26,6 +27,7 @@ export const features: readonly Feature[] = [
   peopleFeature,
   visitsFeature,
   kiosksFeature,
+  phoneFeature,
   notificationsFeature,
   alertsFeature,
   diagnosticsFeature,

@@ -29,6 +29,8 @@ export const buildingInput = z.object({
   receptionPhone: optionalText(40),
   /** Whether employees who pick their name must also type their PIN. */
   employeePin: z.boolean().default(false),
+  /** Whether visitors may sign in on their own phones, by a kiosk's or a poster's code. */
+  phoneSignIn: z.boolean().default(true),
   openingHours: z
     .array(openingSpan)
     .max(28)

@@ -12,3 +12,11 @@ export function translated<K extends string>(
   const translation = item.translations[language]?.[key];
   return typeof translation === 'string' && translation ? translation : (item[key] ?? '');
 }
+
+/** The first of a device's language tags, such as `de-AT`, that visitors are served in. */
+export function firstKnownLanguage(tags: readonly string[]): Language {
+  const known = tags.map((tag) =>
+    LANGUAGES.find((language) => language === tag.split('-')[0]?.toLowerCase()),
+  );
+  return known.find(Boolean) ?? 'en';
+}

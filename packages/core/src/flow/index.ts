@@ -1,5 +1,6 @@
 export * from './draft.ts';
 export * from './machine.ts';
 export * from './returning.ts';
+export { endsEarly } from './screening.ts';
 export * from './state.ts';
 export * from './steps.ts';

@@ -28,6 +28,8 @@ export function newVisitor(group: Group | null): Visitor {
 /** A match is made for one visitor type, so another type looks the visitor up again. What they typed stays. */
 export function withOtherType(visitor: Visitor): Visitor {
   const { match, draft } = visitor;
+  // A remembered phone typed no contact, and is known whatever the type.
+  if (match && !visitor.contact) return { ...visitor, ...UNSIGNED };
   return {
     ...visitor,
     ...UNSIGNED,

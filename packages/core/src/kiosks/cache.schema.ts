@@ -19,6 +19,10 @@ export const kioskConfig = z.object({
   expressButtons: z.array(expressButton.omit({ notifyUserIds: true })),
   /** The key of every keyed hash that the tablet holds. */
   hashKey: z.string(),
+  /** This kiosk's own key, with which it seals the codes that it shows to phones. */
+  doorKey: z.string(),
+  /** Where phones reach the server. Null if that is where the kiosk does. */
+  publicUrl: z.string().nullable(),
 });
 export type KioskConfig = z.output<typeof kioskConfig>;
 

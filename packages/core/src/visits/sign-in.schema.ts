@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { id, idList, instant, language, optionalText, requiredText, text } from '../common/index.ts';
 import { answers, personDetails } from '../forms/index.ts';
+import { MAX_SIGNATURE_POINTS } from './signature.ts';
 
 export const MAX_PHOTO_BASE64 = 2_000_000;
-export const MAX_SIGNATURE_POINTS = 10_000;
 
 export const visitChannel = z.enum(['kiosk', 'phone', 'voice', 'express', 'desk']);
 export type VisitChannel = z.output<typeof visitChannel>;

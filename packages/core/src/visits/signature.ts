@@ -1,3 +1,5 @@
+export const MAX_SIGNATURE_POINTS = 10_000;
+
 /** A stroke as an SVG path, curved through the middles of its segments so that a fast finger leaves no corners. */
 export function strokePath(stroke: readonly number[]): string {
   const at = (index: number) => Math.round((stroke[index] ?? 0) * 10) / 10;

@@ -36,6 +36,7 @@ export function BuildingEditor({ slot }: { slot: Slot<'buildings'> }) {
       timezone: deviceTimeZone(),
       country: deviceCountry(),
       employeePin: false,
+      phoneSignIn: true,
       openingHours: buildingInput.shape.openingHours.parse(undefined),
     },
     valuesOf: (building) => building,
@@ -89,6 +90,7 @@ export function BuildingEditor({ slot }: { slot: Slot<'buildings'> }) {
         optional
       />
       <FormSwitch control={control} name="employeePin" label={t('employeePin')} hint={t('employeePinHint')} />
+      <FormSwitch control={control} name="phoneSignIn" label={t('phoneSignIn')} hint={t('phoneSignInHint')} />
       {slot.record ? (
         <EntryPoints buildingId={slot.record.id} />
       ) : (

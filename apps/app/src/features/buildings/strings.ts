@@ -18,6 +18,8 @@ export const strings = defineEnglish({
   receptionPhoneHint: 'Shown to a visitor who must wait while the kiosk is offline.',
   employeePin: 'Employees type their PIN',
   employeePinHint: 'Asked when they pick their name at a kiosk. A QR pass needs none.',
+  phoneSignIn: 'Visitors can use their own phones',
+  phoneSignInHint: 'Kiosks show a QR code for signing in, and posters work.',
   removal: 'Its entry points and visitor types go with it. Past visits stay in the log.',
 
   hours: 'Opening hours',

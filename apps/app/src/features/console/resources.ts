@@ -5,6 +5,7 @@ import type { Field } from '@visitor-sign/core/fields';
 import type { Form } from '@visitor-sign/core/forms';
 import type { Kiosk } from '@visitor-sign/core/kiosks';
 import type { Notification } from '@visitor-sign/core/notifications';
+import type { Poster } from '@visitor-sign/core/phone';
 import type { User } from '@visitor-sign/core/users';
 import type { ExpressButton, VisitorType } from '@visitor-sign/core/visitor-types';
 import type { WatchEntry } from '@visitor-sign/core/watchlist';
@@ -19,6 +20,7 @@ export interface Resources {
   forms: Form;
   kiosks: Kiosk;
   notifications: Notification;
+  posters: Poster;
   refusals: Refusal;
   users: User;
   'visitor-types': VisitorType;

@@ -5,6 +5,7 @@ import { Welcome, type WelcomeAction } from '@/features/welcome';
 import { type Language, useLanguage } from '@/i18n';
 import { toast } from '@/platform/toast';
 import { DoubleTapShield } from './double-tap-shield';
+import { TurningPhoneCode } from './phone-code';
 import type { Ending, Scene } from './scenes';
 import { SyncStatus } from './sync-status';
 import { useTick } from './timers';
@@ -45,6 +46,7 @@ export function Home({ config, onOpen, onDone, onLanguage }: HomeProps) {
         onAction={act}
         onLanguage={onLanguage}
         status={<SyncStatus />}
+        phoneCode={building.phoneSignIn && <TurningPhoneCode config={config} />}
       />
       {/* The languages lie where Done's button was. */}
       <DoubleTapShield over="footer" />

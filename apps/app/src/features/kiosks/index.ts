@@ -1,2 +1,3 @@
 export { KiosksScreen } from './kiosks-screen';
-export { PairingCodePanel } from './pairing-code-panel';
+export { LOOPBACK, PairingCodePanel } from './pairing-code-panel';
+export { usePlaces } from './use-places';

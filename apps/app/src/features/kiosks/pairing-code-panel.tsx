@@ -9,7 +9,7 @@ import { Button, makeStyles, Notice, QrCode, Row, Stack, Text } from '@/ui';
 import { strings } from './strings';
 
 const QR_SIZE = 148;
-const LOOPBACK = /^https?:\/\/(localhost|127\.[\d.]+|\[::1\])[:/]/;
+export const LOOPBACK = /^https?:\/\/(localhost|127\.[\d.]+|\[::1\])[:/]/;
 
 /** A kiosk's one-use code, as text and as a link in a QR code. Only the answer that made a code holds it. */
 export function PairingCodePanel({ kiosk }: { kiosk: Kiosk | KioskWithCode }) {

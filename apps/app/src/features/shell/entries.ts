@@ -16,6 +16,7 @@ export const ENTRIES = [
   { name: 'diagnostics', path: '/admin/diagnostics', icon: 'pulse', group: 'desk', least: 'reception' },
   { name: 'buildings', path: '/admin/buildings', icon: 'building', group: 'settings', least: 'admin' },
   { name: 'kiosks', path: '/admin/kiosks', icon: 'tablet', group: 'settings', least: 'admin' },
+  { name: 'posters', path: '/admin/posters', icon: 'qr', group: 'settings', least: 'admin' },
   { name: 'visitorTypes', path: '/admin/visitor-types', icon: 'badge', group: 'settings', least: 'admin' },
   { name: 'fields', path: '/admin/fields', icon: 'list', group: 'settings', least: 'admin' },
   { name: 'agreements', path: '/admin/agreements', icon: 'document', group: 'settings', least: 'admin' },

@@ -11,6 +11,7 @@ export const strings = defineEnglish({
   review: 'Review',
   buildings: 'Buildings',
   kiosks: 'Kiosks',
+  posters: 'Posters',
   visitorTypes: 'Visitor types',
   fields: 'Fields',
   agreements: 'Agreements',

@@ -1,4 +1,4 @@
-import type { FlowContext, Host, Outcome, SignInResult } from '@visitor-sign/core/flow';
+import type { FlowContext, FlowState, Host, Outcome, SignInResult } from '@visitor-sign/core/flow';
 import type { Arrival, ReturningMatch, ReturningQuery } from '@visitor-sign/core/visits';
 
 export type HostSearch = (query: string, limit: number) => Host[] | Promise<Host[]>;
@@ -19,6 +19,8 @@ export interface SignInPorts extends Pick<FlowContext, 'findOpenVisit' | 'isBloc
   mediaUri?: (url: string) => string;
   /** The visitor is busy in a way that makes no touches: typing, or watching a video. */
   activity?: () => void;
+  /** Hears of every step and keystroke, for a device that keeps a draft. */
+  changed?: (state: FlowState) => void;
   /** Words for a failed `submit` or `signOut`, in place of the general ones. */
   explain?: (error: unknown) => string | null;
 }

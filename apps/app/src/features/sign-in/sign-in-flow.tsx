@@ -1,4 +1,4 @@
-import { currentStep, type FlowSetup } from '@visitor-sign/core/flow';
+import { currentStep, type FlowSetup, type FlowState, startFlow } from '@visitor-sign/core/flow';
 import { useStrings } from '@/i18n';
 import { ErrorState, LoadingState } from '@/ui';
 import type { SignInPorts } from './ports';
@@ -13,11 +13,17 @@ import { strings } from './strings';
 import { useFlow } from './use-flow';
 
 /** All but the ports is read once, so that a change of configuration never lands in the middle of a form. */
-export type SignInFlowProps = Omit<FlowSetup, 'recognises'> & { ports: SignInPorts; preview?: boolean };
+export type SignInFlowProps = Omit<FlowSetup, 'recognises'> & {
+  ports: SignInPorts;
+  preview?: boolean;
+  /** Turns the fresh state into the one to start from, such as a restored draft. */
+  begin?: (fresh: FlowState) => FlowState;
+};
 
-export function SignInFlow({ ports, preview = false, ...setup }: SignInFlowProps) {
+export function SignInFlow({ ports, preview = false, begin = (fresh) => fresh, ...setup }: SignInFlowProps) {
   const t = useStrings(strings);
-  const flow = useFlow({ ...setup, recognises: ports.findReturning !== undefined }, ports, preview);
+  const recognises = ports.findReturning !== undefined;
+  const flow = useFlow(() => begin(startFlow({ ...setup, recognises })), ports, preview);
   const later = useLaterSteps();
   const { form, phase } = flow.state;
   const step = currentStep(flow.state);

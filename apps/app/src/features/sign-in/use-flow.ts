@@ -1,11 +1,4 @@
-import {
-  type FlowEvent,
-  type FlowSetup,
-  type FlowState,
-  openGroupId,
-  reduceFlow,
-  startFlow,
-} from '@visitor-sign/core/flow';
+import { type FlowEvent, type FlowState, openGroupId, reduceFlow } from '@visitor-sign/core/flow';
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useLanguage } from '@/i18n';
 import { randomId } from '@/platform/ids';
@@ -23,9 +16,9 @@ export interface Flow {
 }
 
 /** Runs the machine, and does through the ports what its phases call for. */
-export function useFlow(setup: FlowSetup, ports: SignInPorts, preview: boolean): Flow {
+export function useFlow(start: () => FlowState, ports: SignInPorts, preview: boolean): Flow {
   const { language } = useLanguage();
-  const [state, setState] = useState(() => startFlow(setup));
+  const [state, setState] = useState(start);
   const [failure, setFailure] = useState<Flow['failure']>(null);
   const live = useRef({ state, ports, language, mounted: true }).current;
   useLayoutEffect(() => {
@@ -47,6 +40,7 @@ export function useFlow(setup: FlowSetup, ports: SignInPorts, preview: boolean):
       setState(after);
       if (event.kind === 'next' || event.kind === 'back') setFailure(null);
       ports.activity?.();
+      ports.changed?.(after);
 
       const { phase } = after;
       if (phase.kind === 'saving') {

@@ -13,7 +13,9 @@ const useStyles = makeStyles(({ space, column }) => ({
   logo: { width: column / 2, maxWidth: '100%', height: space.huge },
 }));
 
-export function Greeting({ accountName, branding, logoUri }: WelcomeProps) {
+type GreetingProps = Pick<WelcomeProps, 'accountName' | 'branding' | 'logoUri'>;
+
+export function Greeting({ accountName, branding, logoUri }: GreetingProps) {
   const t = useStrings(strings);
   const styles = useStyles();
   const { colors } = useTheme();

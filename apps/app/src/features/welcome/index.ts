@@ -1,4 +1,6 @@
 export { brandOf } from './brand';
 export { DoorPlate } from './door-plate';
+export { Greeting } from './greeting';
+export { PhoneCode } from './phone-code';
 export type { WelcomeAction, WelcomeProps } from './props';
 export { Welcome } from './welcome';

@@ -22,4 +22,6 @@ export interface WelcomeProps {
   onLanguage?(language: Language): void;
   /** Stands in the top corner. */
   status?: ReactNode;
+  /** Stands beside the ways in, or under them on a narrow or upright screen. */
+  phoneCode?: ReactNode;
 }

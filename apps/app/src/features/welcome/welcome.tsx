@@ -8,6 +8,7 @@ import { brandOf } from './brand';
 import { DoorPlate } from './door-plate';
 import { Greeting } from './greeting';
 import { LanguageRow } from './language-row';
+import { WithPhoneCode } from './phone-code';
 import type { WelcomeProps } from './props';
 import { strings } from './strings';
 import { veilOf } from './veil';
@@ -32,6 +33,7 @@ export function Welcome(props: WelcomeProps) {
   const compact = width < NARROW || height < LOW;
   const tall = height >= TALL;
   const crowded = height < ROOMY && (props.types.length > 2 || Boolean(props.expressButtons?.length));
+  const beside = Boolean(props.phoneCode) && width >= TALL && width > height;
   const header = (
     <Row gap="md" padX="sm">
       <Stack grow>
@@ -63,6 +65,7 @@ export function Welcome(props: WelcomeProps) {
         <Screen
           tone="field"
           centered
+          width={beside ? 'wide' : 'column'}
           nested={!props.onAction}
           backdrop={<DoorPlate picture={picture} />}
           header={header}
@@ -70,7 +73,9 @@ export function Welcome(props: WelcomeProps) {
         >
           <Stack gap={crowded ? 'xl' : 'xxxl'} padX={compact ? 'sm' : undefined}>
             <Greeting {...props} />
-            <WaysIn {...props} twoColumns={width >= NARROW && props.types.length > (tall ? 4 : 1)} />
+            <WithPhoneCode code={props.phoneCode} beside={beside}>
+              <WaysIn {...props} twoColumns={width >= NARROW && props.types.length > (tall ? 4 : 1)} />
+            </WithPhoneCode>
           </Stack>
         </Screen>
       </ThemeProvider>

@@ -11,6 +11,7 @@ import {
   entryPoints,
   expressButtons,
 } from '../configuration/index.ts';
+import { doorKey } from '../phone/index.ts';
 import { listBuildingStaff } from '../users/index.ts';
 import { listOnSite, type StoredVisit, type VisitChange, type VisitWrite } from '../visits/index.ts';
 import { toKiosk } from './kiosks.repository.ts';
@@ -32,6 +33,8 @@ export async function kioskConfigOf(ctx: Context, caller: KioskCaller): Promise<
       .filter((button) => forms.some(({ type }) => type.id === button.visitorTypeId))
       .map(({ notifyUserIds: _, ...button }) => button),
     hashKey: config.account.hashKey,
+    doorKey: doorKey(ctx, id),
+    publicUrl: ctx.settings.publicUrl ?? null,
   };
 }
 

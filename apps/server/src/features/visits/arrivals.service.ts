@@ -7,6 +7,16 @@ import { normalised, recognise, recordSighting, returningPerson, reusableAnswers
 import type { Faults } from './checks.service.ts';
 import type { VisitWrite } from './stays.service.ts';
 import type { StoredVisit } from './visits.model.ts';
+import { listRecentOfSubject } from './visits.repository.ts';
+
+/**
+ * Marks a sign-in from the visitor's own device, where anyone can type any name unwatched. It must be
+ * complete, and it neither shows nor changes what others have given for that person.
+ */
+export interface Remote {
+  /** A visit under the same name that this device has proved to be its own. */
+  earlier?: Pick<StoredVisit, 'inAt' | 'agreementVersions'>;
+}
 
 /** What an arrival comes to, once it is known who it is. */
 export interface Identified {
@@ -22,6 +32,7 @@ type Identify = (
   blank: StoredVisit,
   arrival: Arrival,
   faults: Faults,
+  remote?: Remote,
 ) => Promise<Identified>;
 
 const AT_MIDNIGHT: AutoSignOut = { ...EMPLOYEE_AUTO_SIGN_OUT, autoSignOut: 'midnight' };
@@ -64,7 +75,7 @@ function isIncomplete(form: Form, visit: StoredVisit, signedBefore: Record<strin
   );
 }
 
-const identifyVisitor: Identify = async ({ ctx, tx, config }, blank, arrival, faults) => {
+const identifyVisitor: Identify = async ({ ctx, tx, config }, blank, arrival, faults, remote) => {
   const { accountId } = blank;
   const form = await formAsSeen(tx.sql, config, arrival);
   if (
@@ -102,7 +113,7 @@ const identifyVisitor: Identify = async ({ ctx, tx, config }, blank, arrival, fa
 
   const details = normalised(person, country);
   const known = returning ?? (await recognise(tx.sql, accountId, details));
-  const signedBefore = known?.agreementVersions ?? {};
+  const signedBefore = (remote ? remote.earlier : known)?.agreementVersions ?? {};
   const signed = { ...signedBefore, ...arrival.agreementVersions };
   const agreements = form?.agreements.filter(({ id, version }) => signed[id] === version) ?? [];
   const agreementVersions = Object.fromEntries(agreements.map(({ id, version }) => [id, version]));
@@ -117,7 +128,11 @@ const identifyVisitor: Identify = async ({ ctx, tx, config }, blank, arrival, fa
     answers,
     agreementVersions,
   };
-  const { id: personId } = await recordSighting(tx.sql, known, sighting);
+  const notTheirs = remote && known && known.detailsAt !== remote.earlier?.inAt;
+  const { id: personId } = notTheirs ? known : await recordSighting(tx.sql, known, sighting);
+  // Joining an open visit would show it to this device, and let it sign that visit out.
+  const open = remote && known && (await listRecentOfSubject(tx.sql, personId, blank.buildingId, blank.inAt));
+  const apart = open?.some(({ outAt }) => outAt === null);
 
   const visit: StoredVisit = {
     ...typed,
@@ -126,20 +141,22 @@ const identifyVisitor: Identify = async ({ ctx, tx, config }, blank, arrival, fa
     email: details.email ?? person.email,
     phone: details.phone ?? person.phone,
     personId,
-    subjectId: personId,
+    subjectId: apart ? blank.id : personId,
     hostUserId: host?.id ?? null,
     hostName: host?.name ?? null,
     formVersion: form?.version ?? null,
     answers,
     agreementVersions,
   };
-  if (form && arrival.outcome !== 'denied' && isIncomplete(form, visit, signedBefore))
+  if (form && arrival.outcome !== 'denied' && isIncomplete(form, visit, signedBefore)) {
+    if (remote) faults.add('arrival', 'Lacks an agreement, signature or photo that this visitor type needs');
     visit.flags = [...visit.flags, 'incomplete'];
+  }
   return { visit, autoSignOut, form, known: known !== undefined };
 };
 
-export const identify: Identify = (write, blank, arrival, faults) => {
+export const identify: Identify = (write, blank, arrival, faults, remote) => {
   if (arrival.employeeUserId) return identifyEmployee(write, blank, arrival, faults);
   if (arrival.expressButtonId) return identifyExpress(write, blank, arrival, faults);
-  return identifyVisitor(write, blank, arrival, faults);
+  return identifyVisitor(write, blank, arrival, faults, remote);
 };

@@ -5,7 +5,7 @@ import type { Context } from '../../context.ts';
 import { newId } from '../../db/tables.ts';
 import { conflict, HttpError } from '../../http/errors.ts';
 import type { Configuration } from '../configuration/index.ts';
-import { identify } from './arrivals.service.ts';
+import { identify, type Remote } from './arrivals.service.ts';
 import { type Attachments, removeAttachments, storeAttachments } from './attachments.service.ts';
 import { Faults } from './checks.service.ts';
 import { claimSignOuts } from './events.repository.ts';
@@ -24,6 +24,7 @@ export interface SignIn {
   clockCorrected: boolean;
   /** Set for a kiosk's fact, which is recorded whatever is wrong with it, since that person is inside. */
   kioskId: string | null;
+  remote?: Remote;
 }
 
 export interface Recorded {
@@ -94,7 +95,7 @@ async function record(write: VisitWrite, signIn: SignIn, attachments: Attachment
   const faults = new Faults();
   if (arrival.person && arrival.photo && !attachments.photoFile)
     faults.add('photo', 'Must be a picture in base64');
-  const who = await identify(write, blankVisit(write, signIn, attachments), arrival, faults);
+  const who = await identify(write, blankVisit(write, signIn, attachments), arrival, faults, signIn.remote);
   if (!kioskId) faults.throwIfAny();
 
   const due = dueOutAt(who.autoSignOut, config.offsetsOf(entryPoint.buildingId), signIn.at);

@@ -59,7 +59,8 @@ function applyStay({ signInIds, dueOutAt, out }: Stay, members: StoredVisit[]): 
       signedOutBy: out?.by ?? null,
       closesAt: first && !out ? dueOutAt : null,
     };
-    const twice = withFlag(settled, 'signedInTwice', first && members.length > 1);
+    const keptApart = member.personId !== null && member.subjectId !== member.personId;
+    const twice = withFlag(settled, 'signedInTwice', first && (members.length > 1 || keptApart));
     return withFlag(twice, 'autoSignedOut', first && out?.by === 'auto');
   });
 }

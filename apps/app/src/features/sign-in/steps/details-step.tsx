@@ -46,7 +46,7 @@ export function DetailsStep({ flow, form }: { flow: Flow; form: Form }) {
         focus={flow.preview ? undefined : focus}
         autofill={setup.channel === 'phone'}
       >
-        {contactKinds(form.type).length > 0 && !atDesk && (
+        {(contactKinds(form.type).length > 0 || setup.channel === 'phone') && !atDesk && (
           <Checkbox
             label={t('remember')}
             hint={t('rememberHint')}
