@@ -9,6 +9,13 @@ test('7: a blocked name waits for reception, who is alerted and decides', async 
   const reception = await addUser(site, 'reception');
   await site.api.post('watch-entries', { name: 'Sam Reed', kind: 'blocked', note: 'Call security on 4400.' });
   const desk = await openConsole(reception);
+  // Set before following the link, so that this also fails if the side bar reloads the page.
+  await desk.evaluate(() => {
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function () {
+      return play.call(this).then(() => document.body.setAttribute('data-rang', 'yes'));
+    };
+  });
   await desk.getByRole('link', { name: 'My profile' }).click();
 
   await kiosk.getByRole('button', { name: 'Sign in', exact: true }).click();
@@ -25,6 +32,7 @@ test('7: a blocked name waits for reception, who is alerted and decides', async 
   await expect(alert).toContainText('sam reed is waiting for reception');
   await expect(alert).toContainText('Blocked on the watchlist: Sam Reed');
   await expect(alert).toContainText('Call security on 4400.');
+  await expect(desk.locator('body')).toHaveAttribute('data-rang', 'yes');
   await expect(desk).toHaveTitle(/^\(1\) Visitor held/);
   await mail.waitFor({ to: 'reception@example.com', subject: /sam reed/ });
   expect(await site.api.list('notifications')).not.toContainEqual(

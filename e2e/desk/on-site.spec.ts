@@ -103,6 +103,7 @@ test('reception signs someone in once despite a lost answer, and corrects the vi
   const input = (name: string) => desk.getByRole('textbox', { name: new RegExp(`^${name}`) });
 
   await button(desk, 'Sign someone in').click();
+  await expect(input('Full name')).toBeFocused();
   await expect(button(desk, 'Sign in')).toBeDisabled();
   await input('Full name').fill('Ana Costa');
   await input('E-mail').fill('ana@example.com');

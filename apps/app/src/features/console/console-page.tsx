@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
+import { webOnly } from '@/platform/access';
 import { usePageTitle } from '@/platform/page-title';
 import { EmptyState, Heading, makeStyles, Row, Stack, Text } from '@/ui';
 import { strings } from './strings';
@@ -51,7 +52,12 @@ export function ConsolePage({
     </>
   );
 
-  if (!scroll) return <View style={[styles.fill, styles.content]}>{content}</View>;
+  if (!scroll)
+    return (
+      <View style={styles.frame}>
+        <View style={[styles.fill, styles.content, styles.floor]}>{content}</View>
+      </View>
+    );
   return (
     <ScrollView
       style={styles.fill}
@@ -66,6 +72,9 @@ export function ConsolePage({
 
 const useStyles = makeStyles(({ space, compact }) => ({
   fill: { flex: 1 },
+  // In a very low or zoomed browser window the page scrolls as a whole, so that its list keeps some rows.
+  frame: { flex: 1, ...webOnly({ overflowY: 'auto' }) },
+  floor: webOnly({ minHeight: 400 }),
   content: {
     gap: space.lg,
     paddingHorizontal: compact ? space.lg : space.xxl,

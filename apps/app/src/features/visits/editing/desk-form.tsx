@@ -1,7 +1,7 @@
 import type { EntryPoint } from '@visitor-sign/core/buildings';
 import type { Draft } from '@visitor-sign/core/flow';
 import { type Form, storableAnswers, triggeredRule } from '@visitor-sign/core/forms';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { ApiError } from '@/api';
 import { errorMessage } from '@/features/console';
 import { DetailsForm, useDetailsForm } from '@/features/sign-in';
@@ -32,6 +32,10 @@ export function DeskForm({ door, initial, choices, onClose, ...given }: DeskForm
     toast(t(visit.status, { name: nameOf(visit) }), visit.status === 'signedIn' ? 'done' : 'error');
     onClose();
   });
+
+  // After mounting, since the dialog that this one replaces hands the focus back as it goes.
+  const { setFocus } = details;
+  useEffect(() => setFocus('person.name'), [setFocus]);
 
   const { person, host, answers } = details.read();
   const triggered = triggeredRule(form.fields, answers);
@@ -67,7 +71,7 @@ export function DeskForm({ door, initial, choices, onClose, ...given }: DeskForm
       onClose={onClose}
     >
       {choices(details.read)}
-      <DetailsForm details={details} searchHosts={useHostSearch(door.buildingId)} focus="person.name" />
+      <DetailsForm details={details} searchHosts={useHostSearch(door.buildingId)} />
       {triggered?.rule.action === 'deny' && (
         <Notice tone="caution" title={t('turnsAway')} message={anonymous ? t('turnsAwayHelp') : undefined} />
       )}
