@@ -20,7 +20,7 @@ export class Mailers {
     const settings = JSON.stringify(relay);
     let entry = this.#byAccount.get(accountId);
     if (entry?.settings !== settings || entry.until <= Date.now()) {
-      void this.drop(accountId);
+      void this.#drop(accountId);
       entry = { settings, opened: smtpMailer(relay, this.#post), until: Number.POSITIVE_INFINITY };
       this.#byAccount.set(accountId, entry);
     }
@@ -35,13 +35,13 @@ export class Mailers {
   }
 
   /** What is being sent still finishes, and the next message connects and logs in afresh. */
-  async drop(accountId: string): Promise<void> {
+  async #drop(accountId: string): Promise<void> {
     const entry = this.#byAccount.get(accountId);
     this.#byAccount.delete(accountId);
     (await entry?.opened.catch(() => undefined))?.mailer.close();
   }
 
   async close(): Promise<void> {
-    await Promise.all([...this.#byAccount.keys()].map((accountId) => this.drop(accountId)));
+    await Promise.all([...this.#byAccount.keys()].map((accountId) => this.#drop(accountId)));
   }
 }

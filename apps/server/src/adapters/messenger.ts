@@ -16,8 +16,6 @@ export interface Messenger {
   sendEmail(to: string, mail: SendMailOptions, envelope: Envelope, relay: Relay | null): Promise<Delivery>;
   /** With no Twilio account, it is left in the outbox. */
   sendSms(to: string, body: string, envelope: Envelope, twilio: TwilioAccount | null): Promise<Delivery>;
-  /** Makes the account's next e-mail connect and log in afresh. */
-  reconnect(accountId: string): Promise<void>;
   post: Post;
   /** Aborted when the server stops. */
   closing: AbortSignal;
@@ -50,7 +48,6 @@ export function createMessenger({ dataFolder, webhookNetworks }: Settings): Mess
     },
     sendSms: (to, body, envelope, twilio) =>
       twilio ? sendByTwilio(post, twilio, to, body) : writeSms(outbox, to, body, envelope),
-    reconnect: (accountId) => mailers.drop(accountId),
     post,
     closing: closing.signal,
     stayOpenFor(work) {

@@ -35,6 +35,7 @@ async function startNext(ctx: Context, id: LaneId, lane: Lane): Promise<void> {
   const ids = lane.pick(head, channelOf(ctx, id.channel).capacity(ctx, config)).map((row) => row.id);
   if (ids.length === 0) return;
   const leased = await ctx.db.write(({ sql }) => leaseMessages(sql, { ids, now, leasedUntil: now + LEASE }));
+  leased.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
   for (const row of leased) inBackground(ctx, send(ctx, config, lane, row));
 }
 

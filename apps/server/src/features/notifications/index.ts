@@ -7,8 +7,7 @@ import { inboxJob } from './inbound.service.ts';
 import { notificationRoutes } from './notifications.routes.ts';
 
 export { type Addressee, addressesOf, chatAddressesOf } from './addressees.model.ts';
-export type { Channel } from './channel.model.ts';
-export { wholeSms } from './forms/text.ts';
+export { type Channel, ONE_AT_A_TIME } from './channel.model.ts';
 export type { Composer, InlinePicture, Link, Message, ReceivedSms } from './message.model.ts';
 export { findNotificationById, listOfVisit, type NotificationRow } from './notifications.repository.ts';
 export {

@@ -42,6 +42,8 @@ export interface Message {
 
   /** In place of the lead and the details. */
   sms?: string;
+  /** Always ends the SMS, in place of a link that ends only one that is cut. */
+  smsEnding?: string;
   /** The one line for Slack, in place of the lead. */
   chat?: string;
 }

@@ -62,6 +62,7 @@ export const listHead = prepared(
       .$if(slow.length > 0, (query) => query.where('recipient', 'not in', slow))
       .orderBy('priority')
       .orderBy('dueAt')
+      .orderBy('id')
       .limit(raw.lit(HEAD_LENGTH)),
   ({ slow }) => slow.length,
 );

@@ -17,6 +17,7 @@ export function plainText(message: Message): string {
   return `${blocks.filter(Boolean).join('\n\n')}\n`;
 }
 
-export const wholeSms = (message: Message) => [message.lead, ...detailLines(message)].join('\n');
-
-export const smsText = (message: Message) => fitSms(message.sms ?? wholeSms(message), message.link?.url);
+export function smsText(message: Message): string {
+  const { sms = [message.lead, ...detailLines(message)].join('\n'), smsEnding, link } = message;
+  return smsEnding ? fitSms(`${sms}\n${smsEnding}`, smsEnding) : fitSms(sms, link?.url);
+}

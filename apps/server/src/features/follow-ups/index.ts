@@ -1,0 +1,9 @@
+import type { Feature } from '../../context.ts';
+import { followUpRoutes } from './follow-ups.routes.ts';
+import { composeFollowUp, planFollowUp } from './follow-ups.service.ts';
+
+export const followUpsFeature: Feature = {
+  routes: followUpRoutes,
+  onVisit: planFollowUp,
+  composers: { followUp: composeFollowUp },
+};

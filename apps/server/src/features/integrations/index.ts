@@ -1,0 +1,7 @@
+import type { Feature } from '../../context.ts';
+import { integrationRoutes } from './integrations.routes.ts';
+
+export { accountAdmin } from './access.service.ts';
+export { outcomeOfTest } from './testing.service.ts';
+
+export const integrationsFeature: Feature = { routes: integrationRoutes };

@@ -1,0 +1,99 @@
+import {
+  CHAT_SERVICES,
+  type ChatInput,
+  type Integrations,
+  type SmtpInput,
+  type TwilioInput,
+} from '@visitor-sign/core/integrations';
+import type { Context } from '../../context.ts';
+import { invalid } from '../../http/errors.ts';
+import { keepSecret, sealSecret } from '../../secrets.ts';
+import type { StaffCaller } from '../access/index.ts';
+import { buildings, type Configuration, editConfiguration } from '../configuration/index.ts';
+import { type ChannelSettings, channelSettings, twilioInboundUrl } from '../notifications/index.ts';
+import { requireScope } from './access.service.ts';
+
+function withoutSmtpSecrets({
+  password,
+  clientSecret,
+  refreshToken,
+  ...smtp
+}: NonNullable<ChannelSettings['smtp']>) {
+  return {
+    ...smtp,
+    hasPassword: !!password,
+    hasClientSecret: !!clientSecret,
+    hasRefreshToken: !!refreshToken,
+  };
+}
+
+export function describeIntegrations(ctx: Context, config: Configuration): Integrations {
+  const { smtp, twilio, chat } = config.get(channelSettings);
+  const accountId = config.account.id;
+  return {
+    accountId,
+    smtp: smtp && withoutSmtpSecrets(smtp),
+    hasServerSmtp: Boolean(ctx.settings.smtpUrl),
+    twilio: twilio && { accountSid: twilio.accountSid, from: twilio.from },
+    twilioInboundUrl: twilioInboundUrl(ctx, accountId),
+    chat: chat.map(({ service, buildingId, host }) => ({ service, buildingId, host })),
+  };
+}
+
+export function editIntegrations(
+  ctx: Context,
+  { accountId }: StaffCaller,
+  change: (before: ChannelSettings, config: Configuration) => Partial<ChannelSettings>,
+): Promise<Integrations> {
+  return editConfiguration(ctx, accountId, async (editor) => {
+    const before = editor.config.get(channelSettings);
+    await editor.set(channelSettings, { ...before, ...change(before, editor.config) });
+    return describeIntegrations(ctx, editor.config);
+  });
+}
+
+function requireFilled(values: Record<string, string | null>): void {
+  const missing = Object.keys(values).filter((field) => !values[field]);
+  if (missing.length > 0) throw invalid(Object.fromEntries(missing.map((field) => [field, 'Is required'])));
+}
+
+/** A stored secret is kept only for the same server, or changing the address would be a way to read it. */
+export function smtpToStore(
+  ctx: Context,
+  input: SmtpInput,
+  before: ChannelSettings['smtp'],
+): ChannelSettings['smtp'] {
+  const destination = ['host', 'port', 'security', 'tokenUrl'] as const;
+  const kept = destination.every((part) => before?.[part] === input[part]) ? before : null;
+  const secret = (name: 'password' | 'clientSecret' | 'refreshToken', login: SmtpInput['login']) =>
+    input.login === login ? keepSecret(ctx, input[name], kept?.[name]) : null;
+  const password = secret('password', 'password');
+  const clientSecret = secret('clientSecret', 'oauth2');
+  if (input.login === 'password') requireFilled({ password });
+  if (input.login === 'oauth2')
+    requireFilled({ tokenUrl: input.tokenUrl, clientId: input.clientId, clientSecret });
+  return { ...input, password, clientSecret, refreshToken: secret('refreshToken', 'oauth2') };
+}
+
+export function twilioToStore(ctx: Context, input: TwilioInput, before: ChannelSettings['twilio']) {
+  const kept = before?.accountSid === input.accountSid ? before.authToken : null;
+  const authToken = keepSecret(ctx, input.authToken, kept);
+  if (!authToken) throw invalid({ authToken: 'Is required' });
+  return { ...input, authToken };
+}
+
+export function changeChat(ctx: Context, caller: StaffCaller, input: ChatInput): Promise<Integrations> {
+  const { buildingId } = input;
+  requireScope(caller, buildingId);
+  return editIntegrations(ctx, caller, ({ chat: before }, config) => {
+    if (buildingId) config.referenced(buildings, buildingId, 'buildingId');
+    let chat = before;
+    for (const service of CHAT_SERVICES) {
+      const url = input[`${service}WebhookUrl`];
+      if (url === undefined) continue;
+      chat = chat.filter((hook) => hook.service !== service || hook.buildingId !== buildingId);
+      if (url) chat.push({ service, buildingId, host: new URL(url).host, url: sealSecret(ctx, url) });
+    }
+    return { chat };
+  });
+}

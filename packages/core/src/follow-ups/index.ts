@@ -1,0 +1,2 @@
+export * from './follow-ups.schema.ts';
+export * from './template.ts';
