@@ -2,10 +2,14 @@ import type { Feature } from '../context.ts';
 import { accountsFeature } from './accounts/index.ts';
 import { agreementsFeature } from './agreements/index.ts';
 import { alertsFeature } from './alerts/index.ts';
+import { apiKeysFeature } from './api-keys/index.ts';
 import { brandingFeature } from './branding/index.ts';
 import { buildingsFeature } from './buildings/index.ts';
 import { diagnosticsFeature } from './diagnostics/index.ts';
 import { fieldsFeature } from './fields/index.ts';
+import { followUpsFeature } from './follow-ups/index.ts';
+import { hostRepliesFeature } from './host-replies/index.ts';
+import { integrationsFeature } from './integrations/index.ts';
 import { kiosksFeature } from './kiosks/index.ts';
 import { notificationsFeature } from './notifications/index.ts';
 import { peopleFeature } from './people/index.ts';
@@ -14,6 +18,7 @@ import { usersFeature } from './users/index.ts';
 import { visitorTypesFeature } from './visitor-types/index.ts';
 import { visitsFeature } from './visits/index.ts';
 import { watchlistFeature } from './watchlist/index.ts';
+import { webhooksFeature } from './webhooks/index.ts';
 
 export const features: readonly Feature[] = [
   accountsFeature,
@@ -29,6 +34,11 @@ export const features: readonly Feature[] = [
   kiosksFeature,
   phoneFeature,
   notificationsFeature,
+  integrationsFeature,
   alertsFeature,
+  hostRepliesFeature,
+  followUpsFeature,
+  webhooksFeature,
+  apiKeysFeature,
   diagnosticsFeature,
 ];

@@ -1,3 +1,4 @@
+import type { HostReply } from '../host-replies/index.ts';
 import type { Presence } from '../kiosks/index.ts';
 import type { Push } from '../notifications/index.ts';
 import type { Visit } from '../visits/index.ts';
@@ -12,6 +13,7 @@ export type LiveEvent =
   | { type: 'visit'; visit: Visit }
   /** To the building's kiosks. */
   | { type: 'presence'; presence: Presence }
+  | { type: 'hostReply'; visitId: string; reply: HostReply }
   /** To one user, whose device raises a notification and confirms it. */
   | ({ type: 'push' } & Push)
   /** Something under this API path changed, such as `buildings`, `users` or `watch-entries`. */

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { id, instant } from '../common/index.ts';
+import { hostReply } from '../host-replies/index.ts';
 import { visitStatus } from '../visits/index.ts';
 
 /** What a phone is told of its own visit. Nothing in it says why someone is held. */
@@ -15,6 +16,7 @@ export const pass = z.object({
   /** When they signed in, by the building's clock, such as 09:05. */
   inTime: z.string(),
   outAt: instant.nullable(),
+  hostReply: hostReply.optional(),
 });
 export type Pass = z.output<typeof pass>;
 

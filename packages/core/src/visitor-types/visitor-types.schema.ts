@@ -37,6 +37,9 @@ export const visitorTypeInput = z.object({
   vaccCheck: z.boolean().default(false),
   vaccToleranceDays: z.int().min(1).max(36_500).default(180),
   followUpTemplate: optionalText(10_000),
+  followUpSubject: optionalText(200),
+  /** Counted from the sign-out. */
+  followUpDelayMinutes: z.int().min(0).max(43_200).default(0),
   autoSignOut: z.enum(['midnight', 'time', 'hours', 'never']).default('midnight'),
   autoSignOutTime: timeOfDay.default('20:00'),
   autoSignOutHours: z.int().min(1).max(720).default(12),

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { day, id, instant, language, pageQuery, text } from '../common/index.ts';
 import { answers, personDetails } from '../forms/index.ts';
+import { hostReply } from '../host-replies/index.ts';
 import { watchEntry } from '../watchlist/index.ts';
 import { agreementVersions, visitChannel } from './sign-in.schema.ts';
 
@@ -49,6 +50,7 @@ export const visit = z.object({
   typeName: z.string().nullable(),
   hostUserId: id.nullable(),
   hostName: z.string().nullable(),
+  hostReply: hostReply.nullable(),
   answers,
   agreementVersions,
   /** Both need the caller's bearer token. The signature is an SVG. */

@@ -16,6 +16,8 @@ export interface StaffCaller extends BaseCaller {
   kind: 'staff';
   role: Role;
   buildingIds: string[];
+  /** Set for an API key, whose id is not a user's. */
+  isKey?: true;
 }
 
 export interface KioskCaller extends BaseCaller {
@@ -25,6 +27,13 @@ export interface KioskCaller extends BaseCaller {
 }
 
 export type Caller = StaffCaller | KioskCaller;
+
+declare module '../../context.ts' {
+  interface Feature {
+    /** Who holds a bearer token that this server did not sign, or null. */
+    identifyKey?(ctx: Context, token: string): Promise<StaffCaller | null>;
+  }
+}
 
 const unauthorised = () => new HttpError(401, 'unauthorised', 'Sign in to continue');
 
@@ -44,7 +53,11 @@ export function kioskToken(ctx: Context, kioskId: string): string {
 
 export async function identify(ctx: Context, token: string): Promise<Caller> {
   const claims = ctx.tokens.verify('api', token);
-  if (!claims) throw unauthorised();
+  if (!claims) {
+    const key = await ctx.features.find((feature) => feature.identifyKey)?.identifyKey?.(ctx, token);
+    if (!key) throw unauthorised();
+    return key;
+  }
   const id = claims.sub;
   if (claims.kind === 'kiosk') {
     const [kiosk] = await findKioskAccess(ctx.db.read, { id });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { smsParts } from '@visitor-sign/core/notifications';
 import { DAY, HOUR, MINUTE } from '@visitor-sign/core/time';
-import { eventually } from '../../testing/server.ts';
+import { clientOf, eventually } from '../../testing/server.ts';
 import { testSite } from '../../testing/site.ts';
 import { testSmtp } from '../../testing/smtp.ts';
 
@@ -41,11 +41,13 @@ test('the host gets the answers and the entry point by e-mail and SMS, on arriva
 test('a long SMS stops at four parts, with a link to the rest', async (t) => {
   const { server, signIn, host, addFields, delivered } = await testSite(t);
   const [essay] = await addFields({ label: 'Notes', kind: 'essay' });
-  const { id } = await signIn('Jo', { hostUserId: host.id, answers: { [essay.id]: 'word '.repeat(390) } });
+  await signIn('Jo', { hostUserId: host.id, answers: { [essay.id]: 'word '.repeat(390) } });
   await delivered();
   const text = (await server.outbox('sms'))[0].text.slice(1);
   assert.equal(smsParts(text), 4);
-  assert.ok(text.endsWith(`/admin?visit=${id}`));
+  const [, code] = /\.\.\.\nAnswer: http\S+\/r\/(\S+)$/.exec(text);
+  const page = await clientOf(server).get(`/alerts/${code}`);
+  assert.equal(page.details[0].value, 'word '.repeat(390).trim());
 });
 
 test('an alert for a late-synced visit gives the real time and day', async (t) => {

@@ -32,7 +32,7 @@ async function issueCode(
   const row = await updateKiosk(tx.sql, id, {
     codeHash: hashOf(ctx, pairingCode),
     codeExpiresAt,
-    codeMadeBy: caller.id,
+    codeMadeBy: caller.isKey ? null : caller.id,
   });
   announceKiosk(ctx, tx, row);
   return { ...toKiosk(row), pairingCode, pairingCodeExpiresAt: toIso(codeExpiresAt) };
@@ -90,7 +90,7 @@ export async function pair(
   await ctx.limits.spend(WRONG_CODES_PER_ADDRESS, address);
   const codeHash = hashOf(ctx, code);
   const kiosk = await findKioskByCode(ctx.db.read, codeHash, ctx.now());
-  if (!kiosk?.codeMadeBy) throw wrongCode();
+  if (!kiosk) throw wrongCode();
   await ctx.limits.refund(WRONG_CODES_PER_ADDRESS, address);
 
   const { accountId, id } = kiosk;
@@ -101,7 +101,8 @@ export async function pair(
     kiosk.buildingId,
   );
   if (!keyholders.some((user) => user.pinHash)) {
-    if (!pin) throw conflict('pin_required', 'Choose a staff PIN first. It is the way out of kiosk mode.');
+    if (!pin || !kiosk.codeMadeBy)
+      throw conflict('pin_required', 'Choose a staff PIN first. It is the way out of kiosk mode.');
     await changeUser(ctx, { accountId }, kiosk.codeMadeBy, { pin });
   }
 

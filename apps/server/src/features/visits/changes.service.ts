@@ -130,6 +130,7 @@ async function applyPatch(
   const after = {
     ...corrected,
     ...plan.all,
+    ...(corrected.hostUserId !== visit.hostUserId && { hostReply: null }),
     ...(patch.needsReview === false && { needsReview: false }),
     inAt,
     day: localDay(config.offsetsOf(visit.buildingId), inAt),

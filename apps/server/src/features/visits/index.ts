@@ -3,10 +3,11 @@ import { publishVisit } from './publish.service.ts';
 import { autoSignOut } from './sign-out.service.ts';
 import { visitRoutes } from './visits.routes.ts';
 
+export { readVisit } from './reading.service.ts';
 export { prepareSignIn } from './sign-in.service.ts';
 export { recordSignOut } from './sign-out.service.ts';
-export type { VisitChange, VisitWrite } from './stays.service.ts';
-export { type StoredVisit, typeNameOf } from './visits.model.ts';
+export { saveVisits, type VisitChange, type VisitWrite } from './stays.service.ts';
+export { type StoredVisit, toVisit, typeNameOf } from './visits.model.ts';
 export { findVisit, listGroup, listOnSite } from './visits.repository.ts';
 
 export const visitsFeature: Feature = { routes: visitRoutes, jobs: [autoSignOut], onVisit: publishVisit };

@@ -57,6 +57,7 @@ function blankVisit({ ctx, config }: VisitWrite, signIn: SignIn, attachments: At
     company: null,
     hostUserId: null,
     hostName: null,
+    hostReply: null,
     formVersion: null,
     answers: {},
     agreementVersions: {},

@@ -30,6 +30,7 @@ export interface StoredVisit {
   company: string | null;
   hostUserId: string | null;
   hostName: string | null;
+  hostReply: Visit['hostReply'];
   formVersion: string | null;
   answers: Answers;
   agreementVersions: Record<string, number>;
@@ -95,6 +96,7 @@ export function toVisit(config: Configuration, visit: StoredVisit): Visit {
     typeName: typeNameOf(config, visit),
     hostUserId: visit.hostUserId,
     hostName: visit.hostName,
+    hostReply: visit.hostReply,
     answers: visit.answers,
     agreementVersions: visit.agreementVersions,
     photoUrl: visit.photoFile && `${address}/photo`,

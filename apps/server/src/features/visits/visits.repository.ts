@@ -8,7 +8,8 @@ import { type Bit, bit, type Sql } from '../../db/tables.ts';
 import type { StoredVisit } from './visits.model.ts';
 
 type JsonColumn = 'answers' | 'agreementVersions' | 'watchEntryIds' | 'flags';
-type VisitRow = Omit<StoredVisit, JsonColumn | 'held' | 'needsReview'> &
+type VisitRow = Omit<StoredVisit, JsonColumn | 'held' | 'needsReview' | 'hostReply'> &
+  Record<'hostReply', string | null> &
   Record<JsonColumn | 'search', string> &
   Record<'held' | 'needsReview', Bit>;
 
@@ -24,6 +25,7 @@ const fromRow = (row: VisitRow): StoredVisit => ({
   agreementVersions: JSON.parse(row.agreementVersions),
   watchEntryIds: JSON.parse(row.watchEntryIds),
   flags: JSON.parse(row.flags),
+  hostReply: row.hostReply ? JSON.parse(row.hostReply) : null,
   held: row.held === 1,
   needsReview: row.needsReview === 1,
 });
@@ -35,6 +37,7 @@ const toRow = (visit: StoredVisit): VisitRow => ({
   agreementVersions: JSON.stringify(visit.agreementVersions),
   watchEntryIds: JSON.stringify(visit.watchEntryIds),
   flags: JSON.stringify(visit.flags),
+  hostReply: visit.hostReply && JSON.stringify(visit.hostReply),
   held: bit(visit.held),
   needsReview: bit(visit.needsReview),
 });
