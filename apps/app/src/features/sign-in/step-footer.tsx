@@ -1,7 +1,7 @@
 import { isAnswered, isLastStep } from '@visitor-sign/core/flow';
 import type { ReactNode } from 'react';
 import { useStrings } from '@/i18n';
-import { Button, type ButtonProps, makeStyles, Notice, Row, Text } from '@/ui';
+import { Button, type ButtonProps, makeStyles, Notice, Row, Text, useTheme } from '@/ui';
 import type { SignInPorts } from './ports';
 import { strings } from './strings';
 import type { Flow } from './use-flow';
@@ -11,9 +11,10 @@ const useStyles = makeStyles(() => ({ button: { flexGrow: 1, flexShrink: 1, flex
 /** A step's main button, with its quieter one before it. They share a row to leave room above the keyboard. */
 export function Buttons({ main, other }: { main: ButtonProps; other?: ButtonProps | undefined }) {
   const styles = useStyles();
+  const { compact } = useTheme();
   return (
     <Row gap="md" align="stretch">
-      {other && <Button variant="secondary" small style={styles.button} {...other} />}
+      {other && <Button variant="secondary" small={compact} style={styles.button} {...other} />}
       <Button style={styles.button} {...main} />
     </Row>
   );
