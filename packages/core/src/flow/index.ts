@@ -1,3 +1,4 @@
+export * from './desk.ts';
 export * from './draft.ts';
 export * from './machine.ts';
 export * from './returning.ts';

@@ -1,11 +1,12 @@
 import type { EntryPoint } from '@visitor-sign/core/buildings';
-import type { Draft } from '@visitor-sign/core/flow';
-import { type Form, storableAnswers, triggeredRule } from '@visitor-sign/core/forms';
+import { arrivalAtDesk, type Draft } from '@visitor-sign/core/flow';
+import { type Form, triggeredRule } from '@visitor-sign/core/forms';
 import { type ReactNode, useEffect, useState } from 'react';
 import { ApiError } from '@/api';
 import { errorMessage } from '@/features/console';
 import { DetailsForm, useDetailsForm } from '@/features/sign-in';
 import { useStrings } from '@/i18n';
+import { randomId } from '@/platform/ids';
 import { toast } from '@/platform/toast';
 import { ConfirmDialog, Notice, Text } from '@/ui';
 import { useBuilding } from '../buildings';
@@ -27,7 +28,8 @@ export function DeskForm({ door, initial, choices, onClose, ...given }: DeskForm
   const t = useStrings(strings);
   // An admin's change never lands in the middle of a form.
   const [form] = useState(given.form);
-  const details = useDetailsForm({ form, initial, country: useBuilding(door.buildingId)?.country ?? null });
+  const country = useBuilding(door.buildingId)?.country ?? null;
+  const details = useDetailsForm({ form, initial, country });
   const { attempt, openVisitId } = useDeskSignIn((visit) => {
     toast(t(visit.status, { name: nameOf(visit) }), visit.status === 'signedIn' ? 'done' : 'error');
     onClose();
@@ -37,21 +39,15 @@ export function DeskForm({ door, initial, choices, onClose, ...given }: DeskForm
   const { setFocus } = details;
   useEffect(() => setFocus('person.name'), [setFocus]);
 
-  const { person, host, answers } = details.read();
-  const triggered = triggeredRule(form.fields, answers);
+  const triggered = triggeredRule(form.fields, details.read().answers);
   const anonymous = triggered?.field.checkOnly;
   const { signature, photo } = form.type;
 
   function submit(closing?: string) {
-    const where = { entryPointId: door.id, visitorTypeId: form.type.id };
-    const named = {
-      person,
-      hostUserId: host?.id,
-      answers: storableAnswers(form.fields, answers),
-      formVersion: form.version,
-    };
+    const arrival = arrivalAtDesk(form, country, details.read(), { language: 'en', newId: randomId });
+    if (!arrival) return;
     attempt.mutate(
-      { arrival: anonymous ? { ...where, outcome: 'denied' } : { ...where, ...named }, closing },
+      { arrival: { ...arrival, entryPointId: door.id }, closing },
       { onError: (error) => details.showErrors(error instanceof ApiError ? error.fields : {}) },
     );
   }
@@ -61,7 +57,7 @@ export function DeskForm({ door, initial, choices, onClose, ...given }: DeskForm
       wide
       title={t('signInTitle')}
       dirty={details.dirty || Boolean(initial?.person.name)}
-      missing={anonymous ? null : details.missing}
+      missing={details.missing}
       error={attempt.error && !openVisitId ? errorMessage(attempt.error) : null}
       submit={{
         label: t(triggered?.rule.action === 'deny' ? 'recordDenial' : 'signIn'),
