@@ -35,6 +35,7 @@ function bundle(folder: string) {
     minify: true,
     metafile: true,
     format: 'esm',
+    jsx: 'automatic',
     charset: 'utf8',
     target: ['es2022', 'safari16'],
     resolveExtensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.js', '.json'],
