@@ -1,0 +1,1 @@
+export { ExpectedScreen as default } from '@/features/invitations';

@@ -1,0 +1,1 @@
+export { InvitationPageScreen as default } from '@/features/invitation-page';

@@ -1,0 +1,1 @@
+export { InvitationPageScreen } from './invitation-page-screen';

@@ -1,0 +1,172 @@
+import type { BatchResult, Invitation, InvitingPlace } from '@visitor-sign/core/invitations';
+import { Controller } from 'react-hook-form';
+import { errorMessage, Loaded, useAccountQuery } from '@/features/console';
+import { useSession } from '@/features/session';
+import { HostPicker } from '@/features/sign-in';
+import { FormDialog, useHostSearch } from '@/features/visits';
+import { languageNames, languages, useStrings } from '@/i18n';
+import { toast } from '@/platform/toast';
+import { Button, Dialog, Select, Stack, Text } from '@/ui';
+import { FormSelect, FormTextField } from '@/ui/form';
+import { DayPicker } from './day-picker';
+import { Pair } from './pair';
+import { PeopleInput } from './people-input';
+import { strings } from './strings';
+import { useInviteForm } from './use-invite-form';
+import { startingValues, todayAt } from './values';
+
+interface InviteDialogProps {
+  buildingId?: string;
+  /** An invitation to start from: the one to change, or else one to send anew. */
+  from?: Invitation;
+  changing?: boolean;
+  onClose(): void;
+}
+
+const optionsOf = (named: { id: string; name: string }[]) =>
+  named.map(({ id, name }) => ({ value: id, label: name }));
+
+function Skipped({ skipped, onClose }: Pick<BatchResult, 'skipped'> & { onClose(): void }) {
+  const t = useStrings(strings);
+  return (
+    <Dialog
+      open
+      title={t('skippedTitle', { count: skipped.length })}
+      onClose={onClose}
+      actions={<Button label={t('close')} onPress={onClose} />}
+    >
+      {skipped.map(({ email, message }) => (
+        <Stack key={email}>
+          <Text variant="strong">{email}</Text>
+          <Text variant="hint">{message}</Text>
+        </Stack>
+      ))}
+    </Dialog>
+  );
+}
+
+function InviteForm({
+  places,
+  first,
+  from,
+  changing = false,
+  onClose,
+}: InviteDialogProps & { places: InvitingPlace[]; first: InvitingPlace }) {
+  const t = useStrings(strings);
+  const { me, can } = useSession();
+  const start = startingValues(first, { id: me.user.id, name: me.user.name }, from, changing);
+  const { form, values, read, timeError, missing, send } = useInviteForm(start, changing ? from : undefined);
+  const { control, setValue, formState } = form;
+  const place = places.find(({ id }) => id === values.buildingId) ?? first;
+  const searchHosts = useHostSearch(place.id);
+
+  function onSuccess({ items, skipped }: BatchResult) {
+    if (items.length > 0) toast(changing ? t('saved') : t('sent', { count: items.length }), 'done');
+    if (skipped.length === 0) onClose();
+  }
+  function moveTo(buildingId: string) {
+    setValue('buildingId', buildingId, { shouldDirty: true });
+    setValue('visitorTypeId', places.find(({ id }) => id === buildingId)?.types[0]?.id ?? null);
+  }
+
+  if (send.data?.skipped.length) return <Skipped skipped={send.data.skipped} onClose={onClose} />;
+  const label = changing ? t('save') : t('send', { count: Math.max(1, read.invitees.length) });
+  return (
+    <FormDialog
+      wide
+      title={t(changing ? 'changeTitle' : 'inviteTitle')}
+      dirty={formState.isDirty}
+      missing={missing}
+      error={send.error && errorMessage(send.error)}
+      submit={{ label, busy: send.isPending, onPress: () => send.mutate(undefined, { onSuccess }) }}
+      onClose={onClose}
+    >
+      <Pair least={300} gap="xl">
+        <Stack gap="lg">
+          <Controller
+            control={control}
+            name="people"
+            render={({ field }) => (
+              <PeopleInput value={field.value} onChange={field.onChange} {...{ read, changing }} />
+            )}
+          />
+          {can('reception') && (
+            <Controller
+              control={control}
+              name="host"
+              render={({ field }) => (
+                <HostPicker
+                  label={t('host')}
+                  required
+                  search={searchHosts}
+                  value={field.value}
+                  onChange={field.onChange}
+                />
+              )}
+            />
+          )}
+          {(places.length > 1 || place.types.length > 1) && (
+            <Pair>
+              {places.length > 1 && (
+                <Select
+                  label={t('building')}
+                  options={optionsOf(places)}
+                  value={place.id}
+                  onChange={moveTo}
+                />
+              )}
+              {place.types.length > 1 && (
+                <FormSelect
+                  control={control}
+                  name="visitorTypeId"
+                  label={t('type')}
+                  options={optionsOf(place.types)}
+                />
+              )}
+            </Pair>
+          )}
+          <FormTextField control={control} name="note" label={t('note')} optional multiline maxLength={500} />
+        </Stack>
+        <Stack gap="lg">
+          <Controller
+            control={control}
+            name="days"
+            render={({ field }) => (
+              <DayPicker today={todayAt(place)} value={field.value} onChange={field.onChange} />
+            )}
+          />
+          <Pair>
+            <FormTextField
+              control={control}
+              name="time"
+              label={t('time')}
+              optional
+              placeholder={t('timeExample')}
+              maxLength={5}
+              error={values.time.length > 2 ? timeError : undefined}
+            />
+            <FormSelect
+              control={control}
+              name="language"
+              label={t('language')}
+              options={languages.map((value) => ({ value, label: languageNames[value] }))}
+            />
+          </Pair>
+        </Stack>
+      </Pair>
+    </FormDialog>
+  );
+}
+
+export function InviteDialog(props: InviteDialogProps) {
+  const t = useStrings(strings);
+  const query = useAccountQuery<{ items: InvitingPlace[] }>('buildings', 'pre-auths/places');
+  const places = query.data?.items ?? [];
+  const first = places.find(({ id }) => id === (props.from ?? props).buildingId) ?? places[0];
+  if (first) return <InviteForm {...props} places={places} first={first} />;
+  return (
+    <FormDialog wide title={t('inviteTitle')} onClose={props.onClose}>
+      <Loaded query={query}>{() => !first && <Text>{t('noBuilding')}</Text>}</Loaded>
+    </FormDialog>
+  );
+}

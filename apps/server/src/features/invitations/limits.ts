@@ -1,0 +1,12 @@
+import type { RateLimit } from '../../http/rate-limits.ts';
+
+/** New invitations in 24 hours, counted from the database so that a restart lifts nothing. */
+export const INVITATIONS_PER_ADDRESS = 5;
+export const INVITATIONS_PER_EMPLOYEE = 200;
+export const INVITATIONS_PER_RECEPTIONIST = 2000;
+
+/** Changes and repeats. A cancellation always goes, and there is only one for each invitation. */
+export const LETTERS_PER_ADDRESS: RateLimit = { tries: 10, seconds: 24 * 60 * 60 };
+
+export const REGISTRATIONS_PER_INVITATION: RateLimit = { tries: 20, seconds: 60 * 60 };
+export const LOOK_UPS_PER_KIOSK: RateLimit = { tries: 60, seconds: 5 * 60 };
