@@ -5,6 +5,7 @@ import { seedBranding } from './seeds/branding.ts';
 import { type Place, seedBuildings } from './seeds/buildings.ts';
 import { seedFields } from './seeds/fields.ts';
 import { seedHistory } from './seeds/history.ts';
+import { seedInvitations } from './seeds/invitations.ts';
 import { seedOnSite } from './seeds/on-site.ts';
 import { seedPosters } from './seeds/posters.ts';
 import { seedHosts, seedLogins } from './seeds/users.ts';
@@ -29,9 +30,10 @@ export async function seedDemo(api: Api, dropAlerts: () => Promise<unknown>) {
   const [office, works] = await Promise.all([furnish(buildings.office, 0, 36), furnish(buildings.works, 36)]);
   await dropAlerts();
 
-  await seedLogins(api);
+  const [, , employee] = await seedLogins(api);
   await seedWatchlist(api);
   await seedOnSite(api, works, random, { firstNumber: 1010, guests: ['Zofia Wróbel'] });
   await seedOnSite(api, office, random, { firstNumber: 1000, guests: [VIP_VISITOR], held: HELD_VISITOR });
+  await seedInvitations(api, office, employee);
   return { lobby: office.frontDoor, poster: await seedPosters(api, office, works) };
 }

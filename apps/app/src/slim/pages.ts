@@ -2,5 +2,6 @@ import type { ComponentType } from 'react';
 
 /** The routes `/{prefix}/{token}` that browsers get without the router, by prefix. */
 export const pages: Record<string, () => Promise<{ default: ComponentType }>> = {
+  i: () => import('@/app/i/[token]'),
   v: () => import('@/app/v/[token]'),
 };

@@ -10,6 +10,7 @@ import { fieldsFeature } from './fields/index.ts';
 import { followUpsFeature } from './follow-ups/index.ts';
 import { hostRepliesFeature } from './host-replies/index.ts';
 import { integrationsFeature } from './integrations/index.ts';
+import { invitationsFeature } from './invitations/index.ts';
 import { kiosksFeature } from './kiosks/index.ts';
 import { notificationsFeature } from './notifications/index.ts';
 import { peopleFeature } from './people/index.ts';
@@ -33,6 +34,7 @@ export const features: readonly Feature[] = [
   visitsFeature,
   kiosksFeature,
   phoneFeature,
+  invitationsFeature,
   notificationsFeature,
   integrationsFeature,
   alertsFeature,

@@ -12,6 +12,8 @@ export interface FlowSetup {
   channel: Exclude<VisitChannel, 'express'>;
   /** Whether returning visitors can be looked up from here. */
   recognises: boolean;
+  /** Set for one invited visitor, whose form holds only what is left. `ahead` is before the visit, and makes none. */
+  invited?: { asksDetails: boolean; asksName: boolean; ahead: boolean } | undefined;
 }
 
 /** What the machine asks of the device that runs it. */

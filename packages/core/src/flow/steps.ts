@@ -28,7 +28,7 @@ export function stepsOf({ setup, form, visitor, group }: FlowState): Step[] {
 
   const signedBefore = keptMatch(visitor)?.agreementVersions ?? {};
   if (setup.recognises && contactKinds(form.type).length > 0) steps.push({ kind: 'returning' });
-  steps.push({ kind: 'details' });
+  if (setup.invited?.asksDetails !== false) steps.push({ kind: 'details' });
   for (const agreement of unsignedAgreements(form, signedBefore))
     steps.push({ kind: 'agreement', agreement });
   if (needsSignature(form, signedBefore)) steps.push({ kind: 'signature' });

@@ -54,6 +54,8 @@ export const arrival = z.object({
   remember: z.boolean().default(true),
   /** From the returning check: whose masked details and answers to keep where none are given. */
   returning: z.object({ token: z.string().max(500), keptFieldIds: idList(100) }).nullish(),
+  /** From a kiosk or the desk: the server adds what this invitation holds. */
+  invitationId: id.nullish(),
   /** People who arrive together share an id. Their host is told once, when the last has signed in. */
   group: z.object({ id, last: z.boolean() }).nullish(),
   language: language.default('en'),

@@ -3,6 +3,7 @@ import type { Building, EntryPoint } from '@visitor-sign/core/buildings';
 import type { Refusal } from '@visitor-sign/core/diagnostics';
 import type { Field } from '@visitor-sign/core/fields';
 import type { Form } from '@visitor-sign/core/forms';
+import type { Invitation } from '@visitor-sign/core/invitations';
 import type { Kiosk } from '@visitor-sign/core/kiosks';
 import type { Notification } from '@visitor-sign/core/notifications';
 import type { Poster } from '@visitor-sign/core/phone';
@@ -21,6 +22,7 @@ export interface Resources {
   kiosks: Kiosk;
   notifications: Notification;
   posters: Poster;
+  'pre-auths': Invitation;
   refusals: Refusal;
   users: User;
   'visitor-types': VisitorType;
@@ -38,6 +40,7 @@ const ALSO_CHANGES: Record<string, Topic[]> = {
   'entry-points': ['kiosks'],
   fields: ['forms'],
   'visitor-types': ['express-buttons', 'forms'],
+  'watch-entries': ['pre-auths'],
 } satisfies Partial<Record<Topic, Topic[]>>;
 
 export const affectedBy = (topic: string): string[] => [topic, ...(ALSO_CHANGES[topic] ?? [])];

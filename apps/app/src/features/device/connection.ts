@@ -1,7 +1,9 @@
+import type { DoorInvitation } from '@visitor-sign/core/invitations';
 import type { KioskConfig, Presence, StaffMember } from '@visitor-sign/core/kiosks';
 import type { LiveEvent } from '@visitor-sign/core/live';
 import { withChanges, withSnapshot } from '@visitor-sign/core/presence';
 import { HEARTBEAT, type Link } from '@visitor-sign/core/queue';
+import { HOUR } from '@visitor-sign/core/time';
 import type { KioskWatchlist } from '@visitor-sign/core/watchlist';
 import { createClient, openLive } from '@/api';
 import { deliver, wakeSender } from '@/features/queue';
@@ -59,6 +61,8 @@ export function connect(token: string, onRevoked: () => void): () => void {
     },
     staff: async () => hold({ staff: (await get<{ items: StaffMember[] }>('staff')).items }),
     watchlist: async () => hold({ watchlist: (await get<KioskWatchlist>('watchlist')).hashes }),
+    invitations: async () =>
+      hold({ invitations: (await get<{ items: DoorInvitation[] }>('invitations')).items }),
     async presence() {
       const heard: Presence[] = [];
       meanwhile = heard;
@@ -72,11 +76,16 @@ export function connect(token: string, onRevoked: () => void): () => void {
   const refreshAll = () => {
     for (const refresh of refreshers.values()) refresh();
   };
+  const refreshInvitations = () => refreshers.get('invitations')?.();
+  // The coming week moves on by itself.
+  const weekAhead = setInterval(refreshInvitations, HOUR);
 
   const live = openLive<LiveEvent>({
     token,
     onEvent(event) {
       if (event.type === 'changed') refreshers.get(event.resource)?.();
+      // What is left to ask of an invited visitor depends on the forms.
+      if (event.type === 'changed' && event.resource === 'config') refreshInvitations();
       if (event.type !== 'presence') return;
       useDevice.setState(hear([event.presence]));
       saveTimer ??= setTimeout(() => {
@@ -105,6 +114,7 @@ export function connect(token: string, onRevoked: () => void): () => void {
   return () => {
     controller.abort();
     clearInterval(poll);
+    clearInterval(weekAhead);
     clearTimeout(saveTimer);
     live.close();
     stopSending?.();

@@ -1,4 +1,5 @@
 import type { WrongTries } from '@visitor-sign/core/attempts';
+import type { DoorInvitation } from '@visitor-sign/core/invitations';
 import type { KioskConfig, KioskCredential, Presence, StaffMember } from '@visitor-sign/core/kiosks';
 import { indexByName, type NameSearch } from '@visitor-sign/core/names';
 import { create } from 'zustand';
@@ -11,6 +12,7 @@ export interface Held {
   staff: StaffMember[];
   watchlist: string[];
   presence: Presence[];
+  invitations: DoorInvitation[];
   lastSync: { at: number; skew: number } | null;
   wrongPins: Record<string, WrongTries>;
 }
@@ -30,7 +32,15 @@ interface Device extends Held, Derived {
   media: Record<string, string>;
 }
 
-const NOTHING: Held = { config: null, staff: [], watchlist: [], presence: [], lastSync: null, wrongPins: {} };
+const NOTHING: Held = {
+  config: null,
+  staff: [],
+  watchlist: [],
+  presence: [],
+  invitations: [],
+  lastSync: null,
+  wrongPins: {},
+};
 const PARTS = Object.keys(NOTHING);
 const keyOf = (part: string) => `kiosk/${part}`;
 

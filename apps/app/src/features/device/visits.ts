@@ -6,6 +6,7 @@ import { useMemo } from 'react';
 import { enqueue, useQueue } from '@/features/queue';
 import { randomId } from '@/platform/ids';
 import { serverNow, useDevice } from './device-store';
+import { asInvited } from './invited';
 
 function visitsOf(known: Presence[], entries: readonly QueueEntry[]): Visits {
   const here = useDevice.getState().config?.building.id;
@@ -35,7 +36,8 @@ export function recordSignIn(config: KioskConfig, arrival: ArrivalInput, id?: st
   const employee = employeeUserId
     ? useDevice.getState().staff.find((one) => one.id === employeeUserId)
     : null;
-  return enqueue(fact, config.building.id, entering(config, { ...fact, at: serverNow() }, employee?.name));
+  const enters = entering(config, { ...fact, at: serverNow() }, employee?.name);
+  return enqueue(fact, config.building.id, enters && asInvited(enters, arrival.invitationId));
 }
 
 export const recordSignOut = (config: KioskConfig, visitId: string): Promise<void> =>

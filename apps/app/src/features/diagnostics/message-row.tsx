@@ -17,6 +17,8 @@ const KINDS = [
   'arrival',
   'departure',
   'held',
+  'invitation',
+  'invitationWatch',
   'vip',
   'digest',
   'unanswered',

@@ -47,6 +47,8 @@ export const strings = defineEnglish({
   departure: 'Departure',
   held: 'Held visitor',
   vip: 'VIP arrival',
+  invitation: 'Invitation',
+  invitationWatch: 'Watchlist match on an invitation',
   digest: 'Summary of a rush',
   unanswered: 'Host has not answered',
   unreachable: 'Host not reached',

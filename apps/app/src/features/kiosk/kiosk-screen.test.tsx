@@ -41,7 +41,13 @@ let received: any[];
 let judge: (sent: any) => object;
 
 function serverUp() {
-  const answers = { config, staff: { items: staff }, watchlist: { hashes: [] }, presence: { items: [] } };
+  const answers = {
+    config,
+    staff: { items: staff },
+    watchlist: { hashes: [] },
+    presence: { items: [] },
+    invitations: { items: [] },
+  };
   server.use(
     http.get(`${SERVER}/setup`, () => HttpResponse.json({ needed: false })),
     http.post(`${SERVER}/pair`, () => HttpResponse.json(credential)),

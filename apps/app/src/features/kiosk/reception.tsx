@@ -13,6 +13,7 @@ import { EmployeeScreen } from './employee/employee-screen';
 import { NamedExpress } from './express';
 import { Home } from './home';
 import { IdleGuard } from './idle-guard';
+import { InvitationScreen } from './invited/invitation-screen';
 import type { Scene, SceneProps } from './scenes';
 import { SignOutScreen } from './sign-out/sign-out-screen';
 import { StaffScreen } from './staff/staff-screen';
@@ -25,6 +26,8 @@ function SceneScreen({ scene, ...props }: SceneProps & { scene: Scene }) {
   switch (scene.kind) {
     case 'signIn':
       return <VisitorSignIn {...props} typeId={scene.typeId} />;
+    case 'invitation':
+      return <InvitationScreen {...props} />;
     case 'signOut':
       return <SignOutScreen {...props} />;
     case 'employee':

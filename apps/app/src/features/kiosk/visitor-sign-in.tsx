@@ -1,41 +1,13 @@
-import { openVisitOf } from '@visitor-sign/core/presence';
-import type { ReturningMatch } from '@visitor-sign/core/visits';
-import { isBlocked } from '@visitor-sign/core/watchlist';
-import { useContext } from 'react';
-import {
-  deviceApi,
-  insideNow,
-  mediaUri,
-  recordGroupEnd,
-  recordSignIn,
-  recordSignOut,
-  useDevice,
-} from '@/features/device';
-import { SignInFlow, type SignInPorts } from '@/features/sign-in';
-import { ActivityContext } from './idle-guard';
+import { SignInFlow } from '@/features/sign-in';
+import { GuestSignIn } from './invited/guest-sign-in';
+import { useRecognisedGuest } from './invited/use-recognised-guest';
+import { useKioskPorts } from './kiosk-ports';
 import type { SceneProps } from './scenes';
 
-export function VisitorSignIn({ config, typeId, onDone, onHome }: SceneProps & { typeId?: string }) {
-  const ports: SignInPorts = {
-    searchHosts: (query, limit) => useDevice.getState().searchStaff(query, limit),
-    async findReturning(query) {
-      if (useDevice.getState().offline) return [];
-      return (await deviceApi.post<{ items: ReturningMatch[] }>('/device/returning', query)).items;
-    },
-    findOpenVisit: (person) => openVisitOf(config, insideNow(), person)?.visitId ?? null,
-    isBlocked: (person) => isBlocked(config.hashKey, useDevice.getState().blocked, person),
-    signOut: (visitId) => recordSignOut(config, visitId),
-    async submit({ id, arrival }) {
-      await recordSignIn(config, arrival, id);
-      return undefined;
-    },
-    // Without this write the host is still told, a few minutes later.
-    endGroup: (groupId) => void recordGroupEnd(config, groupId).catch(() => {}),
-    finish: (result) => onDone({ kind: 'visit', ...result }),
-    cancel: onHome,
-    mediaUri: (url) => mediaUri(url),
-    activity: useContext(ActivityContext),
-  };
+export function VisitorSignIn({ typeId, ...props }: SceneProps & { typeId?: string }) {
+  const { config } = props;
+  const { guest, ports } = useRecognisedGuest(config, useKioskPorts(props));
+  if (guest) return <GuestSignIn {...props} guest={guest} scanned={false} />;
   return (
     <SignInFlow
       forms={config.forms}

@@ -1,6 +1,7 @@
 import { Navigator } from 'expo-router';
 import { LiveProvider, useLiveStatus } from '@/features/console';
 import { useMessaging } from '@/features/diagnostics';
+import { InvitationAlerts } from '@/features/invitations';
 import { SessionGate, useSession } from '@/features/session';
 import { ArrivalAlerts, useFollowVisits, useVisitList } from '@/features/visits';
 import { StaleNotice } from './connection';
@@ -30,6 +31,7 @@ function Shell() {
   return (
     <Frame counts={counts}>
       {atDesk && <ArrivalAlerts />}
+      {atDesk && <InvitationAlerts />}
       {status === 'stale' && <StaleNotice />}
       <Navigator.Slot />
     </Frame>

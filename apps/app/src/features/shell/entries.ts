@@ -12,6 +12,8 @@ interface Entry {
 /** The side bar, in order. `name` is the key of the entry's label. */
 export const ENTRIES = [
   { name: 'onSite', path: '/admin', icon: 'desk', group: 'desk', least: 'employee' },
+  { name: 'expected', path: '/admin/expected', icon: 'calendar', group: 'desk', least: 'reception' },
+  { name: 'invitations', path: '/admin/invitations', icon: 'mail', group: 'desk', least: 'employee' },
   { name: 'review', path: '/admin/review', icon: 'flag', group: 'desk', least: 'reception' },
   { name: 'diagnostics', path: '/admin/diagnostics', icon: 'pulse', group: 'desk', least: 'reception' },
   { name: 'buildings', path: '/admin/buildings', icon: 'building', group: 'settings', least: 'admin' },

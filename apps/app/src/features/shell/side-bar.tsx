@@ -11,6 +11,11 @@ import { strings } from './strings';
 
 export type Counts = Partial<Record<EntryName, number>>;
 
+/** An employee's pages hold only what is theirs. */
+const OWN_NAMES: Partial<Record<EntryName, 'myVisitors' | 'myInvitations'>> = {
+  onSite: 'myVisitors',
+  invitations: 'myInvitations',
+};
 const MOST_SHOWN = 999;
 const countText = (count = 0) => (count > MOST_SHOWN ? `${MOST_SHOWN}+` : count ? String(count) : undefined);
 
@@ -54,7 +59,7 @@ export function SideBar({ counts, onClose }: SideBarProps) {
             <NavLink
               path={entry.path}
               icon={entry.icon}
-              label={t(entry.name === 'onSite' && !can('reception') ? 'myVisitors' : entry.name)}
+              label={t((!can('reception') && OWN_NAMES[entry.name]) || entry.name)}
               count={countText(counts[entry.name])}
               onPress={onClose}
             />

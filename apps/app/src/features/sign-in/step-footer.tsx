@@ -48,6 +48,7 @@ type StepFooterProps = {
 export function StepFooter({ flow, wait = false, label, beforeNext, children }: StepFooterProps) {
   const t = useStrings(strings);
   const { state, failure } = flow;
+  const { invited } = state.setup;
   const last = isLastStep(state);
   const saving = state.phase.kind === 'saving' ? state.phase : null;
   const button = (words: string, another: boolean): ButtonProps => ({
@@ -64,8 +65,8 @@ export function StepFooter({ flow, wait = false, label, beforeNext, children }: 
       {failure && <Failure error={failure.error} ports={flow.ports} />}
       {children}
       <Buttons
-        main={button(label ?? t(last ? 'signIn' : 'next'), false)}
-        other={last ? button(t('addAnother'), true) : undefined}
+        main={button(label ?? t(last ? (invited?.ahead ? 'finish' : 'signIn') : 'next'), false)}
+        other={last && !invited ? button(t('addAnother'), true) : undefined}
       />
     </>
   );

@@ -6,7 +6,7 @@ import type { Language } from '@/i18n';
 export type WelcomeAction =
   | { kind: 'signIn'; typeId?: string }
   | { kind: 'express'; buttonId: string }
-  | { kind: 'signOut' | 'employee' | 'namedExpress' | 'staff' };
+  | { kind: 'invitation' | 'signOut' | 'employee' | 'namedExpress' | 'staff' };
 
 export interface WelcomeProps {
   accountName: string;

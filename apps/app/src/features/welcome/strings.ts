@@ -4,6 +4,7 @@ export const strings = defineStrings({
   en: {
     welcome: 'Welcome',
     signIn: 'Sign in',
+    invited: 'I’m invited',
     signOut: 'Sign out',
     employee: "I'm an employee",
     express: 'Announce yourself with one tap',
@@ -17,6 +18,7 @@ export const strings = defineStrings({
   es: {
     welcome: 'Le damos la bienvenida',
     signIn: 'Registrar entrada',
+    invited: 'Tengo invitación',
     signOut: 'Registrar salida',
     employee: 'Trabajo aquí',
     express: 'Avise de su llegada con un toque',
@@ -30,6 +32,7 @@ export const strings = defineStrings({
   fr: {
     welcome: 'Bienvenue',
     signIn: 'Signaler mon arrivée',
+    invited: 'J’ai une invitation',
     signOut: 'Signaler mon départ',
     employee: 'Je travaille ici',
     express: 'Annoncez-vous d’un seul geste',
@@ -43,6 +46,7 @@ export const strings = defineStrings({
   de: {
     welcome: 'Willkommen',
     signIn: 'Anmelden',
+    invited: 'Ich bin eingeladen',
     signOut: 'Abmelden',
     employee: 'Ich arbeite hier',
     express: 'Mit einem Tippen Bescheid geben',
@@ -56,6 +60,7 @@ export const strings = defineStrings({
   zh: {
     welcome: '欢迎',
     signIn: '签到',
+    invited: '我有邀请',
     signOut: '签退',
     employee: '我是员工',
     express: '一键通知到访',
@@ -68,6 +73,7 @@ export const strings = defineStrings({
   ar: {
     welcome: 'أهلًا وسهلًا',
     signIn: 'تسجيل الدخول',
+    invited: 'لديّ دعوة',
     signOut: 'تسجيل الخروج',
     employee: 'أنا موظف',
     express: 'أعلن وصولك بلمسة واحدة',

@@ -27,7 +27,20 @@ export function WaysIn({
         <Notice title={t('noTypes')} message={t('noTypesDetail')} />
       ) : (
         <Stack gap="xs">
-          <Button label={t('signIn')} style={styles.main} onPress={() => onAction?.({ kind: 'signIn' })} />
+          <Row gap="lg" wrap align="stretch">
+            <Button
+              label={t('signIn')}
+              style={[styles.main, styles.other]}
+              onPress={() => onAction?.({ kind: 'signIn' })}
+            />
+            <Button
+              variant="secondary"
+              icon="qr"
+              label={t('invited')}
+              style={styles.other}
+              onPress={() => onAction?.({ kind: 'invitation' })}
+            />
+          </Row>
           <Row wrap align="stretch" style={styles.types}>
             {types.map((type) => (
               <ChoiceRow

@@ -6,7 +6,7 @@ import type { StoredVisit } from './visits.model.ts';
 
 export type Attachments = Pick<StoredVisit, 'photoFile' | 'signatureFile'>;
 
-const PHOTO_SIDE = 640;
+export const PHOTO_SIDE = 640;
 const INK = '#14201b';
 
 function signatureSvg(signature: Signature): string {

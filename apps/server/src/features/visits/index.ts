@@ -3,8 +3,10 @@ import { publishVisit } from './publish.service.ts';
 import { autoSignOut } from './sign-out.service.ts';
 import { visitRoutes } from './visits.routes.ts';
 
+export { PHOTO_SIDE } from './attachments.service.ts';
+export { Faults } from './checks.service.ts';
 export { readVisit } from './reading.service.ts';
-export { prepareSignIn } from './sign-in.service.ts';
+export { prepareSignIn, type SignIn } from './sign-in.service.ts';
 export { recordSignOut } from './sign-out.service.ts';
 export { saveVisits, type VisitChange, type VisitWrite } from './stays.service.ts';
 export { type StoredVisit, toVisit, typeNameOf } from './visits.model.ts';

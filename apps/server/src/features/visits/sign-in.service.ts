@@ -25,6 +25,15 @@ export interface SignIn {
   /** Set for a kiosk's fact, which is recorded whatever is wrong with it, since that person is inside. */
   kioskId: string | null;
   remote?: Remote;
+  /** What another feature found wrong with it, by field. */
+  faults?: Record<string, string>;
+}
+
+declare module '../../context.ts' {
+  interface Feature {
+    /** Adds to a sign-in before it is checked. Called outside any write. */
+    beforeSignIn?(ctx: Context, config: Configuration, signIn: SignIn): Promise<SignIn>;
+  }
 }
 
 export interface Recorded {
@@ -94,6 +103,7 @@ async function record(write: VisitWrite, signIn: SignIn, attachments: Attachment
   }
 
   const faults = new Faults();
+  for (const [path, message] of Object.entries(signIn.faults ?? {})) faults.add(path, message);
   if (arrival.person && arrival.photo && !attachments.photoFile)
     faults.add('photo', 'Must be a picture in base64');
   const who = await identify(write, blankVisit(write, signIn, attachments), arrival, faults, signIn.remote);
@@ -122,8 +132,11 @@ async function record(write: VisitWrite, signIn: SignIn, attachments: Attachment
 export async function prepareSignIn(
   ctx: Context,
   config: Configuration,
-  signIn: SignIn,
+  sent: SignIn,
 ): Promise<() => Promise<Recorded>> {
+  let signIn = sent;
+  for (const { beforeSignIn } of ctx.features)
+    if (beforeSignIn) signIn = await beforeSignIn(ctx, config, signIn);
   const attachments = await storeAttachments(ctx, config.account.id, signIn.arrival);
   return async () => {
     let stored = false;

@@ -19,6 +19,8 @@ export type DetailsFormProps = {
   focus?: DetailName | undefined;
   /** Only for a visitor's own phone. A shared device must not offer one person's details to the next. */
   autofill?: boolean;
+  /** Off for an invited visitor whose name is settled. */
+  asksName?: boolean | undefined;
   /** Shown after the last question. */
   children?: ReactNode;
 };
@@ -64,6 +66,7 @@ export function DetailsForm({
   details,
   searchHosts,
   autofill = false,
+  asksName = true,
   children,
   ...props
 }: DetailsFormProps) {
@@ -74,7 +77,7 @@ export function DetailsForm({
   // The questions follow a frame later, so that a long form opens as fast as a short one.
   const whole = useDeferredValue(true, false);
   const { form, masks, control, setFocus } = details;
-  const asked = PERSON.filter(({ key }) => key === 'name' || form.type[key] !== 'off');
+  const asked = PERSON.filter(({ key }) => (key === 'name' ? asksName : form.type[key] !== 'off'));
   const order: (DetailName | undefined)[] = [
     ...asked.map(({ key }) => `person.${key}` as const),
     ...(form.type.host === 'off' ? [] : ['host' as const]),

@@ -44,6 +44,7 @@ export function DetailsStep({ flow, form }: { flow: Flow; form: Form }) {
         details={details}
         searchHosts={ports.searchHosts}
         focus={flow.preview ? undefined : focus}
+        asksName={setup.invited?.asksName}
         autofill={setup.channel === 'phone'}
       >
         {(contactKinds(form.type).length > 0 || setup.channel === 'phone') && !atDesk && (

@@ -1,6 +1,7 @@
 import type { EntryPoint } from '@visitor-sign/core/buildings';
 import { arrivalAtDesk, type Draft } from '@visitor-sign/core/flow';
 import { type Form, triggeredRule } from '@visitor-sign/core/forms';
+import type { ArrivalInput } from '@visitor-sign/core/visits';
 import { type ReactNode, useEffect, useState } from 'react';
 import { ApiError } from '@/api';
 import { errorMessage } from '@/features/console';
@@ -20,11 +21,13 @@ interface DeskFormProps {
   form: Form;
   door: EntryPoint;
   initial: Draft | undefined;
+  /** Sent along, unless the visit is an anonymous denial. */
+  besides?: ArrivalInput;
   choices(read: () => Draft): ReactNode;
   onClose(): void;
 }
 
-export function DeskForm({ door, initial, choices, onClose, ...given }: DeskFormProps) {
+export function DeskForm({ door, initial, besides, choices, onClose, ...given }: DeskFormProps) {
   const t = useStrings(strings);
   // An admin's change never lands in the middle of a form.
   const [form] = useState(given.form);
@@ -47,7 +50,7 @@ export function DeskForm({ door, initial, choices, onClose, ...given }: DeskForm
     const arrival = arrivalAtDesk(form, country, details.read(), { language: 'en', newId: randomId });
     if (!arrival) return;
     attempt.mutate(
-      { arrival: { ...arrival, entryPointId: door.id }, closing },
+      { arrival: { ...arrival, ...(arrival.person && besides), entryPointId: door.id }, closing },
       { onError: (error) => details.showErrors(error instanceof ApiError ? error.fields : {}) },
     );
   }
