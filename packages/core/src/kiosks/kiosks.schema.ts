@@ -20,6 +20,8 @@ export const deviceReport = z.object({
   /** Writes that the server refused, which the tablet keeps. */
   parked: z.int().min(0).optional(),
   storagePersisted: z.boolean().optional(),
+  /** False for a browser that cannot keep the app, as on plain HTTP. */
+  startsOffline: z.boolean().optional(),
 });
 export type DeviceReport = z.output<typeof deviceReport>;
 

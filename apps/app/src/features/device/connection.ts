@@ -7,6 +7,8 @@ import { HOUR } from '@visitor-sign/core/time';
 import type { KioskWatchlist } from '@visitor-sign/core/watchlist';
 import { createClient, openLive } from '@/api';
 import { deliver, wakeSender } from '@/features/queue';
+import { useAppCopy } from '@/features/updates';
+import { checkForUpdate } from '@/platform/app-copy';
 import appConfig from '../../../app.json';
 import { hold, useDevice } from './device-store';
 import { keepMedia } from './media';
@@ -43,6 +45,7 @@ export function connect(token: string, onRevoked: () => void): () => void {
       report: () => ({
         appVersion: appConfig.expo.version,
         storagePersisted: useDevice.getState().storagePersisted,
+        startsOffline: useAppCopy.getState().held,
       }),
       keep: (changes) => hold(hear(changes)),
       onLink,
@@ -97,6 +100,8 @@ export function connect(token: string, onRevoked: () => void): () => void {
       following = status === 'live';
       if (status === 'refused') return onRevoked();
       if (following) refreshAll();
+      // A server that has been updated has also been restarted.
+      if (following) checkForUpdate();
       // The sender's attempt also tells whether the server is gone, or only the socket.
       wakeSender();
     },

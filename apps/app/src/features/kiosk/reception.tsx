@@ -2,6 +2,7 @@ import type { KioskConfig } from '@visitor-sign/core/kiosks';
 import { MINUTE } from '@visitor-sign/core/time';
 import { useEffect, useState } from 'react';
 import { preloadSignIn } from '@/features/sign-in';
+import { useKeepAppCopy } from '@/features/updates';
 import { brandOf } from '@/features/welcome';
 import { type Language, LanguageProvider } from '@/i18n';
 import { useKeepAwake } from '@/platform/keep-awake';
@@ -17,6 +18,7 @@ import { InvitationScreen } from './invited/invitation-screen';
 import type { Scene, SceneProps } from './scenes';
 import { SignOutScreen } from './sign-out/sign-out-screen';
 import { StaffScreen } from './staff/staff-screen';
+import { useUpdateWhenIdle } from './use-update';
 import { VisitorSignIn } from './visitor-sign-in';
 
 /** One person's turn at the tablet. All that they typed lives below this, and goes when it ends. */
@@ -50,8 +52,12 @@ export function Reception({ config }: { config: KioskConfig }) {
   const show = (scene: Scene) => change({ open: { scene, config: open?.config ?? config } });
   const onDone: SceneProps['onDone'] = (ending) => show({ kind: 'done', ending });
 
+  const inUse = Boolean(open) || language !== 'en';
+
   useKeepAwake();
+  useKeepAppCopy();
   useBackGuard(endTurn);
+  useUpdateWhenIdle(!inUse);
   useEffect(() => {
     kioskMode.set(true);
     prepareScanner();
@@ -66,7 +72,7 @@ export function Reception({ config }: { config: KioskConfig }) {
         <IdleGuard
           key={number}
           patience={waitsForReception ? 3 * MINUTE : MINUTE}
-          active={Boolean(open) || language !== 'en'}
+          active={inUse}
           onIdle={endTurn}
         >
           {open ? (

@@ -1,0 +1,1 @@
+export { useAppCopy, useKeepAppCopy } from './app-copy-store';

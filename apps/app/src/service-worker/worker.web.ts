@@ -1,0 +1,18 @@
+import { createHandlerBoundToURL, type PrecacheEntry, precacheAndRoute } from 'workbox-precaching';
+import { NavigationRoute, registerRoute } from 'workbox-routing';
+
+/** Filled in by the build. */
+declare const APP_FILES: PrecacheEntry[];
+/** The app is checked against the DOM's types, which lack a worker's. */
+declare const self: EventTarget & { skipWaiting(): Promise<void>; clients: { claim(): Promise<void> } };
+
+// Nothing else is routed, so API answers and visitors' pages always come from the server.
+precacheAndRoute(APP_FILES);
+registerRoute(
+  new NavigationRoute(createHandlerBoundToURL('/index.html'), { allowlist: [/^\/(kiosk|admin)([/?]|$)/] }),
+);
+
+// A new version waits until a page says that now is a good moment.
+self.addEventListener('message', () => void self.skipWaiting());
+// The page that installed the first version then gets its later chunks from here too.
+self.addEventListener('activate', () => void self.clients.claim());
