@@ -7,6 +7,7 @@ import { filesUnder } from './files.ts';
 import { appDir, root } from './paths.ts';
 import { withProgress } from './progress.ts';
 import { runOrFail } from './run.ts';
+import { buildServiceWorker } from './service-worker-build.ts';
 import { buildSlimPages } from './slim-build.ts';
 import { unlessUpToDate } from './stamp.ts';
 
@@ -27,6 +28,7 @@ async function build() {
   const { command, options, folder } = expoExport('web');
   await runOrFail(command, options);
   await buildSlimPages(folder);
+  await buildServiceWorker(folder);
   const files = filesUnder(folder).filter((file) => compressible.test(file));
   await Promise.all(files.map(compress));
   // The old build stays in place until the new one is whole.
@@ -37,7 +39,10 @@ async function build() {
 /** Builds the web app into apps/app/dist, unless what is there was built from the same sources. */
 export function buildWebApp() {
   const sources = [appDir, join(root, 'packages', 'core')].flatMap((dir) => filesUnder(dir, notBundled));
-  const recipes = [join(root, 'package-lock.json'), join(import.meta.dirname, 'slim-build.ts')];
+  const recipes = [
+    join(root, 'package-lock.json'),
+    ...filesUnder(import.meta.dirname).filter((file) => file.endsWith('-build.ts')),
+  ];
   return unlessUpToDate(join(dist, '.built'), [...sources, ...recipes], () =>
     withProgress('Building the web app', build),
   );

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { type Action, Icon, IconButton, type IconName, makeStyles, Row, Text, useTheme } from '@/ui';
 import { wash } from '@/ui/palette';
 
@@ -7,10 +8,11 @@ interface PageNoticeProps {
   title: string;
   message: string;
   dismiss?: Action;
+  children?: ReactNode;
 }
 
 /** A slim strip across the top of whichever page is open. */
-export function PageNotice({ tone, icon, title, message, dismiss }: PageNoticeProps) {
+export function PageNotice({ tone, icon, title, message, dismiss, children }: PageNoticeProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -22,6 +24,7 @@ export function PageNotice({ tone, icon, title, message, dismiss }: PageNoticePr
         </Text>
         {`\u2003${message}`}
       </Text>
+      {children}
       {dismiss && <IconButton icon="close" tone="muted" label={dismiss.label} onPress={dismiss.onPress} />}
     </Row>
   );

@@ -8,7 +8,7 @@ import { Button, ErrorState, LoadingState, Screen } from '@/ui';
 import { LoginScreen } from './login-screen';
 import { createQueryClient } from './query-client';
 import { SessionContext, type StaffSession } from './session-context';
-import { endSession, restoreSession, useSessionStore } from './session-store';
+import { endSession, rememberMe, restoreSession, useSessionStore } from './session-store';
 import { strings } from './strings';
 
 /** Shows the sign-in form in place of its children, so that the address survives signing in. */
@@ -53,9 +53,13 @@ function SignedIn({ session, children }: { session: Session; children: ReactNode
     queryKey: ['users', 'me'],
     queryFn: ({ signal }) => connection.api.get<Me>('/me', { signal }),
   });
+  useEffect(() => {
+    if (me.data) void rememberMe(me.data);
+  }, [me.data]);
+  const known = useSessionStore((state) => me.data ?? state.lastMe);
   const value = useMemo<StaffSession | undefined>(
-    () => me.data && { ...connection, me: me.data, can: (least) => hasRole(me.data.user, least) },
-    [connection, me.data],
+    () => known && { ...connection, me: known, can: (least) => hasRole(known.user, least) },
+    [connection, known],
   );
 
   if (value) return <SessionContext value={value}>{children}</SessionContext>;

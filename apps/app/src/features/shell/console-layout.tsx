@@ -6,6 +6,7 @@ import { SessionGate, useSession } from '@/features/session';
 import { ArrivalAlerts, useFollowVisits, useVisitList } from '@/features/visits';
 import { StaleNotice } from './connection';
 import { Frame } from './frame';
+import { UpdateNotice } from './update-notice';
 
 /** The navigator stands outside the gate, so that the address outlives a session that ends. */
 export function ConsoleLayout() {
@@ -33,6 +34,7 @@ function Shell() {
       {atDesk && <ArrivalAlerts />}
       {atDesk && <InvitationAlerts />}
       {status === 'stale' && <StaleNotice />}
+      <UpdateNotice />
       <Navigator.Slot />
     </Frame>
   );
