@@ -1,0 +1,2 @@
+export { AlertScreen } from './alert-screen';
+export { ChannelSwitches } from './channel-switches';

@@ -1,0 +1,1 @@
+export { HostReplyNote } from './host-reply-note';

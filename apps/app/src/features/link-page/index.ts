@@ -1,0 +1,1 @@
+export { type Linked, useLinked } from './use-linked';
