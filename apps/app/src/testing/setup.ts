@@ -17,6 +17,7 @@ jest.mock('expo-document-picker', () => ({
 jest.mock('expo-file-system', () => require('./native/files').fileSystem);
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+jest.mock('expo-notifications', () => require('./native/notifications').notifications);
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
 jest.mock('expo-secure-store', () => require('./native/storage').secureStore);
 jest.mock('expo-sqlite/kv-store', () => require('./native/storage').keyValueStore);

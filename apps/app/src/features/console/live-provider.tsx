@@ -1,8 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { LiveEvent } from '@visitor-sign/core/live';
+import type { Push } from '@visitor-sign/core/notifications';
 import type { Visit } from '@visitor-sign/core/visits';
 import { createContext, type ReactNode, useContext, useEffect, useState } from 'react';
-import { type LiveStatus, useLive } from '@/api';
+import { type Client, type LiveStatus, useLive } from '@/api';
 import { useSession } from '@/features/session';
 import { refresh } from './refresh';
 
@@ -37,8 +38,14 @@ export const useLiveStatus = () => useContext(StatusContext);
 export const useVisitEvents = () => useContext(VisitEventsContext);
 
 /** Holds the console's one socket, and keeps every query as fresh as the server. */
-export function LiveProvider({ children }: { children: ReactNode }) {
-  const { token, expire } = useSession();
+export function LiveProvider({
+  onPush,
+  children,
+}: {
+  onPush?(push: Push, api: Client): void;
+  children: ReactNode;
+}) {
+  const { api, token, expire } = useSession();
   const client = useQueryClient();
   const [visitEvents] = useState(createVisitEvents);
   const [changed, setChanged] = useState<string[]>([]);
@@ -46,6 +53,7 @@ export function LiveProvider({ children }: { children: ReactNode }) {
   const status = useLive<LiveEvent>(token, {
     onEvent(event) {
       if (event.type === 'visit') visitEvents.publish(event.visit);
+      if (event.type === 'push') onPush?.(event, api);
       if (event.type === 'changed')
         setChanged((topics) => (topics.includes(event.resource) ? topics : [...topics, event.resource]));
     },

@@ -1,4 +1,5 @@
 import type { Agreement } from '@visitor-sign/core/agreements';
+import type { ApiKey } from '@visitor-sign/core/api-keys';
 import type { Building, EntryPoint } from '@visitor-sign/core/buildings';
 import type { Refusal } from '@visitor-sign/core/diagnostics';
 import type { Field } from '@visitor-sign/core/fields';
@@ -10,10 +11,12 @@ import type { Poster } from '@visitor-sign/core/phone';
 import type { User } from '@visitor-sign/core/users';
 import type { ExpressButton, VisitorType } from '@visitor-sign/core/visitor-types';
 import type { WatchEntry } from '@visitor-sign/core/watchlist';
+import type { Webhook } from '@visitor-sign/core/webhooks';
 
 /** The record under each of an account's list paths. */
 export interface Resources {
   agreements: Agreement;
+  'api-keys': ApiKey;
   buildings: Building;
   'entry-points': EntryPoint;
   'express-buttons': ExpressButton;
@@ -27,18 +30,20 @@ export interface Resources {
   users: User;
   'visitor-types': VisitorType;
   'watch-entries': WatchEntry;
+  webhooks: Webhook;
 }
 
 export type Resource = keyof Resources;
 
 /** The first part of a query's key, and what the server names when it says that something changed. */
-export type Topic = Resource | 'branding' | 'visits';
+export type Topic = Resource | 'alert-rules' | 'integrations' | 'branding' | 'visits';
 
 const ALSO_CHANGES: Record<string, Topic[]> = {
   agreements: ['forms'],
   buildings: ['entry-points', 'visitor-types', 'express-buttons', 'forms'],
   'entry-points': ['kiosks'],
   fields: ['forms'],
+  integrations: ['notifications'],
   'visitor-types': ['express-buttons', 'forms'],
   'watch-entries': ['pre-auths'],
 } satisfies Partial<Record<Topic, Topic[]>>;

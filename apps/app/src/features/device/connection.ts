@@ -16,6 +16,7 @@ import { refresher } from './refresher';
 
 /** Presence events come in bursts, and each save writes the whole list. */
 const SAVE_DELAY_MS = 250;
+const REPLIES_KEPT = 100;
 
 /** Keeps the tablet's cache fresh and its queue flowing, until the function that it gives is called. */
 export function connect(token: string, onRevoked: () => void): () => void {
@@ -89,6 +90,8 @@ export function connect(token: string, onRevoked: () => void): () => void {
       if (event.type === 'changed') refreshers.get(event.resource)?.();
       // What is left to ask of an invited visitor depends on the forms.
       if (event.type === 'changed' && event.resource === 'config') refreshInvitations();
+      if (event.type === 'hostReply')
+        useDevice.setState(({ replies }) => ({ replies: [event, ...replies.slice(0, REPLIES_KEPT)] }));
       if (event.type !== 'presence') return;
       useDevice.setState(hear([event.presence]));
       saveTimer ??= setTimeout(() => {

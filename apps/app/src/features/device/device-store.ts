@@ -1,4 +1,5 @@
 import type { WrongTries } from '@visitor-sign/core/attempts';
+import type { HostReply } from '@visitor-sign/core/host-replies';
 import type { DoorInvitation } from '@visitor-sign/core/invitations';
 import type { KioskConfig, KioskCredential, Presence, StaffMember } from '@visitor-sign/core/kiosks';
 import { indexByName, type NameSearch } from '@visitor-sign/core/names';
@@ -30,6 +31,8 @@ interface Device extends Held, Derived {
   storagePersisted: boolean | undefined;
   /** The device's own copies of uploaded files, by their path on the server. */
   media: Record<string, string>;
+  /** Hosts' latest answers, newest first. */
+  replies: { visitId: string; reply: HostReply }[];
 }
 
 const NOTHING: Held = {
@@ -53,6 +56,7 @@ export const useDevice = create<Device>(() => ({
   offline: false,
   storagePersisted: undefined,
   media: {},
+  replies: [],
 }));
 
 export const deviceApi = createClient({ token: () => useDevice.getState().credential?.token });

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useStrings } from '@/i18n';
 import { Button, makeStyles, Row, Stack, Text } from '@/ui';
 import { FormStatus } from './form-status';
+import { PaneFrame } from './pane-frame';
 import { strings } from './strings';
 import type { DraftForm } from './use-draft-form';
 
@@ -42,13 +43,12 @@ export function EditorPane<Values extends FieldValues>({
   const [width, setWidth] = useState(0);
   const beside = Boolean(preview) && width >= TWO_COLUMNS;
   return (
-    <View
+    <PaneFrame
       role="form"
       aria-label={label}
-      style={styles.pane}
+      header={header}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      {header ? <View style={styles.header}>{header}</View> : null}
       <Row align="stretch" style={styles.fill}>
         <ScrollView style={styles.fill} keyboardShouldPersistTaps="handled">
           <View style={styles.inputs}>{children}</View>
@@ -79,25 +79,15 @@ export function EditorPane<Values extends FieldValues>({
           />
         </Row>
       </Stack>
-    </View>
+    </PaneFrame>
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius, compact, column }) => {
+const useStyles = makeStyles(({ colors, space, compact, column }) => {
   const gutter = compact ? space.lg : space.xl;
   const rule = { borderColor: colors.hairline };
   return {
-    pane: {
-      ...rule,
-      flex: 1,
-      backgroundColor: colors.surface,
-      // On a phone the editor takes the page's margins too.
-      ...(compact
-        ? { marginHorizontal: -space.lg, borderTopWidth: 1 }
-        : { marginBottom: space.xl, borderWidth: 1, borderRadius: radius }),
-    },
     fill: { flex: 1 },
-    header: { ...rule, borderBottomWidth: 1, padding: space.xs },
     inputs: { gap: space.lg, padding: gutter, maxWidth: column + 2 * gutter },
     preview: { flexGrow: 1, padding: space.lg },
     beside: { ...rule, borderStartWidth: 1, backgroundColor: colors.ground },

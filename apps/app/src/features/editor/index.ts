@@ -7,6 +7,7 @@ export { ListAndEditor } from './list-and-editor';
 export { ListPage } from './list-page';
 export { MediaField } from './media-field';
 export { OrderButtons } from './ordering';
+export { PaneFrame } from './pane-frame';
 export { RecordEditor } from './record-editor';
 export { Columns, Section } from './section';
 export { type Slot, useDialogSlot } from './slot';

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import type { UserPass } from '@visitor-sign/core/users';
+import { AlertPreferences } from '@/features/alert-preferences';
 import { ConsolePage, Loaded, line, Section } from '@/features/console';
 import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
@@ -31,6 +32,9 @@ export function ProfileScreen() {
       </Row>
       <Divider />
       <Row align="start" wrap style={styles.columns}>
+        <Stack style={styles.column}>
+          <AlertPreferences />
+        </Stack>
         <Stack style={styles.column}>
           <Section title={t('pass')} hint={t('passHint')}>
             <Loaded query={pass}>{({ code }) => <StaffPass user={user} code={code} />}</Loaded>

@@ -6,7 +6,7 @@ export const strings = defineEnglish({
   reception: 'Reception',
   admin: 'Admin',
   owner: 'Owner',
-  alerts: 'Your visitors are announced to {contacts}.',
+  alerts: 'You are reached at {contacts}.',
   and: ' and ',
   changedByOwner: 'The owner of the account changes these details under Users.',
   pin: 'Staff PIN',

@@ -1,4 +1,5 @@
 import { Navigator } from 'expo-router';
+import { receivePush } from '@/features/alert-preferences';
 import { LiveProvider, useLiveStatus } from '@/features/console';
 import { useMessaging } from '@/features/diagnostics';
 import { InvitationAlerts } from '@/features/invitations';
@@ -13,7 +14,7 @@ export function ConsoleLayout() {
   return (
     <Navigator>
       <SessionGate>
-        <LiveProvider>
+        <LiveProvider onPush={receivePush}>
           <Shell />
         </LiveProvider>
       </SessionGate>

@@ -24,6 +24,7 @@ export const ENTRIES = [
   { name: 'agreements', path: '/admin/agreements', icon: 'document', group: 'settings', least: 'admin' },
   { name: 'watchlist', path: '/admin/watchlist', icon: 'eye', group: 'settings', least: 'admin' },
   { name: 'branding', path: '/admin/branding', icon: 'palette', group: 'settings', least: 'admin' },
+  { name: 'integrations', path: '/admin/integrations', icon: 'plug', group: 'settings', least: 'admin' },
   { name: 'users', path: '/admin/users', icon: 'people', group: 'settings', least: 'owner' },
   { name: 'profile', path: '/admin/profile', icon: 'person', group: 'settings', least: 'employee' },
 ] as const satisfies Entry[];

@@ -20,6 +20,7 @@ export const strings = defineEnglish({
   agreements: 'Agreements',
   watchlist: 'Watchlist',
   branding: 'Branding',
+  integrations: 'Integrations',
   users: 'Users',
   diagnostics: 'Diagnostics',
   profile: 'My profile',

@@ -1,4 +1,5 @@
 import { ROLES } from '@visitor-sign/core/users';
+import { UserAlertsSection } from '@/features/alert-preferences';
 import { useList } from '@/features/console';
 import { Columns, RecordEditor, Section, type Slot, useRecordForm } from '@/features/editor';
 import { useStrings } from '@/i18n';
@@ -110,6 +111,7 @@ export function UserEditor({ slot }: { slot: Slot<'users'> }) {
           </Stack>
         </Columns>
       </Section>
+      {user && <UserAlertsSection userId={user.id} />}
       {user && <UserPassSection user={user} />}
     </RecordEditor>
   );

@@ -1,4 +1,5 @@
 import type { Visit } from '@visitor-sign/core/visits';
+import { ReplyTag } from '@/features/alert-preferences';
 import { useStrings } from '@/i18n';
 import { StatusTag } from '@/ui';
 import { strings } from './strings';
@@ -14,6 +15,7 @@ export function StatusOf({ visit }: { visit: Visit }) {
 export function RemarkOn({ visit }: { visit: Visit }) {
   const t = useStrings(strings);
   if (visit.status === 'held') return <StatusOf visit={visit} />;
+  if (visit.status === 'signedIn' && visit.hostReply) return <ReplyTag reply={visit.hostReply} />;
   if (visit.screening === 'vip') return <StatusTag tone="good" label={t('vip')} />;
   return visit.needsReview ? <StatusTag label={t('toReview')} /> : null;
 }

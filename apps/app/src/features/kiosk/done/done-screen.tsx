@@ -1,7 +1,9 @@
+import type { HostReply } from '@visitor-sign/core/host-replies';
 import { statusOf } from '@visitor-sign/core/presence';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDevice, useVisits } from '@/features/device';
+import { HostReplyNote } from '@/features/host-reply';
 import { useQueue } from '@/features/queue';
 import { DoorPlate } from '@/features/welcome';
 import { useStrings } from '@/i18n';
@@ -33,7 +35,15 @@ function Countdown({ onEnd }: { onEnd: () => void }) {
   );
 }
 
-function Message({ icon, title, detail, unheard, codeOf, phone }: Wording & { phone: string | null }) {
+function Message({
+  icon,
+  title,
+  detail,
+  unheard,
+  codeOf,
+  phone,
+  reply,
+}: Wording & { phone: string | null; reply?: HostReply }) {
   const t = useStrings(strings);
   const styles = useStyles();
   return (
@@ -46,7 +56,8 @@ function Message({ icon, title, detail, unheard, codeOf, phone }: Wording & { ph
           {title}
         </Heading>
         <Ornament />
-        {detail ? (
+        <HostReplyNote reply={reply} />
+        {detail && !reply ? (
           <Text align="center" style={styles.detail}>
             {detail}
           </Text>
@@ -75,12 +86,14 @@ export function DoneScreen({ config, ending, onHome }: SceneProps & { ending: En
   const unsent = useQueue(({ entries }) => entries.length > 0);
   const status = ending.kind === 'visit' ? statusOf(visits, ending.visitId) : undefined;
   const wording = wordingOf(t, ending, status, offline && (unsent || status === 'held'));
+  const visitId = ending.kind === 'visit' ? ending.visitId : null;
+  const reply = useDevice(({ replies }) => replies.find((one) => one.visitId === visitId)?.reply);
   const [kept, setKept] = useState(false);
   const stays = kept || wording.waits;
 
   const footer = (
     <Stack gap="md" padX="sm" padY="lg">
-      <View style={styles.count}>{!stays && <Countdown onEnd={onHome} />}</View>
+      <View style={styles.count}>{!stays && <Countdown key={reply?.at} onEnd={onHome} />}</View>
       <Row gap="lg" wrap align="stretch">
         {!stays && (
           <Button variant="secondary" label={t('keep')} style={styles.action} onPress={() => setKept(true)} />
@@ -102,7 +115,7 @@ export function DoneScreen({ config, ending, onHome }: SceneProps & { ending: En
       onResponderRelease={onHome}
     >
       <Screen tone="field" centered backdrop={<DoorPlate />} footer={footer}>
-        <Message {...wording} phone={config.building.receptionPhone} />
+        <Message {...wording} reply={reply} phone={config.building.receptionPhone} />
       </Screen>
       <DoubleTapShield />
     </Stack>

@@ -1,5 +1,6 @@
 import type { Pass } from '@visitor-sign/core/phone';
 import type { Client } from '@/api';
+import { HostReplyNote } from '@/features/host-reply';
 import { useStrings } from '@/i18n';
 import { Notice } from '@/ui';
 import { strings } from './strings';
@@ -13,7 +14,12 @@ export interface PassNoticeProps {
 }
 
 /** What stands at the top of a pass, the most urgent first. */
-export function PassNotices({ stale }: PassNoticeProps) {
+export function PassNotices({ pass, stale }: PassNoticeProps) {
   const t = useStrings(strings);
-  return stale ? <Notice tone="caution" icon="offline" message={t('stale')} /> : null;
+  return (
+    <>
+      {stale && <Notice tone="caution" icon="offline" message={t('stale')} />}
+      {pass.status === 'signedIn' && <HostReplyNote reply={pass.hostReply} />}
+    </>
+  );
 }

@@ -1,5 +1,6 @@
 import type { Visit } from '@visitor-sign/core/visits';
 import { ScrollView, View } from 'react-native';
+import { ReplyActions } from '@/features/alert-preferences';
 import { Loaded } from '@/features/console';
 import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
@@ -33,6 +34,7 @@ export function VisitPanel({ id, onClose }: { id: string; onClose(): void }) {
             <>
               {can('reception') && <Actions visit={visit} />}
               <Remarks visit={visit} />
+              <ReplyActions visit={visit} />
               <VisitRecord visit={visit} />
             </>
           )}
