@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { id, instant } from '../common/index.ts';
+import { day, id, instant } from '../common/index.ts';
 import { hostReply } from '../host-replies/index.ts';
 import { visitStatus } from '../visits/index.ts';
 
@@ -15,6 +15,7 @@ export const pass = z.object({
   code: z.string(),
   /** When they signed in, by the building's clock, such as 09:05. */
   inTime: z.string(),
+  inDay: day,
   outAt: instant.nullable(),
   hostReply: hostReply.optional(),
 });

@@ -10,7 +10,9 @@ export function saveFlow({ setup, form, at, visitor, group }: FlowState): SavedF
     fields.some((field) => field.id === id && !field.checkOnly),
   );
   const draft = { ...visitor.draft, answers: Object.fromEntries(storable) };
-  return { visitorTypeId: form?.type.id ?? null, at, group, visitor: { ...visitor, draft } };
+  // The words that turned the person before away would tell which answer they gave.
+  const silent = group && { ...group, previous: { ...group.previous, message: null } };
+  return { visitorTypeId: form?.type.id ?? null, at, group: silent, visitor: { ...visitor, draft } };
 }
 
 /**

@@ -38,6 +38,6 @@ export function posterPage({
   );
   return `<!doctype html><meta charset="utf-8"><title>${asText(place)}</title><style>${STYLE}</style>
 <main><p class="name" dir="auto">${asText(accountName)}</p><h1>${title}</h1>
-<svg viewBox="0 0 ${grid} ${grid}" shape-rendering="crispEdges"><path d="${path}"/></svg>
+<svg role="img" aria-label="QR code" viewBox="0 0 ${grid} ${grid}" shape-rendering="crispEdges"><path d="${path}"/></svg>
 <ul>${others.map((line) => `<li>${line}</li>`).join('')}</ul><p dir="auto">${asText(place)}</p></main>`;
 }

@@ -33,7 +33,7 @@ const strings = defineStrings({
 const useStyles = makeStyles(({ colors, column, space }) => ({
   ways: { flexBasis: column, flexShrink: 1 },
   rule: { alignSelf: 'stretch', width: 1, backgroundColor: colors.hairline },
-  column: { width: SIDE + space.xxl, alignSelf: 'center' },
+  column: { width: SIDE + space.xxl },
   code: { width: SIDE, height: SIDE },
 }));
 
@@ -42,7 +42,7 @@ export function PhoneCode({ link }: { link: string | null }) {
   const t = useStrings(strings);
   const styles = useStyles();
   return (
-    <Stack gap="md" align="center" style={styles.column}>
+    <>
       <View style={styles.code}>{link ? <QrCode value={link} size={SIDE} label={t('code')} /> : null}</View>
       <Stack gap="xs">
         <Text variant="caps" tone="brass" align="center">
@@ -52,7 +52,7 @@ export function PhoneCode({ link }: { link: string | null }) {
           {t('hint')}
         </Text>
       </Stack>
-    </Stack>
+    </>
   );
 }
 
@@ -62,16 +62,22 @@ export function WithPhoneCode({ code, beside, children }: WithPhoneCodeProps) {
   const styles = useStyles();
   if (!beside)
     return (
-      <Stack gap="xxl">
+      <Stack gap="xl">
         {children}
-        {code}
+        {code ? (
+          <Row gap="xl" justify="center" wrap>
+            {code}
+          </Row>
+        ) : null}
       </Stack>
     );
   return (
     <Row gap="xxl" justify="center">
       <View style={styles.ways}>{children}</View>
       <View style={styles.rule} />
-      {code}
+      <Stack gap="md" align="center" style={styles.column}>
+        {code}
+      </Stack>
     </Row>
   );
 }

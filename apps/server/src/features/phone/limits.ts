@@ -11,3 +11,4 @@ export const SEARCHES_PER_SCAN: RateLimit = { tries: 120, seconds: TEN_MINUTES }
 /** A party asks for the same few hosts, while someone who copies the staff list must ask for all. */
 export const NEW_SEARCHES_PER_ADDRESS: RateLimit = { tries: 200, seconds: TEN_MINUTES };
 export const CALLS_PER_PASS: RateLimit = { tries: 300, seconds: TEN_MINUTES };
+export const PROOFS_PER_KIOSK: RateLimit = { tries: 200, seconds: TEN_MINUTES };

@@ -1,7 +1,6 @@
 import { hash } from 'node:crypto';
 import type { Pass } from '@visitor-sign/core/phone';
 import { DAY, localTime, toIso } from '@visitor-sign/core/time';
-import { writeCode } from '@visitor-sign/core/visits';
 import type { Context } from '../../context.ts';
 import { newId } from '../../db/tables.ts';
 import { conflict, HttpError } from '../../http/errors.ts';
@@ -15,6 +14,7 @@ import {
   type VisitWrite,
 } from '../visits/index.ts';
 import { CALLS_PER_PASS } from './limits.ts';
+import { passCode } from './proof.service.ts';
 
 /** Longer than the longest stay that a visitor type can set. */
 const PASS_LIFETIME = 45 * DAY;
@@ -62,8 +62,9 @@ export async function passOf(holder: PassHolder): Promise<Pass> {
     status: visit.status,
     name: visit.name,
     hostName: visit.hostName,
-    code: writeCode({ kind: 'visit', value: visit.id }),
+    code: passCode(ctx, visit.id),
     inTime: localTime(config.offsetsOf(visit.buildingId), visit.inAt).format('HH:mm'),
+    inDay: visit.day,
     outAt: visit.outAt === null ? null : toIso(visit.outAt),
   };
   for (const feature of ctx.features) Object.assign(content, await feature.onPass?.(holder));

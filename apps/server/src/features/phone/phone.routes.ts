@@ -8,15 +8,17 @@ import {
   pass,
   phoneSignIn,
 } from '@visitor-sign/core/phone';
-import { MAX_PHOTO_BASE64 } from '@visitor-sign/core/visits';
+import { MAX_PHOTO_BASE64, returningMatch } from '@visitor-sign/core/visits';
 import * as z from 'zod';
 import { HttpError } from '../../http/errors.ts';
 import { anyone, type Guard, listOf, route } from '../../http/route.ts';
+import { pairedKiosk } from '../access/index.ts';
 import { openDoor, type PhoneCaller, scannedPhone } from './door.service.ts';
 import { searchHosts } from './hosts.service.ts';
 import { SIGN_INS_PER_ADDRESS, SIGN_INS_PER_SCAN } from './limits.ts';
 import { rememberedVisit, toEarlierVisit } from './memory.service.ts';
 import { nextPass, passHolder, signOutByPass } from './pass.service.ts';
+import { matchOfPass } from './proof.service.ts';
 import { endPhoneGroup, signInByPhone } from './sign-in.service.ts';
 
 /** Counts the try before a body that may hold a photo is read. */
@@ -102,5 +104,14 @@ export const phoneRoutes = [
     access: passHolder,
     response: pass,
     handle: ({ caller }) => signOutByPass(caller),
+  }),
+  route({
+    method: 'POST',
+    path: '/device/returning/pass',
+    summary: "Recognise a returning visitor by the code on their phone's pass. Nothing is masked.",
+    access: pairedKiosk,
+    body: z.object({ code: text(200) }),
+    response: returningMatch,
+    handle: ({ ctx, caller, body }) => matchOfPass(ctx, caller, body.code),
   }),
 ];

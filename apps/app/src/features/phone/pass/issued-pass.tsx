@@ -1,5 +1,6 @@
 import { type ReactNode, useMemo } from 'react';
-import { useStrings } from '@/i18n';
+import { useStore } from 'zustand';
+import { useLanguage, useStrings } from '@/i18n';
 import { QrCode, Stack, Text } from '@/ui';
 import { Facts } from '../page/facts';
 import { Message } from '../page/message';
@@ -12,6 +13,7 @@ import { strings } from './strings';
 import { useLivePass } from './use-live-pass';
 
 const CODE_SIDE = 164;
+const DAY_FORMAT = { weekday: 'short', day: 'numeric', month: 'short' } as const;
 
 type IssuedPassProps = {
   sitting: Sitting;
@@ -28,12 +30,22 @@ export function IssuedPass({ sitting, entry, issued, entries, picker, children }
   const { token, pass } = issued;
   const api = useMemo(() => clientWith(token), [token]);
   const { stale } = useLivePass(sitting, entry.id, token);
+  const remembered = useStore(sitting.store, ({ memory }) => memory !== undefined);
+  const day = new Date(`${pass.inDay}T12:00:00`).toLocaleDateString(useLanguage().language, DAY_FORMAT);
   const wording = {
     signedIn: { title: t('signedIn') },
     held: { icon: 'desk', title: t('held'), detail: entry.message ?? t('heldDetail') },
     denied: { icon: 'info', title: t('denied'), detail: entry.message ?? t('findStaff') },
     signedOut: { icon: 'sign-out', title: t('signedOut'), detail: t('goodbye') },
   } as const;
+  const code = (hint: string) => (
+    <Stack gap="sm" align="center">
+      <QrCode value={pass.code} size={CODE_SIDE} label={t('code')} />
+      <Text variant="hint" align="center">
+        {hint}
+      </Text>
+    </Stack>
+  );
   const above = (
     <>
       <PassNotices pass={pass} api={api} stale={stale} />
@@ -44,21 +56,17 @@ export function IssuedPass({ sitting, entry, issued, entries, picker, children }
     <Message {...wording[pass.status]} above={above} footer={<SignOut {...{ sitting, entry, entries }} />}>
       {pass.status === 'signedIn' && (
         <>
-          <Stack gap="sm" align="center">
-            <QrCode value={pass.code} size={CODE_SIDE} label={t('code')} />
-            <Text variant="hint" align="center">
-              {t('codeHint')}
-            </Text>
-          </Stack>
+          {code(t('codeHint'))}
           <Facts
             facts={[
               [t('visitor'), pass.name],
               [word('visiting'), pass.hostName],
-              [t('arrived'), pass.inTime],
+              [t('arrived'), `${day} · ${pass.inTime}`],
             ]}
           />
         </>
       )}
+      {pass.status === 'signedOut' && remembered && code(t('nextTime'))}
       {pass.status === 'held' && <CallReception phone={sitting.door.receptionPhone} />}
       {children}
     </Message>
