@@ -1,0 +1,5 @@
+import type { Feature } from '../../context.ts';
+import { directoryRoutes } from './directory.routes.ts';
+import { syncJob } from './sync.service.ts';
+
+export const directoryFeature: Feature = { routes: directoryRoutes, jobs: [syncJob] };

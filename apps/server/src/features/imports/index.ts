@@ -1,0 +1,14 @@
+import type { Feature } from '../../context.ts';
+import { importRoutes } from './imports.routes.ts';
+
+export { changeInBulk, isBusy, type Saver } from './saving.service.ts';
+export {
+  contactColumns,
+  insertUsers,
+  listProfiles,
+  PROFILE_COLUMNS,
+  readInPages,
+} from './staff.repository.ts';
+export { saveUpdates, showProfile } from './staff.service.ts';
+
+export const importsFeature: Feature = { routes: importRoutes };
