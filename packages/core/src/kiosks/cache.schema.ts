@@ -50,5 +50,7 @@ export const presence = z.object({
   contactHashes: z.array(z.string()),
   inAt: instant,
   dueOutAt: instant.nullable(),
+  /** When they were signed out automatically. They may still be inside, and can still sign out. */
+  autoOutAt: instant.optional(),
 });
 export type Presence = z.output<typeof presence>;

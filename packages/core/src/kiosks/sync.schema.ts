@@ -3,12 +3,19 @@ import { id } from '../common/index.ts';
 import { arrival } from '../visits/index.ts';
 import { presence } from './cache.schema.ts';
 import { deviceReport } from './kiosks.schema.ts';
+import { factOrigin, uptime } from './origin.schema.ts';
 
 export const MAX_FACTS_PER_SYNC = 200;
 export const MAX_SYNC_BYTES = 8 * 1024 * 1024;
 
+/** The code of a refusal that is the server's own fault. The tablet sends that fact again by itself. */
+export const SERVER_FAULT = 'server_fault';
+
 /** `seq` counts up on one device. `at` is that device's own clock, in milliseconds, uncorrected. */
 const envelope = z.object({ id, seq: z.int().min(0), at: z.int() });
+
+/** What every kind of fact says of when and where it happened. */
+export const factStamp = envelope.extend({ origin: factOrigin.optional() });
 
 /** Something that happened at the door. A sign-in's id becomes the visit's. */
 export const fact = z.discriminatedUnion('kind', [
@@ -23,6 +30,7 @@ export type FactInput = z.input<typeof fact>;
 export const syncRequest = z.object({
   /** The device's clock as it sends, from which the server measures its skew. */
   sentAt: z.int(),
+  uptime: uptime.optional(),
   /** Each is checked by itself, so that a bad one holds up no other. */
   facts: z.array(z.looseObject({ id })).max(MAX_FACTS_PER_SYNC).default([]),
   device: deviceReport.default({}),

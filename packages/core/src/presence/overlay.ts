@@ -1,6 +1,7 @@
 import type { Presence } from '../kiosks/index.ts';
+import { foldName } from '../names/index.ts';
 import type { QueueEntry } from '../queue/index.ts';
-import { isOnSite, type VisitStatus } from '../visits/index.ts';
+import { isOnSite, MAY_STILL_BE_INSIDE, type VisitStatus } from '../visits/index.ts';
 
 export type Visits = ReadonlyMap<string, Presence>;
 
@@ -22,7 +23,8 @@ export function overlay(
   for (const { enters, leaves } of unsent) {
     if (enters && !visits.has(enters.visitId)) visits.set(enters.visitId, enters);
     const leaver = leaves && visitOf(visits, leaves);
-    if (leaver && isOnSite(leaver)) visits.set(leaver.visitId, { ...leaver, status: 'signedOut' });
+    if (leaver && (isOnSite(leaver) || leaver.autoOutAt))
+      visits.set(leaver.visitId, { ...leaver, status: 'signedOut', autoOutAt: undefined });
   }
   return visits;
 }
@@ -32,4 +34,17 @@ export function peopleInside(visits: Visits, now: number): Presence[] {
   return [...visits.values()].filter(
     (one) => isOnSite(one) && (one.dueOutAt === null || Date.parse(one.dueOutAt) > now),
   );
+}
+
+/** Those inside, and those signed out automatically so lately that they may be, unless they have come back. */
+export function peopleWhoMayLeave(visits: Visits, now: number): Presence[] {
+  const inside = peopleInside(visits, now);
+  const overdue = [...visits.values()].filter((one) => {
+    const outAt = Date.parse((isOnSite(one) ? one.dueOutAt : one.autoOutAt) ?? '');
+    return (one.autoOutAt !== undefined || outAt <= now) && now < outAt + MAY_STILL_BE_INSIDE;
+  });
+  if (overdue.length === 0) return inside;
+  const whoIs = ({ employeeUserId, name }: Presence) => employeeUserId ?? foldName(name ?? '');
+  const back = new Set(inside.map(whoIs));
+  return [...inside, ...overdue.filter((one) => !back.has(whoIs(one)))];
 }

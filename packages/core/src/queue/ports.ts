@@ -1,9 +1,9 @@
-import type { DeviceReport, FactInput, Presence, SyncRequest } from '../kiosks/index.ts';
+import type { DeviceReport, FactInput, FactOrigin, Presence, SyncRequest, Uptime } from '../kiosks/index.ts';
 
 type WithoutSeq<T> = T extends unknown ? Omit<T, 'seq'> : never;
 
 /** A fact before the device's storage has numbered it. */
-export type NewFact = WithoutSeq<FactInput>;
+export type NewFact = WithoutSeq<FactInput> & { origin?: FactOrigin };
 
 export interface Refusal {
   code: string;
@@ -57,6 +57,7 @@ export interface SenderPorts {
   /** Rejects when no answer came. */
   send(request: SyncRequest): Promise<SyncReply>;
   clock: Clock;
+  uptime?(): Uptime;
   random(): number;
   report(): DeviceReport;
   /** Writes leave the queue only once this has resolved, so that a crash takes nobody off the tablet's list. */
@@ -64,6 +65,8 @@ export interface SenderPorts {
   onLink(link: Link): void;
 }
 
-/** How the last attempt ended. `skew` is server time minus device time. */
+/** How the last attempt ended. `skew` is server time minus device time, and `more` whether writes still wait. */
 export type Link =
-  { state: 'online'; at: number; skew: number } | { state: 'offline' } | { state: 'unauthorised' };
+  | { state: 'online'; at: number; skew: number; more: boolean }
+  | { state: 'offline' }
+  | { state: 'unauthorised' };

@@ -73,8 +73,9 @@ export function createQueue(storage: QueueStorage, onChange: (entries: readonly 
     park: (entry: QueueEntry, refusal: Refusal) => mark(entry, refusal),
 
     /** All at once, since a sign-out is often refused only because its sign-in was. */
-    async unparkAll(): Promise<void> {
-      for (const entry of entries) if (entry.refusal) await mark(entry, null);
+    async unparkAll(onlyCode?: string): Promise<void> {
+      for (const entry of entries)
+        if (entry.refusal && entry.refusal.code === (onlyCode ?? entry.refusal.code)) await mark(entry, null);
     },
   };
 }

@@ -14,7 +14,12 @@ export function createRound(queue: Queue, ports: SenderPorts): () => Promise<Ver
   function ask(facts: SyncRequest['facts']): Promise<Verdict> {
     const inLine = waiting(queue.entries()).length;
     const counts = { queueLength: inLine - facts.length, parked: queue.entries().length - inLine };
-    const request = { sentAt: ports.clock.now(), facts, device: { ...ports.report(), ...counts } };
+    const request = {
+      sentAt: ports.clock.now(),
+      uptime: ports.uptime?.(),
+      facts,
+      device: { ...ports.report(), ...counts },
+    };
     return ports.send(request).then(judgeReply, () => FAULT);
   }
 

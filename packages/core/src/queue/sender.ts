@@ -1,3 +1,4 @@
+import { SERVER_FAULT } from '../kiosks/index.ts';
 import { MINUTE } from '../time/index.ts';
 import { backoff } from './backoff.ts';
 import { isWaiting } from './batch.ts';
@@ -22,6 +23,7 @@ export function startSender(queue: Queue, ports: SenderPorts): Sender {
   let state: 'idle' | 'sending' | 'woken' | 'holding' | 'stopped' = 'idle';
   let failures = 0;
   let cancel = () => {};
+  let faultsRetriedAt = clock.now();
 
   function schedule(ms: number) {
     cancel();
@@ -31,9 +33,18 @@ export function startSender(queue: Queue, ports: SenderPorts): Sender {
     });
   }
 
+  /** A write that the server failed on waits beside the line, so that it holds up no other. */
+  async function retryFaults() {
+    if (Math.abs(clock.now() - faultsRetriedAt) < HEARTBEAT) return;
+    faultsRetriedAt = clock.now();
+    await queue.unparkAll(SERVER_FAULT);
+  }
+
   async function attempt() {
     // A failing disk is waited out like a failing network.
-    const verdict = await round().catch(() => FAULT);
+    const verdict = await retryFaults()
+      .then(round)
+      .catch(() => FAULT);
     if (state === 'stopped') return;
     const woken = state === 'woken';
     state = 'idle';
@@ -46,7 +57,7 @@ export function startSender(queue: Queue, ports: SenderPorts): Sender {
       const more = queue.entries().some((entry) => isWaiting(entry, ports.buildingId));
       schedule(more ? 0 : HEARTBEAT);
       const at = verdict.response.serverTime;
-      ports.onLink({ state: 'online', at, skew: at - clock.now() });
+      ports.onLink({ state: 'online', at, skew: at - clock.now(), more });
     } else {
       failures += 1;
       const pause = verdict.kind === 'fault' ? Math.min(verdict.retryAfterMs, LONGEST_RETRY_AFTER) : 0;

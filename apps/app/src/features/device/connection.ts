@@ -1,7 +1,7 @@
 import type { DoorInvitation } from '@visitor-sign/core/invitations';
 import type { KioskConfig, Presence, StaffMember } from '@visitor-sign/core/kiosks';
 import type { LiveEvent } from '@visitor-sign/core/live';
-import { withChanges, withSnapshot } from '@visitor-sign/core/presence';
+import { createFollower, lapsed } from '@visitor-sign/core/presence';
 import { HEARTBEAT, type Link } from '@visitor-sign/core/queue';
 import { HOUR } from '@visitor-sign/core/time';
 import type { KioskWatchlist } from '@visitor-sign/core/watchlist';
@@ -14,8 +14,8 @@ import { hold, useDevice } from './device-store';
 import { keepMedia } from './media';
 import { refresher } from './refresher';
 
-/** Presence events come in bursts, and each save writes the whole list. */
-const SAVE_DELAY_MS = 250;
+/** Presence events come in bursts, and each change copies and saves the whole list. */
+const GATHER_MS = 50;
 const REPLIES_KEPT = 100;
 
 /** Keeps the tablet's cache fresh and its queue flowing, until the function that it gives is called. */
@@ -24,23 +24,40 @@ export function connect(token: string, onRevoked: () => void): () => void {
   const { signal } = controller;
   const api = createClient({ token: () => token, onUnauthorized: () => signal.aborted || onRevoked() });
   const get = <T>(part: string) => api.get<T>(`/device/${part}`, { signal });
-  const known = () => useDevice.getState().presence;
-  let meanwhile: Presence[] | undefined;
   let stopSending: (() => void) | undefined;
-  let saveTimer: ReturnType<typeof setTimeout> | undefined;
   let following = false;
+  let events: Presence[] = [];
+  let gathering: ReturnType<typeof setTimeout> | undefined;
 
-  function hear(changes: Presence[]) {
-    meanwhile?.push(...changes);
-    return { presence: withChanges(known(), changes) };
+  const follower = createFollower({
+    get: () => useDevice.getState().presence,
+    set: (presence) => hold({ presence }),
+    fetch: async () => (await get<{ items: Presence[] }>('presence')).items,
+    refresh: () => refreshers.get('presence')?.(),
+  });
+
+  function hearEvents() {
+    clearTimeout(gathering);
+    gathering = undefined;
+    if (events.length > 0) void follower.hear(events);
+    events = [];
+  }
+
+  function keep(answer: Presence[]) {
+    hearEvents();
+    return follower.keep(answer);
   }
 
   function onLink(link: Link) {
     useDevice.setState({ offline: link.state !== 'online' });
-    if (link.state === 'online') void hold({ lastSync: { at: link.at, skew: link.skew } });
+    if (link.state !== 'online') return;
+    void hold({ lastSync: { at: link.at, skew: link.skew } });
+    if (!link.more) follower.settle();
+    const forgotten = lapsed(useDevice.getState().presence, link.at);
+    if (forgotten.length > 0) void follower.hear(forgotten);
   }
 
-  function startSending({ building }: KioskConfig) {
+  function startSending({ building }: KioskConfig): void {
     stopSending ??= deliver(api, {
       buildingId: building.id,
       report: () => ({
@@ -48,7 +65,7 @@ export function connect(token: string, onRevoked: () => void): () => void {
         storagePersisted: useDevice.getState().storagePersisted,
         startsOffline: useAppCopy.getState().held,
       }),
-      keep: (changes) => hold(hear(changes)),
+      keep,
       onLink,
     });
   }
@@ -67,16 +84,14 @@ export function connect(token: string, onRevoked: () => void): () => void {
     watchlist: async () => hold({ watchlist: (await get<KioskWatchlist>('watchlist')).hashes }),
     invitations: async () =>
       hold({ invitations: (await get<{ items: DoorInvitation[] }>('invitations')).items }),
-    async presence() {
-      const heard: Presence[] = [];
-      meanwhile = heard;
-      const { items } = await get<{ items: Presence[] }>('presence').finally(() => {
-        meanwhile = undefined;
-      });
-      await hold({ presence: withSnapshot(known(), items, heard) });
+    presence() {
+      hearEvents();
+      return follower.load();
     },
   };
-  const refreshers = new Map(Object.entries(loads).map(([part, load]) => [part, refresher(load, signal)]));
+  const refreshers: Map<string, () => void> = new Map(
+    Object.entries(loads).map(([part, load]) => [part, refresher(load, signal)]),
+  );
   const refreshAll = () => {
     for (const refresh of refreshers.values()) refresh();
   };
@@ -93,11 +108,8 @@ export function connect(token: string, onRevoked: () => void): () => void {
       if (event.type === 'hostReply')
         useDevice.setState(({ replies }) => ({ replies: [event, ...replies.slice(0, REPLIES_KEPT)] }));
       if (event.type !== 'presence') return;
-      useDevice.setState(hear([event.presence]));
-      saveTimer ??= setTimeout(() => {
-        saveTimer = undefined;
-        void hold({ presence: known() });
-      }, SAVE_DELAY_MS);
+      events.push(event.presence);
+      gathering ??= setTimeout(hearEvents, GATHER_MS);
     },
     onStatus(status) {
       following = status === 'live';
@@ -123,7 +135,7 @@ export function connect(token: string, onRevoked: () => void): () => void {
     controller.abort();
     clearInterval(poll);
     clearInterval(weekAhead);
-    clearTimeout(saveTimer);
+    clearTimeout(gathering);
     live.close();
     stopSending?.();
   };

@@ -62,7 +62,11 @@ export const useDevice = create<Device>(() => ({
 export const deviceApi = createClient({ token: () => useDevice.getState().credential?.token });
 
 /** The time by the server's clock, as far as the tablet knows it. */
-export const serverNow = (): number => Date.now() + (useDevice.getState().lastSync?.skew ?? 0);
+export function serverNow(): number {
+  const { at, skew } = useDevice.getState().lastSync ?? { at: 0, skew: 0 };
+  // A flat battery can put the tablet's own clock back by decades.
+  return Math.max(at, Date.now() + skew);
+}
 
 function show(parts: Partial<Held>) {
   useDevice.setState({

@@ -3,4 +3,12 @@ export { leaveKioskMode } from './leave';
 export { pair, startDevice, stopDevice, unpair } from './lifecycle';
 export { mediaUri } from './media';
 export { tryPin } from './pins';
-export { currentVisits, insideNow, recordGroupEnd, recordSignIn, recordSignOut, useVisits } from './visits';
+export {
+  currentVisits,
+  insideNow,
+  mayLeaveNow,
+  recordGroupEnd,
+  recordSignIn,
+  recordSignOut,
+  useVisits,
+} from './visits';

@@ -1,6 +1,6 @@
 import type { KioskCredential, PairInput } from '@visitor-sign/core/kiosks';
 import { createClient } from '@/api';
-import { loadQueue } from '@/features/queue';
+import { loadQueue, stampWritesWith } from '@/features/queue';
 import { askToPersistStorage } from '@/platform/queue-storage';
 import { secrets } from '@/platform/secrets';
 import { connect } from './connection';
@@ -21,6 +21,7 @@ export function stopDevice(): void {
 function run(credential: KioskCredential) {
   stopDevice();
   useDevice.setState({ phase: 'paired', credential, offline: false });
+  stampWritesWith(() => ({ kioskId: credential.kioskId, lastSync: useDevice.getState().lastSync }));
   // Not awaited: a browser may put the question to whoever is there.
   void askToPersistStorage().then((storagePersisted) => useDevice.setState({ storagePersisted }));
   disconnect = connect(credential.token, () => void forget('revoked').catch(broken));

@@ -1,5 +1,5 @@
 import type { KioskConfig, Presence } from '@visitor-sign/core/kiosks';
-import { entering, overlay, peopleInside, type Visits } from '@visitor-sign/core/presence';
+import { entering, overlay, peopleInside, peopleWhoMayLeave, type Visits } from '@visitor-sign/core/presence';
 import type { QueueEntry } from '@visitor-sign/core/queue';
 import type { ArrivalInput } from '@visitor-sign/core/visits';
 import { useMemo } from 'react';
@@ -26,6 +26,8 @@ export function useVisits(): Visits {
 }
 
 export const insideNow = (visits = currentVisits()): Presence[] => peopleInside(visits, serverNow());
+
+export const mayLeaveNow = (visits = currentVisits()): Presence[] => peopleWhoMayLeave(visits, serverNow());
 
 /** A fact carries the tablet's own time, which the server corrects. */
 const stamp = (id = randomId()) => ({ id, at: Date.now() });

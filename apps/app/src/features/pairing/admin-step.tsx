@@ -1,11 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { loginInput } from '@visitor-sign/core/accounts';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useStrings } from '@/i18n';
 import { Button, Notice, Select, TextField } from '@/ui';
-import { FormTextField } from '@/ui/form';
-import { type AdminVisit, signInAsAdmin } from './admin-visit';
+import { AdminLogin } from './admin-login';
+import type { AdminVisit } from './admin-visit';
 import { Frame } from './frame';
 import { strings } from './strings';
 import type { Attempt } from './use-attempt';
@@ -54,12 +51,6 @@ export function AdminStep(props: AdminStepProps) {
   const { attempt, onBack } = props;
   const t = useStrings(strings);
   const [admin, setAdmin] = useState<AdminVisit>();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(loginInput),
-    defaultValues: { email: '', password: '' },
-  });
-  const submit = () =>
-    void handleSubmit((login) => attempt.run(async () => setAdmin(await signInAsAdmin(login))))();
   if (admin) {
     return (
       <Frame title={t('placeTitle')} failure={attempt.failure} onBack={onBack}>
@@ -67,12 +58,9 @@ export function AdminStep(props: AdminStepProps) {
       </Frame>
     );
   }
-  const field = { control, autofill: false, onSubmit: submit };
   return (
     <Frame title={t('asAdmin')} intro={t('adminIntro')} failure={attempt.failure} onBack={onBack}>
-      <FormTextField {...field} name="email" kind="email" label={t('email')} autoFocus />
-      <FormTextField {...field} name="password" kind="password" label={t('password')} />
-      <Button label={t('signIn')} busy={attempt.busy} onPress={submit} />
+      <AdminLogin label={t('signIn')} attempt={attempt} onSignedIn={setAdmin} />
     </Frame>
   );
 }

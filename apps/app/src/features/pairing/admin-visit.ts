@@ -4,6 +4,7 @@ import { MAX_PAGE_SIZE, type Page } from '@visitor-sign/core/common';
 import type { KioskWithCode } from '@visitor-sign/core/kiosks';
 import { hasRole } from '@visitor-sign/core/users';
 import { ApiError, createClient } from '@/api';
+import { handIn } from '@/features/queue';
 
 export type AdminVisit = Awaited<ReturnType<typeof signInAsAdmin>>;
 
@@ -28,6 +29,10 @@ export async function signInAsAdmin(login: LoginInput) {
     async makeCode(entryPointId: string, label: string): Promise<string> {
       const kiosk = { entryPointId, label: label.trim() || undefined };
       return (await api.post<KioskWithCode>(`${account}/kiosks`, kiosk)).pairingCode;
+    },
+    async recover(): Promise<void> {
+      if (!(await handIn(api, `${account}/kiosks/recovered`)))
+        throw new ApiError({ kind: 'unreachable', code: 'unreachable', message: 'No answer' });
     },
   };
 }

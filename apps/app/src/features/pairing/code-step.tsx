@@ -14,7 +14,7 @@ type CodeStepProps = {
   onChange: (code: string) => void;
   onSubmit: () => void;
   onBack: () => void;
-  onGo: (step: 'scan' | 'admin' | 'address') => void;
+  onGo: (step: 'scan' | 'admin' | 'recover' | 'address') => void;
 };
 
 export function CodeStep({ revoked, code, attempt, onChange, onSubmit, onGo, onBack }: CodeStepProps) {
@@ -30,7 +30,13 @@ export function CodeStep({ revoked, code, attempt, onChange, onSubmit, onGo, onB
       failure={attempt.failure}
       onBack={onBack}
     >
-      {unsent > 0 && <Notice tone="caution" message={t('unsent', { count: unsent })} />}
+      {unsent > 0 && (
+        <Notice
+          tone="caution"
+          message={t('unsent', { count: unsent })}
+          action={{ label: t('recoverNow'), onPress: () => onGo('recover') }}
+        />
+      )}
       <TextField
         label={t('code')}
         kind="code"

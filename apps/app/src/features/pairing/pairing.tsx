@@ -7,6 +7,7 @@ import { AddressStep } from './address-step';
 import { AdminStep } from './admin-step';
 import { CodeStep } from './code-step';
 import { PinStep } from './pin-step';
+import { RecoverStep } from './recover-step';
 import { ScanStep } from './scan-step';
 import { useAttempt } from './use-attempt';
 
@@ -17,7 +18,7 @@ type PairingProps = {
   onCodeUsed: () => void;
 };
 
-type Step = 'address' | 'code' | 'scan' | 'admin' | 'pin';
+type Step = 'address' | 'code' | 'scan' | 'admin' | 'recover' | 'pin';
 
 const firstStep = (): Step => (needsServerAddress && !getServerAddress() ? 'address' : 'code');
 
@@ -86,6 +87,8 @@ export function Pairing({ revoked, code: linked, onCodeUsed }: PairingProps) {
       );
     case 'admin':
       return <AdminStep attempt={attempt} onCode={(given) => redeem({ code: given })} onBack={onBack} />;
+    case 'recover':
+      return <RecoverStep attempt={attempt} onBack={onBack} />;
     case 'pin':
       return <PinStep attempt={attempt} onPin={(pin) => submit({ code, pin })} onBack={onBack} />;
   }

@@ -28,6 +28,15 @@ export const strings = defineEnglish({
     other:
       '{count} unsent records are kept, and go to the server once this tablet is paired to the same building.',
   },
+  recoverNow: 'Send now',
+  recoverTitle: 'Recover unsent records',
+  recoverIntro: 'Sign in as an admin to send them. Your sign-in is not kept on this tablet.',
+  recover: { one: 'Send {count} record', other: 'Send {count} records' },
+  recovered: { one: '{count} record is on the server', other: '{count} records are on the server' },
+  recoveredDetail: 'Visits are recorded at the door and the time at which they happened.',
+  notRecovered: { one: '{count} record stays on this tablet', other: '{count} records stay on this tablet' },
+  notRecoveredDetail:
+    'The server said: {reason}. An admin of the building where they were made can try again.',
   pinTitle: 'Choose a staff PIN',
   pinIntro:
     'It is the way out of kiosk mode, even with no network. It becomes the PIN of the admin who began this pairing.',
@@ -39,7 +48,7 @@ export const strings = defineEnglish({
   email: 'E-mail',
   password: 'Password',
   signIn: 'Sign in',
-  notAdmin: 'Only an admin or the owner can pair a tablet.',
+  notAdmin: 'Only an admin or the owner can do this.',
   placeTitle: 'Where does this tablet stand?',
   building: 'Building',
   entryPoint: 'Entry point',

@@ -1,1 +1,10 @@
-export { deliver, enqueue, loadQueue, retryParked, useQueue, wakeSender } from './queue-store';
+export {
+  deliver,
+  enqueue,
+  handIn,
+  loadQueue,
+  retryParked,
+  stampWritesWith,
+  useQueue,
+  wakeSender,
+} from './queue-store';

@@ -1,7 +1,8 @@
-import type { Presence } from '@visitor-sign/core/kiosks';
+import type { FactOrigin, Presence } from '@visitor-sign/core/kiosks';
 import {
   type Clock,
   createQueue,
+  drain,
   type NewFact,
   type QueueEntry,
   type Sender,
@@ -10,6 +11,7 @@ import {
 } from '@visitor-sign/core/queue';
 import { create } from 'zustand';
 import { ApiError, type Client } from '@/api';
+import { randomId } from '@/platform/ids';
 import { queueStorage } from '@/platform/queue-storage';
 
 const SYNC_TIMEOUT_MS = 15_000;
@@ -32,12 +34,22 @@ const clock: Clock = {
   },
 };
 
+const run = randomId();
+const uptime = () => ({ run, ms: Math.round(performance.now()) });
+let whereabouts: () => Omit<FactOrigin, 'uptime'> | null = () => null;
+
+/** Has every later write say at which kiosk it was made, and what was known of the clock. */
+export function stampWritesWith(read: typeof whereabouts): void {
+  whereabouts = read;
+}
+
 export const loadQueue = queue.scan;
 export const wakeSender = () => sender?.wake();
 
 /** Resolves once the write is on the device's disk. It never waits for the network. */
 export async function enqueue(fact: NewFact, buildingId: string, enters?: Presence | null): Promise<void> {
-  await queue.add(fact, buildingId, enters);
+  const known = whereabouts();
+  await queue.add(known ? { ...fact, origin: { ...known, uptime: uptime() } } : fact, buildingId, enters);
   clock.after(SEND_DELAY_MS, wakeSender);
 }
 
@@ -46,19 +58,35 @@ export async function retryParked(): Promise<void> {
   wakeSender();
 }
 
-/** Sends the queue through this client until the function that it gives is called. */
-export function deliver(api: Client, ports: Omit<SenderPorts, 'send' | 'clock' | 'random'>): () => void {
+function transport(api: Client, path: string) {
   const send: SenderPorts['send'] = async (request) => {
     const ids = new Set(request.facts.map(({ id }) => id));
     const bytes = queue.entries().reduce((sum, entry) => sum + (ids.has(entry.id) ? entry.bytes : 0), 0);
     try {
       const timeoutMs = SYNC_TIMEOUT_MS + bytes / SLOWEST_BYTES_PER_MS;
-      return { status: 200, body: await api.post('/device/sync', request, { timeoutMs }) };
+      return { status: 200, body: await api.post(path, request, { timeoutMs }) };
     } catch (error) {
       if (error instanceof ApiError && error.status > 0) return error;
       throw error;
     }
   };
-  sender = startSender(queue, { ...ports, send, clock, random: Math.random });
+  return { send, clock, uptime, random: Math.random };
+}
+
+/** Sends the queue through this client until the function that it gives is called. */
+export function deliver(
+  api: Client,
+  ports: Omit<SenderPorts, keyof ReturnType<typeof transport>>,
+): () => void {
+  sender = startSender(queue, { ...ports, ...transport(api, '/device/sync') });
   return sender.stop;
+}
+
+/** Sends every building's writes to this path, once. Answers false if the server stopped answering. */
+export async function handIn(api: Client, path: string): Promise<boolean> {
+  const ports = { ...transport(api, path), report: () => ({}), keep: async () => {}, onLink() {} };
+  await queue.unparkAll();
+  for (const buildingId of new Set(queue.entries().map((entry) => entry.buildingId)))
+    if (!(await drain(queue, { ...ports, buildingId }))) return false;
+  return true;
 }

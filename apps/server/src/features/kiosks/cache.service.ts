@@ -1,6 +1,7 @@
 import { contactHash, type KioskConfig, type Presence, type StaffMember } from '@visitor-sign/core/kiosks';
 import { toIso } from '@visitor-sign/core/time';
 import { hasRole } from '@visitor-sign/core/users';
+import { MAY_STILL_BE_INSIDE } from '@visitor-sign/core/visits';
 import type { Context } from '../../context.ts';
 import type { KioskCaller } from '../access/index.ts';
 import {
@@ -13,7 +14,13 @@ import {
 } from '../configuration/index.ts';
 import { doorKey } from '../phone/index.ts';
 import { listBuildingStaff } from '../users/index.ts';
-import { listOnSite, type StoredVisit, type VisitChange, type VisitWrite } from '../visits/index.ts';
+import {
+  listAutoSignedOut,
+  listOnSite,
+  type StoredVisit,
+  type VisitChange,
+  type VisitWrite,
+} from '../visits/index.ts';
 import { toKiosk } from './kiosks.repository.ts';
 import { requireKiosk } from './kiosks.service.ts';
 
@@ -51,6 +58,7 @@ export async function staffOf(ctx: Context, { accountId, buildingId }: KioskCall
 
 export function toPresence({ account }: Configuration, visit: StoredVisit): Presence {
   const due = visit.closesAt ?? (visit.aliasOf ? visit.dueOutAt : null);
+  const autoOutAt = visit.signedOutBy === 'auto' && !visit.aliasOf ? visit.outAt : null;
   return {
     visitId: visit.id,
     aliasOf: visit.aliasOf,
@@ -63,14 +71,15 @@ export function toPresence({ account }: Configuration, visit: StoredVisit): Pres
     ),
     inAt: toIso(visit.inAt),
     dueOutAt: due === null ? null : toIso(due),
+    autoOutAt: autoOutAt === null ? undefined : toIso(autoOutAt),
   };
 }
 
 export async function presenceOf(ctx: Context, caller: KioskCaller): Promise<Presence[]> {
   const config = await configurationOf(ctx, caller);
-  return (await listOnSite(ctx.db.read, caller.accountId, caller.buildingId)).map((visit) =>
-    toPresence(config, visit),
-  );
+  const inside = await listOnSite(ctx.db.read, caller.accountId, caller.buildingId);
+  const autoOut = await listAutoSignedOut(ctx.db.read, caller.buildingId, ctx.now() - MAY_STILL_BE_INSIDE);
+  return [...inside, ...autoOut].map((visit) => toPresence(config, visit));
 }
 
 export async function publishPresence(

@@ -7,16 +7,16 @@ import {
   syncResponse,
 } from '@visitor-sign/core/kiosks';
 import { type Guard, listOf, route } from '../../http/route.ts';
-import { type KioskCaller, pairedKiosk } from '../access/index.ts';
+import { pairedKiosk, staff } from '../access/index.ts';
 import { kioskConfigOf, presenceOf, staffOf } from './cache.service.ts';
 import { revokeKiosk } from './kiosks.service.ts';
-import { syncKiosk } from './sync.service.ts';
+import { recoverFacts, syncKiosk } from './sync.service.ts';
 
 /** Notes the time before the body is read, since a slow upload would otherwise look like a slow clock. */
-const syncingKiosk: Guard<KioskCaller & { receivedAt: number }> = {
-  allows: pairedKiosk.allows,
-  admit: async (ctx, request) => ({ receivedAt: ctx.now(), ...(await pairedKiosk.admit(ctx, request)) }),
-};
+const timed = <Caller>(guard: Guard<Caller>): Guard<Caller & { receivedAt: number }> => ({
+  allows: guard.allows,
+  admit: async (ctx, request) => ({ receivedAt: ctx.now(), ...(await guard.admit(ctx, request)) }),
+});
 
 export const deviceRoutes = [
   route({
@@ -38,7 +38,7 @@ export const deviceRoutes = [
   route({
     method: 'GET',
     path: '/device/presence',
-    summary: 'Fetch who is in the building',
+    summary: 'Fetch who is in the building, or may still be',
     access: pairedKiosk,
     response: listOf(presence),
     handle: async ({ ctx, caller }) => ({ items: await presenceOf(ctx, caller) }),
@@ -47,11 +47,21 @@ export const deviceRoutes = [
     method: 'POST',
     path: '/device/sync',
     summary: "Send the kiosk's queued facts. With none, this is its heartbeat.",
-    access: syncingKiosk,
+    access: timed(pairedKiosk),
     body: syncRequest,
     bodyLimit: MAX_SYNC_BYTES,
     response: syncResponse,
     handle: ({ ctx, caller, body }) => syncKiosk(ctx, caller, body, caller.receivedAt),
+  }),
+  route({
+    method: 'POST',
+    path: '/accounts/:accountId/kiosks/recovered',
+    summary: 'Hand in the facts that a revoked kiosk had not sent',
+    access: timed(staff('admin')),
+    body: syncRequest,
+    bodyLimit: MAX_SYNC_BYTES,
+    response: syncResponse,
+    handle: ({ ctx, caller, body }) => recoverFacts(ctx, caller, body, caller.receivedAt),
   }),
   route({
     method: 'DELETE',

@@ -1,6 +1,6 @@
 import type { Kiosk } from '@visitor-sign/core/kiosks';
 import { toIso } from '@visitor-sign/core/time';
-import type { Insertable } from 'kysely';
+import { type Insertable, sql as raw } from 'kysely';
 import type { Sql } from '../../db/tables.ts';
 
 export interface KioskRow {
@@ -22,6 +22,8 @@ export interface KioskRow {
   lastFactAt: number | null;
   /** The tablet's last report, as JSON. */
   device: string;
+  /** When admins were last told that it had gone quiet. */
+  quietToldAt: number | null;
   createdAt: number;
   revokedAt: number | null;
 }
@@ -57,6 +59,34 @@ export function listKiosks(sql: Sql, accountId: string): Promise<KioskRow[]> {
 
 export function findKiosk(sql: Sql, accountId: string, id: string): Promise<KioskRow | undefined> {
   return kiosks(sql).where('id', '=', id).where('accountId', '=', accountId).executeTakeFirst();
+}
+
+/** Revoked ones too. */
+export function findKioskEver(sql: Sql, accountId: string, id: string): Promise<KioskRow | undefined> {
+  return sql
+    .selectFrom('kiosks')
+    .selectAll()
+    .where('id', '=', id)
+    .where('accountId', '=', accountId)
+    .executeTakeFirst();
+}
+
+const untold = raw<boolean>`coalesce("quietToldAt", 0) <= "lastSeenAt"`;
+
+export function listUntoldQuiet(sql: Sql, since: number): Promise<KioskRow[]> {
+  return kiosks(sql).where('lastSeenAt', '<=', since).where(untold).execute();
+}
+
+/** False if the kiosk has been heard from, or another server has told of it, meanwhile. */
+export async function markQuietTold(sql: Sql, id: string, lastSeenAt: number, now: number): Promise<boolean> {
+  const { numUpdatedRows } = await sql
+    .updateTable('kiosks')
+    .set({ quietToldAt: now })
+    .where('id', '=', id)
+    .where('lastSeenAt', '=', lastSeenAt)
+    .where(untold)
+    .executeTakeFirst();
+  return numUpdatedRows > 0n;
 }
 
 export function findKioskByCode(sql: Sql, codeHash: string, now: number): Promise<KioskRow | undefined> {

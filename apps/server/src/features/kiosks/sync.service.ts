@@ -1,15 +1,15 @@
 import {
-  doorTime,
+  type DoorTime,
   type Fact,
   type FactResult,
   fact as factSchema,
+  SERVER_FAULT,
   type SyncRequest,
   type SyncResponse,
 } from '@visitor-sign/core/kiosks';
-import { MINUTE } from '@visitor-sign/core/time';
 import type { Context } from '../../context.ts';
 import { HttpError, parse } from '../../http/errors.ts';
-import type { KioskCaller } from '../access/index.ts';
+import type { Caller, KioskCaller, StaffCaller } from '../access/index.ts';
 import { endGroup } from '../alerts/index.ts';
 import { type Configuration, configurationOf, entryPoints } from '../configuration/index.ts';
 import { recordRefusal } from '../diagnostics/index.ts';
@@ -17,6 +17,8 @@ import { prepareSignIn, recordSignOut, type StoredVisit } from '../visits/index.
 import { toPresence } from './cache.service.ts';
 import { updateKiosk } from './kiosks.repository.ts';
 import { requireKiosk } from './kiosks.service.ts';
+import { originFinder } from './origins.service.ts';
+import { type TimedFact, timeFacts } from './timing.service.ts';
 
 /** Queues one fact's write as soon as it is called, and gives the visits that the fact touched. */
 type Apply = () => Promise<StoredVisit[]>;
@@ -26,7 +28,7 @@ async function prepare(
   config: Configuration,
   kiosk: KioskCaller,
   fact: Fact,
-  time: ReturnType<typeof doorTime>,
+  time: DoorTime,
 ): Promise<Apply> {
   const { accountId, buildingId } = kiosk;
   switch (fact.kind) {
@@ -62,8 +64,42 @@ async function prepare(
 
 /**
  * Applies a tablet's facts in order, each once however often it is sent. A fact that cannot be applied is
- * refused alone. A fault of ours fails the whole request, and the tablet sends it again.
+ * refused alone, even where the fault is ours: failing the request would hold up every fact behind it for ever.
  */
+async function applyFacts(
+  ctx: Context,
+  config: Configuration,
+  caller: Caller,
+  facts: TimedFact[],
+): Promise<FactResult[]> {
+  const kioskOf = originFinder(ctx, caller);
+  const steps: (TimedFact & { apply: Apply })[] = [];
+  for (const one of facts) {
+    try {
+      const fact = parse(factSchema, one.sent);
+      steps.push({ ...one, apply: await prepare(ctx, config, await kioskOf(one.origin), fact, one.time) });
+    } catch (error) {
+      steps.push({ ...one, apply: () => Promise.reject(error) });
+    }
+  }
+
+  return Promise.all(
+    steps.map(async ({ sent: { id }, isRepeat, apply }): Promise<FactResult> => {
+      try {
+        return { id, status: 'applied', presence: (await apply()).map((visit) => toPresence(config, visit)) };
+      } catch (error) {
+        const ours = !(error instanceof HttpError);
+        const refusal = ours
+          ? new HttpError(500, SERVER_FAULT, 'The server could not record this yet')
+          : error;
+        if (ours) ctx.log.error({ err: error, fact: id }, 'Fact not applied');
+        if (!(ours && isRepeat)) await recordRefusal(ctx, caller, `Sync of ${id}`, refusal);
+        return { id, status: 'refused', code: refusal.body.code, message: refusal.body.message };
+      }
+    }),
+  );
+}
+
 export async function syncKiosk(
   ctx: Context,
   kiosk: KioskCaller,
@@ -72,43 +108,23 @@ export async function syncKiosk(
 ): Promise<SyncResponse> {
   const config = await configurationOf(ctx, kiosk);
   const before = await requireKiosk(ctx.db.read, kiosk, kiosk.id);
-  const skew = receivedAt - request.sentAt;
-  let { lastSeq, lastFactAt } = before;
-
-  const steps: { id: string; apply: Apply }[] = [];
-  for (const sent of request.facts) {
-    try {
-      const fact = parse(factSchema, sent);
-      const isLatest = fact.seq > lastSeq;
-      // A tablet that was paired again may still hold facts from before, so its pairing bounds nothing.
-      const notBefore = isLatest && lastFactAt !== null ? lastFactAt + 1 : config.account.createdAt - MINUTE;
-      const time = doorTime(fact.at, { skew, notBefore, now: ctx.now() });
-      if (isLatest) [lastSeq, lastFactAt] = [fact.seq, time.at];
-      steps.push({ id: sent.id, apply: await prepare(ctx, config, kiosk, fact, time) });
-    } catch (error) {
-      steps.push({ id: sent.id, apply: () => Promise.reject(error) });
-    }
-  }
-
-  const results = await Promise.all(
-    steps.map(async ({ id, apply }): Promise<FactResult> => {
-      try {
-        return { id, status: 'applied', presence: (await apply()).map((visit) => toPresence(config, visit)) };
-      } catch (error) {
-        if (!(error instanceof HttpError)) throw error;
-        await recordRefusal(ctx, kiosk, `Sync of ${id}`, error);
-        return { id, status: 'refused', code: error.body.code, message: error.body.message };
-      }
-    }),
-  );
-
-  const report = {
-    lastSeenAt: ctx.now(),
-    clockSkewMs: skew,
-    lastSeq,
-    lastFactAt,
-    device: JSON.stringify(request.device),
-  };
+  const { facts, latest } = timeFacts(config, request, receivedAt, before);
+  const results = await applyFacts(ctx, config, kiosk, facts);
+  const device = JSON.stringify(request.device);
+  const report = { ...latest, lastSeenAt: ctx.now(), clockSkewMs: receivedAt - request.sentAt, device };
   await ctx.db.write(({ sql }) => updateKiosk(sql, kiosk.id, report));
+  return { serverTime: ctx.now(), results };
+}
+
+/** An admin's credential stands in for the one that was revoked. */
+export async function recoverFacts(
+  ctx: Context,
+  admin: StaffCaller,
+  request: SyncRequest,
+  receivedAt: number,
+): Promise<SyncResponse> {
+  const config = await configurationOf(ctx, admin);
+  const { facts } = timeFacts(config, request, receivedAt, { lastSeq: -1, lastFactAt: null });
+  const results = await applyFacts(ctx, config, admin, facts);
   return { serverTime: ctx.now(), results };
 }

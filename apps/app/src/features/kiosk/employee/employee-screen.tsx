@@ -2,7 +2,7 @@ import type { StaffMember } from '@visitor-sign/core/kiosks';
 import { passHash } from '@visitor-sign/core/users';
 import { readCode } from '@visitor-sign/core/visits';
 import { useState } from 'react';
-import { insideNow, recordSignIn, recordSignOut, useDevice } from '@/features/device';
+import { insideNow, mayLeaveNow, recordSignIn, recordSignOut, useDevice } from '@/features/device';
 import { useLanguage, useStrings } from '@/i18n';
 import { Avatar, ChoiceRow } from '@/ui';
 import { NameOrCode } from '../name-or-code';
@@ -13,7 +13,8 @@ import { strings } from './strings';
 
 const MAX_MATCHES = 5;
 
-const openVisitOf = ({ id }: StaffMember) => insideNow().find(({ employeeUserId }) => employeeUserId === id);
+const openVisitOf = ({ id }: StaffMember, among = insideNow()) =>
+  among.find(({ employeeUserId }) => employeeUserId === id);
 
 export function EmployeeScreen({ config, onDone, onHome }: SceneProps) {
   const t = useStrings(strings);
@@ -34,8 +35,8 @@ export function EmployeeScreen({ config, onDone, onHome }: SceneProps) {
   }
 
   /** Answers whether they were signed in. */
-  function signOut(employee: StaffMember): boolean {
-    const visit = openVisitOf(employee);
+  function signOut(employee: StaffMember, among = insideNow()): boolean {
+    const visit = openVisitOf(employee, among);
     if (visit) write(() => recordSignOut(config, visit.visitId), { kind: 'signedOut' });
     return Boolean(visit);
   }
@@ -56,7 +57,7 @@ export function EmployeeScreen({ config, onDone, onHome }: SceneProps) {
         needsPin={config.building.employeePin}
         failure={failure}
         onSignIn={() => signIn(picked)}
-        onSignOut={() => signOut(picked)}
+        onSignOut={() => signOut(picked, mayLeaveNow())}
         onBack={() => setPicked(undefined)}
       />
     );

@@ -3,7 +3,7 @@ import { indexLeavers, visitOf } from '@visitor-sign/core/presence';
 import { localTime, tableOffsets } from '@visitor-sign/core/time';
 import { readCode } from '@visitor-sign/core/visits';
 import { useMemo, useState } from 'react';
-import { insideNow, recordSignOut, useVisits } from '@/features/device';
+import { mayLeaveNow, recordSignOut, useVisits } from '@/features/device';
 import { useStrings } from '@/i18n';
 import { ChoiceRow, Icon } from '@/ui';
 import { NameOrCode } from '../name-or-code';
@@ -18,7 +18,7 @@ export function SignOutScreen({ config, onDone, onHome }: SceneProps) {
   const t = useStrings(strings);
   const { building } = config;
   const visits = useVisits();
-  const inside = useMemo(() => insideNow(visits), [visits]);
+  const inside = useMemo(() => mayLeaveNow(visits), [visits]);
   // Signing out here would get round an employee's PIN.
   const search = useMemo(
     () => indexLeavers(inside.filter(({ kind }) => kind !== 'employee' || !building.employeePin)),
