@@ -1,0 +1,85 @@
+import type { QueueEntry } from '../queue/index.ts';
+import type { BuildingList, ListedPerson, RollCallChange } from './roll-call.schema.ts';
+
+/** What a device keeps on its disk for a roll call. */
+export interface HeldLists {
+  lists: BuildingList[];
+  /** Writes that the server has taken, and that `lists` may not show yet. */
+  delivered: QueueEntry[];
+}
+
+export const NO_LISTS: HeldLists = { lists: [], delivered: [] };
+
+/** Everything of its own that a device lays over the server's lists, oldest first. */
+export function ownWrites({ delivered }: HeldLists, queued: readonly QueueEntry[]): QueueEntry[] {
+  const bySeq = new Map([...delivered, ...queued].map((write) => [write.seq, write]));
+  return [...bySeq.values()].sort((a, b) => a.seq - b.seq);
+}
+
+function upsert<T extends { id: string }>(known: T[], news: T[] = []): T[] {
+  return news.length === 0 ? known : [...new Map([...known, ...news].map((one) => [one.id, one])).values()];
+}
+
+const mayBeInside = ({ outAt, unseenOut }: ListedPerson) => outAt === undefined || unseenOut;
+
+function withChange(list: BuildingList, change: RollCallChange): BuildingList {
+  if (list.building.id !== change.buildingId) return list;
+  const { emergencyId, people, log, silentKiosks = list.silentKiosks } = change;
+  if (!emergencyId) return { ...list, silentKiosks, people: upsert(list.people, people).filter(mayBeInside) };
+  const open = list.open.map((one) =>
+    one.id === emergencyId ? { ...one, people: upsert(one.people, people), log: upsert(one.log, log) } : one,
+  );
+  return { ...list, silentKiosks, open };
+}
+
+export interface KeeperPorts {
+  get(): HeldLists;
+  /** Shows the change at once. With `durable` it resolves once the change is on disk. */
+  set(held: HeldLists, durable: boolean): Promise<void>;
+  fetch(): Promise<BuildingList[]>;
+  /** Asks for `load` to be called: one call at a time, until one works. */
+  refresh(): void;
+}
+
+export type Keeper = ReturnType<typeof createKeeper>;
+
+/** Beyond this many, laying delivered writes over the lists costs more than fetching them again. */
+const MAX_DELIVERED = 500;
+
+/** Keeps a device's lists in step with the server, so that nobody drops off them between two sources. */
+export function createKeeper(ports: KeeperPorts) {
+  let meanwhile: RollCallChange[] | undefined;
+  const changed = (lists: BuildingList[], changes: RollCallChange[]) =>
+    lists.map((list) => changes.reduce(withChange, list));
+
+  return {
+    async load(): Promise<void> {
+      const shown = new Set(ports.get().delivered.map(({ seq }) => seq));
+      const heard: RollCallChange[] = [];
+      meanwhile = heard;
+      const lists = await ports.fetch().finally(() => {
+        meanwhile = undefined;
+      });
+      const delivered = ports.get().delivered.filter(({ seq }) => !shown.has(seq));
+      await ports.set({ lists: changed(lists, heard), delivered }, true);
+    },
+
+    hear(change: RollCallChange): void {
+      meanwhile?.push(change);
+      const held = ports.get();
+      if (change.reload) ports.refresh();
+      else void ports.set({ ...held, lists: changed(held.lists, [change]) }, false);
+    },
+
+    /** For the sender to call before these writes leave the queue. */
+    async keep(sent: readonly QueueEntry[]): Promise<void> {
+      const relevant = sent.filter(({ emergency, enters, leaves }) => emergency ?? enters ?? leaves);
+      if (relevant.length === 0) return;
+      const held = ports.get();
+      const delivered = ownWrites(held, relevant);
+      await ports.set({ ...held, delivered }, true);
+      const decisive = relevant.some(({ kind }) => kind === 'emergencyStart' || kind === 'emergencyEnd');
+      if (decisive || delivered.length > MAX_DELIVERED) ports.refresh();
+    },
+  };
+}
