@@ -6,9 +6,11 @@ import { apiKeysFeature } from './api-keys/index.ts';
 import { brandingFeature } from './branding/index.ts';
 import { buildingsFeature } from './buildings/index.ts';
 import { diagnosticsFeature } from './diagnostics/index.ts';
+import { directoryFeature } from './directory/index.ts';
 import { fieldsFeature } from './fields/index.ts';
 import { followUpsFeature } from './follow-ups/index.ts';
 import { hostRepliesFeature } from './host-replies/index.ts';
+import { importsFeature } from './imports/index.ts';
 import { integrationsFeature } from './integrations/index.ts';
 import { invitationsFeature } from './invitations/index.ts';
 import { kiosksFeature } from './kiosks/index.ts';
@@ -42,5 +44,7 @@ export const features: readonly Feature[] = [
   followUpsFeature,
   webhooksFeature,
   apiKeysFeature,
+  importsFeature,
+  directoryFeature,
   diagnosticsFeature,
 ];

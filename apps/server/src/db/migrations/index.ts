@@ -3,10 +3,12 @@ import * as accounts from './001-accounts.ts';
 import * as visits from './002-visits.ts';
 import * as invitations from './004-invitations.ts';
 import * as messaging from './005-messaging.ts';
+import * as directory from './006-directory.ts';
 
 export const migrations: Record<string, Migration> = {
   '001-accounts': accounts,
   '002-visits': visits,
   '004-invitations': invitations,
   '005-messaging': messaging,
+  '006-directory': directory,
 };
