@@ -5,7 +5,7 @@ import { MINUTE } from '@visitor-sign/core/time';
 const SILENT_AFTER = 3 * MINUTE;
 const SKEW_WORTH_FIXING = 2 * MINUTE;
 
-export type KioskProblem = 'silent' | 'backlog' | 'parked' | 'skewed' | 'volatile';
+export type KioskProblem = 'silent' | 'backlog' | 'parked' | 'skewed' | 'volatile' | 'noCopy';
 
 export function kioskProblems(
   { lastSeenAt, pairedAt, clockSkewMs, device }: Kiosk,
@@ -18,6 +18,7 @@ export function kioskProblems(
     ['parked', Boolean(device.parked)],
     ['skewed', Math.abs(clockSkewMs ?? 0) >= SKEW_WORTH_FIXING],
     ['volatile', device.storagePersisted === false],
+    ['noCopy', device.startsOffline === false],
   ];
   return checks.filter(([, found]) => found).map(([problem]) => problem);
 }

@@ -75,6 +75,8 @@ export const strings = defineEnglish({
     "Its clock is wrong, so the server corrects its times. Turn on automatic date and time in the tablet's settings.",
   volatile:
     'Its browser may clear what it has stored when space runs low. Add the kiosk to the home screen, or use the app.',
+  noCopy:
+    'Its browser can’t keep a copy of the app, so it won’t restart without the server. Open it over HTTPS with a trusted certificate, or use the app.',
 
   refusals: 'Refused writes',
   refusalsHint: 'Changes that the server turned down.',

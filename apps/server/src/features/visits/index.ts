@@ -10,6 +10,6 @@ export { prepareSignIn, type SignIn } from './sign-in.service.ts';
 export { recordSignOut } from './sign-out.service.ts';
 export { saveVisits, type VisitChange, type VisitWrite } from './stays.service.ts';
 export { type StoredVisit, toVisit, typeNameOf } from './visits.model.ts';
-export { findVisit, listGroup, listOnSite } from './visits.repository.ts';
+export { findVisit, listAutoSignedOut, listGroup, listOnSite } from './visits.repository.ts';
 
 export const visitsFeature: Feature = { routes: visitRoutes, jobs: [autoSignOut], onVisit: publishVisit };

@@ -89,6 +89,12 @@ export function listOnSite(sql: Sql, accountId: string, buildingId: string): Pro
   );
 }
 
+export function listAutoSignedOut(sql: Sql, buildingId: string, since: number): Promise<StoredVisit[]> {
+  const recent = visits(sql).where('buildingId', '=', buildingId).where('outAt', '>', since);
+  // A literal, so that the partial index applies.
+  return all(recent.where('signedOutBy', '=', raw.lit('auto')).where('aliasOf', 'is', null));
+}
+
 export function listGroup(sql: Sql, accountId: string, groupId: string): Promise<StoredVisit[]> {
   return all(visits(sql).where('groupId', '=', groupId)).then((members) =>
     members.filter((member) => member.accountId === accountId).sort((a, b) => a.inAt - b.inAt),
