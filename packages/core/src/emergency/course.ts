@@ -1,4 +1,4 @@
-import { HOUR } from '../time/index.ts';
+import { HOUR, MINUTE } from '../time/index.ts';
 import type { Alarm } from './facts.schema.ts';
 import { inTimeOrder } from './marks.ts';
 import type { EmergencyStatus, LogEntry, LogEntryOf } from './roll-call.schema.ts';
@@ -72,7 +72,8 @@ export function joins(start: NewStart, known: Known, now: number): boolean {
   if (known.status === 'running' && timely) return true;
   if (known.status === 'unconfirmed' && timely) return false;
   if (known.drill && !start.drill) return false;
-  const beganInTime = known.endedAt === null || start.at < known.endedAt;
+  // A clock that is a little slow must not put a new alarm inside the one that has just ended.
+  const beganInTime = known.endedAt === null || start.at + (timely ? MINUTE : 0) < known.endedAt;
   const lastedUntilThen = start.endedAt === null || start.endedAt > known.startedAt;
   const apart =
     known.status === 'unconfirmed' ? Math.abs(known.startedAt - start.at) : known.startedAt - start.at;
