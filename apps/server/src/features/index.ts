@@ -7,6 +7,7 @@ import { brandingFeature } from './branding/index.ts';
 import { buildingsFeature } from './buildings/index.ts';
 import { diagnosticsFeature } from './diagnostics/index.ts';
 import { directoryFeature } from './directory/index.ts';
+import { emergencyFeature } from './emergency/index.ts';
 import { fieldsFeature } from './fields/index.ts';
 import { followUpsFeature } from './follow-ups/index.ts';
 import { hostRepliesFeature } from './host-replies/index.ts';
@@ -34,6 +35,7 @@ export const features: readonly Feature[] = [
   watchlistFeature,
   peopleFeature,
   visitsFeature,
+  emergencyFeature,
   kiosksFeature,
   phoneFeature,
   invitationsFeature,

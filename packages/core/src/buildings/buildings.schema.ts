@@ -20,6 +20,17 @@ const country = z
 const openingSpan = z.object({ day: z.int().min(0).max(6), from: timeOfDay, to: timeOfDay });
 export type OpeningSpan = z.output<typeof openingSpan>;
 
+export const MAX_EMERGENCY_MESSAGE = 300;
+export const MAX_EMERGENCY_TEMPLATES = 6;
+
+export const emergencyTemplate = z.object({
+  name: requiredText(40),
+  message: requiredText(MAX_EMERGENCY_MESSAGE),
+  /** False where people must stay inside, so that nothing sends them to the exits. */
+  evacuate: z.boolean().default(true),
+});
+export type EmergencyTemplate = z.output<typeof emergencyTemplate>;
+
 export const buildingInput = z.object({
   name: requiredText(100),
   timezone: timeZone,
@@ -36,6 +47,8 @@ export const buildingInput = z.object({
     .max(28)
     .default(() => [1, 2, 3, 4, 5].map((day) => ({ day, from: '08:00', to: '18:00' }))),
   exitDiagramUrl: optional(mediaUrl),
+  assemblyPoint: optionalText(100),
+  emergencyTemplates: z.array(emergencyTemplate).max(MAX_EMERGENCY_TEMPLATES).default([]),
 });
 
 export const building = buildingInput.extend({ ...recordMeta, offsets });

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { id } from '../common/index.ts';
+import { emergencyFact } from '../emergency/index.ts';
 import { arrival } from '../visits/index.ts';
 import { presence } from './cache.schema.ts';
 import { deviceReport } from './kiosks.schema.ts';
@@ -23,6 +24,7 @@ export const fact = z.discriminatedUnion('kind', [
   envelope.extend({ kind: z.literal('signOut'), visitId: id }),
   /** A group stopped before the person who was to be its last. */
   envelope.extend({ kind: z.literal('groupEnd'), groupId: id }),
+  ...emergencyFact.options,
 ]);
 export type Fact = z.output<typeof fact>;
 export type FactInput = z.input<typeof fact>;

@@ -1,3 +1,4 @@
+import type { RollCallChange } from '../emergency/index.ts';
 import type { HostReply } from '../host-replies/index.ts';
 import type { Presence } from '../kiosks/index.ts';
 import type { Push } from '../notifications/index.ts';
@@ -14,6 +15,8 @@ export type LiveEvent =
   /** To the building's kiosks. */
   | { type: 'presence'; presence: Presence }
   | { type: 'hostReply'; visitId: string; reply: HostReply }
+  /** To the building's kiosks and reception. */
+  | ({ type: 'rollCall' } & RollCallChange)
   /** To one user, whose device raises a notification and confirms it. */
   | ({ type: 'push' } & Push)
   /** Something under this API path changed, such as `buildings`, `users` or `watch-entries`. */

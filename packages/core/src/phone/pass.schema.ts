@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { day, id, instant } from '../common/index.ts';
+import { safetyNotice } from '../emergency/index.ts';
 import { hostReply } from '../host-replies/index.ts';
 import { visitStatus } from '../visits/index.ts';
 
@@ -17,6 +18,7 @@ export const pass = z.object({
   inTime: z.string(),
   inDay: day,
   outAt: instant.nullable(),
+  emergency: safetyNotice.optional(),
   hostReply: hostReply.optional(),
 });
 export type Pass = z.output<typeof pass>;

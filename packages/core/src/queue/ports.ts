@@ -1,3 +1,4 @@
+import type { NewEmergencyFact } from '../emergency/index.ts';
 import type { DeviceReport, FactInput, FactOrigin, Presence, SyncRequest, Uptime } from '../kiosks/index.ts';
 
 type WithoutSeq<T> = T extends unknown ? Omit<T, 'seq'> : never;
@@ -23,6 +24,10 @@ export interface QueueEntry {
   enters: Presence | null;
   /** The visit that a sign-out closes. */
   leaves: string | null;
+  /** What a warden needs of whoever enters. */
+  contact?: { phone?: string; hostUserId?: string };
+  /** The whole of a roll call's fact, which is small. */
+  emergency?: NewEmergencyFact;
   /** Set while the write is parked. */
   refusal: Refusal | null;
 }
@@ -61,7 +66,7 @@ export interface SenderPorts {
   random(): number;
   report(): DeviceReport;
   /** Writes leave the queue only once this has resolved, so that a crash takes nobody off the tablet's list. */
-  keep(presence: Presence[]): Promise<void>;
+  keep(presence: Presence[], delivered: QueueEntry[]): Promise<void>;
   onLink(link: Link): void;
 }
 

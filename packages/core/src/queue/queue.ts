@@ -1,5 +1,6 @@
 import type { Presence } from '../kiosks/index.ts';
 import type { NewFact, QueueEntry, QueueStorage, Refusal } from './ports.ts';
+import { forRollCall } from './roll-call.ts';
 
 /** An upper bound, since Hermes may lack TextEncoder: no UTF-16 unit takes more than three bytes. */
 const utf8Bytes = (text: string) => text.length + 2 * (text.match(/[\u0080-\uffff]/g)?.length ?? 0);
@@ -50,7 +51,17 @@ export function createQueue(storage: QueueStorage, onChange: (entries: readonly 
       const body = JSON.stringify(fact);
       const { id, kind, at } = fact;
       const leaves = fact.kind === 'signOut' ? fact.visitId : null;
-      const entry = { id, kind, at, buildingId, bytes: utf8Bytes(body), enters, leaves, refusal: null };
+      const entry = {
+        id,
+        kind,
+        at,
+        buildingId,
+        bytes: utf8Bytes(body),
+        enters,
+        leaves,
+        refusal: null,
+        ...forRollCall(fact),
+      };
       include([{ ...entry, seq: await storage.append(entry, body) }]);
     },
 

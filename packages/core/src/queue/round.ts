@@ -3,6 +3,7 @@ import { isWaiting, nextBatch } from './batch.ts';
 import type { QueueEntry, SenderPorts } from './ports.ts';
 import type { Queue } from './queue.ts';
 import { FAULT, judgeReply, type Verdict } from './reply.ts';
+import { withItsEnd } from './roll-call.ts';
 
 /** Makes the function that sends one request: the oldest writes, or a heartbeat when there are none. */
 export function createRound(queue: Queue, ports: SenderPorts): () => Promise<Verdict> {
@@ -27,8 +28,9 @@ export function createRound(queue: Queue, ports: SenderPorts): () => Promise<Ver
   async function settle(sent: QueueEntry[], { results }: SyncResponse): Promise<boolean> {
     const byId = new Map(results.map((result) => [result.id, result]));
     const presence = results.flatMap((result) => (result.status === 'applied' ? result.presence : []));
-    if (presence.length > 0) await ports.keep(presence);
-    await queue.remove(sent.filter(({ id }) => byId.get(id)?.status === 'applied'));
+    const delivered = sent.filter(({ id }) => byId.get(id)?.status === 'applied');
+    if (delivered.length > 0) await ports.keep(presence, delivered);
+    await queue.remove(delivered);
     for (const entry of sent) {
       const result = byId.get(entry.id);
       if (result?.status === 'refused')
@@ -40,7 +42,7 @@ export function createRound(queue: Queue, ports: SenderPorts): () => Promise<Ver
   return async () => {
     const batch = await queue.read(nextBatch(waiting(await queue.scan()), limit));
     const sent = batch.map(({ entry }) => entry);
-    const verdict = await ask(batch.map(({ fact }) => fact));
+    const verdict = await ask(batch.map(({ fact }) => withItsEnd(fact, queue.entries())));
     if (verdict.kind === 'answered') {
       limit = Math.min(MAX_FACTS_PER_SYNC, limit * 2);
       return (await settle(sent, verdict.response)) ? verdict : FAULT;

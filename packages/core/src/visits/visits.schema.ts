@@ -66,6 +66,8 @@ export const visit = z.object({
   screening: z.enum(['vip', 'blocked', 'answer']).nullable(),
   flags: z.array(visitFlag),
   needsReview: z.boolean(),
+  /** Where they stand in the building's running emergency. */
+  safetyStatus: z.enum(['none', 'missing', 'safe']),
   /** Set where this sign-in is part of another visit. Lists leave such ones out. */
   aliasOf: id.nullable(),
 });

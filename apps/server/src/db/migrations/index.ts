@@ -4,6 +4,7 @@ import * as visits from './002-visits.ts';
 import * as invitations from './004-invitations.ts';
 import * as messaging from './005-messaging.ts';
 import * as directory from './006-directory.ts';
+import * as emergencies from './007-emergencies.ts';
 import * as offline from './008-offline.ts';
 
 export const migrations: Record<string, Migration> = {
@@ -13,4 +14,5 @@ export const migrations: Record<string, Migration> = {
   '005-messaging': messaging,
   '006-directory': directory,
   '008-offline': offline,
+  '007-emergencies': emergencies,
 };

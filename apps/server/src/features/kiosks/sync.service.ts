@@ -13,6 +13,7 @@ import type { Caller, KioskCaller, StaffCaller } from '../access/index.ts';
 import { endGroup } from '../alerts/index.ts';
 import { type Configuration, configurationOf, entryPoints } from '../configuration/index.ts';
 import { recordRefusal } from '../diagnostics/index.ts';
+import { applyKioskFact } from '../emergency/index.ts';
 import { prepareSignIn, recordSignOut, type StoredVisit } from '../visits/index.ts';
 import { toPresence } from './cache.service.ts';
 import { updateKiosk } from './kiosks.repository.ts';
@@ -59,6 +60,8 @@ async function prepare(
     }
     case 'groupEnd':
       return () => ctx.db.write((tx) => endGroup(ctx, tx, accountId, fact.groupId)).then(() => []);
+    default:
+      return () => applyKioskFact(ctx, config, kiosk, fact, time.at).then(() => []);
   }
 }
 

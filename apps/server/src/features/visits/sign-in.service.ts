@@ -90,6 +90,7 @@ function blankVisit({ ctx, config }: VisitWrite, signIn: SignIn, attachments: At
     outAt: null,
     signedOutBy: null,
     closesAt: null,
+    safetyStatus: 'none',
   };
 }
 

@@ -4,7 +4,7 @@ import { notFound } from '../../http/errors.ts';
 import type { Job } from '../../jobs/scheduler.ts';
 import { configurationOf } from '../configuration/index.ts';
 import { insertEvent } from './events.repository.ts';
-import { saveVisits, type VisitWrite } from './stays.service.ts';
+import { listPauses, saveVisits, type VisitWrite } from './stays.service.ts';
 import type { StoredVisit } from './visits.model.ts';
 import { findVisit, listOverdue } from './visits.repository.ts';
 
@@ -43,7 +43,8 @@ export async function recordSignOut(write: VisitWrite, signOut: SignOut): Promis
 const BATCH = 200;
 
 async function closeOverdue(ctx: Context): Promise<boolean> {
-  const overdue = await listOverdue(ctx.db.read, ctx.now(), BATCH);
+  const paused = (await listPauses(ctx, ctx.db.read)).map(({ buildingId }) => buildingId);
+  const overdue = await listOverdue(ctx.db.read, ctx.now(), BATCH, paused);
   await Promise.all(
     overdue.map(async ({ accountId, id }) => {
       const config = await configurationOf(ctx, { accountId });

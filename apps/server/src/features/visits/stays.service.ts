@@ -8,6 +8,7 @@ import {
 } from '@visitor-sign/core/visits';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/database.ts';
+import type { Sql } from '../../db/tables.ts';
 import type { Configuration } from '../configuration/index.ts';
 import { listSignOuts } from './events.repository.ts';
 import { type StoredVisit, withFlag } from './visits.model.ts';
@@ -34,6 +35,8 @@ declare module '../../context.ts' {
   interface Feature {
     /** Called inside the write that changes a visit, so that whatever follows from it commits with it. */
     onVisit?(write: VisitWrite, change: VisitChange): Promise<void>;
+    /** The buildings in which nobody is signed out automatically for now. */
+    autoSignOutPauses?(sql: Sql): Promise<{ buildingId: string; since: number }[]>;
   }
 }
 
@@ -65,6 +68,12 @@ function applyStay({ signInIds, dueOutAt, out }: Stay, members: StoredVisit[]): 
   });
 }
 
+export async function listPauses(ctx: Context, sql: Sql) {
+  const pauses = [];
+  for (const feature of ctx.features) pauses.push(...((await feature.autoSignOutPauses?.(sql)) ?? []));
+  return pauses;
+}
+
 async function settle(
   { ctx, tx }: VisitWrite,
   drafts: [Draft, ...Draft[]],
@@ -89,7 +98,10 @@ async function settle(
   const earliest = signIns.reduce((least, { at }) => Math.min(least, at), options.since);
   const signOuts = options.alone ? [] : await listSignOuts(tx.sql, subjectId, buildingId, earliest);
 
-  const settled = settleStays(signIns, signOuts, ctx.now()).flatMap((stay) => {
+  const anyDue = signIns.some(({ dueOutAt }) => dueOutAt !== null && dueOutAt <= ctx.now());
+  const pause = anyDue && (await listPauses(ctx, tx.sql)).find((one) => one.buildingId === buildingId);
+
+  const settled = settleStays(signIns, signOuts, pause ? pause.since : ctx.now()).flatMap((stay) => {
     const members = applyStay(
       stay,
       stay.signInIds.flatMap((id) => byId.get(id)?.after ?? []),

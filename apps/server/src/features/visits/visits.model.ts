@@ -49,6 +49,7 @@ export interface StoredVisit {
   watchEntryIds: string[];
   flags: VisitFlag[];
   needsReview: boolean;
+  safetyStatus: Visit['safetyStatus'];
   createdAt: number;
   /** The building's day on which it began. */
   day: string;
@@ -110,6 +111,7 @@ export function toVisit(config: Configuration, visit: StoredVisit): Visit {
     screening: visit.screening,
     flags: visit.flags,
     needsReview: visit.needsReview,
+    safetyStatus: visit.safetyStatus,
     aliasOf: visit.aliasOf,
   };
 }

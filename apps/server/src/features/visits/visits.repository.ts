@@ -101,8 +101,9 @@ export function listGroup(sql: Sql, accountId: string, groupId: string): Promise
   );
 }
 
-export function listOverdue(sql: Sql, now: number, limit: number): Promise<StoredVisit[]> {
-  return all(visits(sql).where('closesAt', '<=', now).orderBy('closesAt').limit(limit));
+export function listOverdue(sql: Sql, now: number, limit: number, notIn: string[]): Promise<StoredVisit[]> {
+  const due = visits(sql).where('closesAt', '<=', now).orderBy('closesAt').limit(limit);
+  return all(notIn.length > 0 ? due.where('buildingId', 'not in', notIn) : due);
 }
 
 export interface VisitScope {
