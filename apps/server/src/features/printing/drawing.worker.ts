@@ -1,0 +1,38 @@
+import { parentPort } from 'node:worker_threads';
+import { createRenderer, type Label } from '@visitor-sign/core/badges';
+import { type Printer, paperOf } from '@visitor-sign/core/printers';
+import { encodeJob } from '@visitor-sign/core/printing';
+import { canvasKitEngine } from '../../adapters/canvaskit.ts';
+
+export interface Order {
+  id: number;
+  label: Label;
+  printer: Pick<Printer, 'model' | 'roll'>;
+  /** The printer's bytes, or one grey byte for each dot. */
+  as: 'job' | 'greys';
+}
+
+export interface Drawn {
+  width: number;
+  height: number;
+  bytes: Uint8Array;
+}
+
+export type Delivery = { id: number } & ({ drawn: Drawn } | { error: unknown });
+
+const render = createRenderer(await canvasKitEngine());
+
+async function draw({ label, printer, as }: Order): Promise<Drawn> {
+  const bitmap = await render(label, paperOf(printer));
+  const bytes = as === 'job' ? encodeJob(bitmap, printer) : bitmap.dots.map((dot) => (dot ? 0 : 255));
+  return { width: bitmap.width, height: bitmap.height, bytes };
+}
+
+const deliver = (delivery: Delivery) => parentPort?.postMessage(delivery);
+
+parentPort?.on('message', (order: Order) =>
+  draw(order).then(
+    (drawn) => deliver({ id: order.id, drawn }),
+    (error) => deliver({ id: order.id, error }),
+  ),
+);
