@@ -54,7 +54,7 @@ export function identified(
   const typed = readContact(form.type, contact, setup.country);
   if (earlier && person[earlier.kind] === base.contact.trim()) person[earlier.kind] = null;
   if (typed) person[typed.kind] = contact.trim();
-  if (match) person.name = match.name;
+  if (match) Object.assign(person, { name: match.name }, match.contacts);
   const draft = { ...base.draft, person };
   return { ...base, contact, match, draft: match ? withPrefill(form, draft, match) : draft };
 }

@@ -77,6 +77,8 @@ export const returningMatch = z.object({
   token: z.string(),
   name: z.string(),
   company: z.string().nullable(),
+  /** Only for someone who has shown their own pass. */
+  contacts: personDetails.pick({ email: true, phone: true }).optional(),
   /** Stand-ins for the contact details that were not typed. */
   maskedEmail: z.string().nullable(),
   maskedPhone: z.string().nullable(),

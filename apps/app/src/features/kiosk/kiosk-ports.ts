@@ -13,6 +13,7 @@ import {
 } from '@/features/device';
 import type { SignInPorts } from '@/features/sign-in';
 import { ActivityContext } from './idle-guard';
+import { PassProof } from './pass-proof';
 import type { SceneProps } from './scenes';
 
 /** How the sign-in steps reach the tablet's cache and queue. */
@@ -23,6 +24,7 @@ export function useKioskPorts({ config, onDone, onHome }: SceneProps): SignInPor
       if (useDevice.getState().offline) return [];
       return (await deviceApi.post<{ items: ReturningMatch[] }>('/device/returning', query)).items;
     },
+    Proof: config.building.phoneSignIn ? PassProof : undefined,
     findOpenVisit: (person) => openVisitOf(config, insideNow(), person)?.visitId ?? null,
     isBlocked: (person) => isBlocked(config.hashKey, useDevice.getState().blocked, person),
     signOut: (visitId) => recordSignOut(config, visitId),

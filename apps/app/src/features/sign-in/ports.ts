@@ -1,7 +1,12 @@
 import type { FlowContext, FlowState, Host, Outcome, SignInResult } from '@visitor-sign/core/flow';
 import type { Arrival, ReturningMatch, ReturningQuery } from '@visitor-sign/core/visits';
+import type { ComponentType } from 'react';
 
-export type HostSearch = (query: string, limit: number) => Host[] | Promise<Host[]>;
+export interface HostSearch {
+  (query: string, limit: number): Host[] | Promise<Host[]>;
+  /** For a search that needs more letters than usual before finding nobody means anything. */
+  isEnough?(query: string): boolean;
+}
 
 /** All that the sign-in screens know of the kiosk, phone page or desk that shows them. */
 export interface SignInPorts extends Pick<FlowContext, 'findOpenVisit' | 'isBlocked'> {
@@ -12,6 +17,8 @@ export interface SignInPorts extends Pick<FlowContext, 'findOpenVisit' | 'isBloc
   cancel(): void;
   /** Without it there is no returning check. The contact is normalised. */
   findReturning?: (query: ReturningQuery) => Promise<ReturningMatch[]>;
+  /** Another way through the returning check, for a visitor who can prove who they are. */
+  Proof?: ComponentType<{ onMatch: (match: ReturningMatch) => void }>;
   signOut?: (visitId: string) => Promise<unknown>;
   /** A group stopped before the person who was to be its last. */
   endGroup?: (groupId: string) => void;

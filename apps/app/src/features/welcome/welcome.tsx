@@ -18,6 +18,7 @@ const NARROW = 700;
 const LOW = 500;
 const ROOMY = 800;
 const TALL = 900;
+const CODE_ROW = 240;
 
 /** The kiosk's first screen. It holds no state of the kiosk, so the console shows it as a preview too. */
 export function Welcome(props: WelcomeProps) {
@@ -31,9 +32,10 @@ export function Welcome(props: WelcomeProps) {
   const [measured, setMeasured] = useState<{ width: number; height: number }>();
   const { width, height } = measured ?? windowSize;
   const compact = width < NARROW || height < LOW;
-  const tall = height >= TALL;
-  const crowded = height < ROOMY && (props.types.length > 2 || Boolean(props.expressButtons?.length));
   const beside = Boolean(props.phoneCode) && width >= TALL && width > height;
+  const room = props.phoneCode && !beside ? height - CODE_ROW : height;
+  const tall = room >= TALL;
+  const crowded = room < ROOMY && (props.types.length > 2 || Boolean(props.expressButtons?.length));
   const header = (
     <Row gap="md" padX="sm">
       <Stack grow>

@@ -27,13 +27,16 @@ export function reusableAnswers(person: Person, form: Form): Answers {
   );
 }
 
+/** It has no expiry, since it may wait in an offline tablet's queue. */
+export const returningToken = (ctx: Context, { id }: Person): string =>
+  ctx.tokens.sign('returning', { sub: id });
+
 function toMatch(ctx: Context, person: Person, form: Form, typed: 'email' | 'phone'): ReturningMatch {
   const shown = new Set(form.fields.filter(({ kind }) => isChoice(kind)).map(({ id }) => id));
   const saved = Object.entries(reusableAnswers(person, form));
   const signed = form.agreements.filter(({ id, version }) => person.agreementVersions[id] === version);
   return {
-    // It has no expiry, since it may wait in an offline tablet's queue.
-    token: ctx.tokens.sign('returning', { sub: person.id }),
+    token: returningToken(ctx, person),
     name: person.name,
     company: person.company,
     maskedEmail: typed !== 'email' && person.email ? maskEmail(person.email) : null,

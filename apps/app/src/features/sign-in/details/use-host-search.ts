@@ -21,7 +21,7 @@ export function useHostSearch(search: HostSearch) {
       if (latest.current === query) setFound({ status, hosts });
     };
     const show = (hosts: Host[]) => {
-      if (ENOUGH.test(folded)) return settle('done', hosts);
+      if (search.isEnough?.(query) ?? ENOUGH.test(folded)) return settle('done', hosts);
       return settle(
         'idle',
         hosts.filter(({ name }) => sameName(name, query)),

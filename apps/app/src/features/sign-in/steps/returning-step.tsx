@@ -121,6 +121,9 @@ export function ReturningStep({ flow, form: { type } }: { flow: Flow; form: Form
         }}
         onSubmit={next}
       />
+      {ports.Proof && !asking && (
+        <ports.Proof onMatch={(match) => send({ kind: 'identify', contact: '', match })} />
+      )}
       {asking && (
         <Matches matches={matches} onAnswer={(match) => send({ kind: 'identify', contact: typed, match })} />
       )}
