@@ -46,7 +46,7 @@ export function editDirectory(
 ): Promise<Directory> {
   return ctx.db.write(async (tx) => {
     await edit(tx.sql);
-    tx.afterCommit(() => ctx.bus.changed(accountId, 'directory'));
+    tx.afterCommit(() => ctx.bus.changed(accountId, 'integrations'));
     return describeDirectory(tx.sql, accountId);
   });
 }

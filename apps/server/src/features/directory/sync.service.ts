@@ -84,7 +84,7 @@ export async function synchronise(
   const config = await configurationOf(ctx, { accountId });
   const country = config.all(buildings).find((building) => building.country)?.country ?? null;
 
-  const outcome = await changeInBulk(ctx, accountId, 'staff', async (saver) => {
+  const outcome = await changeInBulk(ctx, { accountId, list: 'staff', dryRun }, async (saver) => {
     const people = new Map<string, DirectoryPerson>();
     const failure = await readPeople(ctx, row, (entries) => {
       for (const entry of entries) people.set(entry.key, readEntry(entry, country));
@@ -97,7 +97,7 @@ export async function synchronise(
       await listProfiles(ctx.db.read, accountId),
       removals,
     );
-    if (!dryRun) save(ctx, accountId, saver, plan);
+    save(ctx, accountId, saver, plan);
     return { failure, changes: changesOf(config, plan, people.size) };
   });
 

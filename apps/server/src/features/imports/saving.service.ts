@@ -29,10 +29,10 @@ export const isBusy = (ctx: Context, accountId: string, list: List) =>
  */
 export async function changeInBulk<Result>(
   ctx: Context,
-  accountId: string,
-  list: List,
+  { accountId, list, dryRun }: { accountId: string; list: List; dryRun: boolean },
   plan: (saver: Saver) => Promise<Result>,
 ): Promise<Result> {
+  if (dryRun) return plan({ add() {} });
   if (isBusy(ctx, accountId, list))
     throw conflict('import_running', 'Another import or sync is changing this list. Try again in a moment.');
   const { resource, batchSize } = LISTS[list];

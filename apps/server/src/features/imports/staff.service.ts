@@ -49,17 +49,16 @@ export async function importStaff(
   const places = config.all(buildings).map(({ id, name, country }) => ({ id, name, country }));
   const file = await readUploaded(call, { list: 'staff', sheet, roles, buildings: places });
 
-  return changeInBulk(ctx, accountId, 'staff', async (saver) => {
+  return changeInBulk(ctx, { accountId, list: 'staff', dryRun }, async (saver) => {
     const plan = planStaff(file, await listProfiles(ctx.db.read, accountId), roles);
-    if (!dryRun) {
-      saveUpdates(ctx, accountId, saver, plan.updates);
-      saver.add(plan.adds, (tx, batch) =>
-        insertUsers(
-          tx.sql,
-          batch.map((profile) => newUserRow(accountId, profile, ctx.now())),
-        ),
-      );
-    }
+
+    saveUpdates(ctx, accountId, saver, plan.updates);
+    saver.add(plan.adds, (tx, batch) =>
+      insertUsers(
+        tx.sql,
+        batch.map((profile) => newUserRow(accountId, profile, ctx.now())),
+      ),
+    );
     return { dryRun, source: file.source, ...reportOf(plan, showProfile(config)) };
   });
 }

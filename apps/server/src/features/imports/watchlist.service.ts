@@ -45,13 +45,12 @@ export async function importWatchlist(
   const { hashKey } = (await configurationOf(ctx, caller)).account;
   const file = await readUploaded(call, { list: 'watchlist', sheet });
 
-  return changeInBulk(ctx, accountId, 'watchlist', async (saver) => {
+  return changeInBulk(ctx, { accountId, list: 'watchlist', dryRun }, async (saver) => {
     const plan = planWatchlist(file, await listEntries(ctx.db.read, accountId), kind);
     const fresh = { accountId, notifyUserIds: [], createdAt: toIso(ctx.now()) };
-    if (!dryRun)
-      saver.add([...plan.updates.map(({ after }) => after), ...plan.adds], async (tx, batch) => {
-        for (const entry of batch) await saveWatchEntry(tx.sql, { id: newId(), ...fresh, ...entry }, hashKey);
-      });
+    saver.add([...plan.updates.map(({ after }) => after), ...plan.adds], async (tx, batch) => {
+      for (const entry of batch) await saveWatchEntry(tx.sql, { id: newId(), ...fresh, ...entry }, hashKey);
+    });
     return { dryRun, source: file.source, ...reportOf(plan, show) };
   });
 }

@@ -1,0 +1,1 @@
+export { directorySection } from './section';
