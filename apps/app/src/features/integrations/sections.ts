@@ -1,3 +1,4 @@
+import { directorySection } from '@/features/directory';
 import { apiKeysSection } from './api-keys';
 import { slackSection, teamsSection } from './chat';
 import { emailSection } from './email';
@@ -12,6 +13,7 @@ export const sections: IntegrationSection[] = [
   slackSection,
   teamsSection,
   rulesSection,
+  directorySection,
   webhooksSection,
   apiKeysSection,
 ];

@@ -1,4 +1,5 @@
 import { ListAndEditor, ListPage } from '@/features/editor';
+import { ImportStaff } from '@/features/imports';
 import { useStrings } from '@/i18n';
 import { strings } from './strings';
 import { UserEditor } from './user-editor';
@@ -6,7 +7,7 @@ import { UserEditor } from './user-editor';
 export function UsersScreen() {
   const t = useStrings(strings);
   return (
-    <ListPage title={t('title')} subtitle={t('subtitle')} least="owner">
+    <ListPage title={t('title')} subtitle={t('subtitle')} least="owner" actions={<ImportStaff />}>
       <ListAndEditor
         resource="users"
         paged

@@ -1,4 +1,5 @@
 import { ListAndEditor, ListPage } from '@/features/editor';
+import { ImportWatchlist } from '@/features/imports';
 import { useStrings } from '@/i18n';
 import { strings } from './strings';
 import { WatchEntryEditor } from './watch-entry-editor';
@@ -6,7 +7,7 @@ import { WatchEntryEditor } from './watch-entry-editor';
 export function WatchlistScreen() {
   const t = useStrings(strings);
   return (
-    <ListPage title={t('title')} subtitle={t('subtitle')}>
+    <ListPage title={t('title')} subtitle={t('subtitle')} actions={<ImportWatchlist />}>
       <ListAndEditor
         resource="watch-entries"
         paged

@@ -1,6 +1,13 @@
-import type { BatchResult, Invitation, InvitingPlace } from '@visitor-sign/core/invitations';
+import {
+  type BatchResult,
+  type Invitation,
+  type Invitee,
+  type InvitingPlace,
+  writeInvitees,
+} from '@visitor-sign/core/invitations';
 import { Controller } from 'react-hook-form';
 import { errorMessage, Loaded, useAccountQuery } from '@/features/console';
+import { InviteesFromFile } from '@/features/imports';
 import { useSession } from '@/features/session';
 import { HostPicker } from '@/features/sign-in';
 import { FormDialog, useHostSearch } from '@/features/visits';
@@ -69,6 +76,12 @@ function InviteForm({
     setValue('visitorTypeId', places.find(({ id }) => id === buildingId)?.types[0]?.id ?? null);
   }
 
+  function addFromFile(invitees: Invitee[], day: string | null) {
+    const list = `${values.people.list}\n${writeInvitees(invitees)}`.trim();
+    setValue('people', { ...values.people, list }, { shouldDirty: true });
+    if (day) setValue('days', { validFrom: day, validTo: day });
+  }
+
   if (send.data?.skipped.length) return <Skipped skipped={send.data.skipped} onClose={onClose} />;
   const label = changing ? t('save') : t('send', { count: Math.max(1, read.invitees.length) });
   return (
@@ -90,6 +103,7 @@ function InviteForm({
               <PeopleInput value={field.value} onChange={field.onChange} {...{ read, changing }} />
             )}
           />
+          {values.people.mode === 'list' && <InviteesFromFile onPick={addFromFile} />}
           {can('reception') && (
             <Controller
               control={control}
