@@ -12,11 +12,11 @@ const PASTES = {
   'bare addresses': ['ana@x.com ben@x.com,\r\nCy@X.com;', ['ana@x.com', 'ben@x.com', 'cy@x.com']],
   "a mail program's To line": [
     'To: Ana Costa <ana@x.com>, "Okafor, Ben" <ben@x.com>, cy@x.com',
-    ['ana@x.com|Ana Costa', 'ben@x.com|Okafor, Ben', 'cy@x.com'],
+    ['ana@x.com|Ana Costa', 'ben@x.com|Ben Okafor', 'cy@x.com'],
   ],
   'surnames first, with semicolons and no quotes': [
     "Costa, Ana <ana@x.com>; O'Neil, Ben <o'neil@x.com>",
-    ['ana@x.com|Costa, Ana', "o'neil@x.com|O'Neil, Ben"],
+    ['ana@x.com|Ana Costa', "o'neil@x.com|Ben O'Neil"],
   ],
   'a spreadsheet with its headings': [
     'Name\tE-mail\tCompany\nAna Costa\tana@x.com\tTagus Marine\n李明\tli@x.com\tAcme',
@@ -80,7 +80,7 @@ test('every address and name is found, however the list is laid out', () => {
 });
 
 test('a written list reads back the same', () => {
-  const awkward = fc.stringMatching(/^[A-Z][a-z,;<>"]{0,5} [A-Z][a-z]{1,4}$/);
+  const awkward = fc.stringMatching(/^[A-Z][a-z,;<>"]{0,5}[a-z] [A-Z][a-z]{1,4}$/);
   fc.assert(
     fc.property(peopleWith(awkward), (invitees) =>
       assert.deepEqual(readInvitees(writeInvitees(invitees)), { invitees, problems: [] }),

@@ -50,7 +50,11 @@ interface Found {
 }
 
 const nameFrom = (cells: string[], separator: string) =>
-  cells.join(separator).replace(/^[\s'–:-]+|[\s'–:-]+$/g, '');
+  cells
+    .join(separator)
+    .replace(/^[\s'–:-]+|[\s'–:-]+$/g, '')
+    // A directory's "Costa, Ana" would be greeted as "Costa,".
+    .replace(/^([^\s,]+), ([^,]+)$/, '$2 $1');
 
 /** A spreadsheet's row: the name in one cell or two, then the company, and the address anywhere. */
 function fromRow(address: string, before: string[], after: string[]): Found {
@@ -109,7 +113,7 @@ export function readInvitees(pasted: string): { invitees: Invitee[]; problems: L
 
 const quoted = (text: string) => (/[,;<>"@]/.test(text) ? `"${text.replaceAll('"', '""')}"` : text);
 
-/** A list that `readInvitees` reads back the same. */
+/** A list that `readInvitees` reads back the same, but for a name that is written surname first. */
 export function writeInvitees(invitees: readonly Invitee[]): string {
   return invitees
     .map(({ email, name, company }) =>

@@ -8,9 +8,11 @@ export const isAskedAtDoor = (field: Field): boolean => !isRemembered(field) || 
 
 /** The part of a form that can be filled in beforehand. The invitation gives the host and the address. */
 export function formAhead(form: Form): Form {
+  // Someone with no camera can still do the rest, and have their photo taken at the door.
+  const photo = form.type.photo === 'off' ? 'off' : 'optional';
   return {
     ...form,
-    type: { ...form.type, host: 'off', email: 'off', vaccCheck: false },
+    type: { ...form.type, host: 'off', email: 'off', vaccCheck: false, photo },
     fields: form.fields.filter((field) => !isAskedAtDoor(field)),
   };
 }

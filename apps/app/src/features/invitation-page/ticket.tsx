@@ -25,7 +25,7 @@ export function Ticket({ page, open, onFillIn }: TicketProps) {
     <Message title={t(done ? 'ready' : 'invited')} footer={footer}>
       <Stack gap="xs">
         <Text variant="strong" align="center">
-          {page.time ? `${days} · ${page.time}` : days}
+          {page.time ? `${days}, ${page.time}` : days}
         </Text>
         <Text align="center">{t('visiting', { host: page.hostName })}</Text>
         {page.note ? (

@@ -1,8 +1,6 @@
 import { type Form, storableAnswers } from '@visitor-sign/core/forms';
 import {
-  asksDetails,
   formAhead,
-  formLeft,
   type InvitationPage,
   isAnythingLeft,
   type RegistrationInput,
@@ -70,7 +68,7 @@ async function openPart(ctx: Context, { invitation, config }: Invited): Promise<
     },
     answers: registration?.answers ?? {},
     registration: registration ? (outdated ? 'outdated' : 'done') : 'none',
-    asksAtDoor: form ? asksDetails(formLeft(form, prepared), prepared) || form.type.vaccCheck : false,
+    asksAtDoor: form ? isAnythingLeft(form, prepared) || form.type.vaccCheck : false,
   };
 }
 

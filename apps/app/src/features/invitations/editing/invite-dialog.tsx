@@ -13,7 +13,7 @@ import { HostPicker } from '@/features/sign-in';
 import { FormDialog, useHostSearch } from '@/features/visits';
 import { languageNames, languages, useStrings } from '@/i18n';
 import { toast } from '@/platform/toast';
-import { Button, Dialog, Select, Stack, Text } from '@/ui';
+import { Button, Dialog, Select, Stack, Text, useTheme } from '@/ui';
 import { FormSelect, FormTextField } from '@/ui/form';
 import { DayPicker } from './day-picker';
 import { Pair } from './pair';
@@ -60,6 +60,7 @@ function InviteForm({
   onClose,
 }: InviteDialogProps & { places: InvitingPlace[]; first: InvitingPlace }) {
   const t = useStrings(strings);
+  const { compact } = useTheme();
   const { me, can } = useSession();
   const start = startingValues(first, { id: me.user.id, name: me.user.name }, from, changing);
   const { form, values, read, timeError, missing, send } = useInviteForm(start, changing ? from : undefined);
@@ -83,6 +84,10 @@ function InviteForm({
   }
 
   if (send.data?.skipped.length) return <Skipped skipped={send.data.skipped} onClose={onClose} />;
+  // In one column the days, which everyone picks, come before it.
+  const note = (
+    <FormTextField control={control} name="note" label={t('note')} optional multiline maxLength={500} />
+  );
   const label = changing ? t('save') : t('send', { count: Math.max(1, read.invitees.length) });
   return (
     <FormDialog
@@ -139,7 +144,7 @@ function InviteForm({
               )}
             </Pair>
           )}
-          <FormTextField control={control} name="note" label={t('note')} optional multiline maxLength={500} />
+          {!compact && note}
         </Stack>
         <Stack gap="lg">
           <Controller
@@ -168,6 +173,7 @@ function InviteForm({
           </Pair>
         </Stack>
       </Pair>
+      {compact && note}
     </FormDialog>
   );
 }
