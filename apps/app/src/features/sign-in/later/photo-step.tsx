@@ -49,7 +49,11 @@ export function PhotoStep({ flow, required }: { flow: Flow; required: boolean })
     broken && required ? (
       <Buttons main={{ label: t('goToStaff'), onPress: () => flow.send({ kind: 'cancel' }) }} />
     ) : (
-      <StepFooter flow={flow} wait={counting} label={photo || required ? undefined : t('skipPhoto')} />
+      <StepFooter
+        flow={flow}
+        wait={counting}
+        label={photo || required || flow.state.setup.invited?.ahead ? undefined : t('skipPhoto')}
+      />
     );
   if (broken)
     return (
