@@ -18,6 +18,7 @@ import { kiosksFeature } from './kiosks/index.ts';
 import { notificationsFeature } from './notifications/index.ts';
 import { peopleFeature } from './people/index.ts';
 import { phoneFeature } from './phone/index.ts';
+import { printingFeature } from './printing/index.ts';
 import { usersFeature } from './users/index.ts';
 import { visitorTypesFeature } from './visitor-types/index.ts';
 import { visitsFeature } from './visits/index.ts';
@@ -39,6 +40,7 @@ export const features: readonly Feature[] = [
   kiosksFeature,
   phoneFeature,
   invitationsFeature,
+  printingFeature,
   notificationsFeature,
   integrationsFeature,
   alertsFeature,

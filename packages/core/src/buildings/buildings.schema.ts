@@ -9,6 +9,7 @@ import {
   timeOfDay,
 } from '../common/index.ts';
 import { phoneCountries } from '../contacts/index.ts';
+import { printerSettings } from '../printers/index.ts';
 import { offsets, timeZone } from '../time/index.ts';
 
 const country = z
@@ -57,7 +58,7 @@ export type Building = z.output<typeof building>;
 export const entryPointInput = z.object({
   buildingId: id,
   name: requiredText(100),
-  printerHost: optionalText(260),
+  ...printerSettings.shape,
 });
 
 export const entryPoint = entryPointInput.extend(recordMeta);

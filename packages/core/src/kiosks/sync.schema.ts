@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { id } from '../common/index.ts';
 import { emergencyFact } from '../emergency/index.ts';
+import { printReport } from '../printing/index.ts';
 import { arrival } from '../visits/index.ts';
 import { presence } from './cache.schema.ts';
 import { deviceReport } from './kiosks.schema.ts';
@@ -25,6 +26,7 @@ export const fact = z.discriminatedUnion('kind', [
   /** A group stopped before the person who was to be its last. */
   envelope.extend({ kind: z.literal('groupEnd'), groupId: id }),
   ...emergencyFact.options,
+  envelope.extend({ kind: z.literal('print'), report: printReport }),
 ]);
 export type Fact = z.output<typeof fact>;
 export type FactInput = z.input<typeof fact>;

@@ -9,6 +9,7 @@ import {
   timeOfDay,
   translationsOf,
 } from '../common/index.ts';
+import { labelSettings } from '../printers/index.ts';
 
 export const askMode = z.enum(['off', 'optional', 'required']);
 export type AskMode = z.output<typeof askMode>;
@@ -34,6 +35,7 @@ export const visitorTypeInput = z.object({
   signature: z.boolean().default(false),
   badge: z.boolean().default(false),
   gateSlip: z.enum(['none', 'signIn', 'signOut', 'both']).default('none'),
+  ...labelSettings.shape,
   vaccCheck: z.boolean().default(false),
   vaccToleranceDays: z.int().min(1).max(36_500).default(180),
   followUpTemplate: optionalText(10_000),

@@ -6,6 +6,7 @@ import * as messaging from './005-messaging.ts';
 import * as directory from './006-directory.ts';
 import * as emergencies from './007-emergencies.ts';
 import * as offline from './008-offline.ts';
+import * as printing from './009-printing.ts';
 
 export const migrations: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -15,4 +16,5 @@ export const migrations: Record<string, Migration> = {
   '006-directory': directory,
   '008-offline': offline,
   '007-emergencies': emergencies,
+  '009-printing': printing,
 };

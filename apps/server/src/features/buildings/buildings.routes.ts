@@ -7,6 +7,7 @@ import {
   visitorTypes,
 } from '../configuration/index.ts';
 import { listKiosks } from '../kiosks/index.ts';
+import { checkPrinters, warmUp } from '../printing/index.ts';
 import { archiveVisitorTypes } from '../visitor-types/index.ts';
 import { listOnSite } from '../visits/index.ts';
 
@@ -32,8 +33,10 @@ export const buildingRoutes = resourceRoutes({
 export const entryPointRoutes = resourceRoutes({
   kind: entryPoints,
   buildingOf: (entryPoint) => entryPoint.buildingId,
-  async afterSave({ config }, { buildingId }) {
-    config.referenced(buildings, buildingId, 'buildingId');
+  async afterSave({ ctx, config }, entryPoint) {
+    config.referenced(buildings, entryPoint.buildingId, 'buildingId');
+    checkPrinters(ctx, entryPoint);
+    warmUp(ctx, config, entryPoint.id);
   },
   async beforeArchive({ tx }, { id, accountId }) {
     const kiosks = await listKiosks(tx.sql, accountId);

@@ -14,6 +14,7 @@ import { endGroup } from '../alerts/index.ts';
 import { type Configuration, configurationOf, entryPoints } from '../configuration/index.ts';
 import { recordRefusal } from '../diagnostics/index.ts';
 import { applyKioskFact } from '../emergency/index.ts';
+import { recordPrintReport } from '../printing/index.ts';
 import { prepareSignIn, recordSignOut, type StoredVisit } from '../visits/index.ts';
 import { toPresence } from './cache.service.ts';
 import { updateKiosk } from './kiosks.repository.ts';
@@ -56,8 +57,11 @@ async function prepare(
         source: 'kiosk',
         byName: kiosk.name,
       } as const;
-      return () => ctx.db.write((tx) => recordSignOut({ ctx, tx, config }, signOut));
+      return () =>
+        ctx.db.write((tx) => recordSignOut({ ctx, tx, config, entryPointId: kiosk.entryPointId }, signOut));
     }
+    case 'print':
+      return () => recordPrintReport(ctx, kiosk, fact.report).then(() => []);
     case 'groupEnd':
       return () => ctx.db.write((tx) => endGroup(ctx, tx, accountId, fact.groupId)).then(() => []);
     default:

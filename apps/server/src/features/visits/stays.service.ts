@@ -19,6 +19,8 @@ export interface VisitWrite {
   ctx: Context;
   tx: Transaction;
   config: Configuration;
+  /** The door at which it happens, where that may not be the visit's own. */
+  entryPointId?: string;
 }
 
 export interface VisitChange {

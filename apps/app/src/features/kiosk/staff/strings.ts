@@ -31,6 +31,7 @@ export const strings = defineEnglish({
   rollCallAdd: 'Person added to a roll call',
   emergencyEnd: 'End of an emergency',
   groupEnd: 'End of a group',
+  print: 'Note of a printed label',
   otherBuilding: 'Made in another building. Pair this tablet there again to send it.',
   retry: 'Send again',
   retryFailed: 'This device’s storage did not answer. Try again.',
