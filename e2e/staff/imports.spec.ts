@@ -60,10 +60,7 @@ test('files fill the watchlist and a list of invitations', async ({ consolePage:
     .getByRole('button', { name: /^Invite/ })
     .first()
     .click();
-  await page
-    .getByRole('radio', { name: 'A list' })
-    .first()
-    .click();
+  await page.getByRole('radio', { name: 'A list' }).first().click();
   await button(page, 'Add from a file').click();
   await upload(page, 'Choose a file', 'guests.csv', Buffer.from(guests));
   await expect(dialog(page, 'Invite from a file')).toContainText('can mean 2031-02-01 or 2031-01-02');

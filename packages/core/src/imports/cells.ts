@@ -13,6 +13,8 @@ export const quote = (text: string) =>
 export function tidyCell(cell: string): string {
   const text = cell
     .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g, '')
+    // These controls come only from reading text in the wrong encoding, so they stand for a lost letter.
+    .replace(/[\x80-\x9f]/g, '\ufffd')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .replace(/^="(.*)"$/, '$1')

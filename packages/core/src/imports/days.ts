@@ -1,7 +1,10 @@
 import { day } from '../common/index.ts';
+import { DAY, toIso } from '../time/index.ts';
 import { quote, type Reading } from './cells.ts';
 
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
+/** A spreadsheet counts days from 1900, and shows the count where a cell has lost its format. */
+const SERIAL_OF_1970 = 25_569;
 const TIME = /[ t,]+\d{1,2}:\d\d.*$/;
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 
@@ -12,6 +15,7 @@ function isoDay(year = '', month = '', date = ''): string[] {
 
 /** Every day that the text can mean. */
 function readingsOf(text: string): string[] {
+  if (/^[4-6]\d{4}$/.test(text)) return [toIso((Number(text) - SERIAL_OF_1970) * DAY).slice(0, 10)];
   const bare = text.toLowerCase().replace(TIME, '').replace(WEEKDAY, '');
   const numbers = bare.match(/\d+/g) ?? [];
   const [first, second, third] = numbers;

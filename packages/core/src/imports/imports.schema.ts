@@ -25,7 +25,18 @@ export type Column = (typeof COLUMNS)[number];
 
 const flag = z.stringbool({ error: 'Must be true or false' }).default(false);
 
-export const fileQuery = z.object({ sheet: text(100).optional() });
+export const ENCODINGS = [
+  'utf-8',
+  'windows-1252',
+  'windows-1250',
+  'windows-1251',
+  'windows-1256',
+  'gb18030',
+] as const;
+
+/** `encoding` is for a text file with no byte-order mark, whose letters are otherwise a guess. */
+export const fileQuery = z.object({ sheet: text(100).optional(), encoding: z.enum(ENCODINGS).optional() });
+export type FileQuery = z.output<typeof fileQuery>;
 
 /** With `roles`, the file's Role column is followed, and so is its Building column for reception and admins. */
 export const staffImportQuery = fileQuery.extend({ dryRun: flag, roles: flag });

@@ -55,7 +55,7 @@ function readStaffRow(person: PersonRow, options: StaffOptions, problems: Proble
   const buildingIds = [...new Set(named.flatMap((building) => building?.id ?? []))];
 
   const roleText = options.roles ? cells.role : '';
-  const role = ROLES.find((known) => known === roleText?.toLowerCase()) ?? null;
+  const role = ROLES.find((known) => known === foldName(roleText ?? '')) ?? null;
   if (roleText && !role)
     return leaveOut(`${quote(roleText)} is not a role. Use employee, reception or admin.`);
 

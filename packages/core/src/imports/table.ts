@@ -32,6 +32,9 @@ const MAX_LENGTHS: [Column, number][] = [
   ['department', 100],
   ['note', 1000],
 ];
+const OTHER_ALPHABET = String.raw`[\p{sc=Cyrillic}\p{sc=Greek}\p{sc=Hebrew}\p{sc=Arabic}\p{sc=Thai}\u2017]`;
+/** A word that changes alphabet, as in "Bjцrn", or a letter that is lost. */
+const GARBLED = new RegExp(`[a-zA-Z]${OTHER_ALPHABET}|${OTHER_ALPHABET}[a-z]|\ufffd`, 'u');
 const FOOTER = /^(#|((grand|sub) ?)?totals?\b|summe\b|gesamt\b|end of\b)/i;
 
 export function problemOf(
@@ -71,9 +74,15 @@ function readRow(values: string[], row: number, width: number, { positions }: He
       'Has more cells than there are headings. Put quotes around a value that holds the separator.',
     );
   if (email.problem) return problemOf(person, email.problem);
-  if (!person.name && !person.email) return problemOf(person, 'Has neither a name nor an e-mail address.');
-  if (`${person.name}${person.email}`.includes('\ufffd'))
-    return problemOf(person, 'Has letters that could not be read. Save the file as “CSV UTF-8” or as XLSX.');
+  const garbled = [person.name, person.email, cells.department, cells.company].find(
+    (text) => text && GARBLED.test(text),
+  );
+  if (garbled)
+    return problemOf(
+      person,
+      `${quote(garbled)} has letters that look misread. Choose the text encoding, or save the file as XLSX.`,
+    );
+  if (!person.email && !/\p{L}/u.test(person.name)) return problemOf(person, 'Has no name.');
   const tooLong = MAX_LENGTHS.find(([column, max]) => (cells[column]?.length ?? 0) > max);
   return tooLong ? problemOf(person, `The ${tooLong[0]} is longer than ${tooLong[1]} characters.`) : person;
 }

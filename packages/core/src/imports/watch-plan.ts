@@ -10,8 +10,7 @@ export const WATCH_COLUMNS = [...IDENTITY_COLUMNS, 'kind', 'note'] as const;
 export type Watched = Pick<WatchEntry, 'name' | 'email' | 'kind' | 'note'>;
 export type WatchRow = Omit<Watched, 'kind'> & { row: number; kind: Watched['kind'] | null };
 
-const BLOCKED = /^(block(ed)?( ?list)?|black ?list(ed)?|ban(ned)?|barred|den(y|ied))$/i;
-const VIP = /^v\.?i\.?p\.?$/i;
+const BLOCKED = /^(block(ed)?(list)?|blacklist(ed)?|ban(ned)?|barred|den(y|ied))$/;
 
 const nameKey = ({ name }: { name: string }) => nameWords(name).sort().join(' ');
 
@@ -22,7 +21,8 @@ export function readWatched(table: Rows<PersonRow>): Rows<WatchRow> {
   for (const person of table.rows) {
     const { row, name, email, cells } = person;
     const text = cells.kind ?? '';
-    const kind = (BLOCKED.test(text) && 'blocked') || (VIP.test(text) && 'vip') || null;
+    const word = nameWords(text).join('');
+    const kind = (BLOCKED.test(word) && 'blocked') || (word === 'vip' && 'vip') || null;
     if (!nameKey(person)) problems.push(problemOf(person, 'Has no name.'));
     else if (text && !kind) problems.push(problemOf(person, `${quote(text)} is neither Blocked nor VIP.`));
     else rows.push({ row, name, email, kind, note: cells.note || null });

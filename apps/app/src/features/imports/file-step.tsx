@@ -1,4 +1,4 @@
-import { IMPORT_LIMITS, type Source } from '@visitor-sign/core/imports';
+import { ENCODINGS, IMPORT_LIMITS, type Source } from '@visitor-sign/core/imports';
 import type { ReactNode } from 'react';
 import { errorMessage } from '@/features/console';
 import { Button, EmptyState, Icon, LoadingState, Notice, Row, Select, Stack, Text } from '@/ui';
@@ -6,6 +6,8 @@ import { figure, t } from './strings';
 import type { FilePreview } from './use-file-preview';
 
 const megabytes = IMPORT_LIMITS.bytes / 2 ** 20;
+const AUTOMATIC = 'automatic';
+const ENCODING_OPTIONS = ([AUTOMATIC, ...ENCODINGS] as const).map((value) => ({ value, label: t(value) }));
 
 interface FileStepProps<Answer extends { source: Source }> {
   reading: FilePreview<Answer>;
@@ -20,7 +22,7 @@ export function FileStep<Answer extends { source: Source }>({
   columns,
   children,
 }: FileStepProps<Answer>) {
-  const { file, tooLarge, preview, pick, setSheet } = reading;
+  const { file, tooLarge, preview, pick, encoding, readWith } = reading;
   if (!file)
     return (
       <EmptyState
@@ -65,7 +67,16 @@ export function FileStep<Answer extends { source: Source }>({
           label={t('sheet')}
           options={source.sheets.map((name) => ({ value: name, label: name }))}
           value={source.sheet}
-          onChange={setSheet}
+          onChange={(sheet) => readWith({ sheet })}
+        />
+      )}
+      {source?.sheet === null && (
+        <Select
+          label={t('encoding')}
+          hint={t('encodingHint')}
+          options={ENCODING_OPTIONS}
+          value={encoding ?? AUTOMATIC}
+          onChange={(value) => readWith({ encoding: value === AUTOMATIC ? undefined : value })}
         />
       )}
       {tooLarge && <Notice tone="danger" title={t('unreadable')} message={t('tooLarge', { megabytes })} />}

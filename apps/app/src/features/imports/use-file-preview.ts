@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { IMPORT_LIMITS, type Source } from '@visitor-sign/core/imports';
+import { type FileQuery, IMPORT_LIMITS, type Source } from '@visitor-sign/core/imports';
 import { useState } from 'react';
 import type { Query } from '@/api';
 import { showError } from '@/features/console';
@@ -7,11 +7,11 @@ import { useSession } from '@/features/session';
 import { type PickedFile, pickFile } from '@/platform/file-picker';
 import { randomId } from '@/platform/ids';
 
-/** A picked file and what the server makes of it, which is asked again when the sheet or `options` change. */
+/** A picked file and what the server makes of it, which is asked again when the way to read it changes. */
 export function useFilePreview<Answer extends { source: Source }>(path: string, options: Query = {}) {
   const { api, accountPath } = useSession();
-  const [{ file, id, sheet }, setPicked] = useState<{ file?: PickedFile; id?: string; sheet?: string }>({});
-  const query = { ...options, sheet };
+  const [{ file, id, ...way }, setPicked] = useState<{ file?: PickedFile; id?: string } & FileQuery>({});
+  const query = { ...options, ...way };
   const tooLarge = (file?.size ?? 0) > IMPORT_LIMITS.bytes;
   const send = (dryRun: boolean, signal?: AbortSignal) =>
     api.upload<Answer>(
@@ -42,7 +42,8 @@ export function useFilePreview<Answer extends { source: Source }>(path: string, 
         (picked) => picked && setPicked({ file: picked, id: randomId() }),
         showError,
       ),
-    setSheet: (name: string) => setPicked({ file, id, sheet: name }),
+    encoding: way.encoding,
+    readWith: (change: FileQuery) => setPicked({ file, id, ...way, ...change }),
   };
 }
 

@@ -44,10 +44,10 @@ export async function importStaff(
 ): Promise<ImportReport> {
   const { ctx, caller } = call;
   const { accountId } = caller;
-  const { dryRun, roles, sheet } = call.query;
+  const { dryRun, roles } = call.query;
   const config = await configurationOf(ctx, caller);
   const places = config.all(buildings).map(({ id, name, country }) => ({ id, name, country }));
-  const file = await readUploaded(call, { list: 'staff', sheet, roles, buildings: places });
+  const file = await readUploaded(call, { list: 'staff', ...call.query, buildings: places });
 
   return changeInBulk(ctx, { accountId, list: 'staff', dryRun }, async (saver) => {
     const plan = planStaff(file, await listProfiles(ctx.db.read, accountId), roles);

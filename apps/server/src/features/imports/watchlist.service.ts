@@ -41,9 +41,9 @@ export async function importWatchlist(
 ): Promise<ImportReport> {
   const { ctx, caller } = call;
   const { accountId } = caller;
-  const { dryRun, kind, sheet } = call.query;
+  const { dryRun, kind } = call.query;
   const { hashKey } = (await configurationOf(ctx, caller)).account;
-  const file = await readUploaded(call, { list: 'watchlist', sheet });
+  const file = await readUploaded(call, { list: 'watchlist', ...call.query });
 
   return changeInBulk(ctx, { accountId, list: 'watchlist', dryRun }, async (saver) => {
     const plan = planWatchlist(file, await listEntries(ctx.db.read, accountId), kind);

@@ -3,6 +3,6 @@ declare module 'autodetect-decoder-stream' {
   import { Transform } from 'node:stream';
 
   export default class Decoder extends Transform {
-    constructor(options: { defaultEncoding: string });
+    constructor(options: { defaultEncoding: string; minConfidence: number });
   }
 }

@@ -61,6 +61,17 @@ test('a workbook is read from its fullest list, or from the sheet that is asked 
   assert.deepEqual(await people(file, 'Contractors'), ['Bo Berg']);
 });
 
+test('names whose letters are misread are left out, until the encoding is chosen', async () => {
+  const file = Buffer.from('Name\nAgnès Brown\nBjörn Peña\nIñaki Núñez\nJörg Côté\n', 'latin1');
+  const namesIn = async (encoding) =>
+    (await readFile(file, { list: 'watchlist', encoding })).rows.map(({ name }) => name);
+  const names = ['Agnès Brown', 'Björn Peña', 'Iñaki Núñez', 'Jörg Côté'];
+  assert.deepEqual(await namesIn('windows-1252'), names);
+  assert.deepEqual(await namesIn('windows-1251'), []);
+  assert.deepEqual(await namesIn('utf-8'), []);
+  for (const name of await namesIn(undefined)) assert.ok(names.includes(name), name);
+});
+
 test('a row whose cells have shifted is left out', async () => {
   const { rows, problems } = await read('Name,Department\nCosta, Ana,Legal\n');
   assert.deepEqual(rows, []);

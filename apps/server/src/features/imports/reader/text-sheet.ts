@@ -36,8 +36,16 @@ function separatorOf(text: string, wanted: readonly Column[]): string {
   return SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ',';
 }
 
-export async function readTextSheet(bytes: Uint8Array, wanted: readonly Column[]): Promise<Sheet> {
-  const whole = await collect(new Decoder({ defaultEncoding: 'windows-1252' }).end(bytes));
+export async function readTextSheet(
+  bytes: Uint8Array,
+  wanted: readonly Column[],
+  encoding?: string,
+): Promise<Sheet> {
+  // Only a byte-order mark is certain enough to overrule an encoding that was chosen.
+  const options = encoding
+    ? { defaultEncoding: encoding, minConfidence: 0.9999 }
+    : { defaultEncoding: 'windows-1252', minConfidence: 0.98 };
+  const whole = await collect(new Decoder(options).end(bytes));
   const named = SEPARATOR_LINE.exec(whole);
   const text = whole.slice(named?.[0].length);
   try {
