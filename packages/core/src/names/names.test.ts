@@ -52,6 +52,14 @@ test('search puts names that start with the query first', () => {
   assert.deepEqual(names(' '), []);
 });
 
+test('longer names never crowd out the very name that was typed', () => {
+  const search = indexByName(['Ann Leeds', 'Anna Lee', 'Ann Marie Lee', 'Ann Lee'].map((name) => ({ name })));
+  assert.deepEqual(
+    search('ann lee', 2).map(({ name }) => name),
+    ['Ann Lee', 'Ann Marie Lee'],
+  );
+});
+
 test('a short name is the first name and an initial', () => {
   assert.deepEqual(['Ana Maria costa', 'Sukarti', '王'].map(shortName), ['Ana C.', 'Sukarti', '王']);
 });
