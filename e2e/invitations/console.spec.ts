@@ -5,7 +5,7 @@ import { invite, look } from './invite.ts';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const row = (page: Page, name: string) =>
-  page.getByRole('row').or(page.getByRole('listitem')).filter({ hasText: name });
+  page.getByRole('row').or(page.getByRole('main').getByRole('listitem')).filter({ hasText: name });
 
 test('an employee invites a pasted list from a phone, then changes and cancels', async ({
   site,
@@ -43,7 +43,7 @@ test('an employee invites a pasted list from a phone, then changes and cancels',
     .click();
   await look(phone, 'phone-days');
   await button(phone, 'Send 3 invitations').click();
-  await mail.waitFor({ to: 'ben@example.org', subject: /10 \w+ \d+ – 12 / });
+  await mail.waitFor({ to: 'ben@example.org', subject: /10\s?–\s?12 / });
 
   await expect(desk.getByText('Sam Reed is invited, and is on the watchlist')).toBeVisible();
   await expect(row(phone, 'Sam Reed')).toBeVisible();

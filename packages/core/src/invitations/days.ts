@@ -35,7 +35,8 @@ export function spellDays({ validFrom, validTo }: Days, language: Language): str
     timeZone: 'UTC',
     dateStyle: oneDay ? 'full' : 'long',
   });
-  return (oneDay ? [validFrom] : [validFrom, validTo])
-    .map((day) => format.format(Date.parse(day)))
-    .join(' – ');
+  const [first, last] = [Date.parse(validFrom), Date.parse(validTo)];
+  if (oneDay) return format.format(first);
+  // Hermes has no `formatRange`.
+  return format.formatRange?.(first, last) ?? `${format.format(first)} – ${format.format(last)}`;
 }
