@@ -192,7 +192,11 @@ test('an employee sees only the visitors that they host, and their own PIN and p
   await signInVisitor(site, 'Ana Costa', { hostUserId: employee.id });
   await expect(row(page, 'Ana Costa')).toBeVisible();
   await expect(page.getByText(/Ben Adler|Cy Dunn/)).toHaveCount(0);
-  await expect(page.getByRole('navigation').getByRole('link')).toHaveText(['My visitors', 'My profile']);
+  await expect(page.getByRole('navigation').getByRole('link')).toHaveText([
+    'My visitors',
+    'My invitations',
+    'My profile',
+  ]);
   await expect(button(page, 'Sign out Ana Costa')).toBeHidden();
 
   await page.getByRole('link', { name: 'My profile' }).click();
