@@ -44,7 +44,7 @@ type Auth = { user: string; pass: string } | { type: 'OAuth2'; user: string; acc
 
 async function pooledMailer({ server, connections }: Relay, auth?: Auth): Promise<Mailer> {
   const { createTransport } = await import('nodemailer');
-  const pool = { pool: true, maxConnections: connections, maxRequeues: 1 } as const;
+  const pool = { pool: true, maxConnections: connections, maxMessages: 1000, maxRequeues: 1 } as const;
   const transport = createTransport({ ...server, ...(auth && { auth }), ...pool, ...TIMEOUTS });
   return {
     async send(mail) {

@@ -7,7 +7,7 @@ export const strings = defineEnglish({
   unreachable: 'Can’t reach the server. You may need to be on the office network.',
   notSent: 'That was not sent. Check your connection and try again.',
   answers: 'Your answer',
-  confirm: 'Tap to send it to reception and your visitor.',
+  confirm: 'Tap an answer to tell reception and your visitor.',
   answered: '{name} answered: {answer}',
   answeredDetail: 'Reception and the visitor can see this. Tap another answer to change it.',
   declinedDetail: 'The deputy or reception is being asked to step in.',

@@ -8,7 +8,8 @@ import { strings } from './strings';
 const toneOf = ({ answer }: HostReply) => (answer === 'cannotCome' ? 'caution' : 'good');
 
 export function ReplyTag({ reply }: { reply: HostReply }) {
-  return <StatusTag tone={toneOf(reply)} label={ANSWER_WORDS[reply.answer]} />;
+  const t = useStrings(strings);
+  return <StatusTag tone={toneOf(reply)} label={t(reply.answer)} />;
 }
 
 /** The host's answer so far, and the buttons with which they, or reception on the phone to them, give one. */

@@ -22,6 +22,9 @@ export const strings = defineEnglish({
   blocked: 'Notifications are blocked here. Allow them in the settings of this browser or device.',
   unsupported: 'This browser shows no notifications here. They need an https address.',
 
+  onMyWay: 'Host on the way',
+  fiveMinutes: 'Host in five minutes',
+  cannotCome: 'Host can’t come',
   answerFor: 'Answer the visitor',
   answered: '{name}: {answer}',
   answeredAt: 'Answered {ago}',

@@ -121,8 +121,8 @@ function ScopeRow({ hooks, ...scope }: Scope & { hooks: Integrations['chat'] }) 
         ) : (
           <Text variant="hint">{inherits ? t('inherits') : shared('off')}</Text>
         )}
+        <TestOutcome test={test} />
       </RuledRow>
-      <TestOutcome test={test} />
       {editing && <AddressDialog {...scope} save={set.mutateAsync} onClose={() => setEditing(false)} />}
     </Stack>
   );

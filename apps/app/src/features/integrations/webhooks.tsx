@@ -118,8 +118,8 @@ function WebhookRow({ webhook }: { webhook: Webhook }) {
         <Text variant="strong">{name}</Text>
         <Text variant="hint">{line(host, listed)}</Text>
         {!enabled && <StatusTag tone="caution" label={t('turnedOff')} />}
+        <TestOutcome test={test} />
       </RuledRow>
-      <TestOutcome test={test} />
       {editing && (
         <WebhookDialog
           webhook={webhook}

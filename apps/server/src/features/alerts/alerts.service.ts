@@ -72,7 +72,7 @@ async function alertArrival(write: VisitWrite, change: VisitChange): Promise<voi
     byVisitor(change),
   );
   const host = contacts.find(({ id }) => id === visit.hostUserId);
-  if (addressees.length === 0) await escalateNow(write, visit, 'unreachable');
+  if (people.length === 0) await escalateNow(write, visit, 'unreachable');
   else if (host && alone.some(({ userId }) => userId === host.id))
     await planEscalation(write, visit, host, dueAt);
 }

@@ -2,15 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { smsParts } from '@visitor-sign/core/notifications';
 import { DAY, HOUR, MINUTE } from '@visitor-sign/core/time';
-import { clientOf, eventually } from '../../testing/server.ts';
+import { siteWithMail } from '../../testing/outside.ts';
+import { clientOf } from '../../testing/server.ts';
 import { testSite } from '../../testing/site.ts';
-import { testSmtp } from '../../testing/smtp.ts';
-
-async function siteWithMail(t, options = {}) {
-  const smtp = await testSmtp(t);
-  const site = await testSite(t, { env: { SMTP_URL: smtp.url }, ...options });
-  return { ...site, mail: (index) => eventually(() => smtp.messages[index]), smtp };
-}
 
 test('the host gets the answers and the entry point by e-mail and SMS, on arrival and on departure', async (t) => {
   const { api, server, signIn, host, addFields, mail, delivered } = await siteWithMail(t, {

@@ -32,6 +32,9 @@ export async function recordAnswer(
     const write = { ctx, tx, config };
     const visit = await findVisit(tx.sql, accountId, visitId);
     if (visit?.status !== 'signedIn') return false;
+    // Declining twice must not pass the visitor on twice.
+    const declinedBy = visit.hostReply?.answer === 'cannotCome' && visit.hostReply.byName;
+    if (answer === 'cannotCome' && declinedBy === by.name) return true;
     const hostReply = { answer, byName: by.name, at: toIso(ctx.now()) };
     const together = (one: StoredVisit) => one.status === 'signedIn' && one.hostUserId === visit.hostUserId;
     const party = visit.groupId

@@ -18,12 +18,13 @@ function inBackground(ctx: Context, work: Promise<void>): void {
 }
 
 async function send(ctx: Context, config: Configuration, lane: Lane, row: NotificationRow): Promise<void> {
+  lane.unrecorded.add(row.id);
   const finish = lane.begin(row.recipient);
   const { progress, pauseMs } = await attempt(ctx, config, row).finally(finish);
   if (pauseMs) lane.pausedUntil = ctx.now() + pauseMs;
-  // The next lease is asked for first, so that it shares a commit with this outcome.
+  // Not after the outcome is stored, so that the next lease need not wait for that commit.
   wakeLane(ctx, row);
-  await recordProgress(ctx, row, progress);
+  await recordProgress(ctx, row, progress).finally(() => lane.unrecorded.delete(row.id));
 }
 
 async function startNext(ctx: Context, id: LaneId, lane: Lane): Promise<void> {

@@ -6,6 +6,8 @@ const SLOW_AFTER_MS = 500;
 /** What this process is sending on one channel for one account, chat or webhook. */
 export class Lane {
   pausedUntil = 0;
+  /** Taken, with no outcome stored yet. A lease alone would not do, since a clock can jump past it. */
+  readonly unrecorded = new Set<string>();
   readonly #sending = new Set<{ recipient: string; since: number }>();
   #slots = 1;
   #busy = false;
@@ -28,10 +30,11 @@ export class Lane {
   }
 
   /** Those of the next messages for which there is room. */
-  pick<Row extends { recipient: string }>(head: Row[], { slots, perRecipient }: Capacity): Row[] {
+  pick<Row extends { id: string; recipient: string }>(head: Row[], { slots, perRecipient }: Capacity): Row[] {
     this.#slots = slots;
     const taken = [...this.#sending].map(({ recipient }) => recipient);
-    return head.filter(({ recipient }) => {
+    return head.filter(({ id, recipient }) => {
+      if (this.unrecorded.has(id)) return false;
       const fits = taken.length < slots && taken.filter((other) => other === recipient).length < perRecipient;
       if (fits) taken.push(recipient);
       return fits;
