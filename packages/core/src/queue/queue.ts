@@ -83,10 +83,12 @@ export function createQueue(storage: QueueStorage, onChange: (entries: readonly 
 
     park: (entry: QueueEntry, refusal: Refusal) => mark(entry, refusal),
 
-    /** All at once, since a sign-out is often refused only because its sign-in was. */
-    async unparkAll(onlyCode?: string): Promise<void> {
-      for (const entry of entries)
-        if (entry.refusal && entry.refusal.code === (onlyCode ?? entry.refusal.code)) await mark(entry, null);
+    /**
+     * All at once, since a write is often refused only because an earlier one was. The oldest goes last, so
+     * that after a crash it still shows why the rest must be tried again.
+     */
+    async unparkAll(): Promise<void> {
+      for (const entry of [...entries].reverse()) if (entry.refusal) await mark(entry, null);
     },
   };
 }

@@ -241,3 +241,18 @@ test('whatever is lost, repeated or crashes, two tabs deliver every write, first
   );
   await fc.assert(property, { seed: 6, numRuns: 200 });
 });
+
+test('a write that the server failed on is sent again by itself, with those refused for want of it', async () => {
+  let broken = true;
+  const judge = ({ id }) =>
+    broken && id !== 'c'
+      ? { id, status: 'refused', code: id === 'a' ? 'server_fault' : 'not_found', message: 'No' }
+      : applied({ id });
+  const { add, clock, left, requests } = tablet((request) => answer(request, judge));
+  for (const id of ['a', 'b', 'c']) await add(signIn(id));
+  await clock.pass(3 * HEARTBEAT);
+  assert.deepEqual([left(), requests.length], [['a', 'b'], 4]);
+  broken = false;
+  await clock.pass(HEARTBEAT);
+  assert.deepEqual(left(), []);
+});

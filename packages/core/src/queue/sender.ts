@@ -37,7 +37,7 @@ export function startSender(queue: Queue, ports: SenderPorts): Sender {
   async function retryFaults() {
     if (Math.abs(clock.now() - faultsRetriedAt) < HEARTBEAT) return;
     faultsRetriedAt = clock.now();
-    await queue.unparkAll(SERVER_FAULT);
+    if (queue.entries().some(({ refusal }) => refusal?.code === SERVER_FAULT)) await queue.unparkAll();
   }
 
   async function attempt() {

@@ -1,0 +1,47 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import * as fc from 'fast-check';
+import { DAY, HOUR, MINUTE } from '../time/index.ts';
+import { factTimes } from './index.ts';
+
+const CONTACT = Date.parse('2027-01-11T09:00:00Z');
+const [DOOR, NOW] = [CONTACT + DAY, CONTACT + DAY + HOUR];
+
+const stamp = (at, skew = 0) => ({
+  at,
+  origin: { kioskId: 'k', lastSync: { at: CONTACT, skew }, uptime: { run: 'first', ms: 0 } },
+});
+const receipt = (skew, uptime) => ({ now: NOW, skew, uptime, notBefore: CONTACT - DAY });
+const SAME_RUN = { run: 'first', ms: HOUR };
+const RESTARTED = { run: 'second', ms: 1000 };
+
+for (const [story, fact, skew, uptime, expected] of [
+  ['was always right', stamp(DOOR), 900, SAME_RUN, DOOR],
+  ['was right, in a tablet that slept', stamp(DOOR), 0, { run: 'first', ms: MINUTE }, DOOR],
+  ['was always a day slow', stamp(DOOR - DAY, DAY), DAY, RESTARTED, DOOR],
+  ['said 1970 until the network returned', stamp(5000), 0, SAME_RUN, DOOR],
+  ['was half an hour fast for a while', stamp(DOOR + 30 * MINUTE), 0, SAME_RUN, DOOR],
+  ['was right, and says 1970 after a flat battery', stamp(DOOR), NOW, RESTARTED, DOOR],
+  ['said 1970, and is right after a restart', stamp(5000), 0, RESTARTED, NOW],
+] as const)
+  test(`the door time from a clock that ${story}`, () => {
+    assert.deepEqual(factTimes([fact], receipt(skew, uptime)), [{ at: expected, corrected: expected !== fact.at }]);
+  });
+
+test('a time that cannot be told takes none from the facts after it', () => {
+  const times = factTimes([stamp(5000), stamp(DOOR)], receipt(0, RESTARTED));
+  assert.deepEqual(times, [{ at: DOOR, corrected: true }, { at: DOOR + 1, corrected: false }]);
+});
+
+test('whatever the clock did, facts keep their order, after the last contact and not in the future', () => {
+  const error = fc.oneof(fc.constant(0), fc.integer({ min: -20_000 * DAY, max: 20_000 * DAY }), fc.integer({ min: -DAY, max: DAY }));
+  fc.assert(
+    fc.property(fc.array(error), error, fc.constantFrom(SAME_RUN, RESTARTED), (errors, skew, uptime) => {
+      const times = factTimes(errors.map((one) => stamp(DOOR + one)), receipt(skew, uptime));
+      times.forEach(({ at }, index) => {
+        assert.ok(at > (times[index - 1]?.at ?? CONTACT - MINUTE - 1) && at <= NOW + index);
+      });
+    }),
+    { seed: 6 },
+  );
+});
