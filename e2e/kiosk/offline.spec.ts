@@ -1,3 +1,4 @@
+import { untilHeld } from '../offline/held.ts';
 import { expect, test } from '../support/index.ts';
 import {
   button,
@@ -19,6 +20,7 @@ test('two kiosks work with the server down, through a restart, and agree when it
   openKiosk,
 }) => {
   const [a, b] = [await openKiosk(), await openKiosk()];
+  await untilHeld(a);
   await server.kill();
   await expect(a.getByText('Offline. Sign-in still works.')).toBeVisible();
   await look(a, 'welcome-offline');
@@ -27,9 +29,9 @@ test('two kiosks work with the server down, through a restart, and agree when it
   await signIn(b, 'Ana Costa', 'ana@example.com');
   await signIn(b, 'Cy Twomey');
 
+  await a.reload();
   const mends = [await cutOff(a), await cutOff(b)];
   await server.start();
-  await a.reload();
   await signOut(a, 'ben', 'Ben O.');
   await fillIn(a, 'ana costa', 'ANA@example.com');
   await button(a, 'Sign in').click();

@@ -1,4 +1,4 @@
-import { createKeeper, NO_LISTS, ongoingIn, ownWrites } from '@visitor-sign/core/emergency';
+import { createKeeper, NO_LISTS, ongoingIn, ownWrites, peopleAt } from '@visitor-sign/core/emergency';
 import { createFollower, overlay, peopleWhoMayLeave } from '@visitor-sign/core/presence';
 import { createQueue, drain, startSender } from '@visitor-sign/core/queue';
 import { memoryQueueStorage } from '../../../../../packages/core/src/testing/memory-queue-storage.ts';
@@ -98,6 +98,7 @@ export function createDevice(world: World, backend: Backend, buildingId: string,
     };
     const sender = startSender(queue, ports);
     const skew = () => held.lastSync?.skew ?? 0;
+    const viewer = () => ({ kioskId: kiosk?.kioskId ?? null, skew: skew(), nameOf: () => null });
     const serverNow = () => Math.max(held.lastSync?.at ?? 0, clock.now() + skew());
 
     return {
@@ -125,10 +126,10 @@ export function createDevice(world: World, backend: Backend, buildingId: string,
       visits: () => overlay(held.presence, queue.entries()),
       mayLeave: () => peopleWhoMayLeave(overlay(held.presence, queue.entries()), serverNow()),
       hasList: () => held.lists.lists.length > 0,
+      wouldList: () => peopleAt(held.lists.lists[0], ownWrites(held.lists, queue.entries()), viewer(), world.now),
       ongoing() {
         const [list] = held.lists.lists;
-        const viewer = { kioskId: kiosk?.kioskId ?? null, skew: skew(), nameOf: () => null };
-        return list ? ongoingIn(list, ownWrites(held.lists, queue.entries()), viewer) : null;
+        return list ? ongoingIn(list, ownWrites(held.lists, queue.entries()), viewer()) : null;
       },
       handIn: (send) => drain(queue, { ...ports, send, keep: async () => {} }),
     };

@@ -59,5 +59,9 @@ export async function checkDoors(site: Site) {
     const shown = peopleInside(run!.visits(), world.now).map(({ visitId }) => visitId);
     assert.deepEqual(shown.sort(), inside.sort(), `${name} and the server differ on who is inside`);
   }
+  for (const { name, run } of site.devices) {
+    const listed = run!.wouldList().filter(({ outAt, aliasOf }) => outAt === undefined && !aliasOf);
+    assert.deepEqual(listed.map(({ id }) => id).sort(), inside, `${name} would start a roll call with the wrong people`);
+  }
   return visits;
 }
