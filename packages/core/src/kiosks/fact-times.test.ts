@@ -25,19 +25,31 @@ for (const [story, fact, skew, uptime, expected] of [
   ['said 1970, and is right after a restart', stamp(5000), 0, RESTARTED, NOW],
 ] as const)
   test(`the door time from a clock that ${story}`, () => {
-    assert.deepEqual(factTimes([fact], receipt(skew, uptime)), [{ at: expected, corrected: expected !== fact.at }]);
+    assert.deepEqual(factTimes([fact], receipt(skew, uptime)), [
+      { at: expected, corrected: expected !== fact.at },
+    ]);
   });
 
 test('a time that cannot be told takes none from the facts after it', () => {
   const times = factTimes([stamp(5000), stamp(DOOR)], receipt(0, RESTARTED));
-  assert.deepEqual(times, [{ at: DOOR, corrected: true }, { at: DOOR + 1, corrected: false }]);
+  assert.deepEqual(times, [
+    { at: DOOR, corrected: true },
+    { at: DOOR + 1, corrected: false },
+  ]);
 });
 
 test('whatever the clock did, facts keep their order, after the last contact and not in the future', () => {
-  const error = fc.oneof(fc.constant(0), fc.integer({ min: -20_000 * DAY, max: 20_000 * DAY }), fc.integer({ min: -DAY, max: DAY }));
+  const error = fc.oneof(
+    fc.constant(0),
+    fc.integer({ min: -20_000 * DAY, max: 20_000 * DAY }),
+    fc.integer({ min: -DAY, max: DAY }),
+  );
   fc.assert(
     fc.property(fc.array(error), error, fc.constantFrom(SAME_RUN, RESTARTED), (errors, skew, uptime) => {
-      const times = factTimes(errors.map((one) => stamp(DOOR + one)), receipt(skew, uptime));
+      const times = factTimes(
+        errors.map((one) => stamp(DOOR + one)),
+        receipt(skew, uptime),
+      );
       times.forEach(({ at }, index) => {
         assert.ok(at > (times[index - 1]?.at ?? CONTACT - MINUTE - 1) && at <= NOW + index);
       });

@@ -46,7 +46,10 @@ test('for 12 hours after an automatic sign-out, the server’s or the tablet’s
 
 test('someone who has come back since is offered only their new visit', () => {
   const visits = overlay([autoOut('Ana'), visit('ana', { visitId: 'today' })], []);
-  assert.deepEqual(peopleWhoMayLeave(visits, MIDNIGHT + HOUR).map(({ visitId }) => visitId), ['today']);
+  assert.deepEqual(
+    peopleWhoMayLeave(visits, MIDNIGHT + HOUR).map(({ visitId }) => visitId),
+    ['today'],
+  );
 });
 
 test('their name leaves the tablet when those hours are over', () => {

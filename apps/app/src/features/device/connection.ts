@@ -9,6 +9,7 @@ import { createClient, openLive } from '@/api';
 import { deliver, wakeSender } from '@/features/queue';
 import { useAppCopy } from '@/features/updates';
 import { checkForUpdate } from '@/platform/app-copy';
+import { onWake } from '@/platform/wake';
 import appConfig from '../../../app.json';
 import { hold, useDevice } from './device-store';
 import { keepMedia } from './media';
@@ -121,6 +122,7 @@ export function connect(token: string, onRevoked: () => void): () => void {
       wakeSender();
     },
   });
+  const stopWaking = onWake(wakeSender);
   // Some proxies let no socket through.
   const poll = setInterval(() => following || refreshAll(), HEARTBEAT);
 
@@ -136,6 +138,7 @@ export function connect(token: string, onRevoked: () => void): () => void {
     clearInterval(poll);
     clearInterval(weekAhead);
     clearTimeout(gathering);
+    stopWaking();
     live.close();
     stopSending?.();
   };

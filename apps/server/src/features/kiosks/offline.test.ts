@@ -5,7 +5,11 @@ import { eventually } from '../../testing/server.ts';
 import { testSite } from '../../testing/site.ts';
 import { quietKiosks } from './quiet.service.ts';
 
-const originOf = (kiosk, at, ms = 0) => ({ kioskId: kiosk.id, lastSync: { at, skew: 0 }, uptime: { run: 'r', ms } });
+const originOf = (kiosk, at, ms = 0) => ({
+  kioskId: kiosk.id,
+  lastSync: { at, skew: 0 },
+  uptime: { run: 'r', ms },
+});
 
 test('a visitor who came while the clock said 1970 is inside, though it was right again at the sync', async (t) => {
   const { api, server, arrival, pairKiosk } = await testSite(t);
@@ -14,7 +18,11 @@ test('a visitor who came while the clock said 1970 is inside, though it was righ
   server.travel(2 * DAY);
   const fact = kiosk.fact('signIn', { arrival: arrival('Ana'), origin }, 5000);
   server.travel(HOUR);
-  await kiosk.post('/device/sync', { sentAt: server.now, uptime: { run: 'r', ms: 5000 + HOUR }, facts: [fact] });
+  await kiosk.post('/device/sync', {
+    sentAt: server.now,
+    uptime: { run: 'r', ms: 5000 + HOUR },
+    facts: [fact],
+  });
   const { status, inAt, flags } = await api.get(`visits/${fact.id}`);
   assert.deepEqual([status, inAt, flags], ['signedIn', '2027-01-13T09:00:00.000Z', ['clockCorrected']]);
 });
@@ -24,10 +32,16 @@ test('a fact that the server fails on holds up no other, is shown once, and is r
   const kiosk = await pairKiosk();
   const { features } = server.ctx;
   server.ctx.log.level = 'silent';
-  server.ctx.features = [...features, { onVisit: async (_, { after }) => assert.notEqual(after.name, 'Ana') }];
+  server.ctx.features = [
+    ...features,
+    { onVisit: async (_, { after }) => assert.notEqual(after.name, 'Ana') },
+  ];
   const [ana, ben] = ['Ana', 'Ben'].map((name) => kiosk.fact('signIn', { arrival: arrival(name) }));
   const results = await kiosk.sync([ana, ben]);
-  assert.deepEqual(results.map(({ status, code }) => code ?? status), ['server_fault', 'applied']);
+  assert.deepEqual(
+    results.map(({ status, code }) => code ?? status),
+    ['server_fault', 'applied'],
+  );
   await kiosk.sync([ana]);
   assert.equal((await api.list('refusals')).length, 1);
 
@@ -63,16 +77,22 @@ test('a tablet speaks for the revoked kiosk that it was, and not for one that is
   const south = await api.post('entry-points', { buildingId: building.id, name: 'South Door' });
   const [before, other, now] = [await pairKiosk(), await pairKiosk(), await pairKiosk(south.id)];
   await api.delete(`kiosks/${before.id}`);
-  const facts = [before, other].map((kiosk) => now.fact('signIn', { arrival: arrival('Ana'), origin: originOf(kiosk, server.now) }));
+  const facts = [before, other].map((kiosk) =>
+    now.fact('signIn', { arrival: arrival('Ana'), origin: originOf(kiosk, server.now) }),
+  );
   await now.sync(facts);
   const visits = await Promise.all(facts.map(({ id }) => api.get(`visits/${id}`)));
-  assert.deepEqual(visits.map(({ entryPointId }) => entryPointId), [entryPoint.id, south.id]);
+  assert.deepEqual(
+    visits.map(({ entryPointId }) => entryPointId),
+    [entryPoint.id, south.id],
+  );
 });
 
 test('a tablet is told for 12 hours of someone signed out automatically, until they sign out', async (t) => {
   const { api, server, signIn, pairKiosk, onSite } = await testSite(t);
   const kiosk = await pairKiosk();
-  const listed = async () => (await kiosk.list('/device/presence')).map(({ name, autoOutAt }) => [name, autoOutAt]);
+  const listed = async () =>
+    (await kiosk.list('/device/presence')).map(({ name, autoOutAt }) => [name, autoOutAt]);
   const [ana] = [await signIn('Ana'), await signIn('Ben')];
   server.travel('2027-01-12T01:00:00Z');
   await eventually(async () => (await onSite()).length === 0);
@@ -100,7 +120,10 @@ test('admins hear once of a quiet kiosk, in opening hours, and again only after 
   assert.deepEqual(await messages(), []);
   await watchUntil(server, '2027-01-11T09:15:00Z');
   await delivered();
-  assert.match((await server.outbox('email'))[0].text, /Subject: Kiosk at North Door, Head office has gone quiet/);
+  assert.match(
+    (await server.outbox('email'))[0].text,
+    /Subject: Kiosk at North Door, Head office has gone quiet/,
+  );
   await watchUntil(server, '2027-01-11T17:50:00Z');
   assert.deepEqual(await messages(), [told]);
 

@@ -1,7 +1,7 @@
-import { HttpError, parse } from '../../http/errors.ts';
 import { sessionToken } from '../../features/access/index.ts';
 import { insertAccount } from '../../features/accounts/accounts.repository.ts';
 import { insertUser, newUserRow } from '../../features/users/index.ts';
+import { HttpError, parse } from '../../http/errors.ts';
 import { testServer } from '../server.ts';
 import { START, type World } from './world.ts';
 
@@ -33,7 +33,9 @@ export async function startBackend(t) {
       return result;
     });
   const faults: unknown[] = [];
-  ctx.log = Object.create(ctx.log, { error: { value: ({ err }) => err instanceof Injected || faults.push(err) } });
+  ctx.log = Object.create(ctx.log, {
+    error: { value: ({ err }) => err instanceof Injected || faults.push(err) },
+  });
 
   /** `name` is a method and a route's pattern. `failing` is asked at each write whether to undo it. */
   async function call(world: World, name: string, sent: any = {}, failing = () => false) {
@@ -41,14 +43,21 @@ export async function startBackend(t) {
     const path = pattern.startsWith('/') ? pattern : `/accounts/:accountId/${pattern}`;
     const route = routes.find((one) => one.method === method && one.path === path)!;
     const params = { accountId, id: sent.id };
-    const request: any = { params, ip: 'tablet', headers: { authorization: `Bearer ${sent.token ?? token}` } };
+    const request: any = {
+      params,
+      ip: 'tablet',
+      headers: { authorization: `Bearer ${sent.token ?? token}` },
+    };
     server.now = world.now;
     fails = failing;
     try {
       const caller = await route.access.admit(ctx, request);
       const query = route.query && parse(route.query, sent.query ?? {});
       const body = route.body && parse(route.body, overWire(sent.body));
-      return { status: 200, body: overWire(await route.handle({ ctx, caller, params, query, body, request })) };
+      return {
+        status: 200,
+        body: overWire(await route.handle({ ctx, caller, params, query, body, request })),
+      };
     } catch (error) {
       if (error instanceof HttpError) return { status: error.status, body: error.body };
       ctx.log.error({ err: error });
@@ -69,7 +78,13 @@ export async function startBackend(t) {
       const details = { name: 'Olive', email: `olive${seed}@example.com`, phone: null, department: null };
       const owner = newUserRow(accountId, { ...details, role: 'owner', buildingIds: [] }, now);
       await write(async ({ sql }) => {
-        await insertAccount(sql, { id: accountId, name: 'Harbour', hashKey: 'key', configVersion: 0, createdAt: now });
+        await insertAccount(sql, {
+          id: accountId,
+          name: 'Harbour',
+          hashKey: 'key',
+          configVersion: 0,
+          createdAt: now,
+        });
         await insertUser(sql, { ...owner, passwordHash: 'none' });
       });
       token = sessionToken(ctx, owner);

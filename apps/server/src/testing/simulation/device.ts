@@ -15,9 +15,19 @@ export type Device = ReturnType<typeof createDevice>;
  * A tablet, or a warden's phone, made of the queue, sender, follower and keeper that the app is made of.
  * Only `storage` and `disk` outlive a crash, which can come just before or just after any write to them.
  */
-export function createDevice(world: World, backend: Backend, buildingId: string, name: string, isTablet: boolean) {
+export function createDevice(
+  world: World,
+  backend: Backend,
+  buildingId: string,
+  name: string,
+  isTablet: boolean,
+) {
   const storage = memoryQueueStorage();
-  const line = createLine(world, backend, (audience) => audience.to === (isTablet ? 'kiosks' : 'staff') && audience.buildingId === buildingId);
+  const line = createLine(
+    world,
+    backend,
+    (audience) => audience.to === (isTablet ? 'kiosks' : 'staff') && audience.buildingId === buildingId,
+  );
   let disk: any = NOTHING;
   let run: ReturnType<typeof boot> | undefined;
 
@@ -31,22 +41,30 @@ export function createDevice(world: World, backend: Backend, buildingId: string,
       after: (ms, call) => world.after(ms, () => void (alive() && call())),
     };
     const uptime = () => ({ run: id, ms: world.now - bootedAt });
-    const durably = (write) => async (...args) => {
-      if (alive() && world.mishap(0.01)) device.crash();
-      if (!alive()) return never;
-      const result = await write(...args);
-      if (alive() && world.mishap(0.01)) device.crash();
-      return alive() ? result : never;
-    };
-    const save = durably((parts) => Object.assign((disk = { ...disk }), parts));
+    const durably =
+      (write) =>
+      async (...args) => {
+        if (alive() && world.mishap(0.01)) device.crash();
+        if (!alive()) return never;
+        const result = await write(...args);
+        if (alive() && world.mishap(0.01)) device.crash();
+        return alive() ? result : never;
+      };
+    const save = durably((parts) => {
+      disk = { ...disk, ...parts };
+    });
     function hold(parts, durable = true) {
       held = { ...held, ...parts };
       return durable ? save(parts) : Promise.resolve();
     }
     const { append, update, remove } = storage;
-    const queue = createQueue({ ...storage, append: durably(append), update: durably(update), remove: durably(remove) }, () => {});
+    const queue = createQueue(
+      { ...storage, append: durably(append), update: durably(update), remove: durably(remove) },
+      () => {},
+    );
 
-    const ask = (route, sent = {}) => line.request(route, { token: kiosk?.token, ...sent }).then((reply) => (alive() ? reply : never));
+    const ask = (route, sent = {}) =>
+      line.request(route, { token: kiosk?.token, ...sent }).then((reply) => (alive() ? reply : never));
     async function fetchItems(route) {
       const { status, body } = await ask(route);
       if (status !== 200) throw new Error(`${route}: ${status}`);
@@ -86,7 +104,8 @@ export function createDevice(world: World, backend: Backend, buildingId: string,
       uptime,
       random: world.random,
       report: () => ({}),
-      send: (body) => ask(isTablet ? 'POST /device/sync' : 'POST roll-calls/sync', { body, query: { device: name } }),
+      send: (body) =>
+        ask(isTablet ? 'POST /device/sync' : 'POST roll-calls/sync', { body, query: { device: name } }),
       async keep(presence, delivered) {
         await Promise.all([follower.keep(presence), keeper.keep(delivered)]);
       },
@@ -126,7 +145,8 @@ export function createDevice(world: World, backend: Backend, buildingId: string,
       visits: () => overlay(held.presence, queue.entries()),
       mayLeave: () => peopleWhoMayLeave(overlay(held.presence, queue.entries()), serverNow()),
       hasList: () => held.lists.lists.length > 0,
-      wouldList: () => peopleAt(held.lists.lists[0], ownWrites(held.lists, queue.entries()), viewer(), world.now),
+      wouldList: () =>
+        peopleAt(held.lists.lists[0], ownWrites(held.lists, queue.entries()), viewer(), world.now),
       ongoing() {
         const [list] = held.lists.lists;
         return list ? ongoingIn(list, ownWrites(held.lists, queue.entries()), viewer()) : null;

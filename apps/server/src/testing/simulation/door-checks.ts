@@ -38,30 +38,54 @@ export async function checkDoors(site: Site) {
   const { world, backend, buildingId, deeds, host } = site;
   const { read } = backend.ctx.db;
   const visits = await read.selectFrom('visits').selectAll().where('buildingId', '=', buildingId).execute();
-  const alerts = await read.selectFrom('notifications').select('visitId').where('userId', '=', host.id).where('kind', '=', 'arrival').execute();
+  const alerts = await read
+    .selectFrom('notifications')
+    .select('visitId')
+    .where('userId', '=', host.id)
+    .where('kind', '=', 'arrival')
+    .execute();
 
   const signIns = deeds.filter(({ fact }) => fact.kind === 'signIn');
   for (const deed of signIns) {
     const { id } = deed.fact;
-    checkSignIn(site, deed, visits.find((one) => one.id === id), alerts.filter((one) => one.visitId === id));
+    checkSignIn(
+      site,
+      deed,
+      visits.find((one) => one.id === id),
+      alerts.filter((one) => one.visitId === id),
+    );
   }
-  for (const { id } of visits) assert.ok(signIns.some(({ fact }) => fact.id === id), `Visit ${id} is doubled`);
+  for (const { id } of visits)
+    assert.ok(
+      signIns.some(({ fact }) => fact.id === id),
+      `Visit ${id} is doubled`,
+    );
 
   const atDoors = deeds.filter(({ who }) => who);
   const personOf = ({ who, fact }: Deed) => (hasContact(who) ? who! : (fact.visitId ?? fact.id));
   for (const [person, theirs] of Map.groupBy(atDoors, personOf))
-    checkPerson(person, theirs, visits.filter(({ id, name }) => person === name || person === id));
+    checkPerson(
+      person,
+      theirs,
+      visits.filter(({ id, name }) => person === name || person === id),
+    );
 
   // An emergency keeps people on the server's list beyond the time at which they are due out.
   const due = ({ closesAt }) => closesAt !== null && closesAt <= world.now;
-  const inside = visits.filter((one) => one.outAt === null && one.aliasOf === null && !due(one)).map(({ id }) => id);
+  const inside = visits
+    .filter((one) => one.outAt === null && one.aliasOf === null && !due(one))
+    .map(({ id }) => id);
   for (const { name, run } of site.tablets) {
     const shown = peopleInside(run!.visits(), world.now).map(({ visitId }) => visitId);
     assert.deepEqual(shown.sort(), inside.sort(), `${name} and the server differ on who is inside`);
   }
   for (const { name, run } of site.devices) {
     const listed = run!.wouldList().filter(({ outAt, aliasOf }) => outAt === undefined && !aliasOf);
-    assert.deepEqual(listed.map(({ id }) => id).sort(), inside, `${name} would start a roll call with the wrong people`);
+    assert.deepEqual(
+      listed.map(({ id }) => id).sort(),
+      inside,
+      `${name} would start a roll call with the wrong people`,
+    );
   }
   return visits;
 }

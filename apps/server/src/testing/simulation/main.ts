@@ -16,7 +16,9 @@ if (values.break) sabotage(values.break);
 const { simulate } = await import('./simulate.ts');
 try {
   const facts = await simulate(first, count);
-  console.log(`All ${count} schedules from seed ${first} hold: ${facts} facts, ${Math.round(process.uptime())} s.`);
+  console.log(
+    `All ${count} schedules from seed ${first} hold: ${facts} facts, ${Math.round(process.uptime())} s.`,
+  );
 } catch (error: any) {
   console.error(error.message);
   process.exitCode = 1;

@@ -13,7 +13,14 @@ const CLOCK_ERRORS = [20_000, -40_000, 15 * MINUTE, -HOUR, 9 * HOUR, -3 * DAY, 4
 export const wrongClock = ({ world }: Site) => world.pick(CLOCK_ERRORS);
 
 function act({ world, deeds }: Site, device: Device, fact, truth: Partial<Deed> = {}, enters = null) {
-  const deed = { fact, device, at: world.now, entryPointId: device.kiosk?.entryPointId, saved: false, ...truth };
+  const deed = {
+    fact,
+    device,
+    at: world.now,
+    entryPointId: device.kiosk?.entryPointId,
+    saved: false,
+    ...truth,
+  };
   deeds.push(deed);
   const { kind, id, visitId, personId, state } = fact;
   world.tell([device.name, kind, id, truth.who, visitId, personId, state].filter(Boolean).join(' '));
@@ -37,20 +44,32 @@ function signIn(site: Site) {
 function signOut(site: Site) {
   const tablet = running(site, site.tablets);
   const leaver = tablet && site.world.pick(tablet.run!.mayLeave());
-  if (leaver) act(site, tablet, { kind: 'signOut', id: site.world.id(), visitId: leaver.visitId }, { who: leaver.name! });
+  if (leaver)
+    act(
+      site,
+      tablet,
+      { kind: 'signOut', id: site.world.id(), visitId: leaver.visitId },
+      { who: leaver.name! },
+    );
 }
 
 function warden(site: Site) {
   const { world, buildingId } = site;
   const device = running(site, site.devices);
-  if (!device?.run!.hasList()) return;
+  if (!device?.run?.hasList()) return;
   const decide = (action, truth?) => act(site, device, { ...action, id: world.id(), buildingId }, truth);
   const ongoing = device.run!.ongoing();
-  if (!ongoing) return decide({ kind: 'emergencyStart', message: 'Fire', drill: world.chance(0.3), evacuate: true });
+  if (!ongoing)
+    return decide({ kind: 'emergencyStart', message: 'Fire', drill: world.chance(0.3), evacuate: true });
   if (world.chance(0.12)) return decide(endAction(ongoing, !device.line.up));
-  if (world.chance(0.08)) return decide({ kind: 'rollCallAdd', emergencyId: ongoing.id, name: 'Gus', phone: null });
+  if (world.chance(0.08))
+    return decide({ kind: 'rollCallAdd', emergencyId: ongoing.id, name: 'Gus', phone: null });
   // Few people get most of the marks, so that wardens often disagree.
-  const row = world.pick(rowsIn(ongoing).sort((a, b) => (a.person.id < b.person.id ? -1 : 1)).slice(0, world.pick([1, 2, 9])));
+  const row = world.pick(
+    rowsIn(ongoing)
+      .sort((a, b) => (a.person.id < b.person.id ? -1 : 1))
+      .slice(0, world.pick([1, 2, 9])),
+  );
   const state = world.pick(['safe', 'safe', 'needsHelp', 'needsHelp', 'missing', 'left'] as const);
   if (row) decide(markAction(ongoing, row, state), { seen: ongoing.log.map(({ id }) => id) });
 }

@@ -44,7 +44,8 @@ export function createLine(world: World, backend: Backend, isFor: (audience) => 
         world.after(delay(), async () => {
           if (sentAt < line.forgetsBefore) return;
           const reply = await backend.call(world, name, sent, serverTrouble());
-          if (!world.mishap(0.1)) world.after(delay(), () => line.up && sentAt >= line.forgetsBefore && resolve(reply));
+          if (!world.mishap(0.1))
+            world.after(delay(), () => line.up && sentAt >= line.forgetsBefore && resolve(reply));
         });
       return promise;
     },

@@ -11,9 +11,14 @@ function checkStates({ deeds }: Site, where: string, { people, log }, states: Ma
     const ids = [id, ...people.filter(({ aliasOf }) => aliasOf === id).map((alias) => alias.id)];
     const marks = logged.filter(({ fact }) => ids.includes(fact.personId));
     if (isAccountedFor(state as any))
-      assert.ok(marks.some(({ fact }) => fact.state === state), `${where}: ${id} is ${state} without a mark`);
+      assert.ok(
+        marks.some(({ fact }) => fact.state === state),
+        `${where}: ${id} is ${state} without a mark`,
+      );
     const unanswered = marks.find(
-      ({ fact }) => fact.state === 'needsHelp' && !deeds.some((later) => isMark(later) && later.seen!.includes(fact.id) && mayBeSame(later, ids)),
+      ({ fact }) =>
+        fact.state === 'needsHelp' &&
+        !deeds.some((later) => isMark(later) && later.seen!.includes(fact.id) && mayBeSame(later, ids)),
     );
     if (unanswered) assert.equal(state, 'needsHelp', `${where}: ${id} needs help, and shows as ${state}`);
   }
@@ -36,7 +41,9 @@ export async function checkRollCalls(site: Site, visits) {
   const all = [];
   for (const { id } of (await backend.must(world, 'GET emergencies', { query: { buildingId } })).items) {
     const emergency = await backend.must(world, 'GET emergencies/:id', { id });
-    const rows = emergency.people.filter(({ aliasOf }) => !emergency.people.some((one) => one.id === aliasOf));
+    const rows = emergency.people.filter(
+      ({ aliasOf }) => !emergency.people.some((one) => one.id === aliasOf),
+    );
     const states = new Map<string, string>(rows.map((one) => [one.id, one.state]));
     checkStates(site, 'The server', emergency, states);
     all.push({ ...emergency, states });
@@ -51,11 +58,13 @@ export async function checkRollCalls(site: Site, visits) {
   const [running, second] = all.filter(({ status }) => status === 'running');
   assert.ok(!second, 'Two emergencies run in one building');
   for (const { id, outAt, aliasOf } of running ? visits : [])
-    if (outAt === null && aliasOf === null) assert.ok(running.states.has(id), `${id} is inside, and not listed`);
+    if (outAt === null && aliasOf === null)
+      assert.ok(running.states.has(id), `${id} is inside, and not listed`);
   for (const { name, run } of site.devices) {
     const ongoing = run!.ongoing();
     const shown = ongoing && ongoing.status !== 'unconfirmed' ? ongoing : undefined;
     assert.equal(shown?.id, running?.id, `${name} and the server differ on which emergency is running`);
-    if (shown) assert.deepEqual(statesIn(shown), running.states, `${name} and the server differ on the roll call`);
+    if (shown)
+      assert.deepEqual(statesIn(shown), running.states, `${name} and the server differ on the roll call`);
   }
 }

@@ -5,7 +5,11 @@ export const SABOTAGES = {
   /** The mark with the latest time wins, where the most worrying should. */
   marks: ['core/src/emergency/marks.ts', 'WORRY[head.state] > WORRY[mark.state]', 'true'],
   /** Sign-outs are applied after all sign-ins, and not in door-time order. */
-  stays: ['core/src/visits/stays.ts', 'a.at - b.at ||', "Number('signOut' in a) - Number('signOut' in b) || a.at - b.at ||"],
+  stays: [
+    'core/src/visits/stays.ts',
+    'a.at - b.at ||',
+    "Number('signOut' in a) - Number('signOut' in b) || a.at - b.at ||",
+  ],
   /** A write leaves the queue whatever the server said of it. */
   queue: ['core/src/queue/round.ts', "byId.get(id)?.status === 'applied'", 'byId.has(id)'],
   /** A stale answer is believed. */

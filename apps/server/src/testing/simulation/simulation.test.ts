@@ -15,5 +15,7 @@ test('through lost, repeated and late requests, crashes and wrong clocks, every 
 for (const name of Object.keys(SABOTAGES))
   test(`the simulation fails when ${name} are merged wrongly`, { skip: onPostgres }, async () => {
     const command = [join(import.meta.dirname, 'main.ts'), `--break=${name}`, '--schedules=200'];
-    await assert.rejects(promisify(execFile)(process.execPath, command), ({ stderr }) => /Seed \d+ fails/.test(stderr));
+    await assert.rejects(promisify(execFile)(process.execPath, command), ({ stderr }) =>
+      /Seed \d+ fails/.test(stderr),
+    );
   });

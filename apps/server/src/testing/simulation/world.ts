@@ -5,6 +5,7 @@ export const START = Date.parse('2027-01-11T09:00:00Z');
 
 const MODULUS = 2 ** 31 - 1;
 
+type Timer = { at: number; call: () => unknown };
 export type World = ReturnType<typeof createWorld>;
 
 /** The true time, and all the chance, of one schedule. Nothing happens in it but what it is told to run. */
@@ -15,7 +16,7 @@ export function createWorld(seed: number) {
     state = (state * 48_271) % MODULUS;
     return state / MODULUS;
   }
-  const timers = new Set<{ at: number; call: () => unknown }>();
+  const timers = new Set<Timer>();
 
   const world = {
     seed,
@@ -41,7 +42,7 @@ export function createWorld(seed: number) {
       const until = world.now + ms;
       for (;;) {
         await setImmediate();
-        let next;
+        let next: Timer | undefined;
         for (const timer of timers) if (timer.at <= until && (!next || timer.at < next.at)) next = timer;
         if (!next) break;
         timers.delete(next);

@@ -1,0 +1,42 @@
+import { createHash } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer, request } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+const digests = (text: string) =>
+  (['hex', 'base64'] as const).map((form) => createHash('sha256').update(text).digest(form));
+
+/** Stands in front of the server, and after `release` serves a build whose page differs. It lets no socket through. */
+export async function releaseProxy(serverUrl: string) {
+  const replaced = new Map<string, { type: string; text: string }>();
+  const proxy = createServer((incoming, outgoing) => {
+    const own = replaced.get(incoming.url ?? '');
+    if (own) return void outgoing.writeHead(200, { 'content-type': own.type }).end(own.text);
+    const { method, headers } = incoming;
+    const forward = request(`${serverUrl}${incoming.url}`, { method, headers }, (answer) =>
+      answer.pipe(outgoing.writeHead(answer.statusCode ?? 502, answer.headers)),
+    );
+    incoming.pipe(forward.on('error', () => outgoing.destroy()));
+  });
+  proxy.on('upgrade', (_, socket) => socket.destroy());
+  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+
+  return {
+    url: `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`,
+    async release(name: string) {
+      const read = async (path: string) => (await fetch(serverUrl + path)).text();
+      const old = await read('/index.html');
+      const page = old.replace('<html', `<html data-release="${name}"`);
+      const worker = digests(old).reduce(
+        (text, digest, index) => text.replace(digest, digests(page)[index] ?? ''),
+        await read('/service-worker.js'),
+      );
+      replaced.set('/index.html', { type: 'text/html', text: page });
+      replaced.set('/service-worker.js', { type: 'text/javascript', text: worker });
+    },
+    [Symbol.dispose]() {
+      proxy.closeAllConnections();
+      proxy.close();
+    },
+  };
+}
