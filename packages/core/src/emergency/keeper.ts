@@ -43,8 +43,16 @@ export interface KeeperPorts {
 
 export type Keeper = ReturnType<typeof createKeeper>;
 
-/** Beyond this many, laying delivered writes over the lists costs more than fetching them again. */
-const MAX_DELIVERED = 500;
+/** Whether the socket has already told of a write, as it mostly has by the time that its answer comes. */
+function shows(lists: readonly BuildingList[], { id, kind, enters, leaves }: QueueEntry): boolean {
+  if (kind === 'emergencyStart' || kind === 'emergencyEnd') return false;
+  const open = lists.flatMap((list) => list.open);
+  const anyone = (test: (person: ListedPerson) => unknown) =>
+    [...lists, ...open].some(({ people }) => people.some(test));
+  if (enters) return anyone((person) => person.id === id);
+  if (leaves) return !anyone((person) => person.id === leaves && mayBeInside(person));
+  return open.some(({ log }) => log.some((entry) => entry.id === id));
+}
 
 /** Keeps a device's lists in step with the server, so that nobody drops off them between two sources. */
 export function createKeeper(ports: KeeperPorts) {
@@ -76,10 +84,11 @@ export function createKeeper(ports: KeeperPorts) {
       const relevant = sent.filter(({ emergency, enters, leaves }) => emergency ?? enters ?? leaves);
       if (relevant.length === 0) return;
       const held = ports.get();
-      const delivered = ownWrites(held, relevant);
-      await ports.set({ ...held, delivered }, true);
-      const decisive = relevant.some(({ kind }) => kind === 'emergencyStart' || kind === 'emergencyEnd');
-      if (decisive || delivered.length > MAX_DELIVERED) ports.refresh();
+      if (held.delivered.length === 0 && relevant.every((write) => shows(held.lists, write)))
+        return ports.set(held, true);
+      await ports.set({ ...held, delivered: ownWrites(held, relevant) }, true);
+      // Until a load drops it, a delivered sign-in would keep listing someone who has left by another door.
+      ports.refresh();
     },
   };
 }
