@@ -31,6 +31,6 @@ export function readAction({ id }: Ongoing, { person, heads }: RollCallRow): Eme
   };
 }
 
-export function endAction({ id, seen, drill }: Ongoing, offline: boolean): EmergencyAction {
-  return { kind: 'emergencyEnd', emergencyId: id, offline, seen, drill };
+export function endAction({ id, status, seen, drill }: Ongoing, offline: boolean): EmergencyAction {
+  return { kind: 'emergencyEnd', emergencyId: id, offline: offline || status === 'unsent', seen, drill };
 }

@@ -32,6 +32,21 @@ function withChange(list: BuildingList, change: RollCallChange): BuildingList {
   return { ...list, silentKiosks, open };
 }
 
+type Gathered = RollCallChange & Required<Pick<RollCallChange, 'people' | 'log'>>;
+
+/** One change for each list, since each costs a copy of it. */
+function gathered(changes: RollCallChange[]): RollCallChange[] {
+  const byList = new Map<string, Gathered>();
+  for (const { people = [], log = [], ...rest } of changes) {
+    const key = rest.emergencyId ?? rest.buildingId;
+    const sum: Gathered = { people: [], log: [], ...byList.get(key), ...rest };
+    for (const person of people) sum.people.push(person);
+    sum.log.push(...log);
+    byList.set(key, sum);
+  }
+  return [...byList.values()];
+}
+
 export interface KeeperPorts {
   get(): HeldLists;
   /** Shows the change at once. With `durable` it resolves once the change is on disk. */
@@ -58,7 +73,7 @@ function shows(lists: readonly BuildingList[], { id, kind, enters, leaves }: Que
 export function createKeeper(ports: KeeperPorts) {
   let meanwhile: RollCallChange[] | undefined;
   const changed = (lists: BuildingList[], changes: RollCallChange[]) =>
-    lists.map((list) => changes.reduce(withChange, list));
+    lists.map((list) => gathered(changes).reduce(withChange, list));
 
   return {
     async load(): Promise<void> {
@@ -72,11 +87,12 @@ export function createKeeper(ports: KeeperPorts) {
       await ports.set({ lists: changed(lists, heard), delivered }, true);
     },
 
-    hear(change: RollCallChange): void {
-      meanwhile?.push(change);
+    hear(...changes: RollCallChange[]): void {
+      const news = changes.filter(({ reload }) => !reload);
+      meanwhile?.push(...news);
       const held = ports.get();
-      if (change.reload) ports.refresh();
-      else void ports.set({ ...held, lists: changed(held.lists, [change]) }, false);
+      if (news.length > 0) void ports.set({ ...held, lists: changed(held.lists, news) }, false);
+      if (news.length < changes.length) ports.refresh();
     },
 
     /** For the sender to call before these writes leave the queue. */

@@ -9,6 +9,7 @@ import {
   type Mark,
   personAdded,
 } from '@visitor-sign/core/emergency';
+import { SKEW_TOLERANCE } from '@visitor-sign/core/kiosks';
 import { bit, newId } from '../../db/tables.ts';
 import { conflict, notFound } from '../../http/errors.ts';
 import { buildings } from '../configuration/index.ts';
@@ -135,6 +136,8 @@ export async function applyFact(
   const emergency = await repository.findByEntry(sql, fact.emergencyId);
   if (emergency?.buildingId !== fact.buildingId) throw notFound('emergency in this building');
   const entry = entryOf(fact, stampOf({ ...origin, at: Math.max(origin.at, emergency.startedAt) }));
+  // A device can be cut off without knowing it yet.
+  if (entry.kind === 'end' && write.ctx.now() - origin.at > SKEW_TOLERANCE) entry.offline = true;
   if (fact.kind === 'rollCallAdd') await addPerson(write, emergency, fact, entry.at);
   if (entry.kind === 'mark') await recordMark(write, emergency, entry);
   else await log(write, emergency, entry);

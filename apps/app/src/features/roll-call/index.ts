@@ -1,0 +1,5 @@
+export { titleOf } from './describe';
+export { Caveats, UnsentNotice } from './notices';
+export { RollCall } from './roll-call';
+export { StandbyActions } from './standby';
+export type { Warden } from './warden';
