@@ -2,65 +2,67 @@ import type { QueueStorage } from '@visitor-sign/core/queue';
 import { type IDBPDatabase, openDB } from 'idb';
 import { withStorage } from './storage-error';
 
-let opening: Promise<IDBPDatabase> | undefined;
+export function openQueueStorage(name: string): QueueStorage {
+  let opening: Promise<IDBPDatabase> | undefined;
 
-const open = () =>
-  openDB('visitor-sign-queue', 1, {
-    upgrade(database) {
-      // The browser hands out these keys one transaction at a time, across tabs, and never twice.
-      database.createObjectStore('entries', { keyPath: 'seq', autoIncrement: true });
-      database.createObjectStore('bodies');
-    },
-  });
+  const open = () =>
+    openDB(`visitor-sign-${name}`, 1, {
+      upgrade(database) {
+        // The browser hands out these keys one transaction at a time, across tabs, and never twice.
+        database.createObjectStore('entries', { keyPath: 'seq', autoIncrement: true });
+        database.createObjectStore('bodies');
+      },
+    });
 
-async function begin<Mode extends IDBTransactionMode>(mode: Mode) {
-  const on = (database: IDBPDatabase) =>
-    database.transaction(['entries', 'bodies'], mode, { durability: 'strict' });
-  // The connection stays open so that Done need not wait for one, but a browser may close it unasked.
-  let transaction = await opening?.then(on).catch(() => undefined);
-  if (!transaction) {
-    opening = open();
-    transaction = on(await opening);
+  async function begin<Mode extends IDBTransactionMode>(mode: Mode) {
+    const on = (database: IDBPDatabase) =>
+      database.transaction(['entries', 'bodies'], mode, { durability: 'strict' });
+    // The connection stays open so that Done need not wait for one, but a browser may close it unasked.
+    let transaction = await opening?.then(on).catch(() => undefined);
+    if (!transaction) {
+      opening = open();
+      transaction = on(await opening);
+    }
+    return {
+      entries: transaction.objectStore('entries'),
+      bodies: transaction.objectStore('bodies'),
+      done: transaction.done,
+    };
   }
+
+  type Stores<Mode extends IDBTransactionMode> = Awaited<ReturnType<typeof begin<Mode>>>;
+
+  const transact = <Mode extends IDBTransactionMode, T>(
+    mode: Mode,
+    work: (stores: Stores<Mode>) => Promise<T>,
+  ) =>
+    withStorage(async () => {
+      const stores = await begin(mode);
+      const [result] = await Promise.all([work(stores), stores.done]);
+      return result;
+    });
+
   return {
-    entries: transaction.objectStore('entries'),
-    bodies: transaction.objectStore('bodies'),
-    done: transaction.done,
+    append: (entry, body) =>
+      transact('readwrite', async ({ entries, bodies }) =>
+        Number(await bodies.add(body, await entries.add(entry))),
+      ),
+    entriesAfter: (seq) =>
+      transact('readonly', ({ entries }) => entries.getAll(IDBKeyRange.lowerBound(seq, true))),
+    bodies: (seqs) =>
+      transact('readonly', ({ bodies }) =>
+        Promise.all(seqs.map(async (seq) => (await bodies.get(seq)) ?? null)),
+      ),
+    update: (entry) =>
+      transact('readwrite', async ({ entries }) => {
+        if (await entries.count(entry.seq)) await entries.put(entry);
+      }),
+    remove: (seqs) =>
+      transact('readwrite', async ({ entries, bodies }) => {
+        await Promise.all(seqs.flatMap((seq) => [entries.delete(seq), bodies.delete(seq)]));
+      }),
   };
 }
-
-type Stores<Mode extends IDBTransactionMode> = Awaited<ReturnType<typeof begin<Mode>>>;
-
-const transact = <Mode extends IDBTransactionMode, T>(
-  mode: Mode,
-  work: (stores: Stores<Mode>) => Promise<T>,
-) =>
-  withStorage(async () => {
-    const stores = await begin(mode);
-    const [result] = await Promise.all([work(stores), stores.done]);
-    return result;
-  });
-
-export const queueStorage: QueueStorage = {
-  append: (entry, body) =>
-    transact('readwrite', async ({ entries, bodies }) =>
-      Number(await bodies.add(body, await entries.add(entry))),
-    ),
-  entriesAfter: (seq) =>
-    transact('readonly', ({ entries }) => entries.getAll(IDBKeyRange.lowerBound(seq, true))),
-  bodies: (seqs) =>
-    transact('readonly', ({ bodies }) =>
-      Promise.all(seqs.map(async (seq) => (await bodies.get(seq)) ?? null)),
-    ),
-  update: (entry) =>
-    transact('readwrite', async ({ entries }) => {
-      if (await entries.count(entry.seq)) await entries.put(entry);
-    }),
-  remove: (seqs) =>
-    transact('readwrite', async ({ entries, bodies }) => {
-      await Promise.all(seqs.flatMap((seq) => [entries.delete(seq), bodies.delete(seq)]));
-    }),
-};
 
 /** A page on plain HTTP has no `storage` to ask. */
 export async function askToPersistStorage(): Promise<boolean> {

@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 export const pages: Record<string, () => Promise<{ default: ComponentType }>> = {
   i: () => import('@/app/i/[token]'),
   r: () => import('@/app/r/[token]'),
+  s: () => import('@/app/s/[token]'),
   u: () => import('@/app/u/[token]'),
   v: () => import('@/app/v/[token]'),
 };

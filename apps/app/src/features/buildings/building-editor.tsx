@@ -2,6 +2,7 @@ import { buildingInput } from '@visitor-sign/core/buildings';
 import { useController } from 'react-hook-form';
 import * as z from 'zod';
 import { Columns, RecordEditor, Section, type Slot, tidyTime, useRecordForm } from '@/features/editor';
+import { EmergencySection } from '@/features/emergency';
 import { useStrings } from '@/i18n';
 import { FormSwitch, FormTextField } from '@/ui/form';
 import { EntryPoints } from './entry-points';
@@ -36,6 +37,7 @@ export function BuildingEditor({ slot }: { slot: Slot<'buildings'> }) {
       timezone: deviceTimeZone(),
       country: deviceCountry(),
       employeePin: false,
+      emergencyTemplates: [],
       phoneSignIn: true,
       openingHours: buildingInput.shape.openingHours.parse(undefined),
     },
@@ -96,6 +98,7 @@ export function BuildingEditor({ slot }: { slot: Slot<'buildings'> }) {
       ) : (
         <Section title={t('entryPoints')} hint={t('entryPointsLater')} />
       )}
+      <EmergencySection control={control} />
       <Section title={t('hours')} hint={t('hoursHint')}>
         <OpeningHours
           value={hours.value ?? []}

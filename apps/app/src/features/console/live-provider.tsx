@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import type { RollCallChange } from '@visitor-sign/core/emergency';
 import type { LiveEvent } from '@visitor-sign/core/live';
 import type { Push } from '@visitor-sign/core/notifications';
 import type { Visit } from '@visitor-sign/core/visits';
@@ -40,9 +41,11 @@ export const useVisitEvents = () => useContext(VisitEventsContext);
 /** Holds the console's one socket, and keeps every query as fresh as the server. */
 export function LiveProvider({
   onPush,
+  onRollCall,
   children,
 }: {
   onPush?(push: Push, api: Client): void;
+  onRollCall?(change: RollCallChange): void;
   children: ReactNode;
 }) {
   const { api, token, expire } = useSession();
@@ -53,6 +56,7 @@ export function LiveProvider({
   const status = useLive<LiveEvent>(token, {
     onEvent(event) {
       if (event.type === 'visit') visitEvents.publish(event.visit);
+      if (event.type === 'rollCall') onRollCall?.(event);
       if (event.type === 'push') onPush?.(event, api);
       if (event.type === 'changed')
         setChanged((topics) => (topics.includes(event.resource) ? topics : [...topics, event.resource]));

@@ -2,6 +2,7 @@ import type { Agreement } from '@visitor-sign/core/agreements';
 import type { ApiKey } from '@visitor-sign/core/api-keys';
 import type { Building, EntryPoint } from '@visitor-sign/core/buildings';
 import type { Refusal } from '@visitor-sign/core/diagnostics';
+import type { Emergency } from '@visitor-sign/core/emergency';
 import type { Field } from '@visitor-sign/core/fields';
 import type { Form } from '@visitor-sign/core/forms';
 import type { Invitation } from '@visitor-sign/core/invitations';
@@ -18,6 +19,7 @@ export interface Resources {
   agreements: Agreement;
   'api-keys': ApiKey;
   buildings: Building;
+  emergencies: Emergency;
   'entry-points': EntryPoint;
   'express-buttons': ExpressButton;
   fields: Field;

@@ -1,8 +1,9 @@
+import type { BuildingList } from '@visitor-sign/core/emergency';
 import type { DoorInvitation } from '@visitor-sign/core/invitations';
 import type { KioskConfig, Presence, StaffMember } from '@visitor-sign/core/kiosks';
 import type { LiveEvent } from '@visitor-sign/core/live';
 import { createFollower, lapsed } from '@visitor-sign/core/presence';
-import { HEARTBEAT, type Link } from '@visitor-sign/core/queue';
+import { HEARTBEAT, type Link, type QueueEntry } from '@visitor-sign/core/queue';
 import { HOUR } from '@visitor-sign/core/time';
 import type { KioskWatchlist } from '@visitor-sign/core/watchlist';
 import { createClient, openLive } from '@/api';
@@ -12,6 +13,7 @@ import { checkForUpdate } from '@/platform/app-copy';
 import { onWake } from '@/platform/wake';
 import appConfig from '../../../app.json';
 import { hold, useDevice } from './device-store';
+import { keepLists } from './list-keeper';
 import { keepMedia } from './media';
 import { refresher } from './refresher';
 
@@ -37,6 +39,16 @@ export function connect(token: string, onRevoked: () => void): () => void {
     refresh: () => refreshers.get('presence')?.(),
   });
 
+  const lists = keepLists(
+    {
+      get: () => useDevice.getState().rollCall,
+      fetch: async () => (await get<{ items: BuildingList[] }>('roll-calls')).items,
+      show: (rollCall) => useDevice.setState({ rollCall }),
+      save: (rollCall) => hold({ rollCall }),
+    },
+    signal,
+  );
+
   function hearEvents() {
     clearTimeout(gathering);
     gathering = undefined;
@@ -44,9 +56,9 @@ export function connect(token: string, onRevoked: () => void): () => void {
     events = [];
   }
 
-  function keep(answer: Presence[]) {
+  async function keep(answer: Presence[], delivered: QueueEntry[]) {
     hearEvents();
-    return follower.keep(answer);
+    await Promise.all([answer.length > 0 && follower.keep(answer), lists.keep(delivered)]);
   }
 
   function onLink(link: Link) {
@@ -95,6 +107,7 @@ export function connect(token: string, onRevoked: () => void): () => void {
   );
   const refreshAll = () => {
     for (const refresh of refreshers.values()) refresh();
+    lists.refresh();
   };
   const refreshInvitations = () => refreshers.get('invitations')?.();
   // The coming week moves on by itself.
@@ -108,6 +121,7 @@ export function connect(token: string, onRevoked: () => void): () => void {
       if (event.type === 'changed' && event.resource === 'config') refreshInvitations();
       if (event.type === 'hostReply')
         useDevice.setState(({ replies }) => ({ replies: [event, ...replies.slice(0, REPLIES_KEPT)] }));
+      if (event.type === 'rollCall') lists.hear(event);
       if (event.type !== 'presence') return;
       events.push(event.presence);
       gathering ??= setTimeout(hearEvents, GATHER_MS);

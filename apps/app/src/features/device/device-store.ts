@@ -1,4 +1,5 @@
 import type { WrongTries } from '@visitor-sign/core/attempts';
+import { type HeldLists, NO_LISTS } from '@visitor-sign/core/emergency';
 import type { HostReply } from '@visitor-sign/core/host-replies';
 import type { DoorInvitation } from '@visitor-sign/core/invitations';
 import type { KioskConfig, KioskCredential, Presence, StaffMember } from '@visitor-sign/core/kiosks';
@@ -14,6 +15,7 @@ export interface Held {
   watchlist: string[];
   presence: Presence[];
   invitations: DoorInvitation[];
+  rollCall: HeldLists;
   lastSync: { at: number; skew: number } | null;
   wrongPins: Record<string, WrongTries>;
 }
@@ -41,6 +43,7 @@ const NOTHING: Held = {
   watchlist: [],
   presence: [],
   invitations: [],
+  rollCall: NO_LISTS,
   lastSync: null,
   wrongPins: {},
 };

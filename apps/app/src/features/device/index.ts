@@ -1,6 +1,7 @@
 export { deviceApi, serverNow, useDevice } from './device-store';
 export { leaveKioskMode } from './leave';
 export { pair, startDevice, stopDevice, unpair } from './lifecycle';
+export { keepLists } from './list-keeper';
 export { mediaUri } from './media';
 export { tryPin } from './pins';
 export {

@@ -7,7 +7,7 @@ import { setServerAddress } from '@/api';
 import { stopDevice, useDevice } from '@/features/device';
 import { deliver, retryParked, useQueue } from '@/features/queue';
 import { kioskMode } from '@/platform/kiosk-mode';
-import { queueStorage } from '@/platform/queue-storage';
+import { openQueueStorage } from '@/platform/queue-storage';
 import { deviceCamera, deviceStorage, FakeSocket, renderUi, SERVER, server } from '@/testing';
 import { sampleForm } from '../../../../../packages/core/src/testing/sample-forms';
 import { KioskScreen } from '.';
@@ -161,7 +161,7 @@ test('with no server it starts cold, signs in and out, and sends both in order l
   const [first, second] = received;
   expect(first).toMatchObject({ kind: 'signIn', arrival: { person: { name: 'Ana Costa' } } });
   expect(second).toMatchObject({ kind: 'signOut', visitId: first.id, seq: first.seq + 1 });
-  expect(await queueStorage.entriesAfter(0)).toEqual([]);
+  expect(await openQueueStorage('queue').entriesAfter(0)).toEqual([]);
 });
 
 test('a full disk says so in place of Done, and keeps what was typed', async () => {

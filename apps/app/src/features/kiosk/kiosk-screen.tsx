@@ -6,6 +6,7 @@ import { Pairing } from '@/features/pairing';
 import { useStrings } from '@/i18n';
 import { usePageTitle } from '@/platform/page-title';
 import { ErrorState, LoadingState, Screen, ThemeProvider } from '@/ui';
+import { EmergencyGate } from './emergency/emergency-gate';
 import { Reception } from './reception';
 import { strings } from './staff/strings';
 
@@ -23,7 +24,12 @@ function Stage() {
 
   if (phase === 'unpaired' || phase === 'revoked')
     return <Pairing revoked={phase === 'revoked'} {...{ code, onCodeUsed }} />;
-  if (phase === 'paired' && config) return <Reception config={config} />;
+  if (phase === 'paired' && config)
+    return (
+      <EmergencyGate>
+        <Reception config={config} />
+      </EmergencyGate>
+    );
   return (
     <Screen tone="field" centered>
       {phase === 'broken' && (

@@ -4,6 +4,7 @@ export {
   handIn,
   loadQueue,
   retryParked,
+  separateQueue,
   stampWritesWith,
   useQueue,
   wakeSender,

@@ -12,7 +12,7 @@ import {
 import { create } from 'zustand';
 import { ApiError, type Client } from '@/api';
 import { randomId } from '@/platform/ids';
-import { queueStorage } from '@/platform/queue-storage';
+import { openQueueStorage } from '@/platform/queue-storage';
 
 const SYNC_TIMEOUT_MS = 15_000;
 /** A request full of photos gets the time that it needs on a link this slow. */
@@ -23,7 +23,7 @@ const SEND_DELAY_MS = 100;
 /** The writes that the server does not have yet, oldest first. */
 export const useQueue = create<{ entries: readonly QueueEntry[] }>(() => ({ entries: [] }));
 
-const queue = createQueue(queueStorage, (entries) => useQueue.setState({ entries }));
+const queue = createQueue(openQueueStorage('queue'), (entries) => useQueue.setState({ entries }));
 let sender: Sender | undefined;
 
 const clock: Clock = {
@@ -58,10 +58,10 @@ export async function retryParked(): Promise<void> {
   wakeSender();
 }
 
-function transport(api: Client, path: string) {
+function transport(api: Client, path: string, from = queue) {
   const send: SenderPorts['send'] = async (request) => {
     const ids = new Set(request.facts.map(({ id }) => id));
-    const bytes = queue.entries().reduce((sum, entry) => sum + (ids.has(entry.id) ? entry.bytes : 0), 0);
+    const bytes = from.entries().reduce((sum, entry) => sum + (ids.has(entry.id) ? entry.bytes : 0), 0);
     try {
       const timeoutMs = SYNC_TIMEOUT_MS + bytes / SLOWEST_BYTES_PER_MS;
       return { status: 200, body: await api.post(path, request, { timeoutMs }) };
@@ -73,11 +73,10 @@ function transport(api: Client, path: string) {
   return { send, clock, uptime, random: Math.random };
 }
 
+type DeliveryPorts = Omit<SenderPorts, keyof ReturnType<typeof transport>>;
+
 /** Sends the queue through this client until the function that it gives is called. */
-export function deliver(
-  api: Client,
-  ports: Omit<SenderPorts, keyof ReturnType<typeof transport>>,
-): () => void {
+export function deliver(api: Client, ports: DeliveryPorts): () => void {
   sender = startSender(queue, { ...ports, ...transport(api, '/device/sync') });
   return sender.stop;
 }
@@ -89,4 +88,14 @@ export async function handIn(api: Client, path: string): Promise<boolean> {
   for (const buildingId of new Set(queue.entries().map((entry) => entry.buildingId)))
     if (!(await drain(queue, { ...ports, buildingId }))) return false;
   return true;
+}
+
+/** A queue apart from the kiosk's, for writes that are sent under another credential. */
+export function separateQueue(name: string, onChange: (entries: readonly QueueEntry[]) => void) {
+  const own = createQueue(openQueueStorage(name), onChange);
+  return {
+    ...own,
+    deliver: (api: Client, path: string, ports: DeliveryPorts) =>
+      startSender(own, { ...ports, ...transport(api, path, own) }),
+  };
 }

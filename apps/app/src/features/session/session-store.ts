@@ -5,6 +5,8 @@ import { secrets } from '@/platform/secrets';
 
 const KEY = 'staff-session';
 const ME = 'staff-session/me';
+/** Where a warden's console keeps who is on site. It goes with the session. */
+export const ROLL_CALLS = 'staff-session/roll-calls';
 
 interface SessionState {
   /** Undefined until the device's storage has been read. */
@@ -42,5 +44,5 @@ export async function startSession(session: Session): Promise<void> {
 export async function endSession(token: string, { expired }: { expired: boolean }): Promise<void> {
   if (useSessionStore.getState().session?.token !== token) return;
   useSessionStore.setState({ session: null, expired });
-  await Promise.allSettled([secrets.remove(KEY), cache.remove(ME)]);
+  await Promise.allSettled([secrets.remove(KEY), cache.remove(ME), cache.remove(ROLL_CALLS)]);
 }

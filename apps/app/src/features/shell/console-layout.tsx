@@ -2,6 +2,7 @@ import { Navigator } from 'expo-router';
 import { receivePush } from '@/features/alert-preferences';
 import { LiveProvider, useLiveStatus } from '@/features/console';
 import { useMessaging } from '@/features/diagnostics';
+import { EmergencyStrip, hearRollCall } from '@/features/emergency';
 import { InvitationAlerts } from '@/features/invitations';
 import { SessionGate, useSession } from '@/features/session';
 import { ArrivalAlerts, useFollowVisits, useVisitList } from '@/features/visits';
@@ -14,7 +15,7 @@ export function ConsoleLayout() {
   return (
     <Navigator>
       <SessionGate>
-        <LiveProvider onPush={receivePush}>
+        <LiveProvider onPush={receivePush} onRollCall={hearRollCall}>
           <Shell />
         </LiveProvider>
       </SessionGate>
@@ -32,6 +33,7 @@ function Shell() {
   };
   return (
     <Frame counts={counts}>
+      {atDesk && <EmergencyStrip />}
       {atDesk && <ArrivalAlerts />}
       {atDesk && <InvitationAlerts />}
       {status === 'stale' && <StaleNotice />}

@@ -14,6 +14,7 @@ export const ENTRIES = [
   { name: 'onSite', path: '/admin', icon: 'desk', group: 'desk', least: 'employee' },
   { name: 'expected', path: '/admin/expected', icon: 'calendar', group: 'desk', least: 'reception' },
   { name: 'invitations', path: '/admin/invitations', icon: 'mail', group: 'desk', least: 'employee' },
+  { name: 'emergency', path: '/admin/emergency', icon: 'alarm', group: 'desk', least: 'reception' },
   { name: 'review', path: '/admin/review', icon: 'flag', group: 'desk', least: 'reception' },
   { name: 'diagnostics', path: '/admin/diagnostics', icon: 'pulse', group: 'desk', least: 'reception' },
   { name: 'buildings', path: '/admin/buildings', icon: 'building', group: 'settings', least: 'admin' },

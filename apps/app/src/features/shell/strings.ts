@@ -11,6 +11,7 @@ export const strings = defineEnglish({
   invitations: 'Invitations',
   myInvitations: 'My invitations',
   myVisitors: 'My visitors',
+  emergency: 'Emergency',
   review: 'Review',
   buildings: 'Buildings',
   kiosks: 'Kiosks',

@@ -16,8 +16,8 @@ export function usePin(lock: string, people: readonly StaffMember[]) {
   const seconds = Math.ceil(lockedFor(tries, Date.now()) / 1000);
   useTick(seconds > 0 ? 1000 : null);
 
-  function check(): boolean {
-    const right = value !== '' && tryPin(lock, people, value);
+  function check(): StaffMember | undefined {
+    const right = value === '' ? undefined : tryPin(lock, people, value);
     setFault(right ? undefined : value ? 'wrong' : 'empty');
     if (!right) setValue('');
     return right;

@@ -1,3 +1,4 @@
+import type { StaffMember } from '@visitor-sign/core/kiosks';
 import { isWaiting } from '@visitor-sign/core/queue';
 import { localTime, tableOffsets } from '@visitor-sign/core/time';
 import { type ReactNode, useState } from 'react';
@@ -5,6 +6,7 @@ import { leaveKioskMode, unpair, useDevice } from '@/features/device';
 import { retryParked, useQueue, wakeSender } from '@/features/queue';
 import { useStrings } from '@/i18n';
 import { Button, ConfirmDialog, Divider, Notice, Row, Stack, StatusTag, Text } from '@/ui';
+import { EmergencyActions } from '../emergency/staff-actions';
 import { Question } from '../question';
 import type { SceneProps } from '../scenes';
 import { strings } from './strings';
@@ -29,7 +31,11 @@ function Line({ label, children }: { label: string; children: ReactNode }) {
   );
 }
 
-export function StaffMenu({ config: { kiosk, building, entryPoint }, onHome }: SceneProps) {
+export function StaffMenu({
+  config: { kiosk, building, entryPoint },
+  onHome,
+  member,
+}: SceneProps & { member: StaffMember }) {
   const t = useStrings(strings);
   const { offline, lastSync, storagePersisted } = useDevice();
   const { entries } = useQueue();
@@ -66,6 +72,7 @@ export function StaffMenu({ config: { kiosk, building, entryPoint }, onHome }: S
   };
   return (
     <Question title={kiosk.label} onBack={onHome} aside={sync} failure={failure} footer={footer}>
+      <EmergencyActions member={member} />
       <Stack>
         <Divider />
         <Line label={t('place')}>{`${building.name} · ${entryPoint.name}`}</Line>

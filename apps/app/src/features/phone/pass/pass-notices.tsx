@@ -1,6 +1,7 @@
 import type { Pass } from '@visitor-sign/core/phone';
 import type { Client } from '@/api';
 import { HostReplyNote } from '@/features/host-reply';
+import { SafetyPanel } from '@/features/safety';
 import { useStrings } from '@/i18n';
 import { Notice } from '@/ui';
 import { strings } from './strings';
@@ -14,10 +15,11 @@ export interface PassNoticeProps {
 }
 
 /** What stands at the top of a pass, the most urgent first. */
-export function PassNotices({ pass, stale }: PassNoticeProps) {
+export function PassNotices({ pass, api, stale }: PassNoticeProps) {
   const t = useStrings(strings);
   return (
     <>
+      {pass.emergency && <SafetyPanel notice={pass.emergency} api={api} level={2} />}
       {stale && <Notice tone="caution" icon="offline" message={t('stale')} />}
       {pass.status === 'signedIn' && <HostReplyNote reply={pass.hostReply} />}
     </>
