@@ -37,7 +37,7 @@ const shared = (slots: number): Capacity => ({ slots, perRecipient: Math.floor((
 
 export const channels = {
   email: { capacity: (ctx, config) => shared(connectionsFor(ctx, config)), deliver: composed(senders.email) },
-  sms: { capacity: () => shared(10), deliver: composed(senders.sms) },
+  sms: { capacity: () => shared(19), deliver: composed(senders.sms) },
   push: { capacity: () => shared(24), deliver: composed(offerToDevices) },
   slack: { capacity: () => ONE_AT_A_TIME, deliver: composed(senders.slack) },
   teams: { capacity: () => ONE_AT_A_TIME, deliver: composed(senders.teams) },

@@ -46,7 +46,7 @@ export const listDueLanes = prepared((sql, { now }: { now: number }) =>
     .where('dueAt', '<=', now),
 );
 
-const HEAD_LENGTH = 24;
+const HEAD_LENGTH = 40;
 
 /** The next messages of a lane, passing over those for the `slow` recipients. */
 export const listHead = prepared(

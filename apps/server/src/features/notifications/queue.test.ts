@@ -121,11 +121,11 @@ test('a hanging recipient, channel or account holds up no other', async (t) => {
     { accountId: other.api.accountId },
     Array.from({ length: 30 }, (_, index) => email(`slow${index}@example.com`)),
   );
-  await eventually(() => hanging.length === 14);
+  await eventually(() => hanging.length === 9 + 19);
 
   for (const name of ['Jo', 'Ben']) await site.signIn(name, { hostUserId: site.host.id });
   await eventually(() => taken.length === 2 && slack.requests.length === 1);
-  assert.equal(hanging.length, 14);
+  assert.equal(hanging.length, 9 + 19);
   await withdraw();
   for (const done of hanging) done();
 });

@@ -34,10 +34,11 @@ export type ChannelSettings = z.output<typeof stored>;
 
 export const channelSettings: Singleton<ChannelSettings> = { name: 'integrations', schema: stored };
 
-/** Microsoft 365 allows a mailbox three connections. */
+/** Microsoft 365 allows a mailbox three connections, and Exchange and Exim twenty. They are opened only as needed. */
 export function connectionsFor(ctx: Context, config: Configuration): number {
   const server = config.get(channelSettings).smtp?.host ?? ctx.settings.smtpUrl ?? '';
-  return /office365|outlook/i.test(server) ? 3 : 10;
+  if (/office365|outlook/i.test(server)) return 3;
+  return /gmail|google/i.test(server) ? 9 : 19;
 }
 
 function loginOf(ctx: Context, smtp: NonNullable<ChannelSettings['smtp']>): Relay['login'] {
