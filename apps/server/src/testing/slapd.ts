@@ -14,7 +14,8 @@ const ROOT = `cn=root,${SUFFIX}`;
 const PASSWORD = 'reader-secret';
 
 /** A test's `skip` option. */
-export const withoutSlapd = !existsSync('/usr/sbin/slapd') && 'needs OpenLDAP: sudo apt-get install slapd';
+export const withoutSlapd =
+  !existsSync('/etc/ldap/schema/core.schema') && 'needs OpenLDAP: sudo apt-get install slapd';
 
 /** As strict about sizes and as lax about empty passwords as Active Directory, and with the attributes of its users. */
 const configuration = (folder) => `

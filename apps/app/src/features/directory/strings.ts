@@ -63,8 +63,8 @@ const strings = defineEnglish({
   previewTitle: 'Preview of the sync',
   reportTitle: 'Sync report',
   nothingChanged: '{reason} Nobody was added, changed or removed.',
-  counted:
-    '{people} in the directory. Left alone, as owners or people added or removed by hand: {untouched}.',
+  counted: 'People in the directory: {people}.',
+  untouched: 'Left alone, as owners or people added or removed by hand: {untouched}.',
   withheld: {
     one: '{number} person is missing from the directory',
     other: '{number} people are missing from the directory',

@@ -1,7 +1,7 @@
 import type { SyncRun } from '@visitor-sign/core/directory';
 import { useState } from 'react';
 import { errorMessage } from '@/features/console';
-import { ChangeLists, SavingProgress } from '@/features/imports';
+import { ChangeLists, figure, SavingProgress } from '@/features/imports';
 import { Button, Checkbox, Dialog, Notice, Text } from '@/ui';
 import { useDirectoryCall } from './queries';
 import { t } from './strings';
@@ -17,7 +17,7 @@ export function SyncDialog({ run: { dryRun, failure, changes }, onRun, onClose }
   const sync = useDirectoryCall<SyncRun>('post', '/sync');
   const [confirmed, setConfirmed] = useState(false);
   const missing = changes?.withheld.count ?? 0;
-  const number = missing.toLocaleString('en');
+  const number = figure(missing);
   const start = () => sync.mutate({ removals: confirmed ? missing : 0 }, { onSuccess: onRun });
   const actions =
     dryRun && changes ? (
@@ -47,7 +47,8 @@ export function SyncDialog({ run: { dryRun, failure, changes }, onRun, onClose }
       {changes && !sync.isPending && (
         <>
           <Text tone="muted">
-            {t('counted', { people: changes.people.toLocaleString('en'), untouched: changes.untouched })}
+            {t('counted', { people: figure(changes.people) })}
+            {changes.untouched > 0 && ` ${t('untouched', { untouched: figure(changes.untouched) })}`}
           </Text>
           {missing > 0 && (
             <Notice

@@ -2,6 +2,7 @@ import { type Directory, SYNC_HOURS, type SyncRun } from '@visitor-sign/core/dir
 import { useState } from 'react';
 import { formatDateTime, showError } from '@/features/console';
 import { Section } from '@/features/editor';
+import { figure } from '@/features/imports';
 import { useSession } from '@/features/session';
 import { Button, Notice, Row, Select, Stack, Text } from '@/ui';
 import { useDirectoryCall } from './queries';
@@ -23,8 +24,12 @@ function LastRun({ run, onOpen }: { run: SyncRun; onOpen(): void }) {
     );
   const { added, changed, removed, withheld } = changes;
   const message = withheld.count
-    ? t('withheld', { count: withheld.count, number: withheld.count })
-    : t('summary', { added: added.count, changed: changed.count, removed: removed.count });
+    ? t('withheld', { count: withheld.count, number: figure(withheld.count) })
+    : t('summary', {
+        added: figure(added.count),
+        changed: figure(changed.count),
+        removed: figure(removed.count),
+      });
   return (
     <Notice
       tone={withheld.count ? 'caution' : 'info'}

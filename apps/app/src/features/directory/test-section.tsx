@@ -1,5 +1,6 @@
 import type { LdapTest } from '@visitor-sign/core/directory';
 import { errorMessage, formatDateTime } from '@/features/console';
+import { figure } from '@/features/imports';
 import { Button, Notice, Row, Stack, Text } from '@/ui';
 import { useDirectoryCall } from './queries';
 import { t } from './strings';
@@ -25,9 +26,7 @@ export function TestSection({ verifiedAt, unsaved }: { verifiedAt: string | null
       </Row>
       {test.error && <Notice tone="danger" message={errorMessage(test.error)} />}
       {failure && <Notice tone="danger" title={t(`${failure.stage}Failed`)} message={failure.message} />}
-      {people ? (
-        <Notice tone="good" message={t('found', { count: people, number: people.toLocaleString('en') })} />
-      ) : null}
+      {people ? <Notice tone="good" message={t('found', { count: people, number: figure(people) })} /> : null}
     </Stack>
   );
 }

@@ -5,18 +5,18 @@ import { formatDay } from '@/features/console';
 import { Button, Dialog, Notice, Row, Select } from '@/ui';
 import { ChangeLists } from './change-lists';
 import { FileStep } from './file-step';
-import { Opener } from './opener';
 import { t } from './strings';
 import { useFilePreview } from './use-file-preview';
 
 interface Props {
   /** With the day that the file gives these people, if it gives one. */
   onPick(invitees: Invitee[], day: string | null): void;
+  onClose(): void;
 }
 
 const UNDATED = 'undated';
 
-function InviteesDialog({ onPick, onClose }: Props & { onClose(): void }) {
+export function InviteesFromFile({ onPick, onClose }: Props) {
   const reading = useFilePreview<InviteeFile>('pre-auths/import');
   const [picked, setPicked] = useState<string>();
   const all = reading.preview.data?.people ?? [];
@@ -67,12 +67,10 @@ function InviteesDialog({ onPick, onClose }: Props & { onClose(): void }) {
   );
 }
 
-export function InviteesFromFile({ onPick }: Props) {
+export function FromFileButton({ onPress }: { onPress(): void }) {
   return (
     <Row>
-      <Opener small label={t('inviteOpen')}>
-        {(close) => <InviteesDialog onPick={onPick} onClose={close} />}
-      </Opener>
+      <Button variant="secondary" small icon="upload" label={t('inviteOpen')} onPress={onPress} />
     </Row>
   );
 }

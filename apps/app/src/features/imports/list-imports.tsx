@@ -1,8 +1,7 @@
 import type { ImportReport, WatchImportQuery } from '@visitor-sign/core/imports';
-import { useState } from 'react';
-import { Checkbox, Segmented } from '@/ui';
+import { type ComponentType, useState } from 'react';
+import { Button, Checkbox, Segmented } from '@/ui';
 import { ImportDialog } from './import-dialog';
-import { Opener } from './opener';
 import { t } from './strings';
 
 const KINDS = (['blocked', 'vip'] as const).map((value) => ({ value, label: t(value) }));
@@ -41,10 +40,16 @@ function WatchlistDialog({ onClose }: { onClose(): void }) {
   );
 }
 
-export const ImportStaff = () => (
-  <Opener label={t('open')}>{(close) => <StaffDialog onClose={close} />}</Opener>
-);
+/** Its dialog starts afresh each time. */
+function ImportButton({ Opened }: { Opened: ComponentType<{ onClose(): void }> }) {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button variant="secondary" icon="upload" label={t('open')} onPress={() => setOpen(true)} />
+      {open && <Opened onClose={() => setOpen(false)} />}
+    </>
+  );
+}
 
-export const ImportWatchlist = () => (
-  <Opener label={t('open')}>{(close) => <WatchlistDialog onClose={close} />}</Opener>
-);
+export const ImportStaff = () => <ImportButton Opened={StaffDialog} />;
+export const ImportWatchlist = () => <ImportButton Opened={WatchlistDialog} />;
