@@ -8,6 +8,7 @@ import { seedHistory } from './seeds/history.ts';
 import { seedInvitations } from './seeds/invitations.ts';
 import { seedOnSite } from './seeds/on-site.ts';
 import { seedPosters } from './seeds/posters.ts';
+import { seedStaffFile } from './seeds/staff-file.ts';
 import { seedHosts, seedLogins } from './seeds/users.ts';
 import { seedVisitorTypes } from './seeds/visitor-types.ts';
 import { HELD_VISITOR, seedWatchlist, VIP_VISITOR } from './seeds/watchlist.ts';
@@ -31,6 +32,7 @@ export async function seedDemo(api: Api, dropAlerts: () => Promise<unknown>) {
   await dropAlerts();
 
   const [, , employee] = await seedLogins(api);
+  await seedStaffFile(api);
   await seedWatchlist(api);
   await seedOnSite(api, works, random, { firstNumber: 1010, guests: ['Zofia Wróbel'] });
   await seedOnSite(api, office, random, { firstNumber: 1000, guests: [VIP_VISITOR], held: HELD_VISITOR });

@@ -25,6 +25,7 @@ export const programs = {
     paths: ['/usr/share/fonts/**/NotoSans*CJK*', '/System/Library/Fonts/Helvetica.ttc'],
   },
   gammu: { packages: ['gammu-smsd'], commands: ['gammu-smsd'] },
+  openldap: { packages: ['slapd', 'openssl'], paths: ['/etc/ldap/schema/core.schema'] },
   postgresql: {
     packages: ['postgresql'],
     commands: ['initdb'],

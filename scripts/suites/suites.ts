@@ -12,6 +12,8 @@ type Runner = (command: Command, options?: RunOptions) => Promise<Outcome>;
 export type Suite = {
   name: string;
   needs?: ProgramName[];
+  /** Without these, only their own tests are skipped. CI insists on them. */
+  wants?: ProgramName[];
   /** Work that can be done beside the other suites. */
   prepare?: () => Promise<void>;
   /** It fills the cores by itself, so it runs after the others. */
@@ -38,6 +40,7 @@ export const suites: Suite[] = [
   {
     name: 'browser',
     needs: ['chromium', 'fonts'],
+    wants: ['openldap'],
     prepare: buildWebApp,
     alone: true,
     test: async (run) => tally(await run(['playwright', 'test', '--config', 'e2e']), summaries.playwright),
@@ -54,9 +57,14 @@ export const suites: Suite[] = [
   {
     name: 'postgres',
     needs: ['postgresql'],
+    wants: ['openldap'],
     test: (run) => withPostgres((url) => nodeTests(run, 'apps/server', { TEST_DATABASE_URL: url })),
   },
-  { name: 'server', test: (run) => nodeTests(run, 'apps/server', { TEST_DATABASE_URL: undefined }) },
+  {
+    name: 'server',
+    wants: ['openldap'],
+    test: (run) => nodeTests(run, 'apps/server', { TEST_DATABASE_URL: undefined }),
+  },
   { name: 'core', test: (run) => nodeTests(run, 'packages/core') },
   {
     name: 'scripts',

@@ -14,8 +14,10 @@ function choose(names: string[]) {
 
 export async function run(names: string[]) {
   const chosen = choose(names);
-  const missing = await installPrograms(chosen.flatMap((suite) => suite.needs ?? []));
-  const lacks = (suite: Suite) => suite.needs?.filter((name) => missing.includes(name)) ?? [];
+  const uses = ({ needs = [], wants = [] }: Suite) => [...needs, ...wants];
+  const missing = await installPrograms(chosen.flatMap(uses));
+  const lacks = (suite: Suite) =>
+    (process.env.CI === 'true' ? uses(suite) : (suite.needs ?? [])).filter((name) => missing.includes(name));
   const leftOut = chosen.filter((suite) => lacks(suite).length > 0);
   const advice = leftOut.map((suite) => `The ${suite.name} suite ${installAdvice(lacks(suite))}`);
   const allRequired = process.env.CI === 'true' || names.length > 0;

@@ -5,9 +5,10 @@ import {
   type InvitingPlace,
   writeInvitees,
 } from '@visitor-sign/core/invitations';
+import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { errorMessage, Loaded, useAccountQuery } from '@/features/console';
-import { InviteesFromFile } from '@/features/imports';
+import { FromFileButton, InviteesFromFile } from '@/features/imports';
 import { useSession } from '@/features/session';
 import { HostPicker } from '@/features/sign-in';
 import { FormDialog, useHostSearch } from '@/features/visits';
@@ -66,6 +67,7 @@ function InviteForm({
   const { form, values, read, timeError, missing, send } = useInviteForm(start, changing ? from : undefined);
   const { control, setValue, formState } = form;
   const place = places.find(({ id }) => id === values.buildingId) ?? first;
+  const [fromFile, setFromFile] = useState(false);
   const searchHosts = useHostSearch(place.id);
 
   function onSuccess({ items, skipped }: BatchResult) {
@@ -83,6 +85,7 @@ function InviteForm({
     if (day) setValue('days', { validFrom: day, validTo: day });
   }
 
+  if (fromFile) return <InviteesFromFile onPick={addFromFile} onClose={() => setFromFile(false)} />;
   if (send.data?.skipped.length) return <Skipped skipped={send.data.skipped} onClose={onClose} />;
   // In one column the days, which everyone picks, come before it.
   const note = (
@@ -108,7 +111,7 @@ function InviteForm({
               <PeopleInput value={field.value} onChange={field.onChange} {...{ read, changing }} />
             )}
           />
-          {values.people.mode === 'list' && <InviteesFromFile onPick={addFromFile} />}
+          {values.people.mode === 'list' && <FromFileButton onPress={() => setFromFile(true)} />}
           {can('reception') && (
             <Controller
               control={control}
