@@ -1,6 +1,7 @@
 import type { Api } from '../harness/api.ts';
 import { seededRandom } from './random.ts';
 import { seedAgreements } from './seeds/agreements.ts';
+import { seedAlerts } from './seeds/alerts.ts';
 import { seedBranding } from './seeds/branding.ts';
 import { type Place, seedBuildings } from './seeds/buildings.ts';
 import { seedFields } from './seeds/fields.ts';
@@ -14,7 +15,7 @@ import { seedVisitorTypes } from './seeds/visitor-types.ts';
 import { HELD_VISITOR, seedWatchlist, VIP_VISITOR } from './seeds/watchlist.ts';
 
 /** Fills an empty account through its API. A feature adds a file under seeds/ and a line here. */
-export async function seedDemo(api: Api, dropAlerts: () => Promise<unknown>) {
+export async function seedDemo(api: Api, startAlerts: () => void) {
   const random = seededRandom(2027);
   await seedBranding(api);
   const buildings = await seedBuildings(api);
@@ -29,7 +30,7 @@ export async function seedDemo(api: Api, dropAlerts: () => Promise<unknown>) {
     return workplace;
   }
   const [office, works] = await Promise.all([furnish(buildings.office, 0, 36), furnish(buildings.works, 36)]);
-  await dropAlerts();
+  startAlerts();
 
   const [, , employee] = await seedLogins(api);
   await seedStaffFile(api);
@@ -37,5 +38,6 @@ export async function seedDemo(api: Api, dropAlerts: () => Promise<unknown>) {
   await seedOnSite(api, works, random, { firstNumber: 1010, guests: ['Zofia Wróbel'] });
   await seedOnSite(api, office, random, { firstNumber: 1000, guests: [VIP_VISITOR], held: HELD_VISITOR });
   await seedInvitations(api, office, employee);
+  await seedAlerts(api, office.hosts);
   return { lobby: office.frontDoor, poster: await seedPosters(api, office, works) };
 }

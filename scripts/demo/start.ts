@@ -1,5 +1,6 @@
 import { DAY } from '@visitor-sign/core/time';
 import { setupLink } from '../../apps/server/src/features/accounts/index.ts';
+import { alertsFeature } from '../../apps/server/src/features/alerts/index.ts';
 import { startServer } from '../../apps/server/src/server.ts';
 import { readSettings, type Settings } from '../../apps/server/src/settings.ts';
 import { Api } from '../harness/api.ts';
@@ -15,15 +16,19 @@ async function fill(settings: Settings) {
   let behind = (DAYS + 1) * DAY;
   const { ctx, url, close } = await startServer({ ...settings, port: 0 }, () => Date.now() - behind);
   try {
-    // Nothing is delivered meanwhile, so the alerts of months gone by can be dropped unsent.
+    // Nothing is delivered meanwhile, and the months gone by raise no alerts, which would count as a flood.
     await ctx.jobs.stop();
-    const dropAlerts = () => ctx.db.write(({ sql }) => sql.deleteFrom('notifications').execute());
+    const { features } = ctx;
+    ctx.features = features.filter((feature) => feature !== alertsFeature);
+    const startAlerts = () => {
+      ctx.features = features;
+    };
 
     const link = await setupLink(ctx);
     if (!link) throw new Error(`${settings.dataFolder} holds an account already`);
     await createAccount(link, 'Halden Instruments', owner);
     behind = 0;
-    return await seedDemo(await Api.login(url, owner), dropAlerts);
+    return await seedDemo(await Api.login(url, owner), startAlerts);
   } finally {
     await close();
   }

@@ -62,7 +62,7 @@ export const suites: Suite[] = [
   },
   {
     name: 'server',
-    wants: ['openldap'],
+    wants: ['openldap', 'gammu'],
     test: (run) => nodeTests(run, 'apps/server', { TEST_DATABASE_URL: undefined }),
   },
   { name: 'core', test: (run) => nodeTests(run, 'packages/core') },
