@@ -8,7 +8,7 @@ export interface ReceivedJob {
 }
 
 /** A raw-port printer on loopback. It keeps what each connection sent, and can hang, answer or be switched off. */
-export async function startPrinter(port = 0) {
+export async function startPrinter(onJob = (_job: ReceivedJob) => {}) {
   const sockets = new Set<Socket>();
   const server = createServer({ pauseOnConnect: true }, (socket) => {
     const chunks: Buffer[] = [];
@@ -29,12 +29,12 @@ export async function startPrinter(port = 0) {
       if (chunks.length === 0) return;
       const job = { bytes: Buffer.concat(chunks), lastByteAt };
       printer.jobs.push(job);
-      server.emit('job', job);
+      onJob(job);
     });
     socket.resume();
   });
   let reading = 0;
-  await once(server.listen(port, '127.0.0.1'), 'listening');
+  await once(server.listen(0, '127.0.0.1'), 'listening');
   const ownPort = (server.address() as AddressInfo).port;
 
   const printer = {
@@ -45,7 +45,6 @@ export async function startPrinter(port = 0) {
     /** Accepts connections and reads nothing. */
     hung: false,
     answer: (_heard: Buffer): Uint8Array | string | undefined => undefined,
-    nextJob: async (): Promise<ReceivedJob> => (await once(server, 'job'))[0],
     switchOn: () => once(server.listen(ownPort, '127.0.0.1'), 'listening'),
     async switchOff() {
       for (const socket of sockets) socket.destroy();

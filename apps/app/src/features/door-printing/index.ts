@@ -1,0 +1,2 @@
+export { signInAndPrint, signOutAndPrint } from './labels';
+export { useDoorPrinting } from './use-door-printing';

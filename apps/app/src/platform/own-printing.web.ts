@@ -1,0 +1,3 @@
+import type { OwnPrinting } from './own-printing';
+
+export const ownPrinting: OwnPrinting | null = null;

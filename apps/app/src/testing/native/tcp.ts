@@ -1,0 +1,25 @@
+import { EventEmitter } from 'node:events';
+
+/** What listens on the tablet's network: by `host:port`, what each connection to it has sent. */
+export const devicePrinters = new Map<string, Buffer[]>();
+
+/** react-native-tcp-socket. As on a device, `end` closes both ways at once, and an error brings no close. */
+export const tcpSocket = {
+  createConnection({ host, port }: { host: string; port: number }, opened: () => void) {
+    const jobs = devicePrinters.get(`${host}:${port}`);
+    const chunks: Uint8Array[] = [];
+    const socket = Object.assign(new EventEmitter(), {
+      write(bytes: Uint8Array, _encoding: undefined, written: () => void) {
+        chunks.push(bytes);
+        setTimeout(written);
+      },
+      end() {
+        jobs?.push(Buffer.concat(chunks));
+        setTimeout(() => socket.emit('close'));
+      },
+      destroy() {},
+    });
+    setTimeout(() => (jobs ? opened() : socket.emit('error', 'Connection refused')));
+    return socket;
+  },
+};
