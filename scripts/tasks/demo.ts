@@ -1,6 +1,7 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { PosterLink } from '@visitor-sign/core/phone';
+import { seedPrinting } from '../demo/seeds/printing.ts';
 import { logins, PASSWORD, PIN } from '../demo/seeds/users.ts';
 import { BLOCKED_VISITOR } from '../demo/seeds/watchlist.ts';
 import { startDemo } from '../demo/start.ts';
@@ -26,6 +27,8 @@ export async function run() {
   const { url, api, lobby, poster } = await withProgress('Filling the sample company', () =>
     startDemo(dataDir, port),
   );
+  const labels = join(dataDir, 'labels');
+  await seedPrinting(api, lobby, labels);
   const kiosk = { entryPointId: lobby.id, label: 'Lobby tablet', unattended: true };
   const phone = await api.get<PosterLink>(`posters/${poster.id}/link`);
   console.log(`
@@ -37,6 +40,7 @@ Halden Instruments, a sample company, is running. It is made afresh on every sta
 
   Kiosk      ${await kioskLink(api, kiosk)}  (pairs one browser, within 15 minutes)
   Staff PIN  ${PIN}
+  Badges     ${labels}  (what the lobby's stand-in printer is sent)
 
   Phone      ${phone.url}  (a poster's code)
 

@@ -6,10 +6,10 @@ export function toast(title: string, kind: ToastKind = 'done'): void {
   Burnt.toast({ title, preset: kind });
 }
 
-/** A toast lies where a screen has its main button, so taps pass through it. */
+/** At the top, clear of a visitor's main button. Taps pass through to whatever it covers there. */
 const untouchable = { pointerEvents: 'none' } as const;
 
 export function Toaster(look: ToasterProps) {
   const style = { ...look, ...untouchable, border: 'none', borderRadius: 3, boxShadow: 'none', fontSize: 14 };
-  return <BurntToaster position="bottom-center" style={untouchable} toastOptions={{ style }} />;
+  return <BurntToaster position="top-center" style={untouchable} toastOptions={{ style }} />;
 }

@@ -6,6 +6,7 @@ import { FakeSocket } from './native/socket';
 import { resetStorage } from './native/storage';
 import { SERVER, server } from './server';
 
+jest.mock('@shopify/react-native-skia', () => require('./native/skia').skia);
 jest.mock('burnt', () => ({ toast: jest.fn() }));
 jest.mock('expo-audio', () => ({
   createAudioPlayer: jest.fn(() => ({ seekTo: jest.fn(), play: jest.fn() })),
@@ -25,6 +26,7 @@ jest.mock('expo-video', () => ({
   useVideoPlayer: () => ({ addListener: () => ({ remove() {} }) }),
   VideoView: 'VideoView',
 }));
+jest.mock('react-native-tcp-socket', () => require('./native/tcp').tcpSocket);
 jest.mock('react-native-vision-camera', () => require('./native/camera').visionCamera);
 
 beforeAll(() => {

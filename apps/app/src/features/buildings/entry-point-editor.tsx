@@ -1,5 +1,6 @@
 import { entryPointInput } from '@visitor-sign/core/buildings';
 import { RecordEditor, type Slot, useRecordForm } from '@/features/editor';
+import { PrinterSections } from '@/features/printing';
 import { useStrings } from '@/i18n';
 import { FormTextField } from '@/ui/form';
 import { strings } from './strings';
@@ -8,7 +9,7 @@ export function EntryPointEditor({ slot, buildingId }: { slot: Slot<'entry-point
   const t = useStrings(strings);
   const editor = useRecordForm(slot, {
     schema: entryPointInput,
-    blank: { buildingId, name: '' },
+    blank: { ...entryPointInput.omit({ name: true }).parse({ buildingId }), name: '' },
     valuesOf: (entryPoint) => entryPoint,
     nameOf: (entryPoint) => entryPoint.name,
   });
@@ -23,6 +24,7 @@ export function EntryPointEditor({ slot, buildingId }: { slot: Slot<'entry-point
         autoFocus
         onSubmit={editor.submit}
       />
+      <PrinterSections form={editor.form} values={editor.values} entryPointId={slot.record?.id} />
     </RecordEditor>
   );
 }

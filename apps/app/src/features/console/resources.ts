@@ -38,7 +38,7 @@ export interface Resources {
 export type Resource = keyof Resources;
 
 /** The first part of a query's key, and what the server names when it says that something changed. */
-export type Topic = Resource | 'alert-rules' | 'integrations' | 'branding' | 'visits';
+export type Topic = Resource | 'alert-rules' | 'integrations' | 'branding' | 'print-jobs' | 'visits';
 
 const ALSO_CHANGES: Record<string, Topic[]> = {
   agreements: ['forms'],

@@ -119,6 +119,7 @@ export function connect(token: string, onRevoked: () => void): () => void {
       if (event.type === 'changed') refreshers.get(event.resource)?.();
       // What is left to ask of an invited visitor depends on the forms.
       if (event.type === 'changed' && event.resource === 'config') refreshInvitations();
+      if (event.type === 'print') useDevice.setState({ printJob: event.job });
       if (event.type === 'hostReply')
         useDevice.setState(({ replies }) => ({ replies: [event, ...replies.slice(0, REPLIES_KEPT)] }));
       if (event.type === 'rollCall') lists.hear(event);

@@ -4,6 +4,7 @@ import type { HostReply } from '@visitor-sign/core/host-replies';
 import type { DoorInvitation } from '@visitor-sign/core/invitations';
 import type { KioskConfig, KioskCredential, Presence, StaffMember } from '@visitor-sign/core/kiosks';
 import { indexByName, type NameSearch } from '@visitor-sign/core/names';
+import type { PrintedVisit, PrintJob } from '@visitor-sign/core/printing';
 import { create } from 'zustand';
 import { createClient } from '@/api';
 import { cache } from '@/platform/cache';
@@ -16,6 +17,7 @@ export interface Held {
   presence: Presence[];
   invitations: DoorInvitation[];
   rollCall: HeldLists;
+  exitSlips: (PrintedVisit & { typeId: string })[];
   lastSync: { at: number; skew: number } | null;
   wrongPins: Record<string, WrongTries>;
 }
@@ -35,6 +37,8 @@ interface Device extends Held, Derived {
   media: Record<string, string>;
   /** Hosts' latest answers, newest first. */
   replies: { visitId: string; reply: HostReply }[];
+  /** The server's latest word about a label. */
+  printJob?: PrintJob;
 }
 
 const NOTHING: Held = {
@@ -44,6 +48,7 @@ const NOTHING: Held = {
   presence: [],
   invitations: [],
   rollCall: NO_LISTS,
+  exitSlips: [],
   lastSync: null,
   wrongPins: {},
 };

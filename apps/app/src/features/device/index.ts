@@ -1,4 +1,4 @@
-export { deviceApi, serverNow, useDevice } from './device-store';
+export { deviceApi, hold, serverNow, useDevice } from './device-store';
 export { leaveKioskMode } from './leave';
 export { pair, startDevice, stopDevice, unpair } from './lifecycle';
 export { keepLists } from './list-keeper';

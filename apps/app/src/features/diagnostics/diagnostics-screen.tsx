@@ -1,5 +1,6 @@
 import type { Refusal } from '@visitor-sign/core/diagnostics';
 import { ConsolePage, formatDateTime, line, RuledRow } from '@/features/console';
+import { PrinterHealth } from '@/features/printing';
 import { useStrings } from '@/i18n';
 import { Text } from '@/ui';
 import { Delivery } from './delivery';
@@ -22,6 +23,7 @@ export function DiagnosticsScreen() {
         {(message) => <MessageRow key={message.id} message={message} linkToVisit />}
       </Latest>
       <KioskHealth />
+      <PrinterHealth />
       <Delivery />
       <Latest
         resource="notifications"

@@ -2,15 +2,8 @@ import { openVisitOf } from '@visitor-sign/core/presence';
 import type { ReturningMatch } from '@visitor-sign/core/visits';
 import { isBlocked } from '@visitor-sign/core/watchlist';
 import { useContext } from 'react';
-import {
-  deviceApi,
-  insideNow,
-  mediaUri,
-  recordGroupEnd,
-  recordSignIn,
-  recordSignOut,
-  useDevice,
-} from '@/features/device';
+import { deviceApi, insideNow, mediaUri, recordGroupEnd, useDevice } from '@/features/device';
+import { signInAndPrint, signOutAndPrint } from '@/features/door-printing';
 import type { SignInPorts } from '@/features/sign-in';
 import { ActivityContext } from './idle-guard';
 import { PassProof } from './pass-proof';
@@ -27,9 +20,9 @@ export function useKioskPorts({ config, onDone, onHome }: SceneProps): SignInPor
     Proof: config.building.phoneSignIn ? PassProof : undefined,
     findOpenVisit: (person) => openVisitOf(config, insideNow(), person)?.visitId ?? null,
     isBlocked: (person) => isBlocked(config.hashKey, useDevice.getState().blocked, person),
-    signOut: (visitId) => recordSignOut(config, visitId),
+    signOut: (visitId) => signOutAndPrint(config, visitId),
     async submit({ id, arrival }) {
-      await recordSignIn(config, arrival, id);
+      await signInAndPrint(config, arrival, id);
       return undefined;
     },
     // Without this write the host is still told, a few minutes later.

@@ -1,6 +1,7 @@
 import type { KioskConfig } from '@visitor-sign/core/kiosks';
 import { MINUTE } from '@visitor-sign/core/time';
 import { useEffect, useState } from 'react';
+import { useDoorPrinting } from '@/features/door-printing';
 import { preloadSignIn } from '@/features/sign-in';
 import { useKeepAppCopy } from '@/features/updates';
 import { brandOf } from '@/features/welcome';
@@ -55,6 +56,7 @@ export function Reception({ config }: { config: KioskConfig }) {
   const inUse = Boolean(open) || language !== 'en';
 
   useKeepAwake();
+  useDoorPrinting(config, language);
   useKeepAppCopy();
   useBackGuard(endTurn);
   useUpdateWhenIdle(!inUse);

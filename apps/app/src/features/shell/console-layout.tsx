@@ -4,6 +4,7 @@ import { LiveProvider, useLiveStatus } from '@/features/console';
 import { useMessaging } from '@/features/diagnostics';
 import { EmergencyStrip, hearRollCall } from '@/features/emergency';
 import { InvitationAlerts } from '@/features/invitations';
+import { PrintAlerts } from '@/features/printing';
 import { SessionGate, useSession } from '@/features/session';
 import { ArrivalAlerts, useFollowVisits, useVisitList } from '@/features/visits';
 import { StaleNotice } from './connection';
@@ -36,6 +37,7 @@ function Shell() {
       {atDesk && <EmergencyStrip />}
       {atDesk && <ArrivalAlerts />}
       {atDesk && <InvitationAlerts />}
+      {atDesk && <PrintAlerts />}
       {status === 'stale' && <StaleNotice />}
       <UpdateNotice />
       <Navigator.Slot />

@@ -24,6 +24,10 @@ class File extends Entry {
   get size() {
     return deviceFiles.get(this.uri)?.length ?? 0;
   }
+  async bytes() {
+    if (!this.exists) throw new Error(`${this.uri} does not exist`);
+    return deviceFiles.get(this.uri);
+  }
   writeSync(bytes: Uint8Array) {
     deviceFiles.set(this.uri, bytes);
   }

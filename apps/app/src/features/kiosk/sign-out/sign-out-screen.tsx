@@ -3,7 +3,8 @@ import { indexLeavers, visitOf } from '@visitor-sign/core/presence';
 import { localTime, tableOffsets } from '@visitor-sign/core/time';
 import { readCode } from '@visitor-sign/core/visits';
 import { useMemo, useState } from 'react';
-import { mayLeaveNow, recordSignOut, useVisits } from '@/features/device';
+import { mayLeaveNow, useVisits } from '@/features/device';
+import { signOutAndPrint } from '@/features/door-printing';
 import { useStrings } from '@/i18n';
 import { ChoiceRow, Icon } from '@/ui';
 import { NameOrCode } from '../name-or-code';
@@ -35,7 +36,7 @@ export function SignOutScreen({ config, onDone, onHome }: SceneProps) {
 
   function signOut(visitId: string) {
     const record = async () => {
-      await recordSignOut(config, visitId);
+      await signOutAndPrint(config, visitId);
       lookupTimes = afterSignOut({ times: lookupTimes, last: query.last }).times;
     };
     write(record, { kind: 'signedOut' });

@@ -1,6 +1,8 @@
+import type { PrintJob } from '@visitor-sign/core/printing';
 import type { Visit } from '@visitor-sign/core/visits';
 import { useMemo } from 'react';
 import { formatAgo, formatRecent, line, useNow } from '@/features/console';
+import { NotPrintedTag, ReprintButton, useUnprinted } from '@/features/printing';
 import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
 import { Row, Stack, Text, useTheme } from '@/ui';
@@ -12,7 +14,7 @@ import { SignOutButton, StillHereButton } from '../visit-buttons';
 import { RemarkOn } from '../visit-tags';
 import { strings } from './strings';
 
-function Who({ visit, below }: { visit: Visit; below: string }) {
+function Who({ visit, below, missing }: { visit: Visit; below: string; missing?: PrintJob }) {
   return (
     <Row gap="md">
       <Portrait visit={visit} size={36} />
@@ -23,7 +25,8 @@ function Who({ visit, below }: { visit: Visit; below: string }) {
           </Text>
           <RemarkOn visit={visit} />
         </Row>
-        {below !== '' && (
+        {missing && <NotPrintedTag job={missing} />}
+        {!missing && below !== '' && (
           <Text variant="hint" lines={1} tabular>
             {below}
           </Text>
@@ -54,6 +57,7 @@ export function useColumns(left: boolean, onSignedOut: (visit: Visit) => void): 
   const buildings = useBuildings();
   const atDesk = useSession().can('reception');
   const { compact } = useTheme();
+  const unprinted = useUnprinted();
 
   return useMemo(() => {
     const buildingOf = (visit: Visit) => buildings.find(({ id }) => id === visit.buildingId);
@@ -76,6 +80,10 @@ export function useColumns(left: boolean, onSignedOut: (visit: Visit) => void): 
       compact
         ? line(timeOf(visit, left ? 'outAt' : 'inAt'), (atDesk && hostOf(visit)) || typeOf(visit))
         : (visit.person?.company ?? (visit.kind === 'employee' ? typeOf(visit) : ''));
+    const missingOf = (visit: Visit) => {
+      const job = unprinted.get(visit.id);
+      return visit.status === (job?.kind === 'signOutSlip' ? 'signedOut' : 'signedIn') ? job : undefined;
+    };
     const action = (visit: Visit) => {
       if (visit.status === 'signedOut') return <StillHereButton visit={visit} variant="quiet" />;
       return (
@@ -91,7 +99,7 @@ export function useColumns(left: boolean, onSignedOut: (visit: Visit) => void): 
         title: t('name'),
         flex: 2,
         sortValue: nameOf,
-        render: (visit) => <Who visit={visit} below={below(visit)} />,
+        render: (visit) => <Who visit={visit} below={below(visit)} missing={missingOf(visit)} />,
       },
       atDesk && {
         key: 'host',
@@ -122,12 +130,17 @@ export function useColumns(left: boolean, onSignedOut: (visit: Visit) => void): 
         key: 'action',
         title: t('action'),
         hideTitle: true,
-        width: 108,
+        width: unprinted.size > 0 ? 184 : 108,
         align: 'end',
         phone: 'end',
-        render: action,
+        render: (visit) => (
+          <Row>
+            {missingOf(visit) && <ReprintButton visit={visit} job={missingOf(visit)} />}
+            {action(visit)}
+          </Row>
+        ),
       },
     ];
     return columns.filter((column) => column !== false);
-  }, [t, now, buildings, atDesk, compact, left, onSignedOut]);
+  }, [t, now, buildings, atDesk, compact, left, onSignedOut, unprinted]);
 }

@@ -2,6 +2,7 @@ import type { Visit } from '@visitor-sign/core/visits';
 import { ScrollView, View } from 'react-native';
 import { ReplyActions } from '@/features/alert-preferences';
 import { Loaded } from '@/features/console';
+import { VisitLabels } from '@/features/printing';
 import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
 import { useFocusReturn } from '@/platform/access';
@@ -33,6 +34,7 @@ export function VisitPanel({ id, onClose }: { id: string; onClose(): void }) {
           {(visit) => (
             <>
               {can('reception') && <Actions visit={visit} />}
+              {can('reception') && <VisitLabels visit={visit} />}
               <Remarks visit={visit} />
               <ReplyActions visit={visit} />
               <VisitRecord visit={visit} />
