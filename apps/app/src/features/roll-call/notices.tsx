@@ -2,7 +2,7 @@ import { endAction, type Ongoing, type RollCallRow } from '@visitor-sign/core/em
 import { toIso } from '@visitor-sign/core/time';
 import { useEffect, useState } from 'react';
 import { formatAgo, formatRecent, useNow } from '@/features/console';
-import { Button, ConfirmDialog, Icon, type IconName, Notice, Row, Text } from '@/ui';
+import { Button, ConfirmDialog, Icon, type IconName, Notice, Row, Text, useTheme } from '@/ui';
 import { nameOf } from './describe';
 import { t } from './strings';
 import { useAct } from './use-act';
@@ -14,6 +14,8 @@ const TEXTS_SHOWN = 2;
 
 export function UnsentNotice({ ongoing, offline }: { ongoing: Ongoing; offline: boolean }) {
   const unsent = ongoing.status === 'unsent';
+  // On a phone, the room is needed for the list.
+  const brief = useTheme().compact;
   const [slow, setSlow] = useState(false);
   useEffect(() => {
     if (!unsent) return;
@@ -21,7 +23,7 @@ export function UnsentNotice({ ongoing, offline }: { ongoing: Ongoing; offline: 
     return () => clearTimeout(timer);
   }, [unsent]);
   if (!unsent || !(offline || slow)) return null;
-  return <Notice tone="danger" title={t('unsent')} message={t('unsentDetail')} />;
+  return <Notice tone="danger" title={t('unsent')} message={brief ? undefined : t('unsentDetail')} />;
 }
 
 function LateNotice({ warden, ongoing }: RollCallProps) {

@@ -58,7 +58,7 @@ export function PersonDialog({
           <Button
             variant="secondary"
             small
-            icon="phone"
+            icon="call"
             label={t('callNumber', { phone })}
             onPress={() => call(phone)}
           />

@@ -86,7 +86,7 @@ function Person({ row, handlers: { clock, photo, onMark, onOpen } }: PersonRowPr
             </Row>
           </Touchable>
           {phone ? (
-            <IconButton icon="phone" label={t('call', { name })} onPress={() => call(phone)} />
+            <IconButton icon="call" label={t('call', { name })} onPress={() => call(phone)} />
           ) : (
             <View style={styles.gap} />
           )}

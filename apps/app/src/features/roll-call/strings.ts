@@ -18,7 +18,7 @@ const strings = defineEnglish({
   makeReal: 'This is real',
   realTitle: 'Turn the drill into a real emergency?',
   realMessage: 'Everyone on the list is told that it is real. Marks made so far stay.',
-  offline: 'Offline. This list is from {time}, {ago}. Marks stay on this device until the server is back.',
+  offline: 'Offline. This list is from {time}, {ago}. Marks are sent later.',
   silent: 'Out of touch: {kiosks}. Anyone who signed in there may not be listed.',
   silentSince: '{label} (since {time})',
   refused: {

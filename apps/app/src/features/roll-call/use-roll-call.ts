@@ -64,7 +64,7 @@ export function useRollCall({ warden, ongoing }: RollCallProps) {
     safe,
     missing,
     counts: countHeads(rows),
-    unreachedCount: unreached.length,
+    unreachedCount: ongoing.status === 'running' ? unreached.length : 0,
     shown: { missing: found(unreachedOnly ? unreached : missing), safe: found(safe) },
     filter: { query, setQuery, unreachedOnly, setUnreachedOnly },
     opened: rowOf(openId),

@@ -8,7 +8,13 @@ export function ExitDiagram({ uri, style }: { uri: string; style?: StyleProp<Vie
   const styles = useStyles();
   return (
     <View style={[styles.sheet, style ?? styles.inColumn]}>
-      <Image source={{ uri }} alt={t('diagram')} resizeMode="contain" style={styles.picture} />
+      <Image
+        source={{ uri }}
+        accessible
+        aria-label={t('diagram')}
+        resizeMode="contain"
+        style={styles.picture}
+      />
     </View>
   );
 }
