@@ -4,6 +4,7 @@ import { seedAgreements } from './seeds/agreements.ts';
 import { seedAlerts } from './seeds/alerts.ts';
 import { seedBranding } from './seeds/branding.ts';
 import { type Place, seedBuildings } from './seeds/buildings.ts';
+import { seedDrill } from './seeds/drill.ts';
 import { seedFields } from './seeds/fields.ts';
 import { seedHistory } from './seeds/history.ts';
 import { seedInvitations } from './seeds/invitations.ts';

@@ -19,6 +19,7 @@ export const iconPaths = {
   bell: 'M4 17h16l-2-3v-4a6 6 0 0 0-12 0v4zM10 20.5h4',
   building: 'M3 21h18M5 21V3h10v18M15 9h4v12M8.5 7h3M8.5 11h3M8.5 15h3',
   calendar: `${box(4, 5, 16, 16)}M4 10h16M8 3v4M16 3v4`,
+  call: 'M4.5 3.5h4L10 8l-2 2c1.2 2.7 3.3 4.8 6 6l2-2 4.5 1.5v4l-1 1c-8.8 0-16-7.2-16-16z',
   camera: `M3 7h4l2-3h6l2 3h4v13H3z${ring(12, 13, 3.5)}`,
   chart: 'M4 4v16h16M9 16v-5M13.5 16V7M18 16v-3',
   check: 'M4.5 12.5l5 5 10-11',

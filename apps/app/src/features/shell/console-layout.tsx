@@ -1,4 +1,4 @@
-import { Navigator } from 'expo-router';
+import { Navigator, usePathname } from 'expo-router';
 import { receivePush } from '@/features/alert-preferences';
 import { LiveProvider, useLiveStatus } from '@/features/console';
 import { useMessaging } from '@/features/diagnostics';
@@ -27,6 +27,7 @@ export function ConsoleLayout() {
 function Shell() {
   const atDesk = useSession().can('reception');
   const status = useLiveStatus();
+  const worksOffline = usePathname() === '/admin/emergency';
   useFollowVisits();
   const counts = {
     review: useVisitList('review', { enabled: atDesk }).data?.length,
@@ -38,7 +39,7 @@ function Shell() {
       {atDesk && <ArrivalAlerts />}
       {atDesk && <InvitationAlerts />}
       {atDesk && <PrintAlerts />}
-      {status === 'stale' && <StaleNotice />}
+      {status === 'stale' && !worksOffline && <StaleNotice />}
       <UpdateNotice />
       <Navigator.Slot />
     </Frame>
