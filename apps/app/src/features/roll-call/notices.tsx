@@ -12,6 +12,7 @@ import type { RollCallProps, Warden } from './warden';
 const PATIENCE_MS = 2500;
 const TEXTS_SHOWN = 2;
 
+/** Says so for as long as the server has not confirmed that it is messaging people. */
 export function UnsentNotice({ ongoing, offline }: { ongoing: Ongoing; offline: boolean }) {
   const unsent = ongoing.status === 'unsent';
   // On a phone, the room is needed for the list.
@@ -22,6 +23,8 @@ export function UnsentNotice({ ongoing, offline }: { ongoing: Ongoing; offline: 
     const timer = setTimeout(() => setSlow(true), PATIENCE_MS);
     return () => clearTimeout(timer);
   }, [unsent]);
+  if (ongoing.status === 'unconfirmed')
+    return <Notice tone="danger" title={t('unsent')} message={t('askStaff')} />;
   if (!unsent || !(offline || slow)) return null;
   return <Notice tone="danger" title={t('unsent')} message={brief ? undefined : t('unsentDetail')} />;
 }
@@ -97,8 +100,11 @@ export function Notices({ warden, ongoing, safe, onRead }: NoticesProps) {
   const unread = safe.filter(({ attention }) => attention).slice(0, TEXTS_SHOWN);
   return (
     <>
-      <UnsentNotice ongoing={ongoing} offline={warden.offline} />
-      {ongoing.status === 'unconfirmed' && <LateNotice warden={warden} ongoing={ongoing} />}
+      {ongoing.status === 'unconfirmed' ? (
+        <LateNotice warden={warden} ongoing={ongoing} />
+      ) : (
+        <UnsentNotice ongoing={ongoing} offline={warden.offline} />
+      )}
       {unread.map((row) => {
         const text = row.heads.flatMap((mark) => (mark.attention ? (mark.text ?? []) : [])).join(' · ');
         const action = { label: t('read'), onPress: () => onRead(row) };

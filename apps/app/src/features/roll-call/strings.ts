@@ -8,6 +8,7 @@ const strings = defineEnglish({
   accounted: '{safe} of {total} safe',
   unsent: 'Nobody has been messaged. Raise the alarm.',
   unsentDetail: 'The server can’t be reached. The roll call works, and messages go out once it is back.',
+  askStaff: 'Staff must open the roll call, and say whether this is still going on.',
   late: 'Is this still going on?',
   lateDetail:
     'A device reported it late, or was still using it after it ended. Nobody has been messaged about it since.',
