@@ -31,6 +31,7 @@ export async function seedDemo(api: Api, startAlerts: () => void) {
     return workplace;
   }
   const [office, works] = await Promise.all([furnish(buildings.office, 0, 36), furnish(buildings.works, 36)]);
+  await seedDrill(api, office);
   startAlerts();
 
   const [, , employee] = await seedLogins(api);
