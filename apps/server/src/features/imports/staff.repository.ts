@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { StoredProfile, Update } from '@visitor-sign/core/imports';
 import { searchText } from '../../db/name-search.ts';
+import { prepared } from '../../db/prepared.ts';
 import type { Sql } from '../../db/tables.ts';
 import type { UserRow } from '../users/index.ts';
 
@@ -50,17 +51,27 @@ export function contactColumns({ name, email, phone, department }: StoredProfile
   return { name, email, phone, department, search: searchText(name, email, department) };
 }
 
-/** Passes over a user whose role has changed since the plan was made, who may now be an owner. */
-export async function updateProfile(sql: Sql, { before, after }: Update<StoredProfile>): Promise<void> {
-  const moved = before.buildingIds.join() !== after.buildingIds.join();
-  await sql
+type Access = Pick<UserRow, 'role' | 'buildingIds'>;
+type ProfileUpdate = ReturnType<typeof contactColumns> &
+  Access & { id: string; oldRole: Access['role']; oldBuildingIds: string };
+
+const update = prepared((sql, { id, oldRole, oldBuildingIds, ...columns }: ProfileUpdate) =>
+  sql
     .updateTable('users')
-    .set({
-      ...contactColumns(after),
-      role: after.role,
-      ...(moved && { buildingIds: JSON.stringify(after.buildingIds) }),
-    })
-    .where('id', '=', before.id)
-    .where('role', '=', before.role)
-    .execute();
+    .set(columns)
+    .where('id', '=', id)
+    .where('role', '=', oldRole)
+    .where('buildingIds', '=', oldBuildingIds),
+);
+
+/** Passes over a user whose access has changed since the plan was made, who may now be an owner. */
+export async function updateProfile(sql: Sql, { before, after }: Update<StoredProfile>): Promise<void> {
+  await update(sql, {
+    ...contactColumns(after),
+    role: after.role,
+    buildingIds: JSON.stringify(after.buildingIds),
+    id: before.id,
+    oldRole: before.role,
+    oldBuildingIds: JSON.stringify(before.buildingIds),
+  });
 }
