@@ -1,0 +1,2 @@
+export { DownloadStatus } from './download-status';
+export { type Download, useDownload } from './use-download';

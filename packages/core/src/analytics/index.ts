@@ -1,0 +1,2 @@
+export * from './analytics.schema.ts';
+export * from './chart.ts';

@@ -1,0 +1,2 @@
+export * from './filter.schema.ts';
+export * from './periods.ts';
