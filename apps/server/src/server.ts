@@ -51,7 +51,7 @@ export async function startServer(settings: Settings, now: () => number = Date.n
     publicUrl: '',
     now,
     log: app.log,
-    db: await openDatabase(settings, (error) => app.log.error({ err: error }, 'Database connection lost')),
+    db: await openDatabase(settings, (error) => app.log.error(`Database connection lost: ${error.message}`)),
     files: new FileStore(settings.dataFolder, 'files'),
     messenger: createMessenger(settings),
     tokens: createTokens(secret, now),

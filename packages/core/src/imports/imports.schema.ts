@@ -34,7 +34,7 @@ export const ENCODINGS = [
   'gb18030',
 ] as const;
 
-/** `encoding` is for a text file with no byte-order mark, whose letters are otherwise a guess. */
+/** `encoding` is for a text file that is not in Unicode or Windows-1252. */
 export const fileQuery = z.object({ sheet: text(100).optional(), encoding: z.enum(ENCODINGS).optional() });
 export type FileQuery = z.output<typeof fileQuery>;
 

@@ -33,8 +33,11 @@ const MAX_LENGTHS: [Column, number][] = [
   ['note', 1000],
 ];
 const OTHER_ALPHABET = String.raw`[\p{sc=Cyrillic}\p{sc=Greek}\p{sc=Hebrew}\p{sc=Arabic}\p{sc=Thai}\u2017]`;
-/** A word that changes alphabet, as in "Bjцrn", a letter in pieces, as in "JosÃ©", or one that is lost. */
-const GARBLED = new RegExp(`[a-zA-Z]${OTHER_ALPHABET}|${OTHER_ALPHABET}[a-z]|Ã[¡-¿]|\ufffd`, 'u');
+/** A word that changes alphabet, as in "Bjцrn", another alphabet read as accents, as in "Èâàí", a letter in pieces, as in "JosÃ©", or one that is lost. */
+const GARBLED = new RegExp(
+  `[a-zA-Z]${OTHER_ALPHABET}|${OTHER_ALPHABET}[a-z]|[¡-ÿ]{4}|[£³¹¿¯][a-z]|Ã[¡-¿]|\ufffd`,
+  'u',
+);
 const FOOTER = /^(#|((grand|sub) ?)?totals?\b|summe\b|gesamt\b|end of\b)/i;
 
 export function problemOf(

@@ -69,7 +69,13 @@ test('names whose letters are misread are left out, until the encoding is chosen
   assert.deepEqual(await namesIn('windows-1252'), names);
   assert.deepEqual(await namesIn('windows-1251'), []);
   assert.deepEqual(await namesIn('utf-8'), []);
-  for (const name of await namesIn(undefined)) assert.ok(names.includes(name), name);
+  assert.deepEqual(await namesIn(undefined), names);
+  const cyrillic = Buffer.from('Name\nÈâàí Ïåòðîâ\n', 'latin1');
+  assert.deepEqual((await readFile(cyrillic, { list: 'watchlist' })).rows, []);
+  assert.equal(
+    (await readFile(cyrillic, { list: 'watchlist', encoding: 'windows-1251' })).rows[0].name,
+    'Иван Петров',
+  );
 });
 
 test('a row whose cells have shifted is left out', async () => {

@@ -1,4 +1,3 @@
-import { text as collect } from 'node:stream/consumers';
 import {
   type Column,
   findHeadings,
@@ -6,9 +5,11 @@ import {
   type Sheet,
   UnreadableFile,
 } from '@visitor-sign/core/imports';
-import Decoder from 'autodetect-decoder-stream';
 import { CsvError, type Options, parse } from 'csv-parse/sync';
+import jschardet from 'jschardet';
 
+/** These can be told apart for certain. Among more, a short list of names is often mistaken. */
+const USUAL_ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'windows-1252'];
 const SEPARATORS = [',', ';', '\t', '|'];
 /** Excel's way for a file to name its own separator. */
 const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*(\r\n|\r|\n)/i;
@@ -36,16 +37,12 @@ function separatorOf(text: string, wanted: readonly Column[]): string {
   return SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ',';
 }
 
-export async function readTextSheet(
-  bytes: Uint8Array,
-  wanted: readonly Column[],
-  encoding?: string,
-): Promise<Sheet> {
-  // Only a byte-order mark is certain enough to overrule an encoding that was chosen.
-  const options = encoding
-    ? { defaultEncoding: encoding, minConfidence: 0.9999 }
-    : { defaultEncoding: 'windows-1252', minConfidence: 0.98 };
-  const whole = await collect(new Decoder(options).end(bytes));
+export function readTextSheet(bytes: Uint8Array, wanted: readonly Column[], encoding?: string): Sheet {
+  const whole = new TextDecoder(
+    encoding ??
+      jschardet.detect(Buffer.from(bytes), { detectEncodings: USUAL_ENCODINGS }).encoding ??
+      undefined,
+  ).decode(bytes);
   const named = SEPARATOR_LINE.exec(whole);
   const text = whole.slice(named?.[0].length);
   try {
