@@ -41,6 +41,7 @@ export async function startServer(settings: Settings, now: () => number = Date.n
   const secret = await prepareDataFolder(settings.dataFolder);
   const app = Fastify({
     logger: { level: 'warn' },
+    trustProxy: settings.proxyNetworks.length > 0 && settings.proxyNetworks,
     forceCloseConnections: 'idle',
     routerOptions: { maxParamLength: 1000 },
     frameworkErrors: sendError,

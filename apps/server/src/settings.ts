@@ -6,6 +6,15 @@ export class StartupError extends Error {}
 
 const PORT_RANGE = 'must be a number from 0 to 65535';
 
+const networks = z
+  .string()
+  .transform((list) => list.split(',').map((network) => network.trim()))
+  .refine(
+    (list) => list.every((network) => z.union([z.cidrv4(), z.cidrv6()]).safeParse(network).success),
+    'must be a list of networks such as 10.1.0.0/16,127.0.0.1/32',
+  )
+  .default([]);
+
 const environment = z.object({
   PORT: z.coerce.number(PORT_RANGE).int(PORT_RANGE).min(0, PORT_RANGE).max(65_535, PORT_RANGE).default(4380),
   HOST: z.string().default('127.0.0.1'),
@@ -21,14 +30,8 @@ const environment = z.object({
     .url({ protocol: /^smtps?$/, error: 'must be an address such as smtp://mail.example.com:587' })
     .optional(),
   VISITOR_SIGN_INBOUND_SECRET: z.string().optional(),
-  VISITOR_SIGN_WEBHOOK_NETWORKS: z
-    .string()
-    .transform((list) => list.split(',').map((network) => network.trim()))
-    .refine(
-      (networks) => networks.every((network) => z.union([z.cidrv4(), z.cidrv6()]).safeParse(network).success),
-      'must be a list of networks such as 10.1.0.0/16,127.0.0.1/32',
-    )
-    .default([]),
+  VISITOR_SIGN_WEBHOOK_NETWORKS: networks,
+  VISITOR_SIGN_PROXY_NETWORKS: networks,
   SMTP_FROM: z.string().default('Visitor Sign <visitor-sign@localhost>'),
 });
 
@@ -50,6 +53,7 @@ export function readSettings(variables: Record<string, string | undefined>) {
     smtpUrl: env.SMTP_URL,
     mailFrom: env.SMTP_FROM,
     inboundSecret: env.VISITOR_SIGN_INBOUND_SECRET,
+    proxyNetworks: env.VISITOR_SIGN_PROXY_NETWORKS,
     webhookNetworks: env.VISITOR_SIGN_WEBHOOK_NETWORKS,
     webFolder: resolve(import.meta.dirname, '../../app/dist'),
   };

@@ -31,7 +31,7 @@ export function aVisit(name: string, fields: Partial<VisitDetail> = {}): Visit &
     screening: null,
     flags: [],
     needsReview: false,
- safetyStatus: 'none',
+    safetyStatus: 'none',
     aliasOf: null,
     questions: [],
     agreements: [],

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { clientOf } from '../testing/server.ts';
+import { clientOf, testServer } from '../testing/server.ts';
 import { testSite } from '../testing/site.ts';
 
 test('a body that cannot be read gets a 4xx that says why', async (t) => {
@@ -46,4 +46,21 @@ test('the OpenAPI document describes every route', async (t) => {
     assert.ok(paths[path.replace(/:(\w+)/g, '{$1}')]?.[method.toLowerCase()]?.summary, `${method} ${path}`);
   const { schema } = paths['/accounts/{accountId}/visits'].post.requestBody.content['application/json'];
   assert.deepEqual(schema.required, ['entryPointId']);
+});
+
+test("limits count a proxy's clients apart only if the proxy is named", async (t) => {
+  for (const [networks, status] of [
+    ['127.0.0.1/32', 400],
+    ['', 429],
+  ]) {
+    const server = await testServer(t, { env: { VISITOR_SIGN_PROXY_NETWORKS: networks } });
+    const guess = (client) =>
+      fetch(`${server.url}/pair`, {
+        method: 'POST',
+        headers: { 'content-type': 'application/json', 'x-forwarded-for': client },
+        body: '{"code":"AAAA-AAAA"}',
+      });
+    for (let tries = 0; tries < 20; tries++) await guess('192.0.2.1');
+    assert.equal((await guess('192.0.2.2')).status, status);
+  }
 });

@@ -9,10 +9,17 @@ const named = (name: string) =>
 export const sqlite = {
   openDatabaseAsync: async (name: string) => ({
     execAsync: async (sql: string) => named(name).exec(sql),
-    getAllAsync: async (sql: string, values) => named(name).prepare(sql).all(...values),
+    getAllAsync: async (sql: string, values) =>
+      named(name)
+        .prepare(sql)
+        .all(...values),
     async runAsync(sql: string, values) {
       if (deviceStorage.full) throw new Error('Error code 13: database or disk is full');
-      return { lastInsertRowId: named(name).prepare(sql).run(...values).lastInsertRowid };
+      return {
+        lastInsertRowId: named(name)
+          .prepare(sql)
+          .run(...values).lastInsertRowid,
+      };
     },
   }),
 };
