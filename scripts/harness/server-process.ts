@@ -45,6 +45,10 @@ export class ServerProcess implements AsyncDisposable {
     }
   }
 
+  get pid() {
+    return this.#child?.pid;
+  }
+
   get setupUrl() {
     return `${this.url}${this.output.match(/\/setup\?token=\S+/g)?.at(-1)}`;
   }

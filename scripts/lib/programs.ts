@@ -26,6 +26,7 @@ export const programs = {
   },
   gammu: { packages: ['gammu-smsd'], commands: ['gammu-smsd'] },
   openldap: { packages: ['slapd', 'openssl'], paths: ['/etc/ldap/schema/core.schema'] },
+  poppler: { packages: ['poppler-utils'], commands: ['pdftotext'] },
   postgresql: {
     packages: ['postgresql'],
     commands: ['initdb'],

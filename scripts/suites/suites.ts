@@ -39,7 +39,7 @@ function nativeExport(platform: 'ios' | 'android'): Suite {
 export const suites: Suite[] = [
   {
     name: 'browser',
-    needs: ['chromium', 'fonts'],
+    needs: ['chromium', 'fonts', 'poppler'],
     wants: ['openldap'],
     prepare: buildWebApp,
     alone: true,
@@ -56,12 +56,13 @@ export const suites: Suite[] = [
   nativeExport('android'),
   {
     name: 'postgres',
-    needs: ['postgresql'],
+    needs: ['postgresql', 'poppler'],
     wants: ['openldap'],
     test: (run) => withPostgres((url) => nodeTests(run, 'apps/server', { TEST_DATABASE_URL: url })),
   },
   {
     name: 'server',
+    needs: ['poppler'],
     wants: ['openldap', 'gammu'],
     test: (run) => nodeTests(run, 'apps/server', { TEST_DATABASE_URL: undefined }),
   },

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { access, constants, mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Database } from './db/database.ts';
+import { sqliteFile } from './db/reader.ts';
 import { type Settings, StartupError } from './settings.ts';
 
 const reasonOf = (error: unknown) => (error instanceof Error ? error.message || error.name : String(error));
@@ -27,7 +28,7 @@ export async function prepareDataFolder(folder: string): Promise<string> {
 /** Opens and migrates the database, loading only the driver that it needs. */
 export async function openDatabase(settings: Settings, onError: (error: Error) => void): Promise<Database> {
   const { databaseUrl } = settings;
-  const file = join(settings.dataFolder, 'visitor-sign.db');
+  const file = sqliteFile(settings.dataFolder);
   try {
     return databaseUrl
       ? await (await import('./db/postgres.ts')).openPostgres(databaseUrl, onError)

@@ -96,6 +96,20 @@ export function createClient(client: ClientOptions = {}) {
     /** Sends a file as the whole body. */
     upload: <T>(path: string, file: Upload, options?: RequestOptions & { method?: 'POST' | 'PUT' }) =>
       request<T>(options?.method ?? 'POST', path, file, { timeoutMs: UPLOAD_TIMEOUT_MS, ...options }),
+    /** A file, read as it comes. `nextChunk` gives null at its end, and `signal` stops it at any point. */
+    async stream(path: string, options: RequestOptions & { signal: AbortSignal }) {
+      const { signal } = options;
+      const slow = { timeoutMs: UPLOAD_TIMEOUT_MS, ...options };
+      const response = await request('GET', path, undefined, slow, async (answer) => answer);
+      const reader = response.body?.getReader();
+      signal.addEventListener('abort', () => reader?.cancel().catch(() => {}));
+      async function nextChunk() {
+        const read = await reader?.read().catch(() => undefined);
+        if (!read || signal.aborted) throw unreachable('unreachable');
+        return read.value ?? null;
+      }
+      return { headers: response.headers, nextChunk };
+    },
     /** A protected image as a `data:` URI, which can be shown, stored and forgotten without clean-up. */
     imageUri: (path: string, options?: RequestOptions) =>
       request('GET', path, undefined, options, readDataUri),

@@ -21,6 +21,7 @@ jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('expo-notifications', () => require('./native/notifications').notifications);
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
 jest.mock('expo-secure-store', () => require('./native/storage').secureStore);
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-sqlite/kv-store', () => require('./native/storage').keyValueStore);
 jest.mock('expo-video', () => ({
   useVideoPlayer: () => ({ addListener: () => ({ remove() {} }) }),

@@ -5,7 +5,7 @@ import { invalid } from '../http/errors.ts';
 
 const position = z.array(z.union([z.int(), z.string().regex(/^[^\0]*$/)]));
 
-function readCursor(cursor: string, types: readonly unknown[]): (string | number)[] {
+export function readCursor(cursor: string, types: readonly unknown[]): (string | number)[] {
   try {
     const values = position.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
     if (values.map((value) => typeof value).join() === types.join()) return values;

@@ -15,10 +15,12 @@ import { importsFeature } from './imports/index.ts';
 import { integrationsFeature } from './integrations/index.ts';
 import { invitationsFeature } from './invitations/index.ts';
 import { kiosksFeature } from './kiosks/index.ts';
+import { logFeature } from './log/index.ts';
 import { notificationsFeature } from './notifications/index.ts';
 import { peopleFeature } from './people/index.ts';
 import { phoneFeature } from './phone/index.ts';
 import { printingFeature } from './printing/index.ts';
+import { reportsFeature } from './reports/index.ts';
 import { usersFeature } from './users/index.ts';
 import { visitorTypesFeature } from './visitor-types/index.ts';
 import { visitsFeature } from './visits/index.ts';
@@ -36,6 +38,8 @@ export const features: readonly Feature[] = [
   watchlistFeature,
   peopleFeature,
   visitsFeature,
+  logFeature,
+  reportsFeature,
   emergencyFeature,
   kiosksFeature,
   phoneFeature,

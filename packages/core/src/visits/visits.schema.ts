@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { day, id, instant, language, pageQuery, text } from '../common/index.ts';
+import { id, instant, language } from '../common/index.ts';
 import { answers, personDetails } from '../forms/index.ts';
 import { hostReply } from '../host-replies/index.ts';
 import { watchEntry } from '../watchlist/index.ts';
@@ -86,18 +86,6 @@ export const visitDetail = visit.extend({
   events: z.array(z.object({ kind: visitEventKind, at: instant, byName: z.string().nullable() })),
 });
 export type VisitDetail = z.output<typeof visitDetail>;
-
-export const visitQuery = pageQuery.extend({
-  buildingId: id.optional(),
-  entryPointId: id.optional(),
-  /** `onSite` is `signedIn` and `held` together. */
-  status: z.enum([...visitStatus.options, 'onSite']).optional(),
-  needsReview: z.stringbool().optional(),
-  q: text(200).optional(),
-  from: day.optional(),
-  to: day.optional(),
-});
-export type VisitQuery = z.output<typeof visitQuery>;
 
 /** A change of status, a correction, or both. */
 export const visitPatch = z.object({

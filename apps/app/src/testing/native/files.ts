@@ -31,6 +31,12 @@ class File extends Entry {
   writeSync(bytes: Uint8Array) {
     deviceFiles.set(this.uri, bytes);
   }
+  create() {
+    this.writeSync(new Uint8Array());
+  }
+  async write(bytes: Uint8Array, { append = false } = {}) {
+    this.writeSync(new Uint8Array([...((append && deviceFiles.get(this.uri)) || []), ...bytes]));
+  }
   delete() {
     if (!deviceFiles.delete(this.uri)) throw new Error(`${this.uri} does not exist`);
   }

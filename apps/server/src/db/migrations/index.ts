@@ -7,6 +7,7 @@ import * as directory from './006-directory.ts';
 import * as emergencies from './007-emergencies.ts';
 import * as offline from './008-offline.ts';
 import * as printing from './009-printing.ts';
+import * as reports from './010-reports.ts';
 
 export const migrations: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -17,4 +18,5 @@ export const migrations: Record<string, Migration> = {
   '008-offline': offline,
   '007-emergencies': emergencies,
   '009-printing': printing,
+  '010-reports': reports,
 };

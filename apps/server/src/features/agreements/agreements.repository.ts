@@ -18,6 +18,12 @@ export async function keepVersion(sql: Sql, agreement: Agreement): Promise<void>
     .execute();
 }
 
+export async function findVersion(sql: Sql, id: string, version: number): Promise<Agreement | undefined> {
+  const versions = sql.selectFrom('agreement_versions').select('data').where('agreementId', '=', id);
+  const row = await versions.where('version', '=', version).executeTakeFirst();
+  return row && JSON.parse(row.data);
+}
+
 export function pageVersions(sql: Sql, agreementId: string, page: PageQuery) {
   const versions = sql.selectFrom('agreement_versions').selectAll().where('agreementId', '=', agreementId);
   return fetchPage(

@@ -56,6 +56,16 @@ export class Configuration {
     return [...this.#rows.keys()].flatMap((id) => this.active(kind, id) ?? []);
   }
 
+  /** Oldest first, archived ones included. */
+  ever<T>(kind: Kind<T>): T[] {
+    return [...this.#rows.keys()].flatMap((id) => this.find(kind, id) ?? []);
+  }
+
+  /** Counts from 1, and rises with each change to the record. */
+  versionOf(id: string): number {
+    return this.#rows.get(id)?.version ?? 0;
+  }
+
   get<T>(singleton: Singleton<T>): T {
     const id = singletonId(this.account.id, singleton);
     return this.#once(id, () => singleton.schema.parse(JSON.parse(this.#rows.get(id)?.data ?? '{}')));

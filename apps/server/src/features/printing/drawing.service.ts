@@ -1,53 +1,18 @@
-import { Worker } from 'node:worker_threads';
 import type { Label } from '@visitor-sign/core/badges';
 import { MODELS } from '@visitor-sign/core/printers';
 import type { LabelPicture } from '@visitor-sign/core/printing';
 import { type Context, perServer } from '../../context.ts';
-import type { Delivery, Drawn, Order } from './drawing.worker.ts';
+import { startThread } from '../../jobs/thread.ts';
+import type { Order, Studio } from './drawing.worker.ts';
 
-/** The drawing thread, which starts on first use, and again if it dies. */
-const studioOf = perServer((ctx) => {
-  const waiting = new Map<number, PromiseWithResolvers<Drawn>>();
-  let worker: Worker | undefined;
-  let nextId = 0;
-
-  function start(): Worker {
-    // A small young heap keeps the thread's garbage from piling up between collections.
-    const resourceLimits = { maxYoungGenerationSizeMb: 8 };
-    const started = new Worker(new URL('./drawing.worker.ts', import.meta.url), { resourceLimits });
-    started.on('message', (delivery: Delivery) => {
-      const order = waiting.get(delivery.id);
-      waiting.delete(delivery.id);
-      if ('drawn' in delivery) order?.resolve(delivery.drawn);
-      else order?.reject(delivery.error);
-    });
-    started.on('error', (error) => ctx.log.error({ err: error }, 'The drawing thread failed'));
-    started.on('exit', () => {
-      worker = undefined;
-      for (const order of waiting.values()) order.reject(new Error('The drawing thread ended'));
-      waiting.clear();
-    });
-    return started;
-  }
-  ctx.closing.addEventListener('abort', () => void worker?.terminate());
-
-  return {
-    isRunning: () => worker !== undefined,
-    async draw(order: Omit<Order, 'id'>): Promise<Drawn> {
-      ctx.closing.throwIfAborted();
-      const [id, answer] = [nextId++, Promise.withResolvers<Drawn>()];
-      waiting.set(id, answer);
-      worker ??= start();
-      worker.postMessage({ id, ...order } satisfies Order);
-      return answer.promise;
-    },
-  };
-});
+const studioOf = perServer((ctx) =>
+  startThread<Studio>(new URL('./drawing.worker.ts', import.meta.url), ctx.closing),
+);
 
 export const isReadyToDraw = (ctx: Context): boolean => studioOf(ctx).isRunning();
 
 export async function drawJob(ctx: Context, label: Label, printer: Order['printer']): Promise<Uint8Array> {
-  return (await studioOf(ctx).draw({ label, printer, as: 'job' })).bytes;
+  return (await studioOf(ctx).call('draw', { label, printer, as: 'job' })).bytes;
 }
 
 export async function drawPicture(
@@ -55,7 +20,7 @@ export async function drawPicture(
   label: Label,
   printer: Order['printer'],
 ): Promise<LabelPicture> {
-  const { bytes, width, height } = await studioOf(ctx).draw({ label, printer, as: 'greys' });
+  const { bytes, width, height } = await studioOf(ctx).call('draw', { label, printer, as: 'greys' });
   const { default: sharp } = await import('sharp');
   const png = await sharp(bytes, { raw: { width, height, channels: 1 } })
     .toColourspace('b-w')

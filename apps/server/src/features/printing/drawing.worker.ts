@@ -1,11 +1,10 @@
-import { parentPort } from 'node:worker_threads';
 import { createRenderer, type Label } from '@visitor-sign/core/badges';
 import { type Printer, paperOf } from '@visitor-sign/core/printers';
 import { encodeJob } from '@visitor-sign/core/printing';
 import { canvasKitEngine } from '../../adapters/canvaskit.ts';
+import { serve } from '../../jobs/thread.ts';
 
 export interface Order {
-  id: number;
   label: Label;
   printer: Pick<Printer, 'model' | 'roll'>;
   /** The printer's bytes, or one grey byte for each dot. */
@@ -18,8 +17,6 @@ export interface Drawn {
   bytes: Uint8Array;
 }
 
-export type Delivery = { id: number } & ({ drawn: Drawn } | { error: unknown });
-
 const render = createRenderer(await canvasKitEngine());
 
 async function draw({ label, printer, as }: Order): Promise<Drawn> {
@@ -28,11 +25,5 @@ async function draw({ label, printer, as }: Order): Promise<Drawn> {
   return { width: bitmap.width, height: bitmap.height, bytes };
 }
 
-const deliver = (delivery: Delivery) => parentPort?.postMessage(delivery);
-
-parentPort?.on('message', (order: Order) =>
-  draw(order).then(
-    (drawn) => deliver({ id: order.id, drawn }),
-    (error) => deliver({ id: order.id, error }),
-  ),
-);
+export type Studio = { draw: typeof draw };
+serve<Studio>({ draw });

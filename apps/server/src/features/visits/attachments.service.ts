@@ -23,6 +23,21 @@ function signatureSvg(signature: Signature): string {
   return svg(width, 200, `<text x="${width / 2}" y="116" ${face}>${text}</text>`);
 }
 
+export type StoredSignature = { text: string } | { path: string; width: number; height: number };
+
+/** Reads back what `signatureSvg` wrote. */
+export async function readSignature(
+  { files }: Context,
+  { signatureFile }: Attachments,
+): Promise<StoredSignature | null> {
+  if (!signatureFile) return null;
+  const svg = String(await files.read(signatureFile));
+  const [, width, height, path] = /viewBox="0 0 (\S+) (\S+)"><path d="([^"]*)"/.exec(svg) ?? [];
+  if (path !== undefined) return { path, width: Number(width), height: Number(height) };
+  const text = /<text [^>]*>([^<]*)/.exec(svg)?.[1] ?? '';
+  return { text: text.replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code)) };
+}
+
 async function store({ files }: Context, accountId: string, extension: string, content: string | Buffer) {
   const id = randomUUID();
   const name = `visits/${accountId}/${id.slice(0, 2)}/${id}.${extension}`;

@@ -3,13 +3,19 @@ import { publishVisit } from './publish.service.ts';
 import { autoSignOut } from './sign-out.service.ts';
 import { visitRoutes } from './visits.routes.ts';
 
-export { PHOTO_SIDE } from './attachments.service.ts';
+export { PHOTO_SIDE, readSignature, type StoredSignature } from './attachments.service.ts';
 export { Faults } from './checks.service.ts';
 export { readVisit } from './reading.service.ts';
 export { prepareSignIn, type SignIn } from './sign-in.service.ts';
 export { recordSignOut } from './sign-out.service.ts';
 export { saveVisits, type VisitChange, type VisitWrite } from './stays.service.ts';
-export { type StoredVisit, toVisit, typeNameOf } from './visits.model.ts';
-export { findVisit, listAutoSignedOut, listGroup, listOnSite } from './visits.repository.ts';
+export { asSeenByHost, type StoredVisit, toVisit, typeNameOf } from './visits.model.ts';
+export {
+  findVisit,
+  fromRow as visitFromRow,
+  listAutoSignedOut,
+  listGroup,
+  listOnSite,
+} from './visits.repository.ts';
 
 export const visitsFeature: Feature = { routes: visitRoutes, jobs: [autoSignOut], onVisit: publishVisit };

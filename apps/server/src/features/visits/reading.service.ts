@@ -1,17 +1,16 @@
-import type { Page } from '@visitor-sign/core/common';
 import { answerValues, type Form, triggeredRule } from '@visitor-sign/core/forms';
 import { toIso } from '@visitor-sign/core/time';
 import { hasRole } from '@visitor-sign/core/users';
-import type { Visit, VisitDetail, VisitQuery } from '@visitor-sign/core/visits';
+import type { VisitDetail } from '@visitor-sign/core/visits';
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/tables.ts';
-import { invalid, NotPermitted, notFound } from '../../http/errors.ts';
-import { buildingLimit, requireBuilding, type StaffCaller } from '../access/index.ts';
+import { NotPermitted, notFound } from '../../http/errors.ts';
+import { requireBuilding, type StaffCaller } from '../access/index.ts';
 import { configurationOf, formAsSeen } from '../configuration/index.ts';
 import { findWatchEntries } from '../watchlist/index.ts';
 import { listEvents } from './events.repository.ts';
 import { asSeenByHost, type StoredVisit, toVisit } from './visits.model.ts';
-import { findVisit, listAliases, pageVisits } from './visits.repository.ts';
+import { findVisit, listAliases } from './visits.repository.ts';
 
 /** The visit that this id or alias stands for, if the caller may see it. */
 export async function readVisit(sql: Sql, caller: StaffCaller, id: string): Promise<StoredVisit> {
@@ -22,22 +21,6 @@ export async function readVisit(sql: Sql, caller: StaffCaller, id: string): Prom
   else if (visit.hostUserId !== caller.id && visit.employeeUserId !== caller.id)
     throw new NotPermitted(caller);
   return visit;
-}
-
-export async function listVisits(ctx: Context, caller: StaffCaller, query: VisitQuery): Promise<Page<Visit>> {
-  if (query.from && query.to && query.from > query.to) throw invalid({ to: 'Must not be before `from`' });
-  const config = await configurationOf(ctx, caller);
-  const { accountId } = caller;
-  if (!hasRole(caller, 'reception')) {
-    const own = { accountId, buildingIds: [], ownUserId: caller.id };
-    return pageVisits(ctx.db.read, own, { ...query, needsReview: undefined }, (visit) =>
-      asSeenByHost(toVisit(config, visit)),
-    );
-  }
-  if (query.buildingId) requireBuilding(caller, query.buildingId);
-  return pageVisits(ctx.db.read, { accountId, buildingIds: buildingLimit(caller) }, query, (visit) =>
-    toVisit(config, visit),
-  );
 }
 
 function questionsOf(

@@ -1,8 +1,5 @@
-import { DAY } from '@visitor-sign/core/time';
-import type { VisitQuery } from '@visitor-sign/core/visits';
 import { sql as raw } from 'kysely';
-import { matchesSearch, searchText } from '../../db/name-search.ts';
-import { fetchPage } from '../../db/paging.ts';
+import { searchText } from '../../db/name-search.ts';
 import { prepared } from '../../db/prepared.ts';
 import { type Bit, bit, type Sql } from '../../db/tables.ts';
 import type { StoredVisit } from './visits.model.ts';
@@ -19,7 +16,7 @@ declare module '../../db/tables.ts' {
   }
 }
 
-const fromRow = (row: VisitRow): StoredVisit => ({
+export const fromRow = (row: VisitRow): StoredVisit => ({
   ...row,
   answers: JSON.parse(row.answers),
   agreementVersions: JSON.parse(row.agreementVersions),
@@ -104,41 +101,6 @@ export function listGroup(sql: Sql, accountId: string, groupId: string): Promise
 export function listOverdue(sql: Sql, now: number, limit: number, notIn: string[]): Promise<StoredVisit[]> {
   const due = visits(sql).where('closesAt', '<=', now).orderBy('closesAt').limit(limit);
   return all(notIn.length > 0 ? due.where('buildingId', 'not in', notIn) : due);
-}
-
-export interface VisitScope {
-  accountId: string;
-  /** Empty for every building. */
-  buildingIds: readonly string[];
-  /** Only the visits that this user hosts or made. */
-  ownUserId?: string;
-}
-
-export function pageVisits<Item>(
-  sql: Sql,
-  scope: VisitScope,
-  query: VisitQuery,
-  toItem: (visit: StoredVisit) => Item,
-) {
-  const { status, needsReview, q, from, to } = query;
-  const { ownUserId } = scope;
-  let found = visits(sql).where('accountId', '=', scope.accountId).where('aliasOf', 'is', null);
-  if (scope.buildingIds.length > 0) found = found.where('buildingId', 'in', scope.buildingIds);
-  if (ownUserId) found = found.where((eb) => eb.or({ hostUserId: ownUserId, subjectId: ownUserId }));
-  if (query.buildingId) found = found.where('buildingId', '=', query.buildingId);
-  if (query.entryPointId) found = found.where('entryPointId', '=', query.entryPointId);
-  if (status === 'onSite' || status === 'signedIn' || status === 'held')
-    found = found.where('outAt', 'is', null);
-  if (status && status !== 'onSite') found = found.where('status', '=', status);
-  // A literal, so that the partial index applies.
-  if (needsReview !== undefined) found = found.where('needsReview', '=', raw.lit(bit(needsReview)));
-  if (q) found = found.where(matchesSearch(q));
-  // No zone is a day or more from UTC, so the bounds on `inAt` only lead the index to the right place.
-  if (from) found = found.where('day', '>=', from).where('inAt', '>', Date.parse(from) - DAY);
-  if (to) found = found.where('day', '<=', to).where('inAt', '<', Date.parse(to) + 2 * DAY);
-  return fetchPage(found, { by: { inAt: 'number', id: 'string' }, direction: 'desc' }, query, (row) =>
-    toItem(fromRow(row)),
-  );
 }
 
 export async function insertVisit(sql: Sql, visit: StoredVisit): Promise<void> {

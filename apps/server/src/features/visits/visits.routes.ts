@@ -1,18 +1,10 @@
-import { pageOf } from '@visitor-sign/core/common';
-import {
-  MAX_PHOTO_BASE64,
-  visit,
-  visitDetail,
-  visitInput,
-  visitPatch,
-  visitQuery,
-} from '@visitor-sign/core/visits';
+import { MAX_PHOTO_BASE64, visit, visitDetail, visitInput, visitPatch } from '@visitor-sign/core/visits';
 import { notFound } from '../../http/errors.ts';
 import { route } from '../../http/route.ts';
 import { staff } from '../access/index.ts';
 import { changeVisit } from './changes.service.ts';
 import { signInAtDesk } from './desk.service.ts';
-import { describeVisit, listVisits, readVisit } from './reading.service.ts';
+import { describeVisit, readVisit } from './reading.service.ts';
 
 export const MAX_SIGN_IN_BYTES = MAX_PHOTO_BASE64 + 1024 * 1024;
 
@@ -31,15 +23,6 @@ const attachmentRoute = (name: 'photo' | 'signature', contentType: string) =>
   });
 
 export const visitRoutes = [
-  route({
-    method: 'GET',
-    path: '/accounts/:accountId/visits',
-    summary: 'List visits, newest first. An employee gets only their own.',
-    access: staff('employee'),
-    query: visitQuery,
-    response: pageOf(visit),
-    handle: ({ ctx, caller, query }) => listVisits(ctx, caller, query),
-  }),
   route({
     method: 'GET',
     path: '/accounts/:accountId/visits/:id',
