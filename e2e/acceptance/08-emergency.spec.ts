@@ -60,6 +60,8 @@ test('an emergency makes three visitors missing, and a reply of SAFE moves one t
   await expect(button(kiosk, 'Sign out')).toBeVisible();
   await expect(desk.getByText('1 never found')).toBeVisible();
   await look(desk, 'standby');
+  const [report] = await Promise.all([desk.waitForEvent('download'), button(desk, /^Report/).click()]);
+  expect(report.suggestedFilename()).toMatch(/^roll-call-.*\.pdf$/);
   await phone.reload();
   await expect(heading(phone, 'All clear')).toBeVisible();
 });

@@ -1,29 +1,18 @@
 import type { BuildingList, Emergency } from '@visitor-sign/core/emergency';
 import { useState } from 'react';
-import {
-  formatDateTime,
-  formatDuration,
-  Loaded,
-  RuledRow,
-  Section,
-  showError,
-  useList,
-} from '@/features/console';
-import { useSession } from '@/features/session';
+import { formatDateTime, formatDuration, Loaded, RuledRow, Section, useList } from '@/features/console';
+import { DownloadStatus, useDownload } from '@/features/downloads';
 import { useStrings } from '@/i18n';
-import { openPdf } from '@/platform/pdf';
 import { Button, Row, Stack, StatusTag, Text } from '@/ui';
 import { strings } from './strings';
 
 const PAGE = 20;
-const REPORT_TIMEOUT_MS = 120_000;
 
 type Building = BuildingList['building'];
 
 function Record({ emergency, building }: { emergency: Emergency; building?: Building }) {
   const t = useStrings(strings);
-  const { api, accountPath } = useSession();
-  const [busy, setBusy] = useState(false);
+  const download = useDownload();
   const { id, drill, startedAt, endedAt, alarmedAt, counts } = emergency;
   const record = t('record', {
     kind: t(drill ? 'drill' : 'real'),
@@ -36,14 +25,7 @@ function Record({ emergency, building }: { emergency: Emergency; building?: Buil
     safe: counts.safe,
   });
 
-  async function fetchReport() {
-    setBusy(true);
-    await api
-      .imageUri(`${accountPath}/emergencies/${id}/report.pdf`, { timeoutMs: REPORT_TIMEOUT_MS })
-      .then((uri) => openPdf(uri, `roll-call-${startedAt.slice(0, 10)}.pdf`))
-      .catch(showError);
-    setBusy(false);
-  }
+  const file = { path: `emergencies/${id}/report.pdf`, name: `roll-call-${startedAt.slice(0, 10)}.pdf` };
 
   const report = (
     <Button
@@ -52,8 +34,8 @@ function Record({ emergency, building }: { emergency: Emergency; building?: Buil
       icon="download"
       label={t('report')}
       spokenLabel={t('reportOf', { record })}
-      busy={busy}
-      onPress={() => void fetchReport()}
+      busy={download.busy}
+      onPress={() => download.start(file)}
     />
   );
   return (
@@ -66,6 +48,7 @@ function Record({ emergency, building }: { emergency: Emergency; building?: Buil
         />
         <Text variant="hint">{alarmedAt ? lasted : `${lasted} · ${t('neverAlarmed')}`}</Text>
       </Row>
+      <DownloadStatus download={download} />
     </RuledRow>
   );
 }

@@ -15,9 +15,11 @@ import { syncRequest, syncResponse } from '@visitor-sign/core/kiosks';
 import * as z from 'zod';
 import { anyone, listOf, route } from '../../http/route.ts';
 import { pairedKiosk, staff } from '../access/index.ts';
+import { sendTablePdf } from '../reports/index.ts';
 import { answerLink, readLink } from './answers.service.ts';
 import * as service from './emergencies.service.ts';
 import { listsFor, photoForKiosk } from './lists.service.ts';
+import { reportOf } from './report.service.ts';
 import { syncConsole } from './sync.service.ts';
 
 const access = staff('reception');
@@ -50,6 +52,13 @@ export const emergencyRoutes = [
     access,
     response: emergencyDetail,
     handle: ({ ctx, caller, params }) => service.describeEmergency(ctx, caller, params.id),
+  }),
+  route({
+    method: 'GET',
+    path: '/accounts/:accountId/emergencies/:id/report.pdf',
+    summary: "Fetch an emergency's report, as application/pdf",
+    access,
+    handle: async (call) => sendTablePdf(call, await reportOf(call.ctx, call.caller, call.params.id)),
   }),
   route({
     method: 'POST',
