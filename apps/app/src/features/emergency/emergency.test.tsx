@@ -1,9 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse, http } from 'msw';
-import { server } from '@/testing';
+import { deviceStorage, server } from '@/testing';
 import { ACCOUNT, renderInConsole } from '@/testing/console';
 import { EmergencyScreen, EmergencyStrip } from './index';
 import { wakeRollCalls } from './store';
+
+jest.mock('expo-sqlite', () => require('@/testing/native/sqlite').sqlite);
 
 const list = {
   building: {
@@ -24,6 +26,14 @@ const list = {
   open: [],
   silentKiosks: [],
 };
+
+const takingFacts = (sent: any[]) =>
+  http.post(`${ACCOUNT}/roll-calls/sync`, async ({ request }) => {
+    const { facts } = (await request.json()) as any;
+    sent.push(...facts);
+    const results = facts.map(({ id }) => ({ id, status: 'applied', presence: [] }));
+    return HttpResponse.json({ serverTime: Date.now(), results });
+  });
 
 const open = () =>
   renderInConsole(
@@ -51,16 +61,24 @@ test("a warden's phone starts a roll call with no server, keeps it through a res
   await screen.findByText('1 of 2 safe');
 
   const sent: any[] = [];
-  server.use(
-    http.post(`${ACCOUNT}/roll-calls/sync`, async ({ request }) => {
-      const { facts } = (await request.json()) as any;
-      sent.push(...facts);
-      const results = facts.map(({ id }) => ({ id, status: 'applied', presence: [] }));
-      return HttpResponse.json({ serverTime: Date.now(), results });
-    }),
-  );
+  server.use(takingFacts(sent));
   wakeRollCalls();
   await waitFor(() => expect(sent.map(({ kind }) => kind)).toEqual(['emergencyStart', 'rollCallMark']));
   expect(sent[1]).toMatchObject({ emergencyId: sent[0].id, personId: 'v0', state: 'safe' });
   expect(screen.getByText('1 of 2 safe')).toBeTruthy();
+});
+
+test('with a full disk the start goes straight to the server, and says so if that fails too', async () => {
+  const annex = { ...list, building: { ...list.building, id: 'annex' } };
+  server.use(http.get(`${ACCOUNT}/roll-calls`, () => HttpResponse.json({ items: [annex] })));
+  await open();
+  await fireEvent.press(await screen.findByRole('button', { name: 'Start an emergency' }));
+  deviceStorage.full = true;
+  await fireEvent.press(screen.getByRole('button', { name: 'Start emergency' }));
+  await screen.findByText(/Not saved/);
+
+  const sent: any[] = [];
+  server.use(takingFacts(sent));
+  await fireEvent.press(screen.getByRole('button', { name: 'Start emergency' }));
+  await waitFor(() => expect(sent).toMatchObject([{ kind: 'emergencyStart', buildingId: 'annex' }]));
 });

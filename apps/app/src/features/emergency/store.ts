@@ -10,6 +10,7 @@ import { create } from 'zustand';
 import type { Client } from '@/api';
 import { keepLists } from '@/features/device';
 import { separateQueue } from '@/features/queue';
+import { sendUnqueued } from '@/features/roll-call';
 import { ROLL_CALLS } from '@/features/session';
 import { cache } from '@/platform/cache';
 import { randomId } from '@/platform/ids';
@@ -78,7 +79,8 @@ export async function openRollCalls(api: Client, accountPath: string, userId: st
   );
   // One line serves all of the user's buildings, since each fact names its own.
   const line = userId;
-  const sender: Sender = queue.deliver(api, `${accountPath}/roll-calls/sync?device=${device}`, {
+  const path = `${accountPath}/roll-calls/sync?device=${device}`;
+  const sender: Sender = queue.deliver(api, path, {
     buildingId: line,
     report: () => ({}),
     keep: (_, delivered) => lists.keep(delivered),
@@ -86,7 +88,8 @@ export async function openRollCalls(api: Client, accountPath: string, userId: st
       useRollCalls.setState(to.state === 'online' ? { offline: false, skew: to.skew } : { offline: true }),
   });
   link = {
-    add: (fact) => queue.add(fact, line).then(sender.wake),
+    add: (fact) =>
+      queue.add(fact, line).then(sender.wake, () => sendUnqueued(api, path, fact).then(lists.refresh)),
     hear: lists.hear,
     wake() {
       lists.refresh();

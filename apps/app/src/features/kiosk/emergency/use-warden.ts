@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { create } from 'zustand';
 import { deviceApi, serverNow, useDevice } from '@/features/device';
 import { enqueue, useQueue, wakeSender } from '@/features/queue';
-import type { Warden } from '@/features/roll-call';
+import { sendUnqueued, type Warden } from '@/features/roll-call';
 import { randomId } from '@/platform/ids';
 
 /** Whose PIN has opened the roll call. */
@@ -44,8 +44,8 @@ export function useWarden(member?: StaffMember): { warden: Warden; ongoing: Ongo
       photo,
       async act({ id = randomId(), ...action }) {
         useUnlockedBy.setState({ member });
-        await enqueue({ ...action, id, at: Date.now(), buildingId, byUserId: member?.id }, buildingId);
-        wakeSender();
+        const fact = { ...action, id, at: Date.now(), buildingId, byUserId: member?.id };
+        await enqueue(fact, buildingId).then(wakeSender, () => sendUnqueued(deviceApi, '/device/sync', fact));
       },
     };
     return { warden, ongoing: ongoingIn(list, writes, viewer) };
