@@ -9,8 +9,9 @@ export function openQueueStorage(name: string): QueueStorage {
     openDB(`visitor-sign-${name}`, 1, {
       upgrade(database) {
         // The browser hands out these keys one transaction at a time, across tabs, and never twice.
+        // Both stores grow only together, so a body gets its entry's key without waiting to be told it.
         database.createObjectStore('entries', { keyPath: 'seq', autoIncrement: true });
-        database.createObjectStore('bodies');
+        database.createObjectStore('bodies', { autoIncrement: true });
       },
     });
 
@@ -26,7 +27,7 @@ export function openQueueStorage(name: string): QueueStorage {
     return {
       entries: transaction.objectStore('entries'),
       bodies: transaction.objectStore('bodies'),
-      done: transaction.done,
+      transaction,
     };
   }
 
@@ -38,15 +39,18 @@ export function openQueueStorage(name: string): QueueStorage {
   ) =>
     withStorage(async () => {
       const stores = await begin(mode);
-      const [result] = await Promise.all([work(stores), stores.done]);
+      const [result] = await Promise.all([work(stores), stores.transaction.done]);
       return result;
     });
 
   return {
     append: (entry, body) =>
-      transact('readwrite', async ({ entries, bodies }) =>
-        Number(await bodies.add(body, await entries.add(entry))),
-      ),
+      transact('readwrite', async ({ entries, bodies, transaction }) => {
+        const added = Promise.all([entries.add(entry), bodies.add(body)]);
+        // The disk then works while the page draws.
+        transaction.commit();
+        return Number((await added)[0]);
+      }),
     entriesAfter: (seq) =>
       transact('readonly', ({ entries }) => entries.getAll(IDBKeyRange.lowerBound(seq, true))),
     bodies: (seqs) =>

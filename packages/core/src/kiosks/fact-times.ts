@@ -26,11 +26,13 @@ function likelyTime(
   { now, skew, uptime }: Receipt,
   notBefore: number,
 ): number | null {
-  const earliest = Math.max(notBefore, origin?.lastSync?.at ?? notBefore) - SKEW_TOLERANCE;
+  const earliest = Math.max(notBefore, origin?.lastSync?.at ?? notBefore) - DRIFT;
   const fits = (time: number) => time >= earliest && time <= now + SKEW_TOLERANCE;
   const bySkewNow = withSkew(at, skew);
   const bySkewThen = withSkew(at, origin?.lastSync?.skew ?? skew);
   const byUptime = uptime && uptime.run === origin?.uptime.run ? now - (uptime.ms - origin.uptime.ms) : null;
+  // Before its first contact, nothing shows whether the clock has kept its pace.
+  if (byUptime !== null && !origin?.lastSync) return byUptime;
 
   // Sleep makes the uptime's answer too late and never too early, so a steady clock may be earlier than it.
   const steady = Math.abs(bySkewNow - bySkewThen) <= DRIFT && bySkewNow <= (byUptime ?? now) + DRIFT;

@@ -3,22 +3,21 @@ import { doorLink, turnAt, writeDoorCode } from '@visitor-sign/core/phone';
 import { useEffect, useMemo, useState } from 'react';
 import { deviceApi, serverNow } from '@/features/device';
 import { PhoneCode } from '@/features/welcome';
+import { useShown } from './timers';
 
 const LOOK_EVERY_MS = 1000;
 
 /** Made on the tablet, by the server's clock, so that it keeps turning while the tablet is offline. */
 export function TurningPhoneCode({ config: { kiosk, doorKey, publicUrl } }: { config: KioskConfig }) {
-  // Encoding takes a slow tablet a few frames, which the rest of Welcome does not wait for.
-  const [turn, setTurn] = useState<number>();
+  const shown = useShown();
+  const [turn, setTurn] = useState(() => turnAt(serverNow()));
   useEffect(() => {
-    const look = () => setTurn(turnAt(serverNow()));
-    const timer = setInterval(look, LOOK_EVERY_MS);
-    look();
+    const timer = setInterval(() => setTurn(turnAt(serverNow())), LOOK_EVERY_MS);
     return () => clearInterval(timer);
   }, []);
   const code = useMemo(
-    () => turn !== undefined && writeDoorCode(doorKey, { source: 'kiosk', id: kiosk.id, turn }),
-    [doorKey, kiosk.id, turn],
+    () => shown && writeDoorCode(doorKey, { source: 'kiosk', id: kiosk.id, turn }),
+    [shown, doorKey, kiosk.id, turn],
   );
   return <PhoneCode link={code ? doorLink(publicUrl ?? deviceApi.url(''), code) : null} />;
 }

@@ -25,3 +25,15 @@ export function useTick(ms: number | null): void {
     return () => clearInterval(timer);
   }, [ms]);
 }
+
+const PAINT_MS = 150;
+
+/** False until the screen has had time to show. Encoding a QR code takes a slow tablet several frames. */
+export function useShown(): boolean {
+  const [shown, setShown] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setShown(true), PAINT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return shown;
+}

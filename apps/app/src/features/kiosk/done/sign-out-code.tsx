@@ -1,8 +1,8 @@
 import { writeCode } from '@visitor-sign/core/visits';
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { useStrings } from '@/i18n';
 import { makeStyles, QrCode, Row, Stack, Text } from '@/ui';
+import { useShown } from '../timers';
 import { strings } from './strings';
 
 const SIDE = 132;
@@ -22,8 +22,7 @@ const useStyles = makeStyles(({ colors, column }) => ({
 export function SignOutCode({ visitId }: { visitId: string }) {
   const t = useStrings(strings);
   const styles = useStyles();
-  // Encoding takes a slow tablet a few frames, which the rest of Done does not wait for.
-  const value = useDeferredValue(writeCode({ kind: 'visit', value: visitId }), '');
+  const value = useShown() && writeCode({ kind: 'visit', value: visitId });
   return (
     <Row gap="xl" padY="lg" style={styles.row}>
       <View style={styles.code}>{value ? <QrCode value={value} size={SIDE} label={t('code')} /> : null}</View>
