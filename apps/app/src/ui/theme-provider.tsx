@@ -42,14 +42,19 @@ export function useTheme(): Theme {
   return theme;
 }
 
+/** Styles are built once for each theme, so a screen that comes back must meet the same one. */
+const opposites = new WeakMap<Theme, Theme>();
+
+function oppositeOf(theme: Theme): Theme {
+  const opposite = opposites.get(theme) ?? createTheme({ ...theme, onField: !theme.onField });
+  opposites.set(theme, opposite);
+  return opposite;
+}
+
 /** Recolours its children to stand on the field, or with `active={false}` on the page again. */
 export function OnField({ active = true, children }: { active?: boolean; children: ReactNode }) {
   const outer = useTheme();
-  const theme = useMemo(
-    () => (outer.onField === active ? outer : createTheme({ ...outer, onField: active })),
-    [outer, active],
-  );
-  return <ThemeContext value={theme}>{children}</ThemeContext>;
+  return <ThemeContext value={outer.onField === active ? outer : oppositeOf(outer)}>{children}</ThemeContext>;
 }
 
 /** Makes a hook that gives styles for the current theme, built once per theme. */

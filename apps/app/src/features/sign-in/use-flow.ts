@@ -4,6 +4,8 @@ import { useLanguage } from '@/i18n';
 import { randomId } from '@/platform/ids';
 import type { SignInPorts } from './ports';
 
+const QUICK_SAVE_MS = 200;
+
 export interface Flow {
   state: FlowState;
   /** Gives the new state at once, so that a second tap meets it even before the screen has redrawn. */
@@ -37,7 +39,10 @@ export function useFlow(start: () => FlowState, ports: SignInPorts, preview: boo
         closeGroup(after, ports);
         return after;
       }
-      setState(after);
+      // A tablet's disk answers sooner than a busy button is drawn, so that is shown only for a slow save.
+      if (after.phase.kind === 'saving' && after.setup.channel === 'kiosk')
+        setTimeout(() => setState(live.state), QUICK_SAVE_MS);
+      else setState(after);
       if (event.kind === 'next' || event.kind === 'back') setFailure(null);
       ports.activity?.();
       ports.changed?.(after);
