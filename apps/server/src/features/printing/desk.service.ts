@@ -1,6 +1,7 @@
 import type { EntryPoint } from '@visitor-sign/core/buildings';
 import { FAULTS, NO_PRINTER, type Printer } from '@visitor-sign/core/printers';
 import { type LabelKind, type LabelPicture, type PrintJob, printerFor } from '@visitor-sign/core/printing';
+import { HOUR } from '@visitor-sign/core/time';
 import type { Context } from '../../context.ts';
 import { conflict, invalid, notFound } from '../../http/errors.ts';
 import { buildingLimit, requireBuilding, type StaffCaller } from '../access/index.ts';
@@ -77,7 +78,7 @@ export async function listJobs(ctx: Context, caller: StaffCaller, visitId?: stri
   const { read } = ctx.db;
   const rows = visitId
     ? await listJobsOfVisit(read, caller.accountId, (await readVisit(read, caller, visitId)).id)
-    : await listUnprinted(read, caller.accountId, buildingLimit(caller));
+    : await listUnprinted(read, caller.accountId, buildingLimit(caller), ctx.now() - HOUR);
   return rows.map(toJob);
 }
 

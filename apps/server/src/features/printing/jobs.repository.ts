@@ -42,11 +42,18 @@ export const findJob = (sql: Sql, accountId: string, id: string) =>
 export const listJobsOfVisit = (sql: Sql, accountId: string, visitId: string) =>
   jobs(sql, accountId).where('visitId', '=', visitId).orderBy('kind').execute();
 
-/** Visits' labels that have not come out, newest first. */
-export function listUnprinted(sql: Sql, accountId: string, buildingIds: string[]) {
+/** What has not come out for those who are on site, and for those who have left since then. Newest first. */
+export function listUnprinted(sql: Sql, accountId: string, buildingIds: string[], leftSince: number) {
+  const onSite = sql
+    .selectFrom('visits')
+    .select('id')
+    .where('accountId', '=', accountId)
+    .where('outAt', 'is', null);
   return jobs(sql, accountId)
     .where('status', 'in', ['failed', 'manual'])
-    .where('visitId', 'is not', null)
+    .where((eb) =>
+      eb.or([eb('visitId', 'in', onSite), eb('kind', '=', 'signOutSlip').and('updatedAt', '>', leftSince)]),
+    )
     .$if(buildingIds.length > 0, (query) => query.where('buildingId', 'in', buildingIds))
     .orderBy('updatedAt', 'desc')
     .limit(MAX_LISTED)

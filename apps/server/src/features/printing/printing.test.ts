@@ -54,6 +54,10 @@ describe('printing through the server', { concurrency: 3 }, () => {
     assert.deepEqual(await site.settled(ben.id), ['badge failed late']);
     assert.deepEqual(await site.settled(earlier.id), []);
     assert.equal(site.printer.connections, 0);
+    assert.deepEqual(
+      (await site.api.list('print-jobs')).map(({ visitId }) => visitId),
+      [ana.id],
+    );
   });
 
   test('a held visitor’s badge waits until they are admitted', async (t) => {
@@ -129,7 +133,7 @@ describe('printing through the server', { concurrency: 3 }, () => {
     const { id } = await site.signIn('Ana Costa');
     await eventually(() => site.printer.connections === 1);
     await site.server.stop();
-    site.server.now += 1000;
+    site.server.now += 5 * MINUTE;
     await site.server.start();
     assert.deepEqual(await site.settled(id), ['badge failed interrupted']);
     assert.equal(site.printer.connections, 1);

@@ -19,10 +19,8 @@ const stateOf = perServer(() => ({
   relayed: new LRUCache<string, true>({ max: 1000, ttl: 30 * MINUTE }),
 }));
 
-/** One private address may be a different printer in every building. */
-function keyOf(job: JobRow): string {
-  return JSON.stringify([job.buildingId, readAddress(printerOfJob(job).host ?? '')]);
-}
+const keyOf = (job: JobRow, within: 'accountId' | 'entryPointId') =>
+  JSON.stringify([job[within], readAddress(printerOfJob(job).host ?? '')]);
 
 async function deliver(ctx: Context, job: JobRow): Promise<Outcome> {
   if (ctx.now() - job.updatedAt > LONGEST_WAIT) return failure('late');
@@ -32,12 +30,13 @@ async function deliver(ctx: Context, job: JobRow): Promise<Outcome> {
   if (!named || !isAllowed(ctx, address ?? named)) return failure('forbidden');
 
   const { relayed } = stateOf(ctx);
+  const route = keyOf(job, 'entryPointId');
   async function byTablet() {
     const outcome = await relayJob(ctx, job);
-    relayed.set(keyOf(job), outcome && outcome.fault !== 'unreachable' ? true : undefined);
+    relayed.set(route, outcome && outcome.fault !== 'unreachable' ? true : undefined);
     return outcome;
   }
-  const tabletFirst = relayed.has(keyOf(job));
+  const tabletFirst = relayed.has(route);
   const outcome =
     (tabletFirst ? await byTablet() : null) ??
     (address
@@ -54,7 +53,7 @@ export function runJob(ctx: Context, job: JobRow): Promise<JobRow> {
     return failure('interrupted');
   }
   return stateOf(ctx)
-    .inTurn(keyOf(job), () => deliver(ctx, job).catch(interrupted))
+    .inTurn(keyOf(job, 'accountId'), () => deliver(ctx, job).catch(interrupted))
     .then(async (outcome) => {
       // A tablet that took the job has settled it already.
       const settled = await ctx.db.write((tx) => settleJob(ctx, tx, job, outcome));
