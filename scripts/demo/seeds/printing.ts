@@ -1,6 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { EntryPoint } from '@visitor-sign/core/buildings';
+import { BROTHER_ROLLS } from '@visitor-sign/core/printers';
 import type { VisitorType } from '@visitor-sign/core/visitor-types';
 import sharp from 'sharp';
 import { readBrotherJob } from '../../../apps/server/src/testing/labels.ts';
@@ -14,7 +15,11 @@ export async function seedPrinting(api: Api, lobby: EntryPoint, folder: string) 
   const save = async (job: Buffer) => {
     const { width, height, dots } = readBrotherJob(job);
     const greys = dots.map((dot) => (dot ? 0 : 255));
-    await sharp(greys, { raw: { width, height, channels: 1 } }).toFile(join(folder, `${++count}.png`));
+    // A badge leaves the printer on its side.
+    const turn = height === BROTHER_ROLLS['62'].along ? -90 : 0;
+    await sharp(greys, { raw: { width, height, channels: 1 } })
+      .rotate(turn)
+      .toFile(join(folder, `${++count}.png`));
   };
   const printer = await startPrinter(({ bytes }) => {
     printer.jobs.length = 0;
