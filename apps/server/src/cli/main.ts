@@ -1,8 +1,12 @@
 import { parseArgs } from 'node:util';
 import manifest from '../../package.json' with { type: 'json' };
-import { readSettings, StartupError } from '../settings.ts';
+import { readSettings, type Settings, StartupError } from '../settings.ts';
 
 const HELP = `Usage: visitor-sign [serve]
+       visitor-sign create-account --company NAME --name OWNER --email ADDRESS [--password-stdin]
+       visitor-sign reset-password --email ADDRESS [--account ID] [--clear-two-step] [--password-stdin]
+
+Without --password-stdin, a random password is made and printed.
 
 Settings are environment variables:
   PORT               Port to listen on (4380)
@@ -13,6 +17,12 @@ Settings are environment variables:
   SMTP_URL           Mail server, in place of the outbox folder
   SMTP_FROM          Sender of e-mail`;
 
+/** Each reads its own arguments, and loads only when it is run. */
+const COMMANDS = new Map<string, () => Promise<(settings: Settings, args: string[]) => Promise<void>>>([
+  ['create-account', async () => (await import('./logins.ts')).createAccount],
+  ['reset-password', async () => (await import('./logins.ts')).resetPassword],
+]);
+
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({
     options: { help: { type: 'boolean', short: 'h' }, version: { type: 'boolean' } },
@@ -21,6 +31,9 @@ async function main(): Promise<void> {
   });
   if (values.help) return console.log(HELP);
   if (values.version) return console.log(manifest.version);
+  const [name = '', ...args] = process.argv.slice(2);
+  const command = await COMMANDS.get(name)?.();
+  if (command) return command(readSettings(process.env), args);
   const unknown = [
     ...positionals.filter((word) => word !== 'serve'),
     ...Object.keys(values).map((name) => `--${name}`),

@@ -1,1 +1,3 @@
 export * from './accounts.schema.ts';
+export * from './answer.ts';
+export * from './security.schema.ts';

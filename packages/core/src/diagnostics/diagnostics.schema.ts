@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { id, instant } from '../common/index.ts';
+import { notification } from '../notifications/index.ts';
 
 /** A write that the server turned down: one that was not permitted, or a kiosk's fact that it could not apply. */
 export const refusal = z.object({
@@ -22,3 +23,14 @@ export const messagingState = z.object({
   failed: z.int(),
 });
 export type MessagingState = z.output<typeof messagingState>;
+
+export const serverInfo = z.object({
+  version: z.string(),
+  database: z.enum(['sqlite', 'postgres']),
+  now: z.number(),
+});
+export type ServerInfo = z.output<typeof serverInfo>;
+
+/** What a tablet in a public place may know of a message that did not arrive. */
+export const failedMessage = z.object({ id, channel: notification.shape.channel, at: instant });
+export type FailedMessage = z.output<typeof failedMessage>;

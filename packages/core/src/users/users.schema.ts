@@ -2,6 +2,7 @@ import * as z from 'zod';
 import {
   id,
   idList,
+  instant,
   optional,
   optionalText,
   pageQuery,
@@ -34,10 +35,19 @@ const profile = z.object({
 export const userInput = profile.extend({ password: password.nullish(), pin: pin.nullish() });
 export type UserInput = z.output<typeof userInput>;
 
-export const user = profile.extend({ ...recordMeta, hasPassword: z.boolean(), hasPin: z.boolean() });
+export const user = profile.extend({
+  ...recordMeta,
+  hasPassword: z.boolean(),
+  hasPin: z.boolean(),
+  deactivatedAt: instant.optional(),
+});
 export type User = z.output<typeof user>;
 
-export const userQuery = pageQuery.extend({ q: text(200).optional(), buildingId: id.optional() });
+export const userQuery = pageQuery.extend({
+  q: text(200).optional(),
+  buildingId: id.optional(),
+  status: z.enum(['active', 'deactivated', 'all']).optional(),
+});
 export type UserQuery = z.output<typeof userQuery>;
 
 /** The text of a user's personal QR pass. */

@@ -8,3 +8,7 @@ export async function hasAnyAccount(sql: Sql): Promise<boolean> {
 export async function insertAccount(sql: Sql, account: AccountRow): Promise<void> {
   await sql.insertInto('accounts').values(account).execute();
 }
+
+export async function renameAccount(sql: Sql, id: string, name: string): Promise<void> {
+  await sql.updateTable('accounts').set({ name }).where('id', '=', id).execute();
+}

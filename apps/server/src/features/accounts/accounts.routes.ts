@@ -1,9 +1,17 @@
-import { loginInput, me, session, setupInput, setupState } from '@visitor-sign/core/accounts';
+import {
+  account,
+  accountInput,
+  loginInput,
+  me,
+  session,
+  setupInput,
+  setupState,
+} from '@visitor-sign/core/accounts';
 import { anyone, route } from '../../http/route.ts';
 import { staff } from '../access/index.ts';
-import { configurationOf } from '../configuration/index.ts';
+import { configurationOf, editConfiguration } from '../configuration/index.ts';
 import { requireUser, toUser } from '../users/index.ts';
-import { hasAnyAccount } from './accounts.repository.ts';
+import { hasAnyAccount, renameAccount } from './accounts.repository.ts';
 import { logIn } from './login.service.ts';
 import { setUp } from './setup.service.ts';
 
@@ -29,7 +37,7 @@ export const accountRoutes = [
   route({
     method: 'POST',
     path: '/auth/login',
-    summary: 'Sign in with e-mail and password',
+    summary: 'Sign in with e-mail and password, and a code where two-step sign-in is on',
     access: anyone,
     body: loginInput,
     response: session,
@@ -45,5 +53,19 @@ export const accountRoutes = [
       user: toUser(await requireUser(ctx.db.read, caller.accountId, caller.id)),
       account: (await configurationOf(ctx, caller)).publicAccount(),
     }),
+  }),
+  route({
+    method: 'PATCH',
+    path: '/accounts/:accountId',
+    summary: 'Rename the account',
+    access: staff('owner'),
+    body: accountInput,
+    response: account,
+    async handle({ ctx, caller: { accountId }, body }) {
+      await editConfiguration(ctx, accountId, ({ tx }) => renameAccount(tx.sql, accountId, body.name));
+      // Consoles keep the account beside their own user.
+      ctx.bus.changed(accountId, 'users');
+      return (await configurationOf(ctx, { accountId })).publicAccount();
+    },
   }),
 ];

@@ -5,7 +5,8 @@ import type { Context } from '../../context.ts';
 import { newId, type Sql } from '../../db/tables.ts';
 import { conflict, HttpError } from '../../http/errors.ts';
 import { sessionToken } from '../access/index.ts';
-import { hashPassword, insertUser, newUserRow } from '../users/index.ts';
+import { audit, SYSTEM } from '../audit/index.ts';
+import { hashPassword, insertUser, newUserRow, type UserRow } from '../users/index.ts';
 import { hasAnyAccount, insertAccount } from './accounts.repository.ts';
 
 /** Only whoever can read the server's output gets to own it. Null once there is an account. */
@@ -15,11 +16,11 @@ export async function setupLink(ctx: Context): Promise<string | null> {
 }
 
 /** Creates an account and its owner. `precondition` runs in the same write, and may refuse. */
-export async function createAccount(
-  ctx: Context,
+export async function addAccount(
+  ctx: Pick<Context, 'db' | 'now' | 'bus'>,
   { accountName, name, email, password }: Omit<SetupInput, 'token'>,
   precondition?: (sql: Sql) => Promise<void>,
-): Promise<Session> {
+): Promise<UserRow> {
   const [id, createdAt] = [newId(), ctx.now()];
   const owner = newUserRow(
     id,
@@ -27,13 +28,24 @@ export async function createAccount(
     createdAt,
   );
   owner.passwordHash = await hashPassword(password);
-  await ctx.db.write(async ({ sql }) => {
+  await ctx.db.write(async (tx) => {
+    const { sql } = tx;
     await precondition?.(sql);
     const hashKey = randomBytes(32).toString('base64url');
     await insertAccount(sql, { id, name: accountName, hashKey, configVersion: 0, createdAt });
     await insertUser(sql, owner);
+    await audit(ctx, tx, { accountId: id, actor: SYSTEM, action: 'account.create', targetId: owner.id });
   });
-  return { token: sessionToken(ctx, owner), accountId: id };
+  return owner;
+}
+
+export async function createAccount(
+  ctx: Context,
+  input: Omit<SetupInput, 'token'>,
+  precondition?: (sql: Sql) => Promise<void>,
+): Promise<Session> {
+  const owner = await addAccount(ctx, input, precondition);
+  return { token: sessionToken(ctx, owner), accountId: owner.accountId };
 }
 
 export async function setUp(ctx: Context, input: SetupInput): Promise<Session> {

@@ -46,6 +46,7 @@ export function toUser(row: UserRow): User {
     hasPassword: row.passwordHash !== null,
     hasPin: row.pinHash !== null,
     createdAt: toIso(row.createdAt),
+    ...(row.archivedAt !== null && { deactivatedAt: toIso(row.archivedAt) }),
   };
 }
 
@@ -107,7 +108,9 @@ export function listBuildingStaff(sql: Sql, accountId: string, buildingId: strin
 }
 
 export function pageUsers(sql: Sql, accountId: string, query: UserQuery) {
-  let users = activeUsers(sql, accountId).selectAll();
+  const { status = 'active' } = query;
+  let users = sql.selectFrom('users').selectAll().where('accountId', '=', accountId);
+  if (status !== 'all') users = users.where('archivedAt', status === 'active' ? 'is' : 'is not', null);
   if (query.q) users = users.where(matchesSearch(query.q));
   if (query.buildingId) users = users.where(workIn(query.buildingId));
   return fetchPage(users, { by: { search: 'string', id: 'string' }, direction: 'asc' }, query, toUser);

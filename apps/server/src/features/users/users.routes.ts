@@ -1,11 +1,10 @@
-import { pinInput } from '@visitor-sign/core/accounts';
 import { pageOf } from '@visitor-sign/core/common';
 import { user, userInput, userPass, userQuery } from '@visitor-sign/core/users';
 import { changes, route } from '../../http/route.ts';
 import { staff } from '../access/index.ts';
 import { passOf } from './passes.service.ts';
 import { pageUsers, toUser } from './users.repository.ts';
-import { archiveUser, changeUser, createUser, requireUser } from './users.service.ts';
+import { archiveUser, changeUser, createUser, reactivateUser, requireUser } from './users.service.ts';
 
 export const userRoutes = [
   route({
@@ -48,9 +47,17 @@ export const userRoutes = [
   route({
     method: 'DELETE',
     path: '/accounts/:accountId/users/:id',
-    summary: 'Archive one user',
+    summary: 'Deactivate one user, which ends their sessions',
     access: staff('owner'),
     handle: ({ ctx, caller, params }) => archiveUser(ctx, caller, params.id),
+  }),
+  route({
+    method: 'POST',
+    path: '/accounts/:accountId/users/:id/reactivate',
+    summary: 'Bring back a deactivated user',
+    access: staff('owner'),
+    response: user,
+    handle: ({ ctx, caller, params }) => reactivateUser(ctx, caller, params.id),
   }),
   route({
     method: 'GET',
@@ -75,15 +82,5 @@ export const userRoutes = [
     access: staff('employee'),
     response: userPass,
     handle: ({ ctx, caller }) => passOf(ctx, caller, caller.id),
-  }),
-  route({
-    method: 'PUT',
-    path: '/me/pin',
-    summary: 'Set your staff PIN',
-    access: staff('employee'),
-    body: pinInput,
-    async handle({ ctx, caller, body }) {
-      await changeUser(ctx, caller, caller.id, body);
-    },
   }),
 ];

@@ -58,7 +58,7 @@ async function requireAnOwner(sql: Sql, accountId: string): Promise<void> {
     throw conflict('last_owner', 'The account needs at least one owner who can sign in');
 }
 
-export function announceUser(ctx: Context, tx: Transaction, { accountId, id }: UserRow): void {
+export function announceUser(ctx: Pick<Context, 'bus'>, tx: Transaction, { accountId, id }: UserRow): void {
   tx.afterCommit(() => {
     ctx.bus.accessChanged(accountId, id);
     ctx.bus.changed(accountId, 'users');
@@ -93,12 +93,14 @@ export async function createUser(ctx: Context, caller: StaffCaller, input: UserI
 
 export async function changeUser(
   ctx: Context,
-  account: { accountId: string; configVersion?: number },
+  account: { accountId: string; configVersion?: number; id?: string },
   id: string,
   changes: Record<string, unknown>,
 ): Promise<User> {
   const config = await configurationOf(ctx, account);
   const { password, pin } = parse(userInput.pick({ password: true, pin: true }), changes);
+  if (password && id === account.id)
+    throw invalid({ password: 'Change your own under My profile, which asks for the current one' });
   const passwordHash = password && (await hashPassword(password));
   return ctx.db.write(async (tx) => {
     const before = await requireUser(tx.sql, account.accountId, id);
@@ -118,11 +120,32 @@ export async function changeUser(
 /** The user can no longer sign in or be picked as a host. Their past visits keep their name. */
 export function archiveUser(ctx: Context, { accountId }: StaffCaller, id: string): Promise<void> {
   return ctx.db.write(async (tx) => {
-    await requireUser(tx.sql, accountId, id);
-    const user = await repository.updateUser(tx.sql, id, { archivedAt: ctx.now() });
+    await endSessions(ctx, tx, await requireUser(tx.sql, accountId, id), { archivedAt: ctx.now() });
     await requireAnOwner(tx.sql, accountId);
-    announceUser(ctx, tx, user);
   });
+}
+
+/** They come back with their password, PIN and pass, but with none of their old sessions or links. */
+export function reactivateUser(ctx: Context, { accountId }: StaffCaller, id: string): Promise<User> {
+  return ctx.db.write(async (tx) => {
+    const [before] = await repository.findUsersEver(tx.sql, accountId, [id]);
+    if (!before) throw notFound('user');
+    if (before.archivedAt === null) throw conflict('wrong_status', 'This user is already active');
+    await checkLogin(tx.sql, before);
+    return toUser(await endSessions(ctx, tx, before, { archivedAt: null }));
+  });
+}
+
+/** Ends every token, live socket and password link of a user, along with any other change to them. */
+export async function endSessions(
+  ctx: Pick<Context, 'bus'>,
+  tx: Transaction,
+  { id, tokenVersion }: UserRow,
+  changes: Partial<UserRow> = {},
+): Promise<UserRow> {
+  const user = await repository.updateUser(tx.sql, id, { ...changes, tokenVersion: tokenVersion + 1 });
+  announceUser(ctx, tx, user);
+  return user;
 }
 
 /** Who stands in when nobody in particular is to be told: the building's reception, or else its admins. */

@@ -1,0 +1,71 @@
+import {
+  foldAnswer,
+  type PinInput,
+  type SecurityQuestion,
+  type SecurityState,
+  type Session,
+} from '@visitor-sign/core/accounts';
+import { pinHash } from '@visitor-sign/core/users';
+import type { Context } from '../../context.ts';
+import { type StaffCaller, sessionToken } from '../access/index.ts';
+import { audit, SYSTEM } from '../audit/index.ts';
+import { configurationOf } from '../configuration/index.ts';
+import { endSessions, hashPassword, requireUser, type UserRow, updateUser } from '../users/index.ts';
+import { changeOwn, confirmPassword, type Person } from './own-change.service.ts';
+import { findSecurity, NO_TWO_STEP, saveSecurity } from './security.repository.ts';
+
+export async function securityOf(ctx: Context, userId: string): Promise<SecurityState> {
+  const { question, totpSince, recoveryCodes } = await findSecurity(ctx.db.read, userId);
+  return { question, twoStep: totpSince !== null, recoveryCodesLeft: JSON.parse(recoveryCodes).length };
+}
+
+/** Every session ends, so the caller gets a new one. */
+export async function changePassword(ctx: Context, caller: Person, password: string): Promise<Session> {
+  const passwordHash = await hashPassword(password);
+  const user = await changeOwn(ctx, caller, 'password', (tx, before) =>
+    endSessions(ctx, tx, before, { passwordHash }),
+  );
+  return { token: sessionToken(ctx, user), accountId: user.accountId };
+}
+
+export const questionColumns = async ({ question, answer }: SecurityQuestion) => ({
+  question,
+  answerHash: await hashPassword(foldAnswer(answer)),
+});
+
+export async function changeQuestion(ctx: Context, caller: Person, input: SecurityQuestion): Promise<void> {
+  const columns = await questionColumns(input);
+  await changeOwn(ctx, caller, 'question', ({ sql }) => saveSecurity(sql, caller.id, columns));
+}
+
+export async function changePin(ctx: Context, caller: Person, input: PinInput): Promise<void> {
+  const user = await requireUser(ctx.db.read, caller.accountId, caller.id);
+  if (user.pinHash) await confirmPassword(ctx, caller, input.currentPassword);
+  const { hashKey } = (await configurationOf(ctx, caller)).account;
+  await changeOwn(ctx, caller, 'pin', ({ sql }) =>
+    updateUser(sql, user.id, { pinHash: pinHash(hashKey, user.id, input.pin) }),
+  );
+}
+
+export async function signOutEverywhere(ctx: Context, caller: Person): Promise<void> {
+  await changeOwn(ctx, caller, 'sign-out', (tx, user) => endSessions(ctx, tx, user));
+}
+
+export async function signUserOut(ctx: Context, { accountId }: StaffCaller, id: string): Promise<void> {
+  await ctx.db.write(async (tx) => endSessions(ctx, tx, await requireUser(tx.sql, accountId, id)));
+}
+
+/** The last way back in, for whoever can run a command on the server. */
+export async function overridePassword(
+  ctx: Pick<Context, 'db' | 'now' | 'bus'>,
+  { accountId, id }: UserRow,
+  { password, clearTwoStep }: { password: string; clearTwoStep: boolean },
+): Promise<void> {
+  const passwordHash = await hashPassword(password);
+  await ctx.db.write(async (tx) => {
+    await endSessions(ctx, tx, await requireUser(tx.sql, accountId, id), { passwordHash });
+    if (clearTwoStep) await saveSecurity(tx.sql, id, NO_TWO_STEP);
+    const fields = clearTwoStep ? ['password', 'twoStep'] : ['password'];
+    await audit(ctx, tx, { accountId, actor: SYSTEM, action: 'users.change', targetId: id, fields });
+  });
+}
