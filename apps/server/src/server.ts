@@ -5,6 +5,7 @@ import { createMessenger } from './adapters/messenger.ts';
 import { Bus } from './bus.ts';
 import type { Context } from './context.ts';
 import { openDatabase, prepareDataFolder } from './data-folder.ts';
+import { watchRoute, withAuditTrail } from './features/audit/index.ts';
 import { recordRefusedWrite } from './features/diagnostics/index.ts';
 import { features } from './features/index.ts';
 import { registerLiveSocket } from './features/live/index.ts';
@@ -52,7 +53,9 @@ export async function startServer(settings: Settings, now: () => number = Date.n
     publicUrl: '',
     now,
     log: app.log,
-    db: await openDatabase(settings, (error) => app.log.error(`Database connection lost: ${error.message}`)),
+    db: withAuditTrail(
+      await openDatabase(settings, (error) => app.log.error(`Database connection lost: ${error.message}`)),
+    ),
     files: new FileStore(settings.dataFolder, 'files'),
     messenger: createMessenger(settings),
     tokens: createTokens(secret, now),
@@ -78,11 +81,7 @@ export async function startServer(settings: Settings, now: () => number = Date.n
   await registerOpenApi(app);
   await registerWeb(app, settings.webFolder);
   await registerLiveSocket(app, ctx);
-  await registerApi(
-    app,
-    ctx,
-    features.flatMap((feature) => feature.routes ?? []),
-  );
+  await registerApi(app, ctx, features.flatMap((feature) => feature.routes ?? []).map(watchRoute));
 
   const url = await listen(app, settings).catch(async (error) => {
     await close();

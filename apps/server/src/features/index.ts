@@ -3,6 +3,7 @@ import { accountsFeature } from './accounts/index.ts';
 import { agreementsFeature } from './agreements/index.ts';
 import { alertsFeature } from './alerts/index.ts';
 import { apiKeysFeature } from './api-keys/index.ts';
+import { auditFeature } from './audit/index.ts';
 import { brandingFeature } from './branding/index.ts';
 import { buildingsFeature } from './buildings/index.ts';
 import { diagnosticsFeature } from './diagnostics/index.ts';
@@ -30,6 +31,7 @@ import { webhooksFeature } from './webhooks/index.ts';
 export const features: readonly Feature[] = [
   accountsFeature,
   usersFeature,
+  auditFeature,
   buildingsFeature,
   visitorTypesFeature,
   fieldsFeature,

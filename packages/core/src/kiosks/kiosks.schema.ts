@@ -22,6 +22,8 @@ export const deviceReport = z.object({
   storagePersisted: z.boolean().optional(),
   /** False for a browser that cannot keep the app, as on plain HTTP. */
   startsOffline: z.boolean().optional(),
+  /** How the camera answered when it was last opened. */
+  camera: z.enum(['ready', 'denied', 'unavailable']).optional(),
 });
 export type DeviceReport = z.output<typeof deviceReport>;
 

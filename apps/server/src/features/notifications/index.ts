@@ -9,7 +9,13 @@ import { notificationRoutes } from './notifications.routes.ts';
 export { type Addressee, addressesOf, chatAddressesOf } from './addressees.model.ts';
 export { type Channel, ONE_AT_A_TIME } from './channel.model.ts';
 export type { Composer, InlinePicture, Link, Message, ReceivedSms } from './message.model.ts';
-export { findNotificationById, listOfVisit, type NotificationRow } from './notifications.repository.ts';
+export {
+  findNotificationById,
+  listOfVisit,
+  type NotificationRow,
+  pageNotifications,
+} from './notifications.repository.ts';
+export { retryNotification } from './notifications.service.ts';
 export {
   type Outgoing,
   PRIORITY,

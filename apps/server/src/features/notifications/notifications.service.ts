@@ -1,15 +1,16 @@
 import type { Notification } from '@visitor-sign/core/notifications';
 import type { Context } from '../../context.ts';
 import { conflict, notFound } from '../../http/errors.ts';
-import { buildingLimit, type StaffCaller } from '../access/index.ts';
+import { buildingLimit, type Caller, type StaffCaller } from '../access/index.ts';
 import { announceChange } from './announce.service.ts';
 import * as repository from './notifications.repository.ts';
 import { wakeLanes } from './queue.service.ts';
 
 /** Gives a failed message its three attempts again. */
-export function retryNotification(ctx: Context, caller: StaffCaller, id: string): Promise<Notification> {
+export function retryNotification(ctx: Context, caller: Caller, id: string): Promise<Notification> {
+  const buildingIds = caller.kind === 'kiosk' ? [caller.buildingId] : buildingLimit(caller);
   return ctx.db.write(async (tx) => {
-    const row = await repository.findNotification(tx.sql, caller.accountId, buildingLimit(caller), id);
+    const row = await repository.findNotification(tx.sql, caller.accountId, buildingIds, id);
     if (!row) throw notFound('notification');
     if (row.status !== 'failed') throw conflict('wrong_status', 'Only a failed message can be sent again');
     const changes = { status: 'queued', attempts: 0, dueAt: ctx.now(), updatedAt: ctx.now() } as const;

@@ -1,5 +1,5 @@
 import type { EntryPoint } from '@visitor-sign/core/buildings';
-import { FAULTS, NO_PRINTER, type Printer } from '@visitor-sign/core/printers';
+import { FAULTS, NO_PRINTER, type Printer, printerOf } from '@visitor-sign/core/printers';
 import { type LabelKind, type LabelPicture, type PrintJob, printerFor } from '@visitor-sign/core/printing';
 import { HOUR } from '@visitor-sign/core/time';
 import type { Context } from '../../context.ts';
@@ -103,4 +103,10 @@ export async function testPrinter(
   const job = newJob(ctx, door, { kind: ping ? 'ping' : 'test', visitId: null, printer });
   await ctx.db.write(({ sql }) => insertJob(sql, job));
   return toJob(await runJob(ctx, job));
+}
+
+export async function pingPrinter(ctx: Context, door: EntryPoint, use: 'badge' | 'slip'): Promise<PrintJob> {
+  const printer = printerOf(door, use);
+  if (!printer?.host) throw conflict('no_printer', `${door.name} has no network printer`);
+  return testPrinter(ctx, door, printer, true);
 }

@@ -1,4 +1,3 @@
-import { printerOf } from '@visitor-sign/core/printers';
 import {
   labelPicture,
   labelQuery,
@@ -8,11 +7,18 @@ import {
   printJob,
   printJobQuery,
 } from '@visitor-sign/core/printing';
-import { conflict } from '../../http/errors.ts';
 import { listOf, route } from '../../http/route.ts';
 import { staff } from '../access/index.ts';
 import { configurationOf } from '../configuration/index.ts';
-import { entryPointFor, listJobs, notePrinted, pictureOf, printLabel, testPrinter } from './desk.service.ts';
+import {
+  entryPointFor,
+  listJobs,
+  notePrinted,
+  pictureOf,
+  pingPrinter,
+  printLabel,
+  testPrinter,
+} from './desk.service.ts';
 import { drawPicture } from './drawing.service.ts';
 import { sampleLabel } from './labels.service.ts';
 
@@ -60,12 +66,8 @@ export const printingRoutes = [
     access: staff('reception'),
     query: printerUseInput,
     response: printJob,
-    async handle({ ctx, caller, params, query }) {
-      const door = await entryPointFor(ctx, caller, params.id);
-      const printer = printerOf(door, query.use);
-      if (!printer?.host) throw conflict('no_printer', `${door.name} has no network printer`);
-      return testPrinter(ctx, door, printer, true);
-    },
+    handle: async ({ ctx, caller, params, query }) =>
+      pingPrinter(ctx, await entryPointFor(ctx, caller, params.id), query.use),
   }),
   route({
     method: 'POST',

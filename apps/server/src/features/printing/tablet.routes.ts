@@ -1,7 +1,8 @@
-import { outcome, takenJob } from '@visitor-sign/core/printing';
+import { outcome, printerUseInput, printJob, takenJob } from '@visitor-sign/core/printing';
 import { route } from '../../http/route.ts';
 import { pairedKiosk } from '../access/index.ts';
-import { configurationOf } from '../configuration/index.ts';
+import { configurationOf, entryPoints } from '../configuration/index.ts';
+import { pingPrinter } from './desk.service.ts';
 import { finishJob, takeJob } from './relay.service.ts';
 import { warmUp } from './warm-up.service.ts';
 
@@ -28,5 +29,17 @@ export const tabletRoutes = [
     summary: 'Have the server get ready to draw, so that the first badge is as quick as the rest',
     access: pairedKiosk,
     handle: async ({ ctx, caller }) => warmUp(ctx, await configurationOf(ctx, caller), caller.entryPointId),
+  }),
+  route({
+    method: 'POST',
+    path: '/device/printer-ping',
+    summary: 'Ask whether the printer of this kiosk’s entry point is ready',
+    access: pairedKiosk,
+    query: printerUseInput,
+    response: printJob,
+    async handle({ ctx, caller, query }) {
+      const config = await configurationOf(ctx, caller);
+      return pingPrinter(ctx, config.referenced(entryPoints, caller.entryPointId, 'entryPointId'), query.use);
+    },
   }),
 ];

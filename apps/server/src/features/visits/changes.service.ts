@@ -11,6 +11,7 @@ import type { Context } from '../../context.ts';
 import { newId } from '../../db/tables.ts';
 import { conflict, invalid } from '../../http/errors.ts';
 import type { StaffCaller } from '../access/index.ts';
+import { audit } from '../audit/index.ts';
 import { configurationOf, visitorTypes } from '../configuration/index.ts';
 import { deletePerson } from '../people/index.ts';
 import { correctDetails } from './corrections.service.ts';
@@ -126,6 +127,13 @@ async function applyPatch(
   if (patch.needsReview === false && visit.needsReview) kinds.add('reviewed');
   for (const kind of kinds)
     await insertEvent(tx.sql, { ...event, id: newId(), kind, at: now, source: null, subjectId: null });
+  for (const kind of plan.events.filter((one) => one === 'admitted' || one === 'denied'))
+    await audit(write.ctx, tx, {
+      accountId: visit.accountId,
+      actor: caller,
+      action: `visits.${kind}`,
+      targetId: visit.id,
+    });
 
   const after = {
     ...corrected,
