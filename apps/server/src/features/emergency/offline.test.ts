@@ -136,3 +136,15 @@ test('devices are told which kiosks are out of touch, and act in their own build
   });
   assert.deepEqual([results[0].code, await site.all()], ['not_permitted', []]);
 });
+
+test('a message that a safe mark withdrew goes out after all if a call for help outranks the mark', async (t) => {
+  const site = await offlineSite(t);
+  const start = site.a.start();
+  await site.a.sync([start, site.a.mark(start, 'safe')]);
+  await site.b.sync([site.b.mark(start, 'needsHelp')]);
+  const messages = await site.api.list('notifications');
+  assert.deepEqual(
+    messages.filter(({ kind }) => kind === 'emergency').map(({ status }) => status === 'withdrawn'),
+    [false, true],
+  );
+});

@@ -55,6 +55,8 @@ export async function restate(write: VisitWrite, emergency: EmergencyRow, named:
   // The mark that is now undone may have withdrawn their message, so they do not wait for the next round.
   else if (state === 'missing' && isAccountedFor(main.state))
     await people.updatePeople(tx.sql, emergency.id, ids, { contactedAt: 0 });
+  // There are no rounds for those who need help.
+  else if (isAccountedFor(main.state) && main.reach !== 'sent') await contact(write, emergency, rows);
   tx.afterCommit(() => {
     for (const id of ids) refreshPasses(ctx, emergency.accountId, id);
   });
