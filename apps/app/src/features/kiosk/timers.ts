@@ -28,7 +28,7 @@ export function useTick(ms: number | null): void {
 
 const PAINT_MS = 150;
 
-/** False until the screen has had time to show. Encoding a QR code takes a slow tablet several frames. */
+/** False until the screen has had time to show. For work that takes several frames, such as a QR code. */
 export function useShown(): boolean {
   const [shown, setShown] = useState(false);
   useEffect(() => {

@@ -9,6 +9,7 @@ import { useStrings } from '@/i18n';
 import { ChoiceRow, Icon } from '@/ui';
 import { NameOrCode } from '../name-or-code';
 import type { SceneProps } from '../scenes';
+import { useShown } from '../timers';
 import { useWrite } from '../use-write';
 import { strings } from './strings';
 
@@ -20,10 +21,12 @@ export function SignOutScreen({ config, onDone, onHome }: SceneProps) {
   const { building } = config;
   const visits = useVisits();
   const inside = useMemo(() => mayLeaveNow(visits), [visits]);
+  const shown = useShown();
   // Signing out here would get round an employee's PIN.
   const search = useMemo(
-    () => indexLeavers(inside.filter(({ kind }) => kind !== 'employee' || !building.employeePin)),
-    [inside, building.employeePin],
+    () =>
+      indexLeavers(shown ? inside.filter(({ kind }) => kind !== 'employee' || !building.employeePin) : []),
+    [shown, inside, building.employeePin],
   );
   const [query, setQuery] = useState({ text: '', last: '', allowed: true });
   const { write, failure } = useWrite(onDone);
