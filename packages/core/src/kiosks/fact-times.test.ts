@@ -48,6 +48,12 @@ test('a fact that seems a little older than the one before it follows that one, 
   assert.equal(time.at, DOOR + 80_000);
 });
 
+test('a sign-out sent in a slow request stays before the next sign-in, sent in a quick one', () => {
+  const [out] = factTimes([{ ...stamp(DOOR - DAY, DAY), kind: 'signOut' }], receipt(DAY + 40_000, RESTARTED));
+  const [back] = factTimes([stamp(DOOR - DAY + 1000, DAY)], receipt(DAY, RESTARTED));
+  assert.ok(out.at < back.at);
+});
+
 test('whatever the clock did, facts keep their order, after the last contact and not in the future', () => {
   const error = fc.oneof(
     fc.constant(0),

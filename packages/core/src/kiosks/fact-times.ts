@@ -6,6 +6,7 @@ import type { FactOrigin, Uptime } from './origin.schema.ts';
 const DRIFT = 5 * MINUTE;
 
 export interface Stamped {
+  kind?: string;
   at: number;
   origin?: FactOrigin;
 }
@@ -22,7 +23,7 @@ export interface Receipt {
 
 /** Null where nothing that is known gives a time at which the fact can have happened. */
 function likelyTime(
-  { at, origin }: Stamped,
+  { kind, at, origin }: Stamped,
   { now, skew, uptime }: Receipt,
   notBefore: number,
 ): number | null {
@@ -36,7 +37,9 @@ function likelyTime(
 
   // Sleep makes the uptime's answer too late and never too early, so a steady clock may be earlier than it.
   const steady = Math.abs(bySkewNow - bySkewThen) <= DRIFT && bySkewNow <= (byUptime ?? now) + DRIFT;
-  if (steady && fits(bySkewNow)) return bySkewNow;
+  // A slow request makes the new skew too large, and a slow answer the old one too small. A sign-out takes
+  // the smaller, so that however it is retried it cannot pass the sign-in that followed it.
+  if (steady && fits(bySkewNow)) return kind === 'signOut' ? Math.min(bySkewNow, bySkewThen) : bySkewNow;
   if (byUptime !== null) return byUptime;
   const possible = [bySkewNow, bySkewThen].filter(fits);
   return possible.length > 0 ? Math.max(...possible) : null;

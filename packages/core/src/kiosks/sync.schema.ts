@@ -17,7 +17,7 @@ export const SERVER_FAULT = 'server_fault';
 const envelope = z.object({ id, seq: z.int().min(0), at: z.int() });
 
 /** What every kind of fact says of when and where it happened. */
-export const factStamp = envelope.extend({ origin: factOrigin.optional() });
+export const factStamp = envelope.extend({ kind: z.string(), origin: factOrigin.optional() });
 
 /** Something that happened at the door. A sign-in's id becomes the visit's. */
 export const fact = z.discriminatedUnion('kind', [
