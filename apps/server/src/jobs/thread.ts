@@ -4,6 +4,12 @@ type Api<T> = { [Name in keyof T]: (input: never) => Promise<unknown> };
 type Order = { id: number; name: string; input: unknown };
 type Answer = { id: number } & ({ output: unknown } | { error: unknown });
 
+interface ThreadOptions {
+  workerData?: unknown;
+  /** A limit also makes the thread collect its garbage sooner. */
+  heapMb?: number;
+}
+
 export interface Thread<T extends Api<T>> {
   call<Name extends keyof T & string>(
     name: Name,
@@ -18,7 +24,11 @@ export interface Thread<T extends Api<T>> {
  * A thread that runs the module at `url`, which calls `serve`. It starts on first use, and again if it has
  * died. `until` ends it for good.
  */
-export function startThread<T extends Api<T>>(url: URL, until: AbortSignal, workerData?: unknown): Thread<T> {
+export function startThread<T extends Api<T>>(
+  url: URL,
+  until: AbortSignal,
+  { workerData, heapMb }: ThreadOptions = {},
+): Thread<T> {
   const waiting = new Map<number, PromiseWithResolvers<unknown>>();
   let worker: Worker | undefined;
   let nextId = 0;
@@ -27,7 +37,10 @@ export function startThread<T extends Api<T>>(url: URL, until: AbortSignal, work
 
   function start(): Worker {
     // A small young heap keeps the thread's garbage from piling up between collections.
-    const started = new Worker(url, { workerData, resourceLimits: { maxYoungGenerationSizeMb: 8 } });
+    const started = new Worker(url, {
+      workerData,
+      resourceLimits: { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: heapMb },
+    });
     let cause: unknown = new Error('The thread ended');
     until.addEventListener('abort', stop);
     started.on('message', (answer: Answer) => {

@@ -21,7 +21,10 @@ function gather(days: Analytics['days'], step: Step): (Period & Counts)[] {
 }
 
 /** The days in the finest step that gives no more columns than there is room for. */
-export function columnsOf(days: Analytics['days'], room: number) {
+export function columnsOf(
+  days: Analytics['days'],
+  room: number,
+): { step: Step; columns: (Period & Counts)[] } {
   const step = (['day', 'week', 'month'] as const).find((one) => gather(days, one).length <= room) ?? 'year';
   return { step, columns: gather(days, step) };
 }

@@ -33,10 +33,16 @@ function tableBlocks(sheets: Sheets, { heading, columns, rows }: Table): Block[]
   const whole = columns.reduce((sum, { share }) => sum + share, 0);
   const widths = columns.map(({ share }) => (share / whole) * sheets.width);
 
+  // Most cells repeat one above them, and measuring is the slow part.
+  const wrapped = new Map<string, Line[]>();
   function wrap(text: string, style: TextStyle, width: number): Line[] {
+    const key = `${width} ${style.size} ${text}`;
+    const known = wrapped.get(key);
+    if (known) return known;
     const lines = sheets.pen.wrap(text, style, width - 2 * PADDING);
     if (lines.length > MAX_CELL_LINES)
       lines.splice(MAX_CELL_LINES - 1, Infinity, { text: '…', direction: 'ltr' });
+    wrapped.set(key, lines);
     return lines;
   }
 

@@ -18,11 +18,10 @@ export const NEARBY = 1500;
 
 /** The thread that holds the index. A small site needs it for analytics alone. */
 export const indexOf = perServer((ctx) =>
-  startThread<IndexApi>(
-    new URL('./memory/index.worker.ts', import.meta.url),
-    ctx.closing,
-    addressOf(ctx.settings),
-  ),
+  startThread<IndexApi>(new URL('./memory/index.worker.ts', import.meta.url), ctx.closing, {
+    workerData: addressOf(ctx.settings),
+    heapMb: 256,
+  }),
 );
 
 export function searchOf(config: Configuration, caller: StaffCaller, filter: VisitFilter): Search {

@@ -14,6 +14,8 @@ import { branding, configurationOf } from '../configuration/index.ts';
 import type { PdfOrder } from './pdf.worker.ts';
 
 const TYPES = { csv: 'text/csv; charset=utf-8', pdf: 'application/pdf' };
+/** A PDF is laid out whole, to number its pages. */
+const HEAP_MB = { csv: 128, pdf: 768 };
 const HOUSE_COLOUR = '#12382B';
 /** Each takes a thread, with its own memory. */
 export const MAX_FILES_AT_ONCE = 4;
@@ -90,7 +92,10 @@ export async function sendFile<Order, Facts>(
     over.abort();
   });
   const until = AbortSignal.any([ctx.closing, over.signal]);
-  const thread = startThread<FileApi<Order, Facts>>(maker, until, addressOf(ctx.settings));
+  const thread = startThread<FileApi<Order, Facts>>(maker, until, {
+    workerData: addressOf(ctx.settings),
+    heapMb: HEAP_MB[format],
+  });
   const opened = await thread.call('open', order).catch((error) => {
     if (!over.signal.aborted) throw error;
   });

@@ -1,5 +1,6 @@
-import { DAY, HOUR, MINUTE, zoneOffsets } from '@visitor-sign/core/time';
+import { DAY, HOUR, MINUTE } from '@visitor-sign/core/time';
 import type { VisitFlag } from '@visitor-sign/core/visits';
+import { quickOffsets } from '../offsets.ts';
 import type { Search } from '../search.model.ts';
 import type { ExportRow } from './rows.repository.ts';
 import { CHANNELS, FLAGS, KINDS, SIGN_OUTS, STATUSES } from './words.ts';
@@ -21,7 +22,7 @@ function columnsOf({ zones }: Search, { names }: Labels) {
   const dates = new Map<number, string>();
   /** As `2027-01-11 18:30:00`, which spreadsheets in any country read as a time. By hand, for speed. */
   function local(row: ExportRow, instant: number): string {
-    const wall = instant + zoneOffsets(zones[row.buildingId] ?? 'UTC')(instant) * MINUTE;
+    const wall = instant + quickOffsets(zones[row.buildingId])(instant) * MINUTE;
     const day = Math.floor(wall / DAY);
     const time = wall - day * DAY;
     if (!dates.has(day)) dates.set(day, new Date(wall).toISOString().slice(0, 10));

@@ -17,11 +17,10 @@ export interface VisitsOrder {
 
 const sql = await openReader(workerData);
 
-async function* csvContent({ search, labels }: VisitsOrder): AsyncGenerator<Uint8Array> {
+async function* csvContent({ search, labels }: VisitsOrder): AsyncGenerator<string> {
   const { titles, cells } = csvLayout(search, labels);
-  yield Buffer.from(CSV_START + csvRow(titles));
-  for await (const rows of batchesOf(sql, search))
-    yield Buffer.from(rows.map((row) => csvRow(cells(row))).join(''));
+  yield CSV_START + csvRow(titles);
+  for await (const rows of batchesOf(sql, search)) yield rows.map((row) => csvRow(cells(row))).join('');
 }
 
 /** Its facts are the number of visits. A PDF of too many is not drawn. */

@@ -1,37 +1,29 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { DAY, HOUR, MINUTE, zoneOffsets } from '@visitor-sign/core/time';
+import { DAY, HOUR, MINUTE } from '@visitor-sign/core/time';
 import type { Sql } from '../../../db/tables.ts';
+import { quickOffsets } from '../offsets.ts';
 import type { Search } from '../search.model.ts';
 import { type DayRow, listDay, listDayVersions, readTraits, type Traits } from './days.repository.ts';
-
-type Column = Int16Array | Int32Array | Float64Array;
+import { Lexicon } from './lexicon.ts';
 
 export const STILL_INSIDE = -1;
 
-/** The visits that began on one UTC day, latest first, as columns: some 45 bytes for each. */
+/** The visits that began on one UTC day, latest first, as columns: some 30 bytes for each. */
 export interface Shard {
   utcDay: number;
   /** Milliseconds into the day. */
   arrivals: Int32Array;
   /** Milliseconds, or `STILL_INSIDE`. */
-  stays: Column;
+  stays: Float64Array;
   /** The building's day less the UTC day. */
   dayShifts: Int8Array;
   hours: Int8Array;
   /** Places in the account's lists of traits and hosts. */
-  traits: Column;
-  hosts: Column;
-  /** Each visit's folded name and company, a line each, in `asBytes` form. */
-  text: string;
-  lineEnds: Int32Array;
-}
-
-/** A character for each UTF-8 byte, since one Chinese name would double the size of an ordinary string. */
-export const asBytes = (text: string): string => Buffer.from(text).toString('latin1');
-
-function packed(values: number[]): Column {
-  const most = values.reduce((a, b) => Math.max(a, b), 0);
-  return new (most < 2 ** 15 ? Int16Array : most < 2 ** 31 ? Int32Array : Float64Array)(values);
+  traits: Int32Array;
+  hosts: Int32Array;
+  /** Places in its lexicon. */
+  names: Int32Array;
+  companies: Int32Array;
 }
 
 /** Numbers distinct texts in the order in which they are first seen. */
@@ -58,6 +50,7 @@ class Numbering<T> {
 export class AccountIndex {
   readonly traits = new Numbering<Traits>(readTraits);
   readonly hosts = new Numbering((id) => id);
+  readonly lexicon = new Lexicon();
   readonly #sql: Sql;
   readonly #days = new Map<number, { version: number; shard: Shard }>();
   #zones: Search['zones'] = {};
@@ -70,25 +63,22 @@ export class AccountIndex {
     const date = new Date(utcDay * DAY).toISOString().slice(0, 10);
     const traits = rows.map((row) => this.traits.placeOf(row.traits));
     const hourOf = ({ inAt }: DayRow, index: number) => {
-      const zone = zones[this.traits.values[traits[index] ?? 0]?.buildingId ?? ''] ?? 'UTC';
-      return ((inAt + zoneOffsets(zone)(inAt) * MINUTE) % DAY) / HOUR;
+      const zone = zones[this.traits.values[traits[index] ?? 0]?.buildingId ?? ''];
+      return ((inAt + quickOffsets(zone)(inAt) * MINUTE) % DAY) / HOUR;
     };
-    const text = asBytes(rows.map(({ search }) => `${search}\n`).join(''));
-    const lineEnds = new Int32Array(rows.length);
-    for (let row = 0; row < rows.length; row++)
-      lineEnds[row] = text.indexOf('\n', (lineEnds[row - 1] ?? -1) + 1);
+    const searched = rows.map(({ search }) => search.split(' '));
     return {
       utcDay,
       arrivals: new Int32Array(rows.map(({ inAt }) => inAt - utcDay * DAY)),
-      stays: packed(
+      stays: new Float64Array(
         rows.map(({ inAt, outAt }) => (outAt === null ? STILL_INSIDE : Math.max(0, outAt - inAt))),
       ),
       dayShifts: new Int8Array(rows.map(({ day }) => (day === date ? 0 : day > date ? 1 : -1))),
       hours: new Int8Array(rows.map(hourOf)),
-      traits: packed(traits),
-      hosts: packed(rows.map(({ hostUserId }) => this.hosts.placeOf(hostUserId ?? ''))),
-      text,
-      lineEnds,
+      traits: new Int32Array(traits),
+      hosts: new Int32Array(rows.map(({ hostUserId }) => this.hosts.placeOf(hostUserId ?? ''))),
+      names: new Int32Array(searched.map(([name = '']) => this.lexicon.placeOf(name))),
+      companies: new Int32Array(searched.map(([, company = '']) => this.lexicon.placeOf(company))),
     };
   }
 
@@ -97,7 +87,6 @@ export class AccountIndex {
     if (Object.entries(this.#zones).some(([id, zone]) => (zones[id] ?? zone) !== zone)) this.#days.clear();
     this.#zones = zones;
     for (const { utcDay, version } of await listDayVersions(this.#sql, accountId)) {
-      // Out of reach too, so that an erased name is gone from memory as soon as can be.
       if ((this.#days.get(utcDay)?.version ?? version) < version) this.#days.delete(utcDay);
       if (utcDay * DAY > latest || (utcDay + 1) * DAY <= earliest) continue;
       let day = this.#days.get(utcDay);

@@ -1,7 +1,7 @@
 import { nameWords } from '@visitor-sign/core/names';
 import { DAY } from '@visitor-sign/core/time';
 import type { Search } from '../search.model.ts';
-import { type AccountIndex, asBytes, type Shard, STILL_INSIDE } from './account-index.ts';
+import { type AccountIndex, type Shard, STILL_INSIDE } from './account-index.ts';
 import type { Traits } from './days.repository.ts';
 
 export const dayNumber = (day: string): number => Date.parse(day) / DAY;
@@ -19,15 +19,12 @@ export function traitsTest({ buildingIds, filter }: Search): (traits: Traits) =>
     exact.every((name) => traits[name] === filter[name]);
 }
 
-/** Keeps the rows whose line holds the word, and answers how many they are. */
-function keepHolding({ text, lineEnds }: Shard, word: string, rows: Int32Array, count: number): number {
-  let [kept, found] = [0, -1];
+/** Keeps the rows whose name or company is marked, and answers how many they are. */
+function keepMarked({ names, companies }: Shard, marks: Uint8Array, rows: Int32Array, count: number): number {
+  let kept = 0;
   for (let index = 0; index < count; index++) {
     const row = rows[index] ?? 0;
-    const start = row === 0 ? 0 : (lineEnds[row - 1] ?? 0);
-    if (found < start) found = text.indexOf(word, start);
-    if (found < 0) break;
-    if (found < (lineEnds[row] ?? 0)) rows[kept++] = row;
+    if (marks[names[row] ?? 0] || marks[companies[row] ?? 0]) rows[kept++] = row;
   }
   return kept;
 }
@@ -37,14 +34,14 @@ export function matcherOf(index: AccountIndex, search: Search): (shard: Shard) =
   const { from, to, hour, hostUserId, q } = search.filter;
   const [firstDay, lastDay] = [from ? dayNumber(from) : -Infinity, to ? dayNumber(to) : Infinity];
   const at = search.filter.at === undefined ? undefined : Date.parse(search.filter.at);
-  const words = [...new Set(nameWords(q ?? ''))].map(asBytes).sort((a, b) => b.length - a.length);
+  const finders = [...new Set(nameWords(q ?? ''))].map((word) => index.lexicon.finder(word));
   const test = traitsTest(search);
   const allowed: boolean[] = [];
   let rows = new Int32Array(0);
 
   return (shard) => {
     const { utcDay, arrivals, stays, dayShifts, hours, traits, hosts } = shard;
-    if (q && words.length === 0) return rows.subarray(0, 0);
+    if (q && finders.length === 0) return rows.subarray(0, 0);
     if (rows.length < arrivals.length) rows = new Int32Array(arrivals.length);
     for (const one of index.traits.values.slice(allowed.length)) allowed.push(test(one));
     const host = hostUserId === undefined ? undefined : (index.hosts.places.get(hostUserId) ?? -1);
@@ -65,7 +62,7 @@ export function matcherOf(index: AccountIndex, search: Search): (shard: Shard) =
       }
       if (allowed[traits[row] ?? 0]) rows[count++] = row;
     }
-    for (const word of words) count = keepHolding(shard, word, rows, count);
+    for (const find of finders) count = keepMarked(shard, find(), rows, count);
     return rows.subarray(0, count);
   };
 }

@@ -27,26 +27,26 @@ export interface Tally {
 
 type Counters = Record<'days' | 'hours' | 'hosts' | 'visits' | 'timed' | 'stayed', Float64Array>;
 
-function add(counters: Float64Array, place: number, amount = 1): void {
-  counters[place] = (counters[place] ?? 0) + amount;
-}
-
+/** This runs for every visit of a year, which is why its sums are spelt out. */
 function count(shard: Shard, firstDay: number, allowed: boolean[], sums: Counters): void {
-  const { stays, dayShifts, traits, hours, hosts } = shard;
+  const { days, hours, hosts, visits, timed, stayed } = sums;
+  const { dayShifts, traits, stays, hours: hourOf, hosts: hostOf } = shard;
   const start = shard.utcDay - firstDay;
   for (let row = 0; row < traits.length; row++) {
     const trait = traits[row] ?? 0;
     const day = start + (dayShifts[row] ?? 0);
-    if (!allowed[trait] || day < 0 || day >= sums.days.length) continue;
-    add(sums.days, day);
-    add(sums.hours, hours[row] ?? 0);
-    add(sums.hosts, hosts[row] ?? 0);
-    add(sums.visits, trait);
-    // A delivery that stayed at the door has no stay.
+    if (!allowed[trait] || day < 0 || day >= days.length) continue;
+    const hour = hourOf[row] ?? 0;
+    const host = hostOf[row] ?? 0;
     const stay = stays[row] ?? 0;
+    days[day] = (days[day] ?? 0) + 1;
+    hours[hour] = (hours[hour] ?? 0) + 1;
+    hosts[host] = (hosts[host] ?? 0) + 1;
+    visits[trait] = (visits[trait] ?? 0) + 1;
+    // A delivery that stayed at the door has no stay.
     if (stay <= 0) continue;
-    add(sums.timed, trait);
-    add(sums.stayed, trait, stay);
+    timed[trait] = (timed[trait] ?? 0) + 1;
+    stayed[trait] = (stayed[trait] ?? 0) + stay;
   }
 }
 

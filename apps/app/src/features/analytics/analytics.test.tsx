@@ -1,0 +1,39 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { HttpResponse, http } from 'msw';
+import { server } from '@/testing';
+import { ACCOUNT, renderInConsole } from '@/testing/console';
+import { AnalyticsScreen } from '.';
+
+const period = { from: '2027-01-04', to: '2027-01-04' };
+const counts = { visits: 3, previous: 2 };
+const report = {
+  ...period,
+  ...counts,
+  averageStay: 3_600_000,
+  previousAverageStay: null,
+  days: [{ day: period.from, ...counts }],
+  hours: [{ hour: 9, ...counts }],
+  types: [{ name: 'Guest', kind: 'visitor', visitorTypeId: 'a,b', averageStay: null, ...counts }],
+  hosts: [],
+  channels: [{ channel: 'kiosk', ...counts }],
+};
+
+beforeEach(() =>
+  server.use(
+    http.get(`${ACCOUNT}/buildings`, () => HttpResponse.json({ items: [], next: null })),
+    http.get(`${ACCOUNT}/analytics`, () => HttpResponse.json(report)),
+  ),
+);
+
+test("a bar opens the log with the chart's days and its own filter", async () => {
+  const push = jest.spyOn(router, 'push').mockImplementation(() => {});
+  await renderInConsole(<AnalyticsScreen />, { url: '/?from=2027-01-04&to=2027-01-04' });
+  await fireEvent.press(await screen.findByRole('link', { name: 'Guest: 3 visits, 2 before' }));
+  expect(push).toHaveBeenCalledWith({ pathname: '/admin/log', params: { ...period, visitorTypeId: 'a,b' } });
+});
+
+test('a link with a reversed range says what is wrong with it', async () => {
+  await renderInConsole(<AnalyticsScreen />, { url: '/?from=2027-01-05&to=2027-01-04' });
+  expect(await screen.findByText(/Must not be before the first day/)).toBeTruthy();
+});

@@ -1,0 +1,43 @@
+import { defineEnglish } from '@/i18n';
+
+export const strings = defineEnglish({
+  title: 'Analytics',
+  against: '{period}, against {previous}',
+  visits: 'Visits',
+  perDay: 'A day, on average',
+  averageStay: 'Average stay',
+  busiestHour: 'Busiest hour',
+  none: '–',
+  up: 'Up {percent}% from {before}',
+  down: 'Down {percent}% from {before}',
+  level: 'Level with {before} before',
+  was: '{before} before',
+  nothingBefore: 'Nothing to compare with',
+  stayNote: 'Average stay leaves out automatic sign-outs, and deliveries that stayed at the door.',
+  seeInLog: '{label}: {value}. {change}. Show in the log',
+
+  day: 'Visits per day',
+  week: 'Visits per week',
+  month: 'Visits per month',
+  year: 'Visits per year',
+  hours: 'Arrivals by hour',
+  types: 'Visitor types',
+  hosts: 'Top hosts',
+  channels: 'Channels',
+  thisPeriod: 'This period',
+  previousPeriod: 'Period before',
+  reading: {
+    one: '{label}: {number} visit, {before} before',
+    other: '{label}: {number} visits, {before} before',
+  },
+  pressHint: 'Press a column to see its visits.',
+  staying: '{stay} on average',
+  noHosts: 'No visit named a host.',
+  noType: 'No type',
+  showTable: 'Show as a list',
+  showChart: 'Show as a chart',
+  spokenToggle: '{action}: {title}',
+
+  noVisits: 'No visits on these days',
+  noVisitsHint: 'Charts appear once people have signed in. Choose other dates to look further back.',
+});

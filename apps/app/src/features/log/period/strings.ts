@@ -1,0 +1,31 @@
+import { defineEnglish } from '@/i18n';
+
+export const strings = defineEnglish({
+  dates: 'Dates',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  last7: 'Last 7 days',
+  last30: 'Last 30 days',
+  thisMonth: 'This month',
+  lastMonth: 'Last month',
+  last90: 'Last 90 days',
+  thisYear: 'This year',
+  last365: 'Last 365 days',
+  all: 'All dates',
+  chooseDays: 'Choose days…',
+  chooseMoment: 'Who was inside at…',
+
+  daysTitle: 'Choose days',
+  momentTitle: 'Who was inside?',
+  from: 'First day',
+  to: 'Last day',
+  day: 'Day',
+  time: 'Time',
+  onClockOf: 'On the clock of {building}',
+  notADay: 'Type a day such as {example}, from 2000 on.',
+  notATime: 'Type a time such as 14:30.',
+  reversed: 'The last day must not be before the first.',
+  tooLong: 'Choose at most {years} years.',
+  cancel: 'Cancel',
+  show: 'Show',
+});
