@@ -1,5 +1,5 @@
 import type { Days, Invitation } from '@visitor-sign/core/invitations';
-import { localTime } from '@visitor-sign/core/time';
+import { formatCalendarDay } from '@/features/calendar';
 import { type Clock, formatTime, line } from '@/features/console';
 import { useStrings } from '@/i18n';
 import { StatusTag } from '@/ui';
@@ -18,9 +18,6 @@ const TONES = {
 
 export const nameOf = ({ personName, desk, personEmail }: Invitation): string =>
   personName ?? desk?.prepared.name ?? personEmail;
-
-export const formatCalendarDay = (day: string, pattern: string): string =>
-  localTime(() => 0, Date.parse(day)).format(pattern);
 
 export function daysOf({ validFrom, validTo }: Days): string {
   const days = validFrom === validTo ? [validFrom] : [validFrom, validTo];

@@ -5,7 +5,7 @@ interface Entry {
   name: string;
   path: string;
   icon: IconName;
-  group: 'desk' | 'settings';
+  group: 'desk' | 'records' | 'settings';
   least: Role;
 }
 
@@ -17,6 +17,8 @@ export const ENTRIES = [
   { name: 'emergency', path: '/admin/emergency', icon: 'alarm', group: 'desk', least: 'reception' },
   { name: 'review', path: '/admin/review', icon: 'flag', group: 'desk', least: 'reception' },
   { name: 'diagnostics', path: '/admin/diagnostics', icon: 'pulse', group: 'desk', least: 'reception' },
+  { name: 'log', path: '/admin/log', icon: 'clock', group: 'records', least: 'reception' },
+  { name: 'analytics', path: '/admin/analytics', icon: 'chart', group: 'records', least: 'reception' },
   { name: 'buildings', path: '/admin/buildings', icon: 'building', group: 'settings', least: 'admin' },
   { name: 'kiosks', path: '/admin/kiosks', icon: 'tablet', group: 'settings', least: 'admin' },
   { name: 'posters', path: '/admin/posters', icon: 'qr', group: 'settings', least: 'admin' },

@@ -1,9 +1,15 @@
 export { ArrivalAlerts } from './alerts/arrival-alerts';
 export { useBuildings } from './buildings';
+export { cameIn, typeOf } from './describe';
 export { DeskForm } from './editing/desk-form';
 export { FormDialog } from './editing/form-dialog';
 export { useHostSearch } from './editing/host-search';
 export { useDeskSignIn } from './editing/use-desk-sign-in';
+export { readTimeOfDay, toWallTime } from './editing/wall-time';
+export { SearchField } from './on-site/filter-bar';
 export { OnSiteScreen } from './on-site/on-site-screen';
+export { Stacked, Who } from './on-site/use-columns';
+export { useOpenVisit, WithPanel } from './panel/with-panel';
 export { ReviewScreen } from './review/review-screen';
 export { useFollowVisits, useVisitList } from './visit-lists';
+export { StatusOf } from './visit-tags';

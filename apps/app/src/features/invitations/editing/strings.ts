@@ -27,8 +27,6 @@ export const strings = defineEnglish({
   oneDay: 'One day',
   severalDays: 'Several days',
   pickLast: 'From {day}. Now pick the last day.',
-  previousMonth: 'Previous month',
-  nextMonth: 'Next month',
   time: 'Time',
   timeExample: '10:30',
   timeInvalid: 'Type a time such as 10:30',

@@ -40,7 +40,12 @@ export function FilterBar({ view }: { view: ListView }) {
       />
       <Row gap="sm" wrap>
         <View style={styles.search}>
-          <Search value={params.q ?? ''} onChange={(q) => setParams({ q })} />
+          <SearchField
+            label={t('search')}
+            hint={t('searchHint')}
+            value={params.q ?? ''}
+            onChange={(q) => setParams({ q })}
+          />
         </View>
         {folded && (buildings.length > 1 || entryPoints.length > 1) && (
           <IconButton icon="filter" label={t('filters')} onPress={() => setUnfolded(true)} />
@@ -81,9 +86,10 @@ export function FilterBar({ view }: { view: ListView }) {
   );
 }
 
+type SearchProps = { label: string; hint: string; value: string; onChange(text: string): void };
+
 /** Holds its own text, since the address follows a moment later and would move the cursor. */
-function Search({ value, onChange }: { value: string; onChange(text: string): void }) {
-  const t = useStrings(strings);
+export function SearchField({ label, hint, value, onChange }: SearchProps) {
   const [text, setText] = useState(value);
   const sent = useRef(value);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -101,16 +107,7 @@ function Search({ value, onChange }: { value: string; onChange(text: string): vo
       onChange(next);
     }, TYPING_PAUSE_MS);
   }
-  return (
-    <TextField
-      kind="search"
-      hideLabel
-      label={t('search')}
-      placeholder={t('searchHint')}
-      value={text}
-      onChange={type}
-    />
-  );
+  return <TextField kind="search" hideLabel label={label} placeholder={hint} value={text} onChange={type} />;
 }
 
 const useStyles = makeStyles(({ compact }) => ({

@@ -14,7 +14,7 @@ import { SignOutButton, StillHereButton } from '../visit-buttons';
 import { RemarkOn } from '../visit-tags';
 import { strings } from './strings';
 
-function Who({ visit, below, missing }: { visit: Visit; below: string; missing?: PrintJob }) {
+export function Who({ visit, below, missing }: { visit: Visit; below: string; missing?: PrintJob }) {
   return (
     <Row gap="md">
       <Portrait visit={visit} size={36} />
@@ -36,7 +36,7 @@ function Who({ visit, below, missing }: { visit: Visit; below: string; missing?:
   );
 }
 
-function Stacked({ above, below }: { above: string; below: string | undefined }) {
+export function Stacked({ above, below }: { above: string; below: string | undefined }) {
   return (
     <>
       <Text lines={1} tabular>

@@ -15,6 +15,8 @@ export const strings = defineEnglish({
   stay: 'Stay',
   answers: 'Answers',
   noAnswer: 'Not answered',
+  pdf: 'PDF',
+  pdfOf: 'PDF of {title}, as signed',
   agreements: 'Agreed to',
   version: 'Version {version}',
   signature: 'Signature',

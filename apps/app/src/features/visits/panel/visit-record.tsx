@@ -15,6 +15,7 @@ import { CorrectTimes } from '../editing/correct-times';
 import { useProtectedImage } from '../portrait';
 import { strings as shared } from '../strings';
 import { Fact, Part } from './parts';
+import { SignedAgreements } from './signed-agreements';
 import { strings } from './strings';
 
 type Props = { visit: VisitDetail; building: Building | undefined };
@@ -59,13 +60,7 @@ export function VisitRecord({ visit }: { visit: VisitDetail }) {
           ))}
         </Part>
       )}
-      {visit.agreements.length > 0 && (
-        <Part title={t('agreements')}>
-          {visit.agreements.map(({ id, title, version }) => (
-            <Text key={id}>{line(title, t('version', { version }))}</Text>
-          ))}
-        </Part>
-      )}
+      {visit.agreements.length > 0 && <SignedAgreements visit={visit} />}
       {visit.signatureUrl && <Signature visit={visit} />}
       <Timeline visit={visit} building={building} />
       {can('reception') && <Messages visit={visit} building={building} />}
