@@ -12,8 +12,6 @@ export const SABOTAGES = {
   ],
   /** A write leaves the queue whatever the server said of it. */
   queue: ['core/src/queue/round.ts', "byId.get(id)?.status === 'applied'", 'byId.has(id)'],
-  /** A stale answer is believed. */
-  answers: ['core/src/presence/follower.ts', 'if (inDoubt) ports.refresh();', ''],
 };
 
 export function sabotage(name: string): void {
