@@ -1,0 +1,2 @@
+export * from './checks-signatures.ts';
+export * from './trust-lists.schema.ts';
