@@ -16,7 +16,12 @@ export type PreviewProps = {
 /** `capture` gives a small, upright, unmirrored JPEG in base64. */
 export type CameraHandle = { capture: () => Promise<string> };
 export type CameraProps = PreviewProps & { ref?: Ref<CameraHandle> };
-export type QrScannerProps = PreviewProps & { onCode: (code: string) => void };
+export type QrScannerProps = PreviewProps & {
+  /** A code that holds a ZIP file comes with one character for each byte. */
+  onCode: (code: string) => void;
+  /** For large codes, which may be binary. A tablet then works harder for each frame. */
+  dense?: boolean;
+};
 
 export const PHOTO_SIDE = 640;
 export const PHOTO_QUALITY = 0.8;

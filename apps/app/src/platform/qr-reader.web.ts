@@ -1,10 +1,10 @@
-import { BarcodeDetector, prepareZXingModule, purgeZXingModule } from 'barcode-detector/ponyfill';
+import { prepareZXingModule, purgeZXingModule, type ReadResult, readBarcodes } from 'zxing-wasm/reader';
 import wasm from 'zxing-wasm/reader/zxing_reader.wasm';
 
 /** The library's default is a CDN. */
 const overrides = { locateFile: () => wasm };
 
-export async function createReader(): Promise<BarcodeDetector> {
+export async function createReader(): Promise<(frame: ImageData) => Promise<ReadResult[]>> {
   try {
     await prepareZXingModule({ overrides, fireImmediately: true });
   } catch (error) {
@@ -12,5 +12,5 @@ export async function createReader(): Promise<BarcodeDetector> {
     purgeZXingModule();
     throw error;
   }
-  return new BarcodeDetector({ formats: ['qr_code'] });
+  return (frame) => readBarcodes(frame, { formats: ['QRCode'], textMode: 'Plain' });
 }

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { CameraPreview, drawFrame } from './camera-preview.web';
 import type { QrScannerProps } from './camera-types';
-import { useFrameLoop } from './scanning';
+import { asLatin1, isZip, useFrameLoop } from './scanning';
 import { useLatest } from './use-latest';
 
 const FRAME_SIDE = 1280;
@@ -13,7 +13,7 @@ export function prepareScanner(): void {
   loadReader().catch(() => {});
 }
 
-export function QrScanner({ onCode, ...preview }: QrScannerProps) {
+export function QrScanner({ onCode, dense: _, ...preview }: QrScannerProps) {
   const video = useRef<HTMLVideoElement>(null);
   const [readFrame, setReadFrame] = useState<() => Promise<string[]>>();
   const [broken, setBroken] = useState(false);
@@ -21,7 +21,7 @@ export function QrScanner({ onCode, ...preview }: QrScannerProps) {
   useEffect(() => {
     const canvas = document.createElement('canvas');
     loadReader().then(
-      (reader) =>
+      (readCodes) =>
         setReadFrame(() => async () => {
           if (!video.current?.videoWidth) return [];
           const frame = drawFrame(video.current, canvas, FRAME_SIDE).getImageData(
@@ -30,7 +30,7 @@ export function QrScanner({ onCode, ...preview }: QrScannerProps) {
             canvas.width,
             canvas.height,
           );
-          return (await reader.detect(frame)).map((code) => code.rawValue);
+          return (await readCodes(frame)).map(({ bytes, text }) => (isZip(text) ? asLatin1(bytes) : text));
         }),
       () => setBroken(true),
     );

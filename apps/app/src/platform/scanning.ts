@@ -5,6 +5,11 @@ import { useLatest } from './use-latest';
 const GONE_MS = 2500;
 const PAUSE_MS = 120;
 
+/** A DIVOC pass is a ZIP file, which decoding as text would damage. */
+export const isZip = (code: string): boolean => code.startsWith('PK\x03\x04');
+
+export const asLatin1 = (bytes: Uint8Array): string => String.fromCharCode(...bytes);
+
 /** Gives a function to call with the codes in each frame. It reports a code once while it stays in view. */
 export function useCodeFilter(onCode: (code: string) => void): (codes: string[]) => void {
   const [lastSeen] = useState(() => new Map<string, number>());

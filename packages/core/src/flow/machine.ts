@@ -1,8 +1,8 @@
 import type { Form } from '../forms/index.ts';
-import { finishSaving, nextPerson, startSaving } from './saving.ts';
+import { finishSaving, nextPerson, refusePass, startSaving } from './saving.ts';
 import { endsEarly } from './screening.ts';
 import type { FlowContext, FlowEvent, FlowSetup, FlowState, NextEvent, Visitor } from './state.ts';
-import { currentStep, isAnswered, isLastStep, presetForm } from './steps.ts';
+import { currentStep, isAnswered, isLastStep, PASS_RETRIES, presetForm } from './steps.ts';
 import { edited, identified, newVisitor, normalisedPerson, withOtherType } from './visitor.ts';
 
 const ASKING = { kind: 'asking' } as const;
@@ -64,6 +64,12 @@ function answer(state: FlowState, event: FlowEvent, context: FlowContext): FlowS
     return given({
       accepted: event.agreed ? { ...others, [step.agreement.id]: step.agreement.version } : others,
     });
+  }
+  if (step.kind === 'vaccination' && !visitor.passAllowed) {
+    if (event.kind === 'passRefused') return refusePass(state, form, event, context);
+    if (visitor.passMisses > PASS_RETRIES) return state;
+    if (event.kind === 'passAllowed') return given({ passAllowed: true });
+    if (event.kind === 'passMissed') return given({ passMisses: visitor.passMisses + 1 });
   }
   if (event.kind === 'sign' && step.kind === 'signature') return given({ signature: event.signature });
   if (event.kind === 'photo' && step.kind === 'photo') return given({ photo: event.photo });

@@ -30,6 +30,19 @@ export function startSaving(state: FlowState, form: Form, another: boolean, cont
   };
 }
 
+/** Someone on the watchlist is held as if their pass had been good. The rest of a group may go on. */
+export function refusePass(
+  state: FlowState,
+  form: Form,
+  { title, message }: { title: string; message: string },
+  context: FlowContext,
+): FlowState {
+  const saving = startSaving(state, form, state.group !== null, context);
+  const { phase } = saving;
+  if (phase.kind !== 'saving' || phase.arrival.person) return saving;
+  return { ...saving, phase: { ...phase, result: { ...phase.result, title, message } } };
+}
+
 export const nextPerson = (state: FlowState): FlowState => ({
   ...state,
   at: 0,

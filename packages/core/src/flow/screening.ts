@@ -4,6 +4,7 @@ import type { Arrival } from '../visits/index.ts';
 import { tidyDraft } from './draft.ts';
 import { keptMatch, maskedFieldIds } from './returning.ts';
 import type { FlowContext, FlowState, Outcome } from './state.ts';
+import { checksPass } from './steps.ts';
 import { normalisedPerson } from './visitor.ts';
 
 /** Someone whom an answer turns away is asked nothing more. This must not depend on the watchlist, or it would show it. */
@@ -26,7 +27,7 @@ function namedArrival({ visitor }: FlowState, form: Form) {
   };
 }
 
-/** Judges the visitor, by the watchlist first and then by their answers, and gives what may leave the device. */
+/** Judges the visitor, by the watchlist first and then by their answers and pass, and gives what may leave the device. */
 export function screen(
   state: FlowState,
   form: Form,
@@ -37,7 +38,8 @@ export function screen(
   const message = (triggered && translated(triggered.rule, 'message', context.language)) || null;
   const common = { visitorTypeId: form.type.id, name: null, channel: state.setup.channel };
 
-  if (triggered?.field.checkOnly) {
+  const lacksPass = checksPass(state.setup, form) && !state.visitor.passAllowed;
+  if (triggered?.field.checkOnly || (lacksPass && !blocked && triggered?.rule.action !== 'deny')) {
     // Even the language could tell who it was.
     const nobody = { hostUserId: null, answers: {}, agreementVersions: {}, remember: false };
     return { arrival: { ...common, ...nobody, language: 'en', outcome: 'denied' }, message };

@@ -36,6 +36,10 @@ export interface Visitor {
   accepted: Record<string, number>;
   signature: Signature | null;
   photo: string | null;
+  /** All that is known of their vaccination pass. */
+  passAllowed: boolean;
+  /** How many codes they have shown that were no pass. */
+  passMisses: number;
   /** The earlier visit that they have just closed, which the device may still list. */
   closedVisitId: string | null;
   /** Made at the first try to save, so that a retry cannot make a second visit. */
@@ -50,6 +54,8 @@ export interface SignInResult {
   hostName: string | null;
   /** The admin's words for the answer that held or denied, in the visitor's language. */
   message: string | null;
+  /** Takes the place of the usual heading, after a vaccination check. */
+  title?: string | undefined;
   /** How many have been signed in, counting the earlier members of a group. */
   people: number;
 }
@@ -98,6 +104,9 @@ export type FlowEvent =
   | { kind: 'agree'; agreed: boolean }
   | { kind: 'sign'; signature: Signature | null }
   | { kind: 'photo'; photo: string | null }
+  | { kind: 'passAllowed' | 'passMissed' }
+  /** Ends the flow with these words. Why is not told to the machine, so that it cannot be kept. */
+  | { kind: 'passRefused'; title: string; message: string }
   | NextEvent
   | { kind: 'back' }
   | { kind: 'cancel' }

@@ -5,7 +5,7 @@ import { contactKinds, keptMatch, maskedDetails } from './returning.ts';
 import type { FlowSetup, FlowState } from './state.ts';
 
 export type Step =
-  | { kind: 'type' | 'returning' | 'details' | 'signature' | 'photo' }
+  | { kind: 'type' | 'returning' | 'details' | 'vaccination' | 'signature' | 'photo' }
   | { kind: 'agreement'; agreement: Agreement };
 
 /** The form to start with, where the visitor has no choice left to make. */
@@ -20,6 +20,13 @@ export function needsSignature(form: Form, signedBefore: Record<string, number>)
   return form.agreements.length === 0 || unsignedAgreements(form, signedBefore).length > 0;
 }
 
+/** After a first code that is not recognised. */
+export const PASS_RETRIES = 3;
+
+/** A pass is shown on the day, to a camera. At the desk, staff look at it themselves. */
+export const checksPass = ({ channel, invited }: FlowSetup, form: Form): boolean =>
+  form.type.vaccCheck && channel !== 'desk' && !invited?.ahead;
+
 /** The steps that have something to ask this visitor. Neither the watchlist nor an answer shows in them. */
 export function stepsOf({ setup, form, visitor, group }: FlowState): Step[] {
   const steps: Step[] = group || presetForm(setup) ? [] : [{ kind: 'type' }];
@@ -29,6 +36,7 @@ export function stepsOf({ setup, form, visitor, group }: FlowState): Step[] {
   const signedBefore = keptMatch(visitor)?.agreementVersions ?? {};
   if (setup.recognises && contactKinds(form.type).length > 0) steps.push({ kind: 'returning' });
   if (setup.invited?.asksDetails !== false) steps.push({ kind: 'details' });
+  if (checksPass(setup, form)) steps.push({ kind: 'vaccination' });
   for (const agreement of unsignedAgreements(form, signedBefore))
     steps.push({ kind: 'agreement', agreement });
   if (needsSignature(form, signedBefore)) steps.push({ kind: 'signature' });
@@ -61,6 +69,8 @@ export function isAnswered(state: FlowState): boolean {
       const settled = Object.keys(maskedDetails(form, keptMatch(visitor)));
       return checkDraft(form, visitor.draft, setup.country, settled).length === 0;
     }
+    case 'vaccination':
+      return visitor.passAllowed;
     case 'agreement':
       return visitor.accepted[step.agreement.id] === step.agreement.version;
     case 'signature':

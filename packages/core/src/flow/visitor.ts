@@ -7,7 +7,12 @@ import { keptMatch, readContact, withoutPrefill, withPrefill } from './returning
 import type { FlowState, Group, Visitor } from './state.ts';
 
 /** What only one person can give, and only for one form. */
-const UNSIGNED = { accepted: {}, signature: null, photo: null } satisfies Partial<Visitor>;
+const UNSIGNED = {
+  accepted: {},
+  signature: null,
+  photo: null,
+  passAllowed: false,
+} satisfies Partial<Visitor>;
 
 export function newVisitor(group: Group | null): Visitor {
   return {
@@ -20,6 +25,7 @@ export function newVisitor(group: Group | null): Visitor {
       host: group?.host ?? null,
     },
     remember: true,
+    passMisses: 0,
     closedVisitId: null,
     visitId: null,
   };

@@ -1,4 +1,7 @@
 import type { FlowContext, FlowState, Host, Outcome, SignInResult } from '@visitor-sign/core/flow';
+import type { Form } from '@visitor-sign/core/forms';
+import type { OffsetTable } from '@visitor-sign/core/time';
+import type { TrustKey } from '@visitor-sign/core/trust-lists';
 import type { Arrival, ReturningMatch, ReturningQuery } from '@visitor-sign/core/visits';
 import type { ComponentType } from 'react';
 
@@ -6,6 +9,14 @@ export interface HostSearch {
   (query: string, limit: number): Host[] | Promise<Host[]>;
   /** For a search that needs more letters than usual before finding nobody means anything. */
   isEnough?(query: string): boolean;
+}
+
+/** What a vaccination pass is judged by, besides the visitor type. */
+export interface PassFacts {
+  keys: readonly TrustKey[];
+  /** The building's. */
+  offsets: OffsetTable;
+  now(): number;
 }
 
 /** All that the sign-in screens know of the kiosk, phone page or desk that shows them. */
@@ -19,6 +30,10 @@ export interface SignInPorts extends Pick<FlowContext, 'findOpenVisit' | 'isBloc
   findReturning?: (query: ReturningQuery) => Promise<ReturningMatch[]>;
   /** Another way through the returning check, for a visitor who can prove who they are. */
   Proof?: ComponentType<{ onMatch: (match: ReturningMatch) => void }>;
+  /** Asked for early and more than once, so a device that must fetch them keeps them. */
+  passFacts?: () => Promise<PassFacts>;
+  /** A way to try the vaccination check with no pass at hand. */
+  PassSamples?: ComponentType<{ form: Form; today: string; onCode: (code: string) => void }>;
   signOut?: (visitId: string) => Promise<unknown>;
   /** A group stopped before the person who was to be its last. */
   endGroup?: (groupId: string) => void;

@@ -1,4 +1,5 @@
-import { currentStep, type FlowSetup, type FlowState, startFlow } from '@visitor-sign/core/flow';
+import { checksPass, currentStep, type FlowSetup, type FlowState, startFlow } from '@visitor-sign/core/flow';
+import { useEffect, useEffectEvent } from 'react';
 import { useStrings } from '@/i18n';
 import { ErrorState, LoadingState } from '@/ui';
 import type { SignInPorts } from './ports';
@@ -27,6 +28,13 @@ export function SignInFlow({ ports, preview = false, begin = (fresh) => fresh, .
   const later = useLaterSteps();
   const { form, phase } = flow.state;
   const step = currentStep(flow.state);
+
+  // While the visitor types, so that the check works even if the network is gone by then.
+  const prepare = form && checksPass(flow.state.setup, form) && later.steps?.preparePassCheck;
+  const currentPorts = useEffectEvent(() => ports);
+  useEffect(() => {
+    if (prepare) prepare(currentPorts());
+  }, [prepare]);
 
   if (phase.kind === 'finished' || phase.kind === 'cancelled') return null;
   if (phase.kind === 'told') return <Told flow={flow} result={phase.result} />;

@@ -1,17 +1,43 @@
+import type { SignInResult } from '@visitor-sign/core/flow';
 import type { Form } from '@visitor-sign/core/forms';
 import { useState } from 'react';
+import { useStrings } from '@/i18n';
+import { Button, Heading, Ornament, Screen, Stack, Text } from '@/ui';
 import type { SignInPorts } from './ports';
 import { SignInFlow } from './sign-in-flow';
+import { strings } from './strings';
 
-export type SignInPreviewProps = Partial<Pick<SignInPorts, 'searchHosts' | 'mediaUri'>> & {
+export type SignInPreviewProps = Partial<
+  Pick<SignInPorts, 'searchHosts' | 'mediaUri' | 'passFacts' | 'PassSamples'>
+> & {
   form: Form;
   country: string | null;
 };
 
 /** The flow with nothing behind it. It starts again when it ends or the form changes. */
-export function SignInPreview({ form, country, searchHosts = () => [], mediaUri }: SignInPreviewProps) {
+export function SignInPreview({ form, country, searchHosts = () => [], ...given }: SignInPreviewProps) {
   const [round, setRound] = useState(0);
-  const restart = () => setRound(round + 1);
+  const [ending, setEnding] = useState<SignInResult>();
+  const t = useStrings(strings);
+  const restart = () => {
+    setEnding(undefined);
+    setRound(round + 1);
+  };
+  // The words after a refused pass are the admin's own, and worth seeing.
+  const finish = (result: SignInResult) => (result.title ? setEnding(result) : restart());
+  if (ending)
+    return (
+      <Screen centered nested>
+        <Stack gap="lg" align="center">
+          <Heading level={2} variant="title" align="center">
+            {ending.title}
+          </Heading>
+          <Ornament />
+          <Text align="center">{ending.message}</Text>
+          <Button variant="secondary" label={t('back')} onPress={restart} />
+        </Stack>
+      </Screen>
+    );
   return (
     <SignInFlow
       key={`${round} ${JSON.stringify(form)}`}
@@ -19,7 +45,7 @@ export function SignInPreview({ form, country, searchHosts = () => [], mediaUri 
       forms={[form]}
       country={country}
       channel="kiosk"
-      ports={{ searchHosts, mediaUri, submit: async () => undefined, finish: restart, cancel: restart }}
+      ports={{ ...given, searchHosts, submit: async () => undefined, finish, cancel: restart }}
     />
   );
 }

@@ -16,7 +16,7 @@ export function Told({ flow, result }: { flow: Flow; result: SignInResult }) {
     <StepFrame
       flow={flow}
       centered
-      title={t(denied ? 'denied' : 'held')}
+      title={result.title ?? t(denied ? 'denied' : 'held')}
       intro={result.message ?? (denied ? common('askReception') : undefined)}
     >
       <Ornament />
