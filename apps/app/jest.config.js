@@ -1,7 +1,8 @@
 // Expo's own fetch needs its native module, so tests use the one that msw can intercept.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
-const esmOnly = 'msw|@msw|@mswjs|rettime|until-async|@open-draft|cookie|headers-polyfill|@noble|uqr|qr';
+const esmOnly =
+  'msw|@msw|@mswjs|rettime|until-async|@open-draft|cookie|headers-polyfill|@noble|@scure|cborg|uqr|qr';
 
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);

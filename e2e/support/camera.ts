@@ -34,7 +34,7 @@ export class FakeCamera {
   }
 
   showPortrait = () => this.show(portrait());
-  showQr = (text: string) => this.show(renderSVG(text, { border: 6, ecc: 'M' }));
+  showQr = (text: string | number[]) => this.show(renderSVG(text, { border: 6, ecc: 'M' }));
   showNothing = () => this.show('<svg xmlns="http://www.w3.org/2000/svg" width="4" height="3"/>');
 
   /** Shows an SVG's text or a picture's bytes. */

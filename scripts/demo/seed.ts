@@ -12,6 +12,7 @@ import { seedOnSite } from './seeds/on-site.ts';
 import { seedPosters } from './seeds/posters.ts';
 import { seedStaffFile } from './seeds/staff-file.ts';
 import { seedHosts, seedLogins } from './seeds/users.ts';
+import { seedVaccination } from './seeds/vaccination.ts';
 import { seedVisitorTypes } from './seeds/visitor-types.ts';
 import { HELD_VISITOR, seedWatchlist, VIP_VISITOR } from './seeds/watchlist.ts';
 
@@ -37,6 +38,7 @@ export async function seedDemo(api: Api, startAlerts: () => void) {
   const [, , employee] = await seedLogins(api);
   await seedStaffFile(api);
   await seedWatchlist(api);
+  await seedVaccination(api, office);
   await seedOnSite(api, works, random, { firstNumber: 1010, guests: ['Zofia Wróbel'] });
   await seedOnSite(api, office, random, { firstNumber: 1000, guests: [VIP_VISITOR], held: HELD_VISITOR });
   await seedInvitations(api, office, employee);

@@ -1,9 +1,9 @@
 import type { PickedFile } from './file-picker';
 
-export function pickFile(kind: 'image' | 'video' | 'table'): Promise<PickedFile | null> {
+export function pickFile(kind: 'image' | 'video' | 'table' | 'any'): Promise<PickedFile | null> {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
-    accept: kind === 'table' ? '.csv,.tsv,.txt,.xlsx' : `${kind}/*`,
+    accept: kind === 'table' ? '.csv,.tsv,.txt,.xlsx' : kind === 'any' ? '' : `${kind}/*`,
     hidden: true,
   });
   // Safari sends no events from an input that is outside the page.

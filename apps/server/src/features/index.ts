@@ -22,6 +22,7 @@ import { peopleFeature } from './people/index.ts';
 import { phoneFeature } from './phone/index.ts';
 import { printingFeature } from './printing/index.ts';
 import { reportsFeature } from './reports/index.ts';
+import { trustListsFeature } from './trust-lists/index.ts';
 import { usersFeature } from './users/index.ts';
 import { visitorTypesFeature } from './visitor-types/index.ts';
 import { visitsFeature } from './visits/index.ts';
@@ -38,6 +39,7 @@ export const features: readonly Feature[] = [
   agreementsFeature,
   brandingFeature,
   watchlistFeature,
+  trustListsFeature,
   peopleFeature,
   visitsFeature,
   logFeature,

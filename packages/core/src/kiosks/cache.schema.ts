@@ -4,6 +4,7 @@ import { branding } from '../branding/index.ts';
 import { building, entryPoint } from '../buildings/index.ts';
 import { id, instant } from '../common/index.ts';
 import { form } from '../forms/index.ts';
+import { trustKey } from '../trust-lists/index.ts';
 import { expressButton } from '../visitor-types/index.ts';
 import { visitKind, visitStatus } from '../visits/index.ts';
 import { kiosk } from './kiosks.schema.ts';
@@ -17,6 +18,8 @@ export const kioskConfig = z.object({
   /** In the order in which Welcome shows them. */
   forms: z.array(form),
   expressButtons: z.array(expressButton.omit({ notifyUserIds: true })),
+  /** Left out unless one of the forms checks the signatures of vaccination passes. */
+  trustKeys: z.array(trustKey).optional(),
   /** The key of every keyed hash that the tablet holds. */
   hashKey: z.string(),
   /** This kiosk's own key, with which it seals the codes that it shows to phones. */

@@ -3,7 +3,7 @@ import { endsEarly, type FlowState, isAnswered, stepsOf } from '../flow/index.ts
 /** A half-finished sign-in, as it may lie in a phone's storage. */
 export type SavedFlow = Pick<FlowState, 'at' | 'visitor' | 'group'> & { visitorTypeId: string | null };
 
-/** Check-only answers are left out, whichever form they were given on. */
+/** Check-only answers are left out, whichever form they were given on, and so is a vaccination check. */
 export function saveFlow({ setup, form, at, visitor, group }: FlowState): SavedFlow {
   const fields = setup.forms.flatMap(({ fields }) => fields);
   const storable = Object.entries(visitor.draft.answers).filter(([id]) =>
@@ -11,8 +11,13 @@ export function saveFlow({ setup, form, at, visitor, group }: FlowState): SavedF
   );
   const draft = { ...visitor.draft, answers: Object.fromEntries(storable) };
   // The words that turned the person before away would tell which answer they gave.
-  const silent = group && { ...group, previous: { ...group.previous, message: null } };
-  return { visitorTypeId: form?.type.id ?? null, at, group: silent, visitor: { ...visitor, draft } };
+  const silent = group && { ...group, previous: { ...group.previous, message: null, title: undefined } };
+  return {
+    visitorTypeId: form?.type.id ?? null,
+    at,
+    group: silent,
+    visitor: { ...visitor, draft, passAllowed: false },
+  };
 }
 
 /**

@@ -38,6 +38,10 @@ export const visitorTypeInput = z.object({
   ...labelSettings.shape,
   vaccCheck: z.boolean().default(false),
   vaccToleranceDays: z.int().min(1).max(36_500).default(180),
+  /** Whether a pass must be signed by a key of a trust list. Without a choice it must, once a list is loaded. */
+  vaccTrust: z.enum(['list', 'date']).nullable().default(null),
+  /** What a visitor reads under "Denied". */
+  vaccMessage: optionalText(500),
   followUpTemplate: optionalText(10_000),
   followUpSubject: optionalText(200),
   /** Counted from the sign-out. */
@@ -45,7 +49,7 @@ export const visitorTypeInput = z.object({
   autoSignOut: z.enum(['midnight', 'time', 'hours', 'never']).default('midnight'),
   autoSignOutTime: timeOfDay.default('20:00'),
   autoSignOutHours: z.int().min(1).max(720).default(12),
-  translations: translationsOf({ name: text(100) }),
+  translations: translationsOf({ name: text(100), vaccMessage: text(500) }),
 });
 
 export const visitorType = visitorTypeInput.extend({ ...recordMeta, photo: askMode });

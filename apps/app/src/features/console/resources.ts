@@ -9,6 +9,7 @@ import type { Invitation } from '@visitor-sign/core/invitations';
 import type { Kiosk } from '@visitor-sign/core/kiosks';
 import type { Notification } from '@visitor-sign/core/notifications';
 import type { Poster } from '@visitor-sign/core/phone';
+import type { TrustList } from '@visitor-sign/core/trust-lists';
 import type { User } from '@visitor-sign/core/users';
 import type { ExpressButton, VisitorType } from '@visitor-sign/core/visitor-types';
 import type { WatchEntry } from '@visitor-sign/core/watchlist';
@@ -29,6 +30,7 @@ export interface Resources {
   posters: Poster;
   'pre-auths': Invitation;
   refusals: Refusal;
+  'trust-lists': TrustList;
   users: User;
   'visitor-types': VisitorType;
   'watch-entries': WatchEntry;

@@ -2,7 +2,7 @@ import { openVisitOf } from '@visitor-sign/core/presence';
 import type { ReturningMatch } from '@visitor-sign/core/visits';
 import { isBlocked } from '@visitor-sign/core/watchlist';
 import { useContext } from 'react';
-import { deviceApi, insideNow, mediaUri, recordGroupEnd, useDevice } from '@/features/device';
+import { deviceApi, insideNow, mediaUri, recordGroupEnd, serverNow, useDevice } from '@/features/device';
 import { signInAndPrint, signOutAndPrint } from '@/features/door-printing';
 import type { SignInPorts } from '@/features/sign-in';
 import { ActivityContext } from './idle-guard';
@@ -20,6 +20,11 @@ export function useKioskPorts({ config, onDone, onHome }: SceneProps): SignInPor
     Proof: config.building.phoneSignIn ? PassProof : undefined,
     findOpenVisit: (person) => openVisitOf(config, insideNow(), person)?.visitId ?? null,
     isBlocked: (person) => isBlocked(config.hashKey, useDevice.getState().blocked, person),
+    passFacts: async () => ({
+      keys: config.trustKeys ?? [],
+      offsets: config.building.offsets,
+      now: serverNow,
+    }),
     signOut: (visitId) => signOutAndPrint(config, visitId),
     async submit({ id, arrival }) {
       await signInAndPrint(config, arrival, id);

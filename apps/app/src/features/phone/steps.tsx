@@ -2,7 +2,7 @@ import { type FlowState, startFlow } from '@visitor-sign/core/flow';
 import { rememberedFlow, restoreFlow, saveFlow } from '@visitor-sign/core/phone';
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { SignInFlow, type SignInPorts } from '@/features/sign-in';
+import { fetchedPassFacts, SignInFlow, type SignInPorts } from '@/features/sign-in';
 import { Notice, Stack } from '@/ui';
 import { useExplanation } from './refused';
 import { finish, submit } from './sitting/delivery';
@@ -24,8 +24,10 @@ export function Steps({ sitting }: { sitting: Sitting }) {
   const explain = useExplanation();
   const refusal = useStore(store, (state) => state.refusal);
   const [searchHosts] = useState(() => hostSearch(api));
+  const [passFacts] = useState(() => fetchedPassFacts(() => api.get('/phone/pass-rules')));
   const ports: SignInPorts = {
     searchHosts,
+    passFacts,
     explain,
     submit: ({ id, arrival }) => submit(sitting, id, arrival),
     finish: (result) => finish(sitting, result),
@@ -37,7 +39,12 @@ export function Steps({ sitting }: { sitting: Sitting }) {
       const { phase } = state;
       if (phase.kind !== 'finished' && phase.kind !== 'cancelled') putDraft(sitting, saveFlow(state));
       const told = phase.kind === 'told' && entryOf(sitting, phase.result.visitId);
-      if (told) void putEntry(sitting, told.id, { ...told, message: phase.result.message });
+      if (told)
+        void putEntry(sitting, told.id, {
+          ...told,
+          message: phase.result.message,
+          title: phase.result.title,
+        });
     },
     // Without this the host is still told, a few minutes later.
     endGroup: (id) => void api.post(`/phone/groups/${id}/end`).catch(() => {}),

@@ -16,7 +16,7 @@ import { ExpressButtonsSection } from './sections/express-buttons';
 import { FollowUpSection } from './sections/follow-up';
 import { PrintingSection } from './sections/printing';
 import { StepSections } from './sections/steps';
-import { VaccinationSection } from './sections/vaccination';
+import { VaccinationSection, withTrustChosen } from './sections/vaccination';
 import { strings } from './strings';
 import { TypePreview } from './type-preview';
 
@@ -30,7 +30,7 @@ interface TypeEditorProps {
 export function TypeEditor({ slot, buildingId, order }: TypeEditorProps) {
   const t = useStrings(strings);
   const editor = useRecordForm(slot, {
-    schema: visitorTypeInput,
+    schema: withTrustChosen,
     blank: { ...visitorTypeInput.omit({ name: true }).parse({ buildingId, order }), name: '' },
     valuesOf: (type) => type,
     nameOf: (type) => type.name,

@@ -4,6 +4,7 @@ import { fetchList, useList } from '@/features/console';
 import { Preview, UNSAVED, unsavedType, VisitorFrame } from '@/features/preview';
 import { useSession } from '@/features/session';
 import { SignInPreview } from '@/features/sign-in';
+import { PassSamples, usePreviewPassFacts } from '@/features/vaccination';
 import { useStrings } from '@/i18n';
 import { strings } from './strings';
 import type { TypeValues } from './type-form';
@@ -19,6 +20,11 @@ const stepSettings = visitorTypeInput.pick({
   agreementIds: true,
   photo: true,
   signature: true,
+  vaccCheck: true,
+  vaccToleranceDays: true,
+  vaccTrust: true,
+  vaccMessage: true,
+  translations: true,
 });
 
 const inOrder = <Item extends { id: string }>(ids: string[], items: Item[] = []) =>
@@ -32,6 +38,7 @@ export function TypePreview({ values }: { values: TypeValues }) {
   const building = useList('buildings').data?.find(({ id }) => id === buildingId);
   const fields = inOrder(type.fieldIds, useList('fields').data);
   const agreements = inOrder(type.agreementIds, useList('agreements').data);
+  const passFacts = usePreviewPassFacts(buildingId);
   return (
     <Preview hint={t('previewHint')}>
       {(language) => (
@@ -40,6 +47,7 @@ export function TypePreview({ values }: { values: TypeValues }) {
             form={{ version: UNSAVED.id, type, fields, agreements }}
             country={building?.country ?? null}
             searchHosts={(q, limit) => fetchList<User>(api, `${accountPath}/users`, { q, limit, buildingId })}
+            {...{ passFacts, PassSamples }}
             mediaUri={(url) => (url.startsWith('/') ? api.url(url) : url)}
           />
         </VisitorFrame>

@@ -9,6 +9,8 @@ export const deviceCamera = { ...initial };
 
 export const resetCamera = () => Object.assign(deviceCamera, initial);
 
+const isBinary = (code: string) => code.startsWith('PK\x03\x04');
+
 /** A nitro-image picture whose pixels show a code, mirrored as a front camera's are. */
 function image(width: number, height: number, mirrored: boolean, code = deviceCamera.code) {
   deviceCamera.undisposed++;
@@ -23,7 +25,9 @@ function image(width: number, height: number, mirrored: boolean, code = deviceCa
         .buffer,
     }),
     toRawPixelDataAsync: async () => {
-      const modules = code ? encode(code, { border: 8 }).data : [];
+      const modules = code
+        ? encode(isBinary(code) ? [...Buffer.from(code, 'latin1')] : code, { border: 8 }).data
+        : [];
       const scale = Math.floor(Math.min(width, height) / modules.length);
       const pixels = new Uint32Array(width * height).map((_, index) => {
         const x = mirrored ? width - 1 - (index % width) : index % width;
@@ -65,10 +69,10 @@ export const visionCamera = {
   useObjectOutput({ onObjectsScanned }) {
     if (Platform.OS !== 'ios') throw new Error('CameraObjectOutput is only available on iOS');
     useEffect(() => {
-      const timer = setInterval(
-        () => deviceCamera.code && onObjectsScanned([{ type: 'qr', value: deviceCamera.code }]),
-        100,
-      );
+      const timer = setInterval(() => {
+        const { code } = deviceCamera;
+        if (code) onObjectsScanned([{ type: 'qr', value: isBinary(code) ? undefined : code }]);
+      }, 100);
       return () => clearInterval(timer);
     }, [onObjectsScanned]);
     return {};

@@ -68,7 +68,7 @@ async function openPart(ctx: Context, { invitation, config }: Invited): Promise<
     },
     answers: registration?.answers ?? {},
     registration: registration ? (outdated ? 'outdated' : 'done') : 'none',
-    asksAtDoor: form ? isAnythingLeft(form, prepared) || form.type.vaccCheck : false,
+    asksAtDoor: form ? isAnythingLeft(form, prepared) : false,
   };
 }
 

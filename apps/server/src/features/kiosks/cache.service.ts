@@ -13,6 +13,7 @@ import {
   expressButtons,
 } from '../configuration/index.ts';
 import { doorKey } from '../phone/index.ts';
+import { trustKeysFor } from '../trust-lists/index.ts';
 import { listBuildingStaff } from '../users/index.ts';
 import {
   listAutoSignedOut,
@@ -39,6 +40,7 @@ export async function kioskConfigOf(ctx: Context, caller: KioskCaller): Promise<
       .all(expressButtons)
       .filter((button) => forms.some(({ type }) => type.id === button.visitorTypeId))
       .map(({ notifyUserIds: _, ...button }) => button),
+    trustKeys: trustKeysFor(config, forms),
     hashKey: config.account.hashKey,
     doorKey: doorKey(ctx, id),
     publicUrl: ctx.settings.publicUrl ?? null,

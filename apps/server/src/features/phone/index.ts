@@ -3,7 +3,7 @@ import { wakePass } from './pass.service.ts';
 import { phoneRoutes } from './phone.routes.ts';
 import { posterRoutes } from './posters.routes.ts';
 
-export { doorKey } from './door.service.ts';
+export { doorKey, scannedPhone } from './door.service.ts';
 export { passHolder, refreshPasses } from './pass.service.ts';
 
 export const phoneFeature: Feature = { routes: [...phoneRoutes, ...posterRoutes], onVisit: wakePass };

@@ -40,7 +40,8 @@ export function wordingOf(t: T, ending: Ending, status: VisitStatus | undefined,
   const message = now === outcome ? ending.message : null;
   if (now === 'held') return { icon: 'desk', title: t('wait'), detail: message, waits: true, unheard };
   if (now === 'signedOut') return wordingOf(t, { kind: 'signedOut' }, now, unheard);
-  if (now === 'denied') return { icon: 'info', title: t('denied'), detail: message ?? t('findStaff') };
+  if (now === 'denied')
+    return { icon: 'info', title: ending.title ?? t('denied'), detail: message ?? t('findStaff') };
   const title =
     people > 1 ? t('allSignedIn') : name ? t('signedInAs', { name: firstName(name) }) : t('signedIn');
   return {

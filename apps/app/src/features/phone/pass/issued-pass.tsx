@@ -35,7 +35,7 @@ export function IssuedPass({ sitting, entry, issued, entries, picker, children }
   const wording = {
     signedIn: { title: t('signedIn') },
     held: { icon: 'desk', title: t('held'), detail: entry.message ?? t('heldDetail') },
-    denied: { icon: 'info', title: t('denied'), detail: entry.message ?? t('findStaff') },
+    denied: { icon: 'info', title: entry.title ?? t('denied'), detail: entry.message ?? t('findStaff') },
     signedOut: { icon: 'sign-out', title: t('signedOut'), detail: t('goodbye') },
   } as const;
   const code = (hint: string) => (

@@ -17,7 +17,12 @@ export function Undelivered({ sitting, entry, picker }: UndeliveredProps) {
   const refusal = useStore(sitting.store, (state) => state.refusal);
   if (entry.unsent?.outcome === 'denied')
     return (
-      <Message icon="info" title={t('denied')} detail={entry.message ?? t('findStaff')} above={picker} />
+      <Message
+        icon="info"
+        title={entry.title ?? t('denied')}
+        detail={entry.message ?? t('findStaff')}
+        above={picker}
+      />
     );
   return (
     <Message icon="offline" title={t('undelivered')} detail={t('undeliveredDetail')} above={picker}>

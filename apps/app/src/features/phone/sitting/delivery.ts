@@ -47,10 +47,10 @@ export async function submit(sitting: Sitting, id: string, arrival: Arrival): Pr
 /** The draft stays until the server has the sign-in, so that a refusal can be mended. */
 export function finish(
   sitting: Sitting,
-  { visitId, message }: Pick<SignInResult, 'visitId' | 'message'>,
+  { visitId, message, title }: Pick<SignInResult, 'visitId' | 'message' | 'title'>,
 ): void {
   const entry = entryOf(sitting, visitId);
-  if (entry) void putEntry(sitting, visitId, { ...entry, message });
+  if (entry) void putEntry(sitting, visitId, { ...entry, message, title });
   if (!entry?.unsent?.person) putDraft(sitting, undefined);
   sitting.store.setState({ view: 'passes' });
 }

@@ -14,6 +14,8 @@ export interface Entry {
   issued?: { token: string; pass: Pass };
   /** The admin's words for an answer that held or denied. */
   message?: string | null;
+  /** The heading after a refused vaccination pass. */
+  title?: string | undefined;
 }
 
 export interface SittingState {
@@ -62,7 +64,7 @@ export async function putEntry(
   store.setState(({ entries }) => ({ entries: withEntry(entries, id, entry) }));
   // The words for a nameless denial would give away the check-only answer behind it.
   const named = entry?.unsent?.person ?? entry?.issued?.pass.name;
-  const stored = entry && !named ? { ...entry, message: null } : entry;
+  const stored = entry && !named ? { ...entry, message: null, title: undefined } : entry;
   await shelf.entries.change((entries = []) => withEntry(entries, id, stored));
 }
 

@@ -3,6 +3,7 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { formatRecent, line, useNow } from '@/features/console';
+import { HeldPassReminder } from '@/features/vaccination';
 import { useStrings } from '@/i18n';
 import { announce } from '@/platform/access';
 import { usePageAlert } from '@/platform/page-title';
@@ -58,6 +59,7 @@ export function HeldBanner({ held }: { held: Visit[] }) {
             {title}
           </Text>
           <Findings visit={visit} lines={low ? 1 : 3} />
+          <HeldPassReminder visit={visit} />
           {!low && <Text variant="hint">{where}</Text>}
         </Stack>
       </Row>

@@ -6,6 +6,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { ApiError } from '@/api';
 import { errorMessage } from '@/features/console';
 import { DetailsForm, useDetailsForm } from '@/features/sign-in';
+import { PassReminder } from '@/features/vaccination';
 import { useStrings } from '@/i18n';
 import { randomId } from '@/platform/ids';
 import { toast } from '@/platform/toast';
@@ -74,6 +75,7 @@ export function DeskForm({ door, initial, besides, choices, onClose, ...given }:
       {triggered?.rule.action === 'deny' && (
         <Notice tone="caution" title={t('turnsAway')} message={anonymous ? t('turnsAwayHelp') : undefined} />
       )}
+      {form.type.vaccCheck && <PassReminder days={form.type.vaccToleranceDays} />}
       {(form.agreements.length > 0 || signature || photo === 'required') && (
         <Text variant="hint">{t('skipsSteps')}</Text>
       )}
