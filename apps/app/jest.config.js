@@ -14,7 +14,11 @@ function project(platform) {
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${esmOnly}|`),
     ),
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      // It exports itself only to `import`, and Jest resolves as `require`.
+      '^cborg$': '<rootDir>/../../node_modules/cborg/cborg.js',
+    },
     setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
   };
 }
