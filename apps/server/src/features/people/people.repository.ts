@@ -1,4 +1,6 @@
 import type { Answers, PersonDetails } from '@visitor-sign/core/forms';
+import type { Generated, Selectable } from 'kysely';
+import { searchText } from '../../db/name-search.ts';
 import { prepared } from '../../db/prepared.ts';
 import { type Bit, bit, type Sql } from '../../db/tables.ts';
 
@@ -19,15 +21,28 @@ type PersonRow = Omit<Person, 'remembered' | 'savedAnswers' | 'agreementVersions
   remembered: Bit;
   savedAnswers: string;
   agreementVersions: string;
+  search: string;
+};
+
+/** What only the console writes. */
+type KeptColumns = {
+  /** JSON: the details that corrections and merges have replaced, by which an erasure still finds their traces. */
+  formerly: Generated<string>;
+  erasureAskedAt: Generated<number | null>;
 };
 
 declare module '../../db/tables.ts' {
   interface Tables {
-    people: PersonRow;
+    people: PersonRow & KeptColumns;
   }
 }
 
-const toPerson = (row: PersonRow): Person => ({
+const toPerson = ({
+  search: _s,
+  formerly: _f,
+  erasureAskedAt: _e,
+  ...row
+}: PersonRow & Selectable<KeptColumns>): Person => ({
   ...row,
   remembered: row.remembered === 1,
   savedAnswers: JSON.parse(row.savedAnswers),
@@ -36,6 +51,7 @@ const toPerson = (row: PersonRow): Person => ({
 
 const toRow = (person: Person): PersonRow => ({
   ...person,
+  search: searchText(person.name, person.company, person.email, person.phone),
   remembered: bit(person.remembered),
   savedAnswers: JSON.stringify(person.savedAnswers),
   agreementVersions: JSON.stringify(person.agreementVersions),

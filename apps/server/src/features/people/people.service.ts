@@ -21,11 +21,12 @@ export async function recognise(
   sql: Sql,
   accountId: string,
   details: PersonDetails,
+  otherThan?: string,
 ): Promise<Person | undefined> {
   for (const by of ['email', 'phone'] as const) {
     const contact = details[by];
     const people = contact ? await findPeople(sql, accountId, by, contact) : [];
-    const person = people.find(({ name }) => sameName(name, details.name));
+    const person = people.find(({ id, name }) => id !== otherThan && sameName(name, details.name));
     if (person) return person;
   }
   return undefined;
