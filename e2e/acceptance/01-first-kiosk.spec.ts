@@ -29,6 +29,7 @@ test('check 1: from no data, an admin sets up a building, a door and a type, and
   await step('Who comes to see you?', { 'Visitor type name': 'Auditor' });
   await step('Who are they visiting?', { 'Host name': 'Hana Lee', 'Host e-mail': 'hana@example.com' });
   await step('Choose your staff PIN', { 'New PIN': '2468', 'PIN again': '2468' }, 'Save PIN');
+  await step('How long do you keep names?', {});
   const code = await page.getByTestId('pairing-code').innerText();
   await expectAccessible(page);
 

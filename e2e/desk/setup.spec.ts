@@ -51,6 +51,10 @@ test('the set-up link works once, and the guided start resumes until a tablet ha
   await page.getByLabel('New PIN').fill('2468');
   await page.getByLabel('PIN again').fill('2468');
   await press('Save PIN');
+  await reach('How long do you keep names?');
+  await page.getByRole('radio', { name: '90 days' }).click();
+  await expect(page.getByText('No visit is that old yet.')).toBeVisible();
+  await press('Continue');
 
   const code = page.getByText(/^\w{4}-\w{4}$/);
   await expect(code).toBeVisible();

@@ -10,6 +10,7 @@ import { seedHistory } from './seeds/history.ts';
 import { seedInvitations } from './seeds/invitations.ts';
 import { seedOnSite } from './seeds/on-site.ts';
 import { seedPosters } from './seeds/posters.ts';
+import { seedPrivacy } from './seeds/privacy.ts';
 import { seedStaffFile } from './seeds/staff-file.ts';
 import { seedHosts, seedLogins } from './seeds/users.ts';
 import { seedVaccination } from './seeds/vaccination.ts';
@@ -20,6 +21,7 @@ import { HELD_VISITOR, seedWatchlist, VIP_VISITOR } from './seeds/watchlist.ts';
 export async function seedDemo(api: Api, startAlerts: () => void) {
   const random = seededRandom(2027);
   await seedBranding(api);
+  await seedPrivacy(api);
   const buildings = await seedBuildings(api);
   const fields = await seedFields(api);
   const agreements = await seedAgreements(api);

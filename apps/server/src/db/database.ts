@@ -6,6 +6,15 @@ export interface Transaction {
   afterCommit(effect: () => void): void;
 }
 
+/** Clears the database's files of what has been deleted from it. */
+export interface Scrubber {
+  bytes(): number;
+  /** False if a reader still needs the write-ahead log. */
+  emptyLog(): Promise<boolean>;
+  /** Writes every page anew, since one that was split can keep old bytes in its unused part. Writes wait for it. */
+  rebuild(): Promise<void>;
+}
+
 export interface Database {
   engine: 'sqlite' | 'postgres';
   /** Sees only what is committed. */
@@ -15,5 +24,7 @@ export interface Database {
    * so a job must await nothing but its own SQL, and must not call `write`.
    */
   write<T>(job: (tx: Transaction) => Promise<T>): Promise<T>;
+  /** Left out where the files are not this server's own. */
+  scrubber?: Scrubber;
   close(): Promise<void>;
 }

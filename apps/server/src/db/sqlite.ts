@@ -4,6 +4,7 @@ import { LRUCache } from 'lru-cache';
 import type { Database } from './database.ts';
 import { groupCommit } from './group-commit.ts';
 import { migrate } from './migrate.ts';
+import { sqliteScrubber } from './sqlite-scrub.ts';
 import type { Sql } from './tables.ts';
 
 export function connectSqlite(file: string, { readonly }: { readonly: boolean }): Sql {
@@ -13,6 +14,8 @@ export function connectSqlite(file: string, { readonly }: { readonly: boolean })
     // The driver's default for a WAL file is NORMAL, which can lose commits in a power cut.
     connection.pragma('synchronous = FULL');
     connection.pragma('foreign_keys = ON');
+    // What is deleted or replaced is overwritten with zeros, so that an erasure leaves no free page that holds it.
+    connection.pragma('secure_delete = ON');
     // Each job's savepoint would otherwise copy the pages that it changes into a temporary file.
     connection.pragma('temp_store = MEMORY');
     // A longer log lets one checkpoint write a busy page once for many commits.
@@ -38,6 +41,7 @@ export async function openSqlite(file: string): Promise<Database> {
     engine: 'sqlite',
     read,
     write,
+    scrubber: sqliteScrubber(file, writer),
     async close() {
       await idle();
       await read.destroy();

@@ -21,6 +21,7 @@ import { notificationsFeature } from './notifications/index.ts';
 import { peopleFeature } from './people/index.ts';
 import { phoneFeature } from './phone/index.ts';
 import { printingFeature } from './printing/index.ts';
+import { privacyFeature } from './privacy/index.ts';
 import { reportsFeature } from './reports/index.ts';
 import { trustListsFeature } from './trust-lists/index.ts';
 import { usersFeature } from './users/index.ts';
@@ -46,6 +47,8 @@ export const features: readonly Feature[] = [
   reportsFeature,
   emergencyFeature,
   kiosksFeature,
+  // Ahead of invitations, so that nothing is filled in for a sign-in that must stay nameless.
+  privacyFeature,
   phoneFeature,
   invitationsFeature,
   printingFeature,

@@ -63,6 +63,8 @@ export const invitationPage = z.object({
   buildingName: z.string(),
   country: z.string().nullable(),
   branding,
+  /** For `/privacy-notices/{id}`. Null where the site has no notice. */
+  privacyNoticeId: z.string().nullable(),
   hostName: z.string(),
   validFrom: day,
   validTo: day,

@@ -4,6 +4,7 @@ import { branding } from '../branding/index.ts';
 import { building, entryPoint } from '../buildings/index.ts';
 import { id, instant } from '../common/index.ts';
 import { form } from '../forms/index.ts';
+import { publicNotice } from '../privacy/index.ts';
 import { trustKey } from '../trust-lists/index.ts';
 import { expressButton } from '../visitor-types/index.ts';
 import { visitKind, visitStatus } from '../visits/index.ts';
@@ -15,6 +16,7 @@ export const kioskConfig = z.object({
   building,
   entryPoint,
   branding,
+  privacyNotice: publicNotice.optional(),
   /** In the order in which Welcome shows them. */
   forms: z.array(form),
   expressButtons: z.array(expressButton.omit({ notifyUserIds: true })),

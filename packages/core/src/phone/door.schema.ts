@@ -16,6 +16,8 @@ export const door = z.object({
   country: z.string().nullable(),
   receptionPhone: z.string().nullable(),
   branding,
+  /** The notice itself is fetched only if the visitor opens it. */
+  hasPrivacyNotice: z.boolean(),
   forms: z.array(form),
 });
 export type Door = z.output<typeof door>;

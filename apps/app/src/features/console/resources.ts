@@ -8,6 +8,7 @@ import type { Form } from '@visitor-sign/core/forms';
 import type { Invitation } from '@visitor-sign/core/invitations';
 import type { Kiosk } from '@visitor-sign/core/kiosks';
 import type { Notification } from '@visitor-sign/core/notifications';
+import type { Person } from '@visitor-sign/core/people';
 import type { Poster } from '@visitor-sign/core/phone';
 import type { TrustList } from '@visitor-sign/core/trust-lists';
 import type { User } from '@visitor-sign/core/users';
@@ -27,6 +28,7 @@ export interface Resources {
   forms: Form;
   kiosks: Kiosk;
   notifications: Notification;
+  people: Person;
   posters: Poster;
   'pre-auths': Invitation;
   refusals: Refusal;
@@ -40,7 +42,8 @@ export interface Resources {
 export type Resource = keyof Resources;
 
 /** The first part of a query's key, and what the server names when it says that something changed. */
-export type Topic = Resource | 'alert-rules' | 'integrations' | 'branding' | 'print-jobs' | 'visits';
+export type Topic =
+  Resource | 'alert-rules' | 'integrations' | 'branding' | 'privacy' | 'print-jobs' | 'visits';
 
 const ALSO_CHANGES: Record<string, Topic[]> = {
   agreements: ['forms'],

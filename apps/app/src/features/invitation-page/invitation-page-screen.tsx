@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { ApiError, type Client, createClient } from '@/api';
 import { Message, VisitorPage } from '@/features/phone';
+import { FetchedNotice } from '@/features/privacy-notice';
 import { useStrings } from '@/i18n';
 import { Button, LoadingState, Screen } from '@/ui';
 import { Registration } from './registration';
@@ -42,14 +43,16 @@ function Loaded({
     );
   if (!filling || !open.form) return <Ticket page={page} open={open} onFillIn={() => setFilling(true)} />;
   return (
-    <Registration
-      api={api}
-      form={open.form}
-      country={page.country}
-      draft={{ person: open.person, host: null, answers: open.answers }}
-      onSaved={onSaved}
-      onClose={() => setFilling(false)}
-    />
+    <FetchedNotice accountId={page.privacyNoticeId}>
+      <Registration
+        api={api}
+        form={open.form}
+        country={page.country}
+        draft={{ person: open.person, host: null, answers: open.answers }}
+        onSaved={onSaved}
+        onClose={() => setFilling(false)}
+      />
+    </FetchedNotice>
   );
 }
 

@@ -2,6 +2,7 @@ import type { KioskConfig } from '@visitor-sign/core/kiosks';
 import { MINUTE } from '@visitor-sign/core/time';
 import { useEffect, useState } from 'react';
 import { useDoorPrinting } from '@/features/door-printing';
+import { NoticeSource } from '@/features/privacy-notice';
 import { preloadSignIn } from '@/features/sign-in';
 import { useKeepAppCopy } from '@/features/updates';
 import { brandOf } from '@/features/welcome';
@@ -16,6 +17,7 @@ import { NamedExpress } from './express';
 import { Home } from './home';
 import { IdleGuard } from './idle-guard';
 import { InvitationScreen } from './invited/invitation-screen';
+import { PrivacyScene } from './privacy-scene';
 import type { Scene, SceneProps } from './scenes';
 import { SignOutScreen } from './sign-out/sign-out-screen';
 import { StaffScreen } from './staff/staff-screen';
@@ -37,6 +39,8 @@ function SceneScreen({ scene, ...props }: SceneProps & { scene: Scene }) {
       return <EmployeeScreen {...props} />;
     case 'namedExpress':
       return <NamedExpress {...props} />;
+    case 'privacy':
+      return <PrivacyScene {...props} />;
     case 'staff':
       return <StaffScreen {...props} />;
     case 'done':
@@ -78,7 +82,9 @@ export function Reception({ config }: { config: KioskConfig }) {
           onIdle={endTurn}
         >
           {open ? (
-            <SceneScreen {...open} onDone={onDone} onHome={endTurn} />
+            <NoticeSource value={open.config.privacyNotice}>
+              <SceneScreen {...open} onDone={onDone} onHome={endTurn} />
+            </NoticeSource>
           ) : (
             <Home
               config={config}

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { FetchedNotice } from '@/features/privacy-notice';
 import { LoadingState, Screen } from '@/ui';
 import { Home } from './home';
 import { isPassing, pause } from './keep-trying';
@@ -50,7 +51,9 @@ export function PhoneScreen() {
   return (
     <VisitorPage branding={door?.branding} accountName={door?.accountName} place={door?.place}>
       {sitting ? (
-        <AtDoor key={sitting.code} sitting={sitting} />
+        <FetchedNotice accountId={sitting.door.hasPrivacyNotice ? sitting.door.accountId : null}>
+          <AtDoor key={sitting.code} sitting={sitting} />
+        </FetchedNotice>
       ) : error ? (
         <Refused error={error} trying={trying} onRetry={retry} />
       ) : (

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Loaded, useList, useUrlParams } from '@/features/console';
+import { RetentionForm, useAdminOfAll, usePrivacy } from '@/features/privacy';
 import { PinForm } from '@/features/profile';
 import { EntranceFrame, useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
@@ -9,7 +10,7 @@ import { PairingStep } from './pairing-step';
 import { BuildingStep, EntryPointStep, HostStep, VisitorTypeStep } from './steps';
 import { strings } from './strings';
 
-const STEPS = ['building', 'entryPoint', 'visitorType', 'host', 'pin', 'pairing'] as const;
+const STEPS = ['building', 'entryPoint', 'visitorType', 'host', 'pin', 'retention', 'pairing'] as const;
 type StepName = (typeof STEPS)[number];
 
 const openConsole = () => router.replace('/admin');
@@ -35,7 +36,11 @@ function NextStep() {
   const users = useList('users', { limit: 2 });
   const kiosks = useList('kiosks');
 
-  const missing = [buildings, entryPoints, types, users, kiosks].find((list) => list.data === undefined);
+  const privacy = usePrivacy();
+  const setsRetention = useAdminOfAll();
+  const missing = [buildings, entryPoints, types, users, kiosks, privacy].find(
+    (list) => list.data === undefined,
+  );
   if (missing)
     return (
       <Screen centered>
@@ -59,6 +64,8 @@ function NextStep() {
     if (can('owner') && users.data?.length === 1 && skip !== 'host' && !me.user.hasPin)
       return step('host', <HostStep onSkip={() => setParams({ skip: 'host' })} />);
     if (!me.user.hasPin) return step('pin', <PinForm />);
+    if (setsRetention && privacy.data?.retentionChosen === false)
+      return step('retention', <RetentionForm stored={privacy.data} saveLabel={t('next')} wide />);
     return step('pairing', <PairingStep entryPointId={entryPointId} unpaired={kiosks.data?.[0]} />);
   }
   return (

@@ -57,6 +57,10 @@ export const strings = defineEnglish({
   pin: 'Staff PIN',
   pinTitle: 'Choose your staff PIN',
   pinIntro: 'It is the way out of kiosk mode on a tablet, and works when the network is down.',
+  retention: 'Retention',
+  retentionTitle: 'How long do you keep names?',
+  retentionIntro:
+    'After this time a visit still counts, but no longer says who it was. You can change it under Privacy.',
   pairing: 'Kiosk',
   pairingTitle: 'Pair your kiosk',
   pairingIntro: 'Any tablet with a browser will do. This page moves on by itself when it has paired.',

@@ -23,6 +23,8 @@ export const strings = defineEnglish({
   fields: 'Fields',
   agreements: 'Agreements',
   watchlist: 'Watchlist',
+  people: 'People',
+  privacy: 'Privacy',
   branding: 'Branding',
   integrations: 'Integrations',
   users: 'Users',

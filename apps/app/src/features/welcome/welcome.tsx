@@ -1,9 +1,10 @@
 import { isHexColour } from '@visitor-sign/core/branding';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { noticeStrings } from '@/features/privacy-notice';
 import { useStrings } from '@/i18n';
 import { webOnly } from '@/platform/access';
-import { IconButton, Row, Screen, Stack, Text, ThemeProvider, useTheme } from '@/ui';
+import { Button, IconButton, Row, Screen, Stack, Text, ThemeProvider, useTheme } from '@/ui';
 import { brandOf } from './brand';
 import { DoorPlate } from './door-plate';
 import { Greeting } from './greeting';
@@ -36,6 +37,11 @@ export function Welcome(props: WelcomeProps) {
   const room = props.phoneCode && !beside ? height - CODE_ROW : height;
   const tall = room >= TALL;
   const crowded = room < ROOMY && (props.types.length > 2 || Boolean(props.expressButtons?.length));
+  const privacy = {
+    icon: 'shield',
+    label: useStrings(noticeStrings)('title'),
+    onPress: () => props.onAction?.({ kind: 'privacy' }),
+  } as const;
   const header = (
     <Row gap="md" padX="sm">
       <Stack grow>
@@ -44,6 +50,8 @@ export function Welcome(props: WelcomeProps) {
         </Text>
       </Stack>
       {props.status}
+      {props.hasPrivacyNotice &&
+        (compact ? <IconButton {...privacy} tone="muted" /> : <Button {...privacy} variant="quiet" small />)}
       <IconButton
         icon="lock"
         tone="muted"

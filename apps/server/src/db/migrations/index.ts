@@ -8,6 +8,7 @@ import * as emergencies from './007-emergencies.ts';
 import * as offline from './008-offline.ts';
 import * as printing from './009-printing.ts';
 import * as reports from './010-reports.ts';
+import * as privacy from './011-privacy.ts';
 import * as security from './012-security.ts';
 
 export const migrations: Record<string, Migration> = {
@@ -20,5 +21,6 @@ export const migrations: Record<string, Migration> = {
   '007-emergencies': emergencies,
   '009-printing': printing,
   '010-reports': reports,
+  '011-privacy': privacy,
   '012-security': security,
 };

@@ -13,7 +13,7 @@ import type { EmergencyRow } from './emergencies.repository.ts';
 import { listPeople, listPushUsers, type PersonRow, updatePeople } from './people.repository.ts';
 
 export const alarmTopic = ({ id }: { id: string }) => `emergency:${id}`;
-const allClearTopic = ({ buildingId }: EmergencyRow) => `all-clear:${buildingId}`;
+export const allClearTopic = ({ buildingId }: { buildingId: string }) => `all-clear:${buildingId}`;
 
 export interface ContactPayload {
   emergencyId: string;

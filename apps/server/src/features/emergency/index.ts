@@ -5,6 +5,7 @@ import { emergencyRoutes } from './emergencies.routes.ts';
 import { composers } from './emergency.composers.ts';
 import { followUp } from './follow-up.job.ts';
 import { followVisit } from './people.service.ts';
+import { personalData } from './personal-data.ts';
 
 export { applyKioskFact } from './sync.service.ts';
 
@@ -17,4 +18,5 @@ export const emergencyFeature: Feature = {
   onPass: noticeForPass,
   autoSignOutPauses: async (sql) =>
     (await listRunning(sql)).map(({ buildingId, startedAt }) => ({ buildingId, since: startedAt })),
+  personalData,
 };

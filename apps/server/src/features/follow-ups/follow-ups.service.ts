@@ -23,7 +23,7 @@ const UNSUBSCRIBE_LABELS: Record<Language, string> = {
   ar: 'إلغاء الاشتراك',
 };
 
-const subscriberOf = (ctx: Context, accountId: string, email: string): Subscriber => ({
+export const subscriberOf = (ctx: Context, accountId: string, email: string): Subscriber => ({
   accountId,
   address: ctx.tokens.digest(UNSUBSCRIBE, `${accountId} ${email}`),
 });

@@ -2,6 +2,7 @@ import type { Feature } from '../../context.ts';
 import { fillFromInvitation, noteArrival } from './arrival.service.ts';
 import { invitationComposers } from './invitations.composers.ts';
 import { invitationRoutes } from './invitations.routes.ts';
+import { personalData } from './personal-data.ts';
 import { forgetRegistrations } from './registration.service.ts';
 
 export const invitationsFeature: Feature = {
@@ -10,4 +11,5 @@ export const invitationsFeature: Feature = {
   composers: invitationComposers,
   beforeSignIn: fillFromInvitation,
   onVisit: noteArrival,
+  personalData,
 };

@@ -13,6 +13,7 @@ import { bearerToken, type Guard } from '../../http/route.ts';
 import type { Job } from '../../jobs/scheduler.ts';
 import { branding, buildings, type Configuration, configurationOf } from '../configuration/index.ts';
 import { readShortLink } from '../notifications/index.ts';
+import { noticeOf } from '../privacy/index.ts';
 import { findUsersEver } from '../users/index.ts';
 import { Faults, PHOTO_SIDE } from '../visits/index.ts';
 import {
@@ -82,6 +83,7 @@ export async function pageOfInvited(ctx: Context, invited: Invited): Promise<Inv
     buildingName: buildingNameOf(config, invitation),
     country: countryOf(invited),
     branding: config.get(branding),
+    privacyNoticeId: noticeOf(config) && config.account.id,
     hostName: host?.name ?? '',
     ...{ validFrom, validTo, time, note, language, standing },
     open: isOver(standing) ? null : await openPart(ctx, invited),

@@ -7,6 +7,9 @@ import { findUsersEver, receptionOf } from '../users/index.ts';
 import { findWatchEntries, matchWatchlist } from '../watchlist/index.ts';
 import type { StoredInvitation } from './invitations.model.ts';
 
+/** With the invitation's id as the key, an erasure finds its messages. */
+export const INVITATION_TOPIC = 'invitation';
+
 export interface Letter {
   invitationId: string;
   sequence: number;
@@ -43,11 +46,12 @@ export async function tellVisitors(
     ctx,
     tx,
     // A long list must not hold up the alert for someone who is at the door.
-    { accountId, buildingId, kind: 'invitation', priority: PRIORITY.low },
+    { accountId, buildingId, kind: 'invitation', topic: INVITATION_TOPIC, priority: PRIORITY.low },
     invitations.map(({ id, sequence, personEmail }) => ({
       channel: 'email',
       recipient: personEmail,
       userId: null,
+      personKey: id,
       payload: { invitationId: id, sequence, news } satisfies Letter,
     })),
   );
@@ -87,7 +91,18 @@ export async function screened(
   const told = [...users.values()].filter(
     (user) => user.archivedAt === null && (user.id !== hostUserId || hasRole(user, 'reception')),
   );
-  const alert = { accountId, buildingId, kind: 'invitationWatch', priority: PRIORITY.urgent };
-  await queueMessages(ctx, tx, { ...alert, payload: { invitationId } }, addressesOf(told));
+  const alert = {
+    accountId,
+    buildingId,
+    kind: 'invitationWatch',
+    topic: INVITATION_TOPIC,
+    priority: PRIORITY.urgent,
+  };
+  await queueMessages(
+    ctx,
+    tx,
+    { ...alert, payload: { invitationId } },
+    addressesOf(told).map((one) => ({ ...one, personKey: invitationId })),
+  );
   return { ...invitation, flagged: 1 };
 }

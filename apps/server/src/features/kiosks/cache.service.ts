@@ -13,6 +13,7 @@ import {
   expressButtons,
 } from '../configuration/index.ts';
 import { doorKey } from '../phone/index.ts';
+import { noticeOf } from '../privacy/index.ts';
 import { trustKeysFor } from '../trust-lists/index.ts';
 import { listBuildingStaff } from '../users/index.ts';
 import {
@@ -35,6 +36,7 @@ export async function kioskConfigOf(ctx: Context, caller: KioskCaller): Promise<
     building: config.referenced(buildings, caller.buildingId, 'buildingId'),
     entryPoint: config.referenced(entryPoints, caller.entryPointId, 'entryPointId'),
     branding: config.get(branding),
+    privacyNotice: noticeOf(config) ?? undefined,
     forms,
     expressButtons: config
       .all(expressButtons)

@@ -5,6 +5,7 @@ import { deliveryJob } from './delivery.service.ts';
 import { inboundRoutes } from './inbound.routes.ts';
 import { inboxJob } from './inbound.service.ts';
 import { notificationRoutes } from './notifications.routes.ts';
+import { personalData } from './personal-data.ts';
 
 export { type Addressee, addressesOf, chatAddressesOf } from './addressees.model.ts';
 export { type Channel, ONE_AT_A_TIME } from './channel.model.ts';
@@ -16,6 +17,8 @@ export {
   pageNotifications,
 } from './notifications.repository.ts';
 export { retryNotification } from './notifications.service.ts';
+export { listMessagesAbout } from './personal-data.repository.ts';
+export { describeMessage, eraseMessages } from './personal-data.ts';
 export {
   type Outgoing,
   PRIORITY,
@@ -32,4 +35,5 @@ export const notificationsFeature: Feature = {
   routes: [...notificationRoutes, ...inboundRoutes],
   jobs: [deliveryJob, collectionJob, recallJob, inboxJob],
   channels,
+  personalData,
 };

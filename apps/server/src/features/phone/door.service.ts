@@ -22,6 +22,7 @@ import {
   defineKind,
   entryPoints,
 } from '../configuration/index.ts';
+import { noticeOf } from '../privacy/index.ts';
 import { SCANS_PER_ADDRESS } from './limits.ts';
 import { findSource } from './phone.repository.ts';
 
@@ -90,6 +91,7 @@ export async function openDoor(ctx: Context, text: string, address: string): Pro
     country: building.country,
     receptionPhone: building.receptionPhone,
     branding: config.get(branding),
+    hasPrivacyNotice: noticeOf(config) !== null,
     forms: forms.map((form) => ({ ...form, type: { ...form.type, followUpTemplate: null } })),
   };
 }

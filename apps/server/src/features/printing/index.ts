@@ -1,6 +1,7 @@
 import type { Feature } from '../../context.ts';
 import { printWhatIsDue } from './due.service.ts';
 import { sweepJobs } from './jobs.service.ts';
+import { personalData } from './personal-data.ts';
 import { printingRoutes } from './printing.routes.ts';
 import { tabletRoutes } from './tablet.routes.ts';
 
@@ -12,4 +13,5 @@ export const printingFeature: Feature = {
   routes: [...printingRoutes, ...tabletRoutes],
   jobs: [sweepJobs],
   onVisit: printWhatIsDue,
+  personalData,
 };

@@ -107,3 +107,11 @@ export const listAbandoned = (sql: Sql, before: number) =>
 export async function deleteJobsBefore(sql: Sql, before: number): Promise<void> {
   await sql.deleteFrom('print_jobs').where('updatedAt', '<', before).execute();
 }
+
+export async function deleteJobsOfVisit(sql: Sql, accountId: string, visitId: string): Promise<void> {
+  await sql
+    .deleteFrom('print_jobs')
+    .where('accountId', '=', accountId)
+    .where('visitId', '=', visitId)
+    .execute();
+}

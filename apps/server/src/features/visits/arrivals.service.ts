@@ -155,6 +155,15 @@ const identifyVisitor: Identify = async ({ ctx, tx, config }, blank, arrival, fa
   return { visit, autoSignOut, form, known: known !== undefined };
 };
 
+export const identifyNobody: Identify = async ({ config }, blank, arrival) => {
+  const type = config.find(visitorTypes, arrival.visitorTypeId);
+  return {
+    visit: { ...blank, visitorTypeId: type?.id ?? null },
+    autoSignOut: type ?? AT_MIDNIGHT,
+    known: false,
+  };
+};
+
 export const identify: Identify = (write, blank, arrival, faults, remote) => {
   if (arrival.employeeUserId) return identifyEmployee(write, blank, arrival, faults);
   if (arrival.expressButtonId) return identifyExpress(write, blank, arrival, faults);

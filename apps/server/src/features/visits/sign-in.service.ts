@@ -5,7 +5,7 @@ import type { Context } from '../../context.ts';
 import { newId } from '../../db/tables.ts';
 import { conflict, HttpError } from '../../http/errors.ts';
 import type { Configuration } from '../configuration/index.ts';
-import { identify, type Remote } from './arrivals.service.ts';
+import { identify, identifyNobody, type Remote } from './arrivals.service.ts';
 import { type Attachments, removeAttachments, storeAttachments } from './attachments.service.ts';
 import { Faults } from './checks.service.ts';
 import { claimSignOuts } from './events.repository.ts';
@@ -25,6 +25,8 @@ export interface SignIn {
   /** Set for a kiosk's fact, which is recorded whatever is wrong with it, since that person is inside. */
   kioskId: string | null;
   remote?: Remote;
+  /** It is from before its visitor was erased, so it counts, and says nothing of who they were. */
+  nameless?: true;
   /** What another feature found wrong with it, by field. */
   faults?: Record<string, string>;
 }
@@ -107,7 +109,14 @@ async function record(write: VisitWrite, signIn: SignIn, attachments: Attachment
   for (const [path, message] of Object.entries(signIn.faults ?? {})) faults.add(path, message);
   if (arrival.person && arrival.photo && !attachments.photoFile)
     faults.add('photo', 'Must be a picture in base64');
-  const who = await identify(write, blankVisit(write, signIn, attachments), arrival, faults, signIn.remote);
+  const blank = blankVisit(write, signIn, attachments);
+  const who = await (signIn.nameless ? identifyNobody : identify)(
+    write,
+    blank,
+    arrival,
+    faults,
+    signIn.remote,
+  );
   if (!kioskId) faults.throwIfAny();
 
   const due = dueOutAt(who.autoSignOut, config.offsetsOf(entryPoint.buildingId), signIn.at);

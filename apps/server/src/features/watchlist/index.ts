@@ -1,6 +1,8 @@
 import type { Feature } from '../../context.ts';
+import { personalData } from './personal-data.ts';
 import { watchlistRoutes } from './watchlist.routes.ts';
 
+export { entriesMatching } from './personal-data.ts';
 export {
   findWatchEntries,
   matchWatchlist,
@@ -8,4 +10,4 @@ export {
   saveWatchEntry,
 } from './watchlist.repository.ts';
 
-export const watchlistFeature: Feature = { routes: watchlistRoutes };
+export const watchlistFeature: Feature = { routes: watchlistRoutes, personalData };

@@ -1,6 +1,7 @@
 import { contactKinds, keptMatch, maskedDetails } from '@visitor-sign/core/flow';
 import type { Form } from '@visitor-sign/core/forms';
 import { useMemo } from 'react';
+import { PrivacyLink } from '@/features/privacy-notice';
 import { useStrings } from '@/i18n';
 import { Checkbox } from '@/ui';
 import { DetailsForm } from '../details/details-form';
@@ -55,6 +56,7 @@ export function DetailsStep({ flow, form }: { flow: Flow; form: Form }) {
             onChange={(remember) => send({ kind: 'remember', remember })}
           />
         )}
+        <PrivacyLink />
       </DetailsForm>
     </StepFrame>
   );
