@@ -1,11 +1,13 @@
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { line } from '@/features/console';
+import { useStrings } from '@/i18n';
 import { makeStyles, Row, Stack, Text, Touchable, useTheme } from '@/ui';
-import { type Datum, formatCount, readingOf } from './figures';
+import { type Datum, formatCount } from './figures';
+import { strings } from './strings';
 
 /** A row for each figure: a bar for the period, and a thin brass one for the period before. */
 export function BarList({ data, onOpen }: { data: Datum[]; onOpen(datum: Datum): void }) {
+  const t = useStrings(strings);
   const styles = useStyles();
   const { colors } = useTheme();
   const most = Math.max(1, ...data.map(({ visits, previous }) => Math.max(visits, previous)));
@@ -16,7 +18,6 @@ export function BarList({ data, onOpen }: { data: Datum[]; onOpen(datum: Datum):
         <Touchable
           key={JSON.stringify(datum.filter)}
           role="link"
-          aria-label={line(readingOf(datum), datum.detail)}
           style={styles.row}
           onPress={() => onOpen(datum)}
         >
@@ -33,7 +34,7 @@ export function BarList({ data, onOpen }: { data: Datum[]; onOpen(datum: Datum):
               {formatCount(datum.visits)}
             </Text>
             <Text variant="hint" tabular align="end" style={styles.before}>
-              {formatCount(datum.previous)}
+              {t('was', { before: formatCount(datum.previous) })}
             </Text>
           </Row>
           <View aria-hidden>
@@ -51,5 +52,5 @@ export function BarList({ data, onOpen }: { data: Datum[]; onOpen(datum: Datum):
 const useStyles = makeStyles(({ space }) => ({
   row: { justifyContent: 'center', gap: space.xs, padding: space.sm, marginHorizontal: -space.sm },
   label: { flexShrink: 1 },
-  before: { minWidth: 36 },
+  before: { minWidth: 56 },
 }));

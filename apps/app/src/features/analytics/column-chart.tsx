@@ -1,7 +1,7 @@
 import { axisTicks } from '@visitor-sign/core/analytics';
 import { useState } from 'react';
 import { View } from 'react-native';
-import Svg, { Line, Path, Rect } from 'react-native-svg';
+import Svg, { G, Line, Rect } from 'react-native-svg';
 import { useStrings } from '@/i18n';
 import { makeStyles, Stack, Text, Touchable, useTheme } from '@/ui';
 import { type Datum, formatCount, readingOf } from './figures';
@@ -16,7 +16,7 @@ const WIDEST_COLUMN = 44;
 type Props = { data: Datum[]; width: number; onOpen(datum: Datum): void };
 
 /**
- * Columns for the period, and a stepped brass line for the one before. The drawing is for the pointer; the
+ * Columns for the period, and thin brass ones for the one before. The drawing is for the pointer; the
  * same figures as a list, one press away, are for keyboards, screen readers and thumbs.
  */
 export function ColumnChart({ data, width, onOpen }: Props) {
@@ -27,11 +27,10 @@ export function ColumnChart({ data, width, onOpen }: Props) {
   const ticks = axisTicks(Math.max(...data.map(({ visits, previous }) => Math.max(visits, previous))));
   const plot = Math.max(0, width - AXIS_WIDTH);
   const slot = plot / data.length;
-  const column = Math.min(WIDEST_COLUMN, slot * 0.66);
+  const column = Math.min(WIDEST_COLUMN, slot * 0.76);
   const y = (value: number) => 1 + (HEIGHT - 2) * (1 - value / (ticks[ticks.length - 1] ?? 1));
-  const before = data
-    .map(({ previous }, n) => `${n === 0 ? 'M0 ' : 'V'}${y(previous)}H${(n + 1) * slot}`)
-    .join('');
+  const [wide, thin] = [column * 0.72, Math.max(1, column * 0.18)];
+  const left = (n: number) => (n + 0.5) * slot - column / 2;
   const every = Math.ceil(TICK_WIDTH / slot);
   const reading = pointed === undefined ? undefined : data[pointed];
 
@@ -75,19 +74,24 @@ export function ColumnChart({ data, width, onOpen }: Props) {
                   stroke={tick === 0 ? colors.outline : colors.hairline}
                 />
               ))}
-              {data.map(({ label, visits }, n) => (
-                <Rect
-                  key={label}
-                  x={(n + 0.5) * slot - column / 2}
-                  y={y(visits)}
-                  width={column}
-                  height={y(0) - y(visits)}
-                  fill={colors.brand}
-                />
+              {data.map(({ label, visits, previous }, n) => (
+                <G key={label}>
+                  <Rect
+                    x={left(n)}
+                    y={y(visits)}
+                    width={wide}
+                    height={y(0) - y(visits)}
+                    fill={colors.brand}
+                  />
+                  <Rect
+                    x={left(n) + column - thin}
+                    y={y(previous)}
+                    width={thin}
+                    height={y(0) - y(previous)}
+                    fill={colors.brass}
+                  />
+                </G>
               ))}
-              {data.some(({ previous }) => previous > 0) && (
-                <Path d={before} fill="none" stroke={colors.brass} strokeWidth={1.5} />
-              )}
             </Svg>
           </View>
         </View>

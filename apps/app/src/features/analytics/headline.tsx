@@ -36,7 +36,7 @@ export function Headline({ report, onOpen }: { report: Analytics; onOpen(filter:
     {
       label: t('busiestHour'),
       value: clock(busiest('visits')),
-      change: previous > 0 ? t('was', { before: clock(busiest('previous')) }) : t('nothingBefore'),
+      change: previous > 0 ? t('hourBefore', { before: clock(busiest('previous')) }) : t('nothingBefore'),
       filter: { hour: `${busiest('visits')}` },
     },
   ];

@@ -79,5 +79,5 @@ export function Legend() {
 const useStyles = makeStyles(({ colors, target }) => ({
   head: { minHeight: target },
   now: { width: 10, height: 10, backgroundColor: colors.brand },
-  before: { width: 16, height: 2, backgroundColor: colors.brass },
+  before: { width: 3, height: 10, backgroundColor: colors.brass },
 }));

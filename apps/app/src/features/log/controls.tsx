@@ -34,6 +34,6 @@ export function BuildingSelect({ view: { buildings, params, setParams } }: { vie
 }
 
 const useStyles = makeStyles(({ compact }) => ({
-  wide: { flexGrow: 3, flexBasis: 200 },
-  slot: { flexGrow: 1, flexBasis: compact ? 140 : 200, minWidth: 0, maxWidth: compact ? undefined : 240 },
+  wide: { flexGrow: 3, flexBasis: 180 },
+  slot: { flexGrow: 1, flexBasis: compact ? 140 : 160, minWidth: 0, maxWidth: compact ? undefined : 240 },
 }));

@@ -28,7 +28,11 @@ export function useColumns(buildings: Building[]): Column<Visit>[] {
         title: t('name'),
         flex: 2,
         render: (visit) => (
-          <Who visit={visit} below={compact ? signedIn(visit) : (visit.person?.company ?? '')} />
+          <Who
+            visit={visit}
+            remark={visit.outAt !== null}
+            below={compact ? signedIn(visit) : (visit.person?.company ?? '')}
+          />
         ),
       },
       {

@@ -31,12 +31,14 @@ export function matching(sql: Sql, search: Search, within = reachOf(search.filte
   const { accountId, buildingIds, ownUserId, filter } = search;
   const { status, needsReview, flagged, q, from, to, at, hour, visitorTypeId } = filter;
   let found = sql.selectFrom('visits').where('aliasOf', 'is', null);
-  // Casting hides a column from the planner, which would otherwise walk the whole account to save a sort.
-  if (ownUserId)
-    found = found
-      .where('id', 'in', ownVisitIds(sql, ownUserId))
-      .where(raw`cast("accountId" as text)`, '=', accountId);
-  else found = found.where('accountId', '=', accountId);
+  if (ownUserId && !isAboutOpenVisits(filter)) {
+    // Casting hides a column from the planner, which would otherwise walk the whole account to save a sort.
+    found = found.where(raw`cast("accountId" as text)`, '=', accountId);
+    found = found.where('id', 'in', ownVisitIds(sql, ownUserId));
+  } else {
+    found = found.where('accountId', '=', accountId);
+    if (ownUserId) found = found.where((eb) => eb.or({ hostUserId: ownUserId, subjectId: ownUserId }));
+  }
   found = found.where('inAt', '>=', within.earliest).where('inAt', '<=', within.latest);
   if (buildingIds.length > 0) found = found.where('buildingId', 'in', buildingIds);
   for (const column of ['buildingId', 'entryPointId', 'hostUserId', 'channel', 'kind'] as const) {

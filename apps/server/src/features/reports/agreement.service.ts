@@ -4,7 +4,7 @@ import { notFound } from '../../http/errors.ts';
 import { findVersion } from '../agreements/index.ts';
 import { buildings, configurationOf, entryPoints } from '../configuration/index.ts';
 import { readSignature, readVisit } from '../visits/index.ts';
-import { type Download, letterheadOf, printablePicture, recordExport, sendPdf } from './download.service.ts';
+import { type Download, letterheadOf, printablePicture, sendPdf } from './download.service.ts';
 
 /** The version that the visitor agreed to, in the language in which they read it. */
 export async function sendSignedCopy(download: Download, visitId: string, agreementId: string) {
@@ -35,7 +35,5 @@ export async function sendSignedCopy(download: Download, visitId: string, agreem
       `Visit ${visit.id}`,
     ],
   };
-  return sendPdf(download, `agreement-${visit.day}`, { letterhead: await letterheadOf(download), copy }, () =>
-    recordExport(ctx, { caller, what: 'agreement.pdf', rows: 1, filter: { agreementId }, visitId: visit.id }),
-  );
+  return sendPdf(download, `agreement-${visit.day}`, { letterhead: await letterheadOf(download), copy });
 }

@@ -24,7 +24,7 @@ test("an agreement's PDF is the version and language that were signed, with the 
   });
   await site.api.patch(`agreements/${rules.id}`, { body: 'Wander freely.', translations: {} });
 
-  const path = (visit, id = rules.id) => `visits/${visit.id}/agreements/${id}/pdf`;
+  const path = (visit, id = rules.id) => `visits/${visit.id}/agreements/${id}/signed.pdf`;
   assert.match(
     pdfText(await site.api.get(path(ana))),
     /Normas de la casa\s+Quédese con su anfitrión\.\s+A\. <Costa> & Co\s+Ana Costa\s+Signed by typing on 11 January 2027, 09:00 \(Europe\/London\)\s+At Head office, North Door\s+Version 1/,

@@ -28,26 +28,6 @@ export interface Download {
   reply: FastifyReply;
 }
 
-export interface ExportRecord {
-  caller: StaffCaller;
-  what: 'visits.csv' | 'visits.pdf' | 'agreement.pdf';
-  rows: number;
-  /** It may hold a typed name, as `q`. */
-  filter: object;
-  visitId?: string;
-}
-
-declare module '../../context.ts' {
-  interface Feature {
-    /** Called before the first byte of an export leaves, outside any write. If it throws, none does. */
-    onExport?(ctx: Context, record: ExportRecord): Promise<void>;
-  }
-}
-
-export async function recordExport(ctx: Context, record: ExportRecord): Promise<void> {
-  for (const feature of ctx.features) await feature.onExport?.(ctx, record);
-}
-
 /** An uploaded picture at a size fit for paper, or null if its file is gone. */
 export async function printablePicture({ files }: Context, mediaUrl: string | null, maxSide: number) {
   const stored = mediaUrl && (await files.read(mediaUrl.slice(1)).catch(() => null));
@@ -68,7 +48,7 @@ interface FileOrder<Order, Facts> {
   name: string;
   format: keyof typeof TYPES;
   /** Hears what the maker found, before anything is sent, and may refuse. */
-  approve?(facts: Facts): Promise<void>;
+  approve?(facts: Facts): void;
 }
 
 const runningOf = perServer(() => new Set<FastifyReply>());
@@ -100,7 +80,7 @@ export async function sendFile<Order, Facts>(
     if (!over.signal.aborted) throw error;
   });
   if (!opened) return reply;
-  await approve?.(opened.facts);
+  approve?.(opened.facts);
 
   const content = new Readable({
     read() {
@@ -119,9 +99,9 @@ export async function sendFile<Order, Facts>(
     .send(content);
 }
 
-export function sendPdf(download: Download, name: string, order: PdfOrder, approve?: () => Promise<void>) {
+export function sendPdf(download: Download, name: string, order: PdfOrder) {
   const maker = new URL('./pdf.worker.ts', import.meta.url);
-  return sendFile(download, { maker, order, name, format: 'pdf', approve });
+  return sendFile(download, { maker, order, name, format: 'pdf' });
 }
 
 /** Answers with tables that are already in memory, as a branded PDF. */

@@ -5,7 +5,6 @@ export {
   type Download,
   letterheadOf,
   MAX_FILES_AT_ONCE,
-  recordExport,
   sendFile,
   sendTablePdf,
 } from './download.service.ts';

@@ -26,7 +26,7 @@ export function SignedAgreements({ visit }: { visit: VisitDetail }) {
             disabled={download.busy}
             onPress={() =>
               download.start({
-                path: `visits/${visit.id}/agreements/${id}/pdf`,
+                path: `visits/${visit.id}/agreements/${id}/signed.pdf`,
                 name: `${title.slice(0, 40)} - ${nameOf(visit).slice(0, 40)}.pdf`,
               })
             }

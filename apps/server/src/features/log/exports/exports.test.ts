@@ -126,14 +126,3 @@ test('a PDF past its limit is refused, and an export that is left frees its plac
   for (const response of unread) response.destroy();
   await eventually(async () => (await site.api.send('GET', 'visits.csv?q=nobody')).status === 200);
 });
-
-test('other features hear of each export before it leaves', async (t) => {
-  const site = await testSite(t);
-  await site.signIn('Ana Costa');
-  const heard = [];
-  const onExport = async (_ctx, { caller, what, rows, filter }) =>
-    void heard.push([caller.name, what, rows, filter]);
-  site.server.ctx.features = [...site.server.ctx.features, { onExport }];
-  await site.api.get('visits.csv?q=ana');
-  assert.deepEqual(heard, [['Olive Owner', 'visits.csv', 1, { q: 'ana' }]]);
-});

@@ -11,7 +11,7 @@ import {
   fields,
   visitorTypes,
 } from '../../configuration/index.ts';
-import { type Download, letterheadOf, recordExport, sendFile } from '../../reports/index.ts';
+import { type Download, letterheadOf, sendFile } from '../../reports/index.ts';
 import { findUsersEver } from '../../users/index.ts';
 import { searchOf } from '../log.service.ts';
 import type { Search } from '../search.model.ts';
@@ -80,12 +80,11 @@ export async function exportVisits(download: Download, format: 'csv' | 'pdf', fi
     order: { search, labels, pdf },
     name: ['visits', ...new Set([filter.from, filter.to])].filter(Boolean).join('_'),
     format,
-    async approve(rows) {
+    approve(rows) {
       if (pdf && rows > MAX_PDF_ROWS) {
         const message = `A PDF holds at most ${MAX_PDF_ROWS.toLocaleString('en')} visits, and more match. Choose fewer days, or export a CSV.`;
         throw new HttpError(400, 'too_many_rows', message);
       }
-      await recordExport(ctx, { caller, what: `visits.${format}`, rows, filter });
     },
   });
 }
