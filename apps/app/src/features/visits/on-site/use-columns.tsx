@@ -14,7 +14,17 @@ import { SignOutButton, StillHereButton } from '../visit-buttons';
 import { RemarkOn } from '../visit-tags';
 import { strings } from './strings';
 
-export function Who({ visit, below, missing }: { visit: Visit; below: string; missing?: PrintJob }) {
+export function Who({
+  visit,
+  below,
+  missing,
+  remark = true,
+}: {
+  visit: Visit;
+  below: string;
+  missing?: PrintJob;
+  remark?: boolean;
+}) {
   return (
     <Row gap="md">
       <Portrait visit={visit} size={36} />
@@ -23,7 +33,7 @@ export function Who({ visit, below, missing }: { visit: Visit; below: string; mi
           <Text variant="strong" lines={1}>
             {nameOf(visit)}
           </Text>
-          <RemarkOn visit={visit} />
+          {remark && <RemarkOn visit={visit} />}
         </Row>
         {missing && <NotPrintedTag job={missing} />}
         {!missing && below !== '' && (
