@@ -19,6 +19,11 @@ async function open(role: Role) {
     http.get(`${ACCOUNT}/messaging`, () =>
       HttpResponse.json({ email: 'outbox', sms: 'outbox', queued: 0, waiting: 0, failed: 0 }),
     ),
+    // A user's own alert settings, which every role may read on their profile.
+    http.get(`${ACCOUNT}/users/me/alerts`, () =>
+      HttpResponse.json({ channels: ['email'], reachableBy: ['email'], departures: true, deputy: null }),
+    ),
+    http.get(`${ACCOUNT}/alert-rules`, () => HttpResponse.json({ answerWithinMinutes: 5 })),
     http.get(`${ACCOUNT}/*`, ({ request }) => {
       asked.push(request.url);
       return HttpResponse.json({ items: [], next: null });
