@@ -97,6 +97,25 @@ test('an empty list offers to add, and the new record is then the one in the URL
   expect(await screen.findByRole('button', { name: 'Badge number' })).toBeOnTheScreen();
 });
 
+test('what is typed during the first save of a new record stays, as an edit of it', async () => {
+  let answer = () => {};
+  const answered = new Promise<void>((resolve) => {
+    answer = resolve;
+  });
+  // Holds the request, which then goes on to the usual handler.
+  server.use(http.post(PATH, () => answered));
+  await show();
+  await screen.findByText('Car');
+  await press('add');
+  await userEvent.type(question(), 'Badge');
+  await press('Save');
+  await userEvent.type(question(), ' number');
+  answer();
+  await screen.findByRole('heading', { name: 'Badge' });
+  expect(url.getState().id).toBe('c');
+  expect(question()).toHaveDisplayValue('Badge number');
+});
+
 test('search ignores accents, and says when nothing matches', async () => {
   await show();
   await screen.findByText('Car');

@@ -70,6 +70,7 @@ export function ListAndEditor<R extends Editable>(props: ListAndEditorProps<R>) 
       record,
       place: beside ? 'beside' : 'over',
       draftKey,
+      draftKeyOf: (savedId) => prefix + savedId,
       onSaved: (saved) => setParams({ id: saved.id }),
       onRemoved: () => setParams({ id: null }),
       onClose: () => open(null),

@@ -12,6 +12,8 @@ export interface Slot<R extends Editable> {
   record: Resources[R] | null;
   place: 'beside' | 'over' | 'dialog';
   draftKey: string;
+  /** The `draftKey` that this place gives a saved record. */
+  draftKeyOf?(id: string): string;
   /** Drawn inside a dialog's editor, because iOS shows a dialog over another only if it is nested in it. */
   question?: ReactNode;
   onSaved(record: Resources[R]): void;
@@ -26,7 +28,8 @@ export function useDialogSlot<R extends Editable>(
   onSaved?: (record: Resources[R]) => void,
 ) {
   const [opened, setOpened] = useState<{ record: Resources[R] | null }>();
-  const draftKey = useDraftKey(`dialog/${resource}/${scope}/${opened?.record?.id}`);
+  const prefix = useDraftKey(`dialog/${resource}/${scope}/`);
+  const draftKey = prefix + opened?.record?.id;
   const { leave, question } = useDiscardQuestion(draftKey);
   const close = () => setOpened(undefined);
   const slot: Slot<R> | undefined = opened && {
@@ -34,6 +37,7 @@ export function useDialogSlot<R extends Editable>(
     record: opened.record,
     place: 'dialog',
     draftKey,
+    draftKeyOf: (id) => prefix + id,
     question,
     onSaved: (record) => {
       close();

@@ -11,6 +11,8 @@ import { strings } from './strings';
 
 interface DraftFormOptions<Values, Saved> {
   draftKey: string;
+  /** For a new record, whose editor is replaced once it is saved: the key that the next editor reads. */
+  draftKeyOf?(saved: Saved): string | undefined;
   schema: z.ZodType<object, Values>;
   /** What the server holds now. The form follows it while nothing is edited. */
   stored: Values;
@@ -33,6 +35,7 @@ export interface DraftForm<Values extends FieldValues> {
 /** A form whose edits are never lost: not to a refusal, to leaving the page, or to a change from elsewhere. */
 export function useDraftForm<Values extends FieldValues, Saved>({
   draftKey,
+  draftKeyOf,
   schema,
   stored,
   write,
@@ -77,10 +80,13 @@ export function useDraftForm<Values extends FieldValues, Saved>({
     const sent = fingerprint(form.getValues());
     try {
       const saved = await write(input, changedProperties(schema.safeParse(baseline).data ?? {}, input));
-      // Whatever was typed while the save was under way stays, as a new edit.
-      if (fingerprint(form.getValues()) === sent) startFrom(valuesOf(saved));
-      else setBaseline(valuesOf(saved));
+      const nextKey = draftKeyOf?.(saved) ?? draftKey;
+      const typedSince = fingerprint(form.getValues()) !== sent;
       dropDraft(draftKey);
+      // Whatever was typed while the save was under way stays, as a new edit.
+      if (typedSince) keepDraft(nextKey, { values: form.getValues(), baseline: valuesOf(saved) });
+      if (typedSince && nextKey === draftKey) setBaseline(valuesOf(saved));
+      else startFrom(valuesOf(saved));
       onSaved(saved);
     } catch (error) {
       applyServerError(form, error);

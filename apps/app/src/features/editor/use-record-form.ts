@@ -30,6 +30,7 @@ export function useRecordForm<R extends Editable, Values extends FieldValues>(
   const save = useSave(slot.resource);
   const draft = useDraftForm({
     draftKey: slot.draftKey,
+    draftKeyOf: (saved: Resources[R]) => slot.draftKeyOf?.(saved.id),
     schema,
     stored: record ? valuesOf(record) : blank,
     write: (input, changes) => save.mutateAsync(record ? { id: record.id, body: changes } : { body: input }),
