@@ -7,6 +7,7 @@ import { Delivery } from './delivery';
 import { KioskHealth } from './kiosk-health';
 import { Latest } from './latest';
 import { MessageRow } from './message-row';
+import { Network } from './network';
 import { strings } from './strings';
 
 export function DiagnosticsScreen() {
@@ -24,6 +25,7 @@ export function DiagnosticsScreen() {
       </Latest>
       <KioskHealth />
       <PrinterHealth />
+      <Network />
       <Delivery />
       <Latest
         resource="notifications"

@@ -3,6 +3,7 @@ import { formatAgo, formatDuration, Loaded, line, RuledRow, Section, useList } f
 import { useStrings } from '@/i18n';
 import { Row, Stack, StatusTag, Text } from '@/ui';
 import { kioskProblems } from './kiosk-problems';
+import { useServerInfo } from './network';
 import { strings } from './strings';
 import { useKioskHealth } from './use-kiosk-health';
 
@@ -39,7 +40,7 @@ export function KioskHealth() {
 
 function KioskRow({ kiosk, place, now }: { kiosk: Kiosk; place: string; now: number }) {
   const t = useStrings(strings);
-  const problems = kioskProblems(kiosk, now);
+  const problems = kioskProblems(kiosk, now, useServerInfo().data?.version);
   const { lastSeenAt, clockSkewMs, device } = kiosk;
   const facts = [
     place,
@@ -49,6 +50,7 @@ function KioskRow({ kiosk, place, now }: { kiosk: Kiosk; place: string; now: num
       (problems.includes('skewed')
         ? t(clockSkewMs > 0 ? 'clockSlow' : 'clockFast', { by: formatDuration(Math.abs(clockSkewMs)) })
         : t('clockRight')),
+    device.camera === 'ready' && t('cameraWorks'),
     device.appVersion && t('version', { version: device.appVersion }),
   ];
   // Most browsers promise nothing about storage, so that alone is advice and not a fault.

@@ -15,6 +15,8 @@ test.each([
   [{ lastSeenAt: null }, ['silent']],
   [{ clockSkewMs: -600_000 }, ['skewed']],
   [{ device: { queueLength: 2, parked: 1, storagePersisted: false } }, ['backlog', 'parked', 'volatile']],
+  [{ device: { camera: 'denied', appVersion: '1.0.0' } }, ['cameraDenied', 'otherVersion']],
+  [{ device: { camera: 'ready', appVersion: '1.1.0' } }, []],
 ])('a kiosk with %j has the problems %j', (change, problems) => {
-  expect(kioskProblems({ ...healthy, ...change } as Kiosk, now)).toEqual(problems);
+  expect(kioskProblems({ ...healthy, ...change } as Kiosk, now, '1.1.0')).toEqual(problems);
 });

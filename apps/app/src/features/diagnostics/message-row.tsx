@@ -24,6 +24,7 @@ const KINDS = [
   'unanswered',
   'unreachable',
   'followUp',
+  'passwordLink',
 ] as const;
 
 interface MessageRowProps {

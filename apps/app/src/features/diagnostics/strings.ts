@@ -53,6 +53,7 @@ export const strings = defineEnglish({
   unanswered: 'Host has not answered',
   unreachable: 'Host not reached',
   followUp: 'Follow-up',
+  passwordLink: 'Password link',
 
   kiosks: 'Kiosks',
   noKiosks: 'No tablet is paired yet. An admin pairs one under Kiosks.',
@@ -77,6 +78,30 @@ export const strings = defineEnglish({
     'Its browser may clear what it has stored when space runs low. Add the kiosk to the home screen, or use the app.',
   noCopy:
     'Its browser can’t keep a copy of the app, so it won’t restart without the server. Open it over HTTPS with a trusted certificate, or use the app.',
+  cameraWorks: 'Camera works',
+  cameraDenied:
+    'Its camera is not allowed, so it takes no photos and scans no passes. Allow it in the tablet’s settings, then test it from the staff menu.',
+  cameraUnavailable:
+    'Its camera did not start. Close other apps that use it, open a browser kiosk over HTTPS, then test it from the staff menu.',
+  otherVersion:
+    'It runs another version than the server. A browser updates by itself once it is idle; update the app by hand.',
+
+  network: 'Network',
+  thisDevice: 'This device and the server',
+  testAgain: 'Test again',
+  inTouch: 'In touch',
+  notRight: 'Check this',
+  answered: 'Answered in {ms} ms',
+  serverVersion: 'Server version {version}',
+  sqlite: 'SQLite',
+  postgres: 'PostgreSQL',
+  serverDown: 'The server does not answer. Check this device’s network, then that the server is running.',
+  noSocket:
+    'Live updates do not get through, so lists can lag. If the server is behind a proxy, let WebSockets through to /live.',
+  slowNetwork:
+    'The server is slow to answer. Check the Wi-Fi here, and whether the server’s machine is busy.',
+  ownClock:
+    'This device’s clock and the server’s are {by} apart. Turn on automatic date and time on both: two-step codes depend on the server’s.',
 
   refusals: 'Refused writes',
   refusalsHint: 'Changes that the server turned down.',

@@ -1,8 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { pinInput } from '@visitor-sign/core/accounts';
+import { type PinInput, pinInput } from '@visitor-sign/core/accounts';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 import { applyServerError, FormError, useAction } from '@/features/console';
+import { CurrentPasswordField } from '@/features/credentials';
+import { useSession } from '@/features/session';
 import { translator } from '@/i18n';
 import { toast } from '@/platform/toast';
 import { Button, Stack } from '@/ui';
@@ -17,11 +19,15 @@ const pinForm = pinInput
 
 /** Sets the user's own staff PIN. It is typed twice, since a mistyped one would lock them out of a kiosk. */
 export function PinForm() {
-  const form = useForm({ resolver: zodResolver(pinForm), defaultValues: { pin: '', again: '' } });
-  const setPin = useAction('users', (api, _, pin: string) => api.put('/me/pin', { pin }));
-  const save = form.handleSubmit(async ({ pin }) => {
+  const form = useForm({
+    resolver: zodResolver(pinForm),
+    defaultValues: { pin: '', again: '', currentPassword: '' },
+  });
+  const { hasPin } = useSession().me.user;
+  const setPin = useAction('users', (api, _, body: PinInput) => api.put('/me/pin', body));
+  const save = form.handleSubmit(async ({ pin, currentPassword }) => {
     try {
-      await setPin.mutateAsync(pin);
+      await setPin.mutateAsync({ pin, currentPassword });
       form.reset();
       toast(t('pinSaved'));
     } catch (error) {
@@ -34,6 +40,7 @@ export function PinForm() {
     <Stack gap="lg">
       <FormTextField {...input} name="pin" label={t('newPin')} hint={t('pinHint')} />
       <FormTextField {...input} name="again" label={t('repeatPin')} />
+      {hasPin && <CurrentPasswordField control={form.control} name="currentPassword" onSubmit={submit} />}
       <FormError form={form} />
       <Button label={t('savePin')} busy={form.formState.isSubmitting} onPress={submit} />
     </Stack>

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { UserPass } from '@visitor-sign/core/users';
 import { AlertPreferences } from '@/features/alert-preferences';
 import { ConsolePage, Loaded, line, Section } from '@/features/console';
+import { OwnSecurity } from '@/features/credentials';
 import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
 import { Avatar, Divider, makeStyles, Row, Stack, StatusTag, Text } from '@/ui';
@@ -47,6 +48,7 @@ export function ProfileScreen() {
           </Section>
         </Stack>
       </Row>
+      <OwnSecurity />
     </ConsolePage>
   );
 }

@@ -8,6 +8,8 @@ export function LoginFailure({ error }: { error: unknown }) {
   // A proxy answers 5xx for a server that is down.
   if (!(error instanceof ApiError) || error.kind === 'unreachable' || error.status >= 500)
     return <Notice tone="danger" title={t('unreachable')} message={t('unreachableHelp')} />;
+  if (error.code === 'wrong_code')
+    return <Notice tone="danger" title={t('wrongCode')} message={t('wrongCodeHelp')} />;
   if (error.status === 401) return <Notice tone="danger" title={t('wrong')} message={t('wrongHelp')} />;
   if (error.status !== 429) return <Notice tone="danger" title={t('refused')} message={error.message} />;
 

@@ -3,11 +3,12 @@ import { loginInput, type Session } from '@visitor-sign/core/accounts';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
-import { createClient, getServerAddress, needsServerAddress, setServerAddress } from '@/api';
+import { ApiError, createClient, getServerAddress, needsServerAddress, setServerAddress } from '@/api';
 import { translator, useStrings } from '@/i18n';
-import { Button, Notice, Text } from '@/ui';
+import { Button, Notice } from '@/ui';
 import { FormTextField } from '@/ui/form';
 import { EntranceFrame } from './entrance-frame';
+import { ForgottenForm } from './forgotten-form';
 import { LoginFailure } from './login-failure';
 import { startSession, useSessionStore } from './session-store';
 import { strings } from './strings';
@@ -23,24 +24,55 @@ export function LoginScreen() {
   const expired = useSessionStore((state) => state.expired);
   const needsSetup = useNeedsSetup();
   const [failure, setFailure] = useState<unknown>(null);
-  const { control, handleSubmit, formState } = useForm({
+  const [step, setStep] = useState<'password' | 'code' | 'forgotten'>('password');
+  const { control, handleSubmit, formState, getValues, resetField, trigger } = useForm({
     resolver: zodResolver(loginForm),
-    defaultValues: { server: getServerAddress(), email: '', password: '' },
+    defaultValues: { server: getServerAddress(), email: '', password: '', code: '' },
   });
+  const addressOf = (server: string) => (needsServerAddress ? server.trim().replace(/\/+$/, '') : undefined);
 
-  const signIn = handleSubmit(async ({ server, ...credentials }) => {
+  const signIn = handleSubmit(async ({ server, code, ...credentials }) => {
     setFailure(null);
     try {
-      const address = needsServerAddress ? server.replace(/\/+$/, '') : undefined;
-      const session = await createClient({ address }).post<Session>('/auth/login', credentials);
+      const address = addressOf(server);
+      const login = { ...credentials, code: code || undefined };
+      const session = await createClient({ address }).post<Session>('/auth/login', login);
       if (address) setServerAddress(address);
       await startSession(session);
     } catch (error) {
-      setFailure(error);
+      if (error instanceof ApiError && error.code === 'code_required') setStep('code');
+      else setFailure(error);
     }
   });
   const submit = () => void signIn();
+  function startOver() {
+    setFailure(null);
+    resetField('code');
+    setStep('password');
+  }
+  const forget = () => void trigger('server').then((known) => known && setStep('forgotten'));
 
+  if (step === 'forgotten')
+    return (
+      <ForgottenForm email={getValues('email')} address={addressOf(getValues('server'))} onBack={startOver} />
+    );
+  if (step === 'code')
+    return (
+      <EntranceFrame key={step} title={t('codeTitle')} intro={t('codeIntro')}>
+        {failure !== null && <LoginFailure error={failure} />}
+        <FormTextField
+          control={control}
+          name="code"
+          kind="code"
+          label={t('code')}
+          hint={t('codeHint')}
+          autoFocus
+          onSubmit={submit}
+        />
+        <Button label={t('signIn')} wide busy={formState.isSubmitting} onPress={submit} />
+        <Button variant="quiet" wide label={t('backToSignIn')} onPress={startOver} />
+      </EntranceFrame>
+    );
   return (
     <EntranceFrame title={t('title')} intro={t('intro')}>
       {needsSetup && <Notice tone="info" message={t('notSetUp')} />}
@@ -64,9 +96,7 @@ export function LoginScreen() {
         onSubmit={submit}
       />
       <Button label={t('signIn')} wide busy={formState.isSubmitting} onPress={submit} />
-      <Text variant="hint" tone="muted">
-        {t('forgotten')}
-      </Text>
+      <Button variant="quiet" wide label={t('forgotten')} onPress={forget} />
     </EntranceFrame>
   );
 }

@@ -40,6 +40,12 @@ export async function startSession(session: Session): Promise<void> {
   useSessionStore.setState({ session, expired: false, lastMe: undefined });
 }
 
+/** For the same user. It takes effect at once, before the old token's socket is refused and ends the session. */
+export async function renewSession(session: Session, lastMe: Me): Promise<void> {
+  useSessionStore.setState({ session, expired: false, lastMe });
+  await secrets.set(KEY, JSON.stringify(session)).catch(() => undefined);
+}
+
 /** A late refusal of an earlier session's token must not end the present one. */
 export async function endSession(token: string, { expired }: { expired: boolean }): Promise<void> {
   if (useSessionStore.getState().session?.token !== token) return;

@@ -77,3 +77,35 @@ test('a stored session survives a server that is down', async () => {
   await fireEvent.press(screen.getByRole('button', { name: /again/i }));
   await screen.findByText('Hello Robin Reyes');
 });
+
+test('the second step is asked for after the password, and a wrong code can be tried again', async () => {
+  server.use(
+    http.post(`${SERVER}/auth/login`, async ({ request }) => {
+      const { code, password } = await request.json();
+      if (code === '123456' && password === 'correct horse') return HttpResponse.json(session);
+      return refuse(401, code ? 'wrong_code' : 'code_required');
+    }),
+    http.get(`${SERVER}/me`, () => HttpResponse.json(meAs('admin'))),
+  );
+  await open();
+  await signIn();
+  for (const [code, outcome] of [
+    ['000000', 'Wrong code'],
+    ['123456', 'Hello Robin Reyes'],
+  ]) {
+    await fireEvent.changeText(await screen.findByLabelText('Code'), code);
+    await fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+    await screen.findByText(outcome);
+  }
+});
+
+test('a reset link is asked of the server whose address was typed', async () => {
+  setServerAddress('');
+  server.use(http.post(`${SERVER}/auth/forgotten`, () => new HttpResponse(null, { status: 204 })));
+  await open();
+  await fireEvent.changeText(await screen.findByLabelText('Server address'), SERVER);
+  await fireEvent.changeText(screen.getByLabelText('E-mail'), 'robin@example.com');
+  await fireEvent.press(screen.getByRole('button', { name: 'Forgotten your password?' }));
+  await fireEvent.press(await screen.findByRole('button', { name: 'Send the link' }));
+  await screen.findByText(/If robin@example.com has a login here/);
+});

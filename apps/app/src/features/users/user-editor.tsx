@@ -2,10 +2,12 @@ import { ROLES } from '@visitor-sign/core/users';
 import { UserAlertsSection } from '@/features/alert-preferences';
 import { useList } from '@/features/console';
 import { Columns, RecordEditor, Section, type Slot, useRecordForm } from '@/features/editor';
+import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
-import { Stack } from '@/ui';
+import { Stack, Text } from '@/ui';
 import { FormCheckbox, FormCheckboxGroup, FormRadioGroup, FormTextField } from '@/ui/form';
 import { strings } from './strings';
+import { UserLogin } from './user-login';
 import { UserPassSection } from './user-pass';
 import { blankUser, userSchema, valuesOfUser } from './user-values';
 
@@ -21,10 +23,15 @@ export function UserEditor({ slot }: { slot: Slot<'users'> }) {
   const { values } = editor;
   const { control } = editor.form;
   const user = slot.record;
+  const own = useSession().me.user.id === user?.id;
   const limitable = values.role !== 'owner' && (buildings.length > 1 || Boolean(user?.buildingIds.length));
 
   return (
-    <RecordEditor editor={editor} newTitle={t('newTitle')} removal={{ message: t('removal') }}>
+    <RecordEditor
+      editor={editor}
+      newTitle={t('newTitle')}
+      removal={{ action: t('deactivate'), message: t('removal'), done: t('deactivated') }}
+    >
       <Columns>
         <FormTextField
           control={control}
@@ -82,6 +89,11 @@ export function UserEditor({ slot }: { slot: Slot<'users'> }) {
         )}
       </Section>
       <Section title={t('signingIn')}>
+        {user && !own ? (
+          <UserLogin user={user} />
+        ) : (
+          <Text tone="muted">{t(own ? 'ownLogin' : 'inviteLater')}</Text>
+        )}
         <Columns>
           <Stack gap="xs">
             <FormTextField
@@ -91,9 +103,9 @@ export function UserEditor({ slot }: { slot: Slot<'users'> }) {
               label={t(user?.hasPassword ? 'newPassword' : 'password')}
               hint={t(user?.hasPassword ? 'passwordKept' : 'passwordHint')}
               optional
-              disabled={values.removePassword}
+              disabled={own || values.removePassword}
             />
-            {user?.hasPassword && (
+            {user?.hasPassword && !own && (
               <FormCheckbox control={control} name="removePassword" label={t('removePassword')} />
             )}
           </Stack>

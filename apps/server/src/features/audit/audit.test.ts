@@ -98,3 +98,12 @@ test('only admins of every building read the log, and only their own account’s
   const other = await addSite(server, { email: 'other@example.com' });
   assert.deepEqual(await lines(other.api, 'q=rae'), []);
 });
+
+test('an export is logged without its search, and a refused one is not', async (t) => {
+  const { api, signIn } = await testSite(t);
+  await signIn('Ana Costa');
+  await api.refused(400, 'GET', 'visits.csv?from=2027-02-01&to=2027-01-01');
+  assert.match(String(await api.get('visits.csv?q=costa')), /Ana Costa/);
+  await eventually(async () => (await lines(api, 'category=exports')).length > 0);
+  assert.deepEqual(await lines(api, 'category=exports'), ['Olive Owner visits.csv.export']);
+});

@@ -1,0 +1,2 @@
+export { CurrentPasswordField, NewPasswordFields, QuestionFields, typedTwice } from './fields';
+export { OwnSecurity } from './own-security';

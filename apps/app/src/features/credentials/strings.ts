@@ -1,0 +1,57 @@
+import { defineEnglish, translator } from '@/i18n';
+
+const strings = defineEnglish({
+  title: 'Signing in',
+  currentPassword: 'Current password',
+  newPassword: 'New password',
+  passwordHint: 'At least 8 characters. A few unrelated words make a good one.',
+  again: 'Password again',
+  differs: 'Must be the same password',
+  continue: 'Continue',
+  done: 'Done',
+  on: 'On',
+  off: 'Off',
+  set: 'Set',
+  notSet: 'Not set',
+
+  password: 'Password',
+  passwordHelp: 'Changing it signs you out on every other device.',
+  changePassword: 'Change password',
+  passwordChanged: 'Password changed',
+
+  question: 'Security question',
+  questionHelp: 'Asked on top of the e-mailed link when you reset your password.',
+  questionHint: 'One whose answer nobody could look up, such as “What did I call my first bicycle?”',
+  answer: 'Answer',
+  answerHint: 'Capitals, accents and spaces do not matter.',
+  setQuestion: 'Set question',
+  changeQuestion: 'Change question',
+  questionSaved: 'Security question saved',
+
+  twoStep: 'Two-step sign-in',
+  twoStepHelp: 'Signing in takes a code from an authenticator app as well as your password.',
+  codesLeft: { one: '{count} recovery code is left.', other: '{count} recovery codes are left.' },
+  turnOn: 'Turn on',
+  turnOnTitle: 'Turn on two-step sign-in',
+  turnOff: 'Turn off',
+  turnOffTitle: 'Turn off two-step sign-in',
+  turnOffHelp: 'Your password alone will sign you in, and your recovery codes will stop working.',
+  turnedOff: 'Two-step sign-in is off',
+  scanTitle: 'Add it to your authenticator app',
+  scanHelp: 'Scan this with the app, or enter the key by hand. Then type the code that the app shows.',
+  qr: 'QR code for your authenticator app',
+  code: 'Code from the app',
+  newCodes: 'New recovery codes',
+  newCodesHelp: 'The codes that you have now will stop working.',
+  codesTitle: 'Your recovery codes',
+  codesHelp: 'If you lose your phone, each of these signs you in once, in place of the app’s code.',
+  codesOnce: 'They are shown only now. Keep them in a password manager, or on paper away from your phone.',
+
+  devices: 'Devices',
+  devicesHelp: 'Left a console open, or lost a phone? Kiosks are not affected.',
+  signOutAll: 'Sign out everywhere',
+  signOutTitle: 'Sign out everywhere?',
+  signOutMessage: 'Every browser and app that is signed in as you is signed out at once, this one too.',
+});
+
+export const t = translator(strings, 'en');

@@ -1,0 +1,1 @@
+export { DeviceChecks } from './device-checks';
