@@ -8,6 +8,7 @@ import { seedDrill } from './seeds/drill.ts';
 import { seedFields } from './seeds/fields.ts';
 import { seedHistory } from './seeds/history.ts';
 import { seedInvitations } from './seeds/invitations.ts';
+import { seedLoginStates } from './seeds/logins.ts';
 import { seedOnSite } from './seeds/on-site.ts';
 import { seedPosters } from './seeds/posters.ts';
 import { seedPrivacy } from './seeds/privacy.ts';
@@ -39,6 +40,7 @@ export async function seedDemo(api: Api, startAlerts: () => void) {
 
   const [, , employee] = await seedLogins(api);
   await seedStaffFile(api);
+  await seedLoginStates(api);
   await seedWatchlist(api);
   await seedVaccination(api, office);
   await seedOnSite(api, works, random, { firstNumber: 1010, guests: ['Zofia Wróbel'] });

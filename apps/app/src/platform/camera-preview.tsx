@@ -7,8 +7,8 @@ import {
   useCameraDevice,
   useCameraPermission,
 } from 'react-native-vision-camera';
+import { useCameraReport } from './camera-health';
 import type { CameraState, PreviewProps } from './camera-types';
-import { useLatest } from './use-latest';
 
 /** A device that is still being looked for and one that does not exist look alike. */
 const SEARCH_MS = 4000;
@@ -31,7 +31,7 @@ export function CameraPreview({ label, style, facing = 'front', onState, outputs
   const device = useCameraDevice(facing);
   const [session, setSession] = useState<CameraState>('starting');
   const state = access === 'denied' ? 'denied' : session;
-  const report = useLatest(onState);
+  const report = useCameraReport(onState);
   useEffect(() => report(state), [report, state]);
   useEffect(() => {
     if (device || access !== 'granted') return;

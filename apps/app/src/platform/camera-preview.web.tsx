@@ -1,7 +1,7 @@
 import { type RefObject, useEffect } from 'react';
 import { View } from 'react-native';
+import { useCameraReport } from './camera-health';
 import { fitWithin, type PreviewProps } from './camera-types';
-import { useLatest } from './use-latest';
 
 type Props = PreviewProps & { video: RefObject<HTMLVideoElement | null> };
 
@@ -24,7 +24,7 @@ export function drawFrame(video: HTMLVideoElement, canvas: HTMLCanvasElement, si
 }
 
 export function CameraPreview({ label, style, facing = 'front', onState, video }: Props) {
-  const report = useLatest(onState);
+  const report = useCameraReport(onState);
   useEffect(() => {
     let stream: MediaStream | undefined;
     let mounted = true;

@@ -1,5 +1,7 @@
 export { ConsolePage } from './console-page';
+export { Copyable } from './copyable';
 export { applyServerError, errorMessage, showError } from './errors';
+export { FormDialog } from './form-dialog';
 export { FormError } from './form-error';
 export { line } from './line';
 export { LiveProvider, useLiveStatus, useVisitEvents, type VisitEvents } from './live-provider';

@@ -10,6 +10,7 @@ import { createClient, openLive } from '@/api';
 import { deliver, wakeSender } from '@/features/queue';
 import { useAppCopy } from '@/features/updates';
 import { checkForUpdate } from '@/platform/app-copy';
+import { lastCameraState } from '@/platform/camera-health';
 import { onWake } from '@/platform/wake';
 import appConfig from '../../../app.json';
 import { hold, useDevice } from './device-store';
@@ -76,6 +77,7 @@ export function connect(token: string, onRevoked: () => void): () => void {
       report: () => ({
         appVersion: appConfig.expo.version,
         storagePersisted: useDevice.getState().storagePersisted,
+        camera: lastCameraState(),
         startsOffline: useAppCopy.getState().held,
       }),
       keep,

@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import type { Query } from '@/api';
 import { Loaded, type Resources, useList, useUrlParams } from '@/features/console';
 import { useStrings } from '@/i18n';
 import { Button, EmptyState, type IconName, makeStyles, Row, Stack, TextField, useTheme } from '@/ui';
@@ -21,6 +22,8 @@ interface ListAndEditorProps<R extends Editable> {
   buildingId?: string;
   /** For lists of thousands, which the server searches and orders. */
   paged?: boolean;
+  /** What a paged list asks the server for, besides the search. */
+  filter?: Query;
   columns: ListColumn<Resources[R]>[];
   /** The key of the column that sorts the list at first, if not the first column. */
   order?: string;
@@ -44,7 +47,7 @@ export function ListAndEditor<R extends Editable>(props: ListAndEditorProps<R>) 
   // The URL follows a moment later, which would move the caret.
   const [search, setSearch] = useState(q);
   const whole = useList(resource, buildingId ? { buildingId } : {}, { enabled: !paged });
-  const pages = usePages(resource, search, paged);
+  const pages = usePages(resource, search, paged, props.filter);
   const query = paged ? pages : whole;
   const prefix = useDraftKey(`${resource}/${buildingId ?? ''}/`);
   const draftKey = prefix + id;

@@ -12,6 +12,8 @@ export interface Removal {
   action?: string;
   /** What follows from it. */
   message: string;
+  /** What is said afterwards, if not that it was removed. */
+  done?: string;
 }
 
 interface RemoveButtonProps<R extends Editable> extends Removal {
@@ -31,7 +33,7 @@ export function RemoveButton<R extends Editable>({ slot, id, name, ...removal }:
   };
   const removed = () => {
     dropDraft(slot.draftKey);
-    toast(t('removed', { name }), 'done');
+    toast(removal.done ?? t('removed', { name }), 'done');
     slot.onRemoved();
   };
   // A refusal is shown from the mutation's own state.

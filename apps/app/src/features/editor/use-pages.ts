@@ -1,6 +1,7 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import type { Page } from '@visitor-sign/core/common';
 import { useEffect, useState } from 'react';
+import type { Query } from '@/api';
 import type { Resource, Resources } from '@/features/console';
 import { useSession } from '@/features/session';
 
@@ -18,14 +19,19 @@ export function useSettledText(text: string): string {
 }
 
 /** A list too long to load whole: the server searches it, and hands it over a page at a time. */
-export function usePages<R extends Resource>(resource: R, search: string, enabled: boolean) {
+export function usePages<R extends Resource>(
+  resource: R,
+  search: string,
+  enabled: boolean,
+  filter: Query = {},
+) {
   const { api, accountPath } = useSession();
   const q = useSettledText(search.trim());
   return useInfiniteQuery({
-    queryKey: [resource, 'pages', q],
+    queryKey: [resource, 'pages', q, filter],
     queryFn: ({ pageParam: cursor, signal }) =>
       api.get<Page<Resources[R]>>(`${accountPath}/${resource}`, {
-        query: { q, cursor, limit: PAGE_SIZE },
+        query: { ...filter, q, cursor, limit: PAGE_SIZE },
         signal,
       }),
     initialPageParam: '',

@@ -2,12 +2,22 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ApiKey, apiKeyInput, KEY_ROLES, type NewApiKey } from '@visitor-sign/core/api-keys';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { formatAgo, Loaded, line, RuledRow, useAction, useList, useNow, useRemove } from '@/features/console';
+import {
+  FormDialog,
+  formatAgo,
+  Loaded,
+  line,
+  RuledRow,
+  useAction,
+  useList,
+  useNow,
+  useRemove,
+} from '@/features/console';
 import { useSession } from '@/features/session';
 import { defineEnglish, translator } from '@/i18n';
 import { Button, Row, Stack, Text } from '@/ui';
 import { FormCheckboxGroup, FormRadioGroup, FormTextField } from '@/ui/form';
-import { FormDialog, RemoveButton, SecretDialog } from './dialogs';
+import { RemoveButton, SecretDialog } from './dialogs';
 import { ListPane } from './list-pane';
 import type { IntegrationSection, PaneProps } from './section';
 import { shared } from './strings';

@@ -1,13 +1,13 @@
 import { type Integrations, twilioInput } from '@visitor-sign/core/integrations';
 import type * as z from 'zod';
-import { Loaded, useAction } from '@/features/console';
+import { Copyable, Loaded, useAction } from '@/features/console';
 import { Columns, EditorPane, Section, useDraftForm, useDraftKey } from '@/features/editor';
 import { defineEnglish, translator } from '@/i18n';
 import { toast } from '@/platform/toast';
 import { Notice, Text } from '@/ui';
 import { FormTextField } from '@/ui/form';
 import { TestSection } from './channel-test';
-import { Copyable, RemoveButton } from './dialogs';
+import { RemoveButton } from './dialogs';
 import { withoutBlankSecrets } from './email-values';
 import { useIntegrations } from './queries';
 import type { IntegrationSection, PaneProps } from './section';

@@ -8,8 +8,6 @@ const strings = defineEnglish({
   off: 'Not set up',
   none: 'None',
   saved: 'Saved',
-  save: 'Save',
-  cancel: 'Cancel',
   remove: 'Remove',
   name: 'Name',
   secretKept: 'Stored, and never shown. Leave empty to keep it.',
@@ -22,9 +20,6 @@ const strings = defineEnglish({
   waiting: 'The test lies in the outbox folder. It arrives only if something collects it from there.',
   failed: 'The test failed',
 
-  copy: 'Copy',
-  copied: 'Copied',
-  notCopied: 'Could not copy. Select the text and copy it yourself.',
   once: 'Copy it now. It is not shown again.',
   done: 'Done',
 });

@@ -3,12 +3,21 @@ import { type NewWebhook, WEBHOOK_EVENTS, type Webhook, webhookInput } from '@vi
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
-import { Loaded, line, RuledRow, useAction, useList, useRemove, useSave } from '@/features/console';
+import {
+  FormDialog,
+  Loaded,
+  line,
+  RuledRow,
+  useAction,
+  useList,
+  useRemove,
+  useSave,
+} from '@/features/console';
 import { defineEnglish, translator } from '@/i18n';
 import { Button, Row, Stack, StatusTag, Text } from '@/ui';
 import { FormCheckboxGroup, FormSwitch, FormTextField } from '@/ui/form';
 import { TestOutcome, useTest } from './channel-test';
-import { FormDialog, RemoveButton, SecretDialog } from './dialogs';
+import { RemoveButton, SecretDialog } from './dialogs';
 import { withoutBlankSecrets } from './email-values';
 import { ListPane } from './list-pane';
 import type { IntegrationSection, PaneProps } from './section';

@@ -47,6 +47,8 @@ export const strings = defineEnglish({
   adminIntro: 'Your sign-in is not kept on this tablet.',
   email: 'E-mail',
   password: 'Password',
+  twoStepCode: 'Two-step code',
+  twoStepHint: 'From your authenticator app, or a recovery code.',
   signIn: 'Sign in',
   notAdmin: 'Only an admin or the owner can do this.',
   placeTitle: 'Where does this tablet stand?',

@@ -31,6 +31,8 @@ export const ENTRIES = [
   { name: 'privacy', path: '/admin/privacy', icon: 'shield', group: 'settings', least: 'admin' },
   { name: 'integrations', path: '/admin/integrations', icon: 'plug', group: 'settings', least: 'admin' },
   { name: 'users', path: '/admin/users', icon: 'people', group: 'settings', least: 'owner' },
+  { name: 'audit', path: '/admin/audit', icon: 'shield', group: 'settings', least: 'admin' },
+  { name: 'account', path: '/admin/account', icon: 'settings', group: 'settings', least: 'owner' },
   { name: 'profile', path: '/admin/profile', icon: 'person', group: 'settings', least: 'employee' },
 ] as const satisfies Entry[];
 

@@ -29,6 +29,8 @@ export const strings = defineEnglish({
   integrations: 'Integrations',
   users: 'Users',
   diagnostics: 'Diagnostics',
+  audit: 'Audit log',
+  account: 'Account',
   profile: 'My profile',
   signOut: 'Sign out of the console',
   connecting: 'Connecting',

@@ -1,11 +1,12 @@
 import type { StaffMember } from '@visitor-sign/core/kiosks';
 import { isWaiting } from '@visitor-sign/core/queue';
 import { localTime, tableOffsets } from '@visitor-sign/core/time';
-import { type ReactNode, useState } from 'react';
-import { leaveKioskMode, unpair, useDevice } from '@/features/device';
+import { useState } from 'react';
+import { leaveKioskMode, unpair } from '@/features/device';
+import { DeviceChecks } from '@/features/device-checks';
 import { retryParked, useQueue, wakeSender } from '@/features/queue';
 import { useStrings } from '@/i18n';
-import { Button, ConfirmDialog, Divider, Notice, Row, Stack, StatusTag, Text } from '@/ui';
+import { Button, ConfirmDialog, Notice, Row, Text } from '@/ui';
 import { EmergencyActions } from '../emergency/staff-actions';
 import { Question } from '../question';
 import type { SceneProps } from '../scenes';
@@ -13,31 +14,12 @@ import { strings } from './strings';
 
 const PARKED_SHOWN = 5;
 
-function Line({ label, children }: { label: string; children: ReactNode }) {
-  return (
-    <>
-      <Row justify="between" gap="xl" padY="md">
-        <Text variant="hint">{label}</Text>
-        {typeof children === 'string' ? (
-          <Text variant="label" align="end" tabular>
-            {children}
-          </Text>
-        ) : (
-          children
-        )}
-      </Row>
-      <Divider />
-    </>
-  );
-}
-
 export function StaffMenu({
   config: { kiosk, building, entryPoint },
   onHome,
   member,
 }: SceneProps & { member: StaffMember }) {
   const t = useStrings(strings);
-  const { offline, lastSync, storagePersisted } = useDevice();
   const { entries } = useQueue();
   const [confirming, setConfirming] = useState(false);
   const [failure, setFailure] = useState<string>();
@@ -73,16 +55,6 @@ export function StaffMenu({
   return (
     <Question title={kiosk.label} onBack={onHome} aside={sync} failure={failure} footer={footer}>
       <EmergencyActions member={member} />
-      <Stack>
-        <Divider />
-        <Line label={t('place')}>{`${building.name} · ${entryPoint.name}`}</Line>
-        <Line label={t('server')}>
-          <StatusTag tone={offline ? 'caution' : 'good'} label={t(offline ? 'offline' : 'online')} />
-        </Line>
-        <Line label={t('lastSync')}>{lastSync ? timeOf(lastSync.at) : t('never')}</Line>
-        <Line label={t('waiting')}>{waiting > 0 ? t('writes', { count: waiting }) : t('nothing')}</Line>
-        <Line label={t('storage')}>{t(storagePersisted ? 'persisted' : 'notPersisted')}</Line>
-      </Stack>
       {parked.length > 0 && (
         <Notice tone="caution" title={t('parked', { count: parked.length })} action={retry}>
           {parked.slice(0, PARKED_SHOWN).map(({ seq, kind, at, refusal }) => (
@@ -99,6 +71,7 @@ export function StaffMenu({
           )}
         </Notice>
       )}
+      <DeviceChecks {...{ building, entryPoint, waiting, timeOf }} />
       <ConfirmDialog
         open={confirming}
         danger
