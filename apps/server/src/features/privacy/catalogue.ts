@@ -7,7 +7,7 @@ export interface TableNote {
     order: string[];
     /** Where it has no `accountId`: its column, and the account's table whose id that is. */
     through?: [column: string, parent: string];
-    /** Where it holds a secret: the only columns that may leave. */
+    /** Where it holds a secret: the only columns that may leave, those of `order` among them. */
     only?: string[];
     /** The columns that hold JSON. */
     json?: string[];
@@ -28,7 +28,10 @@ export const CATALOGUE: Record<string, TableNote> = {
     },
   },
   visit_events: { visitors: 'erased', exported: { order: ['id'] } },
-  invitations: { visitors: 'erased', exported: { order: ['id'], json: ['registration', 'attachments'] } },
+  invitations: {
+    visitors: 'erased',
+    exported: { order: ['validTo', 'id'], json: ['registration', 'attachments'] },
+  },
   notifications: { visitors: 'erased', exported: { order: ['status', 'id'], json: ['payload'] } },
   print_jobs: { visitors: 'erased' },
   emergency_people: {
@@ -55,13 +58,24 @@ export const CATALOGUE: Record<string, TableNote> = {
   users: {
     visitors: 'nothing',
     exported: {
-      order: ['id'],
-      only: ['id', 'name', 'email', 'phone', 'department', 'role', 'buildingIds', 'createdAt', 'archivedAt'],
+      order: ['search', 'id'],
+      only: [
+        'id',
+        'search',
+        'name',
+        'email',
+        'phone',
+        'department',
+        'role',
+        'buildingIds',
+        'createdAt',
+        'archivedAt',
+      ],
       json: ['buildingIds'],
     },
   },
   user_security: { visitors: 'nothing' },
-  audit_entries: { visitors: 'nothing', exported: { order: ['id'] } },
+  audit_entries: { visitors: 'nothing', exported: { order: ['at', 'id'] } },
   config_records: { visitors: 'nothing', exported: { order: ['id'], json: ['data'] } },
   agreement_versions: {
     visitors: 'nothing',

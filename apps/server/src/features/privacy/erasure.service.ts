@@ -3,6 +3,7 @@ import { type ErasureResult, identityKeys, type Person } from '@visitor-sign/cor
 import type { Context } from '../../context.ts';
 import type { Job } from '../../jobs/scheduler.ts';
 import type { StaffCaller } from '../access/index.ts';
+import { audit, SYSTEM } from '../audit/index.ts';
 import { buildings, type Configuration, configurationOf } from '../configuration/index.ts';
 import {
   type Erasure,
@@ -98,11 +99,14 @@ export const waitingErasures: Job = {
   async run(ctx) {
     for (const { id, accountId } of await listAwaitingErasure(ctx.db.read)) {
       const config = await configurationOf(ctx, { accountId });
-      const result = await ctx.db.write(async (tx) => {
+      const erased = await ctx.db.write(async (tx) => {
         const person = await findRecord(tx.sql, { accountId, buildingIds: [] }, id);
-        return person?.erasureAskedAt ? eraseUnlessNeeded({ ctx, tx, config }, person) : null;
+        if (!person?.erasureAskedAt || (await eraseUnlessNeeded({ ctx, tx, config }, person)).waitsFor)
+          return false;
+        await audit(ctx, tx, { accountId, actor: SYSTEM, action: 'people.remove', targetId: id });
+        return true;
       });
-      if (result && !result.waitsFor) await doChores(ctx);
+      if (erased) await doChores(ctx);
     }
     return false;
   },
