@@ -76,7 +76,9 @@ test('with a trust list and no network, a kiosk checks each member of a group, a
   await camera.showQr('hello again');
   await door.inspect(STAFF, 'pass-staff');
 
-  await mend();
+  mend();
+  // A restart sends at once, where the queue would wait out its backoff.
+  await kiosk.reload();
   const visits = await visitsOf(site, 6);
   expect(visits.map(({ status, person }) => person?.name ?? status)).toEqual([
     'Ana Costa',

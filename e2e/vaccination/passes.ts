@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { makeIssuer } from '../../packages/core/src/testing/issuers.ts';
 import { PASS_MARKS } from '../../packages/core/src/testing/passes.ts';
 import { dayAt } from '../invitations/invite.ts';
+import { storedText } from '../kiosk/door.ts';
 import { expect, type Site } from '../support/index.ts';
 
 export { divocPass, euPass, healthCard, icaoSeal } from '../../packages/core/src/testing/passes.ts';
@@ -26,25 +27,6 @@ export const requirePass = ({ api, visitorType }: Site, more: object = {}) =>
     ...more,
   });
 
-/** Runs in the page. */
-async function dumpStorage(): Promise<string> {
-  const done = <T>(request: IDBRequest<T>) =>
-    new Promise<T>((resolve, reject) => {
-      request.onsuccess = () => resolve(request.result);
-      request.onerror = () => reject(request.error);
-    });
-  const found: unknown[] = [{ ...localStorage }, { ...sessionStorage }, document.cookie];
-  for (const { name = '' } of await indexedDB.databases()) {
-    const database = await done(indexedDB.open(name));
-    for (const store of database.objectStoreNames)
-      found.push(await done(database.transaction(store).objectStore(store).getAll()));
-    database.close();
-  }
-  for (const name of await caches.keys())
-    found.push((await (await caches.open(name)).keys()).map(({ url }) => url));
-  return JSON.stringify(found);
-}
-
 /** Records all that a page sends and logs from now on, to be searched along with all that is stored anywhere. */
 export function watchForLeaks(page: Page, server: { dataDir: string; output: string }) {
   const sent: string[] = [];
@@ -59,7 +41,11 @@ export function watchForLeaks(page: Page, server: { dataDir: string; output: str
     const files = readdirSync(server.dataDir, { recursive: true, withFileTypes: true })
       .filter((entry) => entry.isFile())
       .map((entry) => readFileSync(join(entry.parentPath, entry.name), 'latin1'));
-    const places = { requests: sent.join(), data: files.join(), browser: await page.evaluate(dumpStorage) };
+    const places = {
+      requests: sent.join(),
+      data: files.join(),
+      browser: (await storedText(page)) + (await page.evaluate(() => JSON.stringify({ ...sessionStorage }))),
+    };
     const secrets = [
       ...Object.values(PASS_MARKS),
       'HC1:',

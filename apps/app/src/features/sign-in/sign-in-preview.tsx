@@ -17,15 +17,13 @@ export type SignInPreviewProps = Partial<
 /** The flow with nothing behind it. It starts again when it ends or the form changes. */
 export function SignInPreview({ form, country, searchHosts = () => [], ...given }: SignInPreviewProps) {
   const [round, setRound] = useState(0);
-  const [ending, setEnding] = useState<SignInResult>();
+  const [ending, setEnding] = useState<SignInResult & { key: string }>();
   const t = useStrings(strings);
-  const restart = () => {
-    setEnding(undefined);
-    setRound(round + 1);
-  };
+  const key = `${round} ${JSON.stringify(form)}`;
+  const restart = () => setRound(round + 1);
   // The words after a refused pass are the admin's own, and worth seeing.
-  const finish = (result: SignInResult) => (result.title ? setEnding(result) : restart());
-  if (ending)
+  const finish = (result: SignInResult) => (result.title ? setEnding({ ...result, key }) : restart());
+  if (ending?.key === key)
     return (
       <Screen centered nested>
         <Stack gap="lg" align="center">
@@ -40,7 +38,7 @@ export function SignInPreview({ form, country, searchHosts = () => [], ...given 
     );
   return (
     <SignInFlow
-      key={`${round} ${JSON.stringify(form)}`}
+      key={key}
       preview
       forms={[form]}
       country={country}

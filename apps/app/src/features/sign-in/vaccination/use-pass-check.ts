@@ -43,6 +43,7 @@ export function usePassCheck(flow: Flow, { type }: Form, refuse: (refusal: Refus
     // A stray code does not undo the parts of a card that have been read.
     if (total > 1) chunks.current = whole ? [] : codes;
     setParts(whole ? undefined : { read: codes.length, total });
+    flow.ports.activity?.();
     if (!whole) return;
 
     const verdict = ready.judgePass(codes, {
