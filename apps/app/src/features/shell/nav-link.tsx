@@ -2,7 +2,10 @@ import { Link, usePathname } from 'expo-router';
 import { useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { webOnly } from '@/platform/access';
+import { mouseOnly } from '@/platform/pointer';
 import { Icon, type IconName, makeStyles, Text } from '@/ui';
+
+const LEAST_ROW = 28;
 
 interface NavLinkProps {
   path: string;
@@ -49,7 +52,8 @@ const useStyles = makeStyles(({ colors, space, target }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    minHeight: target,
+    // Under a mouse, the rows close up before the bar has to scroll.
+    ...(mouseOnly() ? { flexGrow: 1, minHeight: LEAST_ROW, maxHeight: target } : { minHeight: target }),
     paddingStart: space.xl - 2,
     paddingEnd: space.lg,
     borderStartWidth: 2,

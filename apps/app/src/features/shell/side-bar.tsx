@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { Fragment } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useDeliveryWarning } from '@/features/diagnostics';
 import { useSession } from '@/features/session';
@@ -50,7 +51,7 @@ export function SideBar({ counts, onClose }: SideBarProps) {
       <View style={styles.rule} />
       <ScrollView contentContainerStyle={styles.entries}>
         {entries.map((entry, index) => (
-          <View key={entry.name}>
+          <Fragment key={entry.name}>
             {index > 0 && entry.group !== entries[index - 1]?.group && (
               <Text variant="caps" style={styles.group}>
                 {t(entry.group)}
@@ -63,7 +64,7 @@ export function SideBar({ counts, onClose }: SideBarProps) {
               count={countText(counts[entry.name])}
               onPress={onClose}
             />
-          </View>
+          </Fragment>
         ))}
       </ScrollView>
       <Divider />
@@ -92,7 +93,7 @@ const useStyles = makeStyles(({ colors, space }) => ({
   bar: { flex: 1 },
   head: { paddingStart: space.xl, paddingEnd: space.sm, paddingTop: space.xl, paddingBottom: space.lg },
   rule: { marginHorizontal: space.xl, borderTopWidth: 1, borderColor: colors.brass },
-  entries: { paddingVertical: space.md },
+  entries: { flexGrow: 1, paddingVertical: space.sm },
   group: { paddingHorizontal: space.xl, paddingTop: space.lg, paddingBottom: space.xs },
   warning: {
     flexDirection: 'row',

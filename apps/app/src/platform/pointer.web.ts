@@ -1,0 +1,1 @@
+export const mouseOnly = (): boolean => !matchMedia('(any-pointer: coarse)').matches;
