@@ -26,6 +26,11 @@ test.each(['light', 'dark'] as const)(
   },
 );
 
+test("the main button's label stays strong on a field that a picture has lightened", () => {
+  const { brand, onBrand } = fieldPalette(palette('light', { field: '#425966' }));
+  expect(contrast(onBrand, brand)).toBeGreaterThanOrEqual(11);
+});
+
 test('a half-typed colour leaves the look as it is', () => {
   expect(palette('light', { brand: '#12', field: 'green' })).toEqual(palette('light', {}));
 });

@@ -61,6 +61,9 @@ export function palette(scheme: Scheme, { brand, field }: Brand): Colors {
   return colors;
 }
 
+/** In a mid-toned field's own colour, the main button's label would look disabled. */
+const MAIN_LABEL_CONTRAST = 11;
+
 /** The same tokens for whatever stands on the field, whichever colour an account has given it. */
 export function fieldPalette({ field, scrim }: Colors): Colors {
   const extreme = textOn(field);
@@ -79,7 +82,7 @@ export function fieldPalette({ field, scrim }: Colors): Colors {
     hairline: mix(field, extreme, 0.18),
     outline: readableOn(mix(field, extreme, 0.4), field, 3),
     brand: ink,
-    onBrand: field,
+    onBrand: readableOn(field, ink, MAIN_LABEL_CONTRAST),
     brass: readable(dark.brass),
     good: readable(tones.good),
     caution: readable(tones.caution),

@@ -4,10 +4,15 @@ import { makeStyles, Row, Text, Touchable } from '@/ui';
 import type { WelcomeProps } from './props';
 import { strings } from './strings';
 
-const useStyles = makeStyles(({ colors, space, radius, target }) => ({
+const useStyles = makeStyles(({ colors, space, radius, target, compact }) => ({
   // The same order in every language, so that a wrong tap is undone by the finger that made it.
   reversed: { flexDirection: 'row-reverse' },
-  choice: { minWidth: target, paddingHorizontal: space.lg, justifyContent: 'center', borderRadius: radius },
+  choice: {
+    minWidth: target,
+    paddingHorizontal: compact ? space.xs : space.lg,
+    justifyContent: 'center',
+    borderRadius: radius,
+  },
   name: { paddingVertical: space.xs, borderBottomWidth: 1, borderColor: 'transparent' },
   current: { borderColor: colors.brass },
 }));

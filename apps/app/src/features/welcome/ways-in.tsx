@@ -4,12 +4,15 @@ import { Button, ChoiceRow, makeStyles, Notice, Row, Stack } from '@/ui';
 import type { WelcomeProps } from './props';
 import { strings } from './strings';
 
-const useStyles = makeStyles(({ space, target }) => ({
+const useStyles = makeStyles(({ colors, space, target }) => ({
   main: { minHeight: target + space.md },
   types: { columnGap: space.xl },
   type: { flexGrow: 1, flexBasis: '100%' },
   half: { flexGrow: 1, flexBasis: '40%' },
+  // As wide as its name needs, so that three short ones share a line and long ones wrap.
+  fitted: { flexGrow: 1, flexBasis: 'auto', maxWidth: '100%' },
   other: { flexGrow: 1, flexBasis: 240 },
+  lesser: { flexGrow: 1, flexBasis: 240, borderColor: colors.hairline },
 }));
 
 export function WaysIn({
@@ -21,12 +24,13 @@ export function WaysIn({
   const t = useStrings(strings);
   const styles = useStyles();
   const { language } = useLanguage();
+  const shared = types.length === 3 ? styles.fitted : styles.half;
   return (
-    <Stack gap="xl">
+    <Stack gap="xxl">
       {types.length === 0 ? (
         <Notice title={t('noTypes')} message={t('noTypesDetail')} />
       ) : (
-        <Stack gap="xs">
+        <Stack gap="sm">
           <Row gap="lg" wrap align="stretch">
             <Button
               label={t('signIn')}
@@ -46,7 +50,7 @@ export function WaysIn({
               <ChoiceRow
                 key={type.id}
                 label={translated(type, 'name', language)}
-                style={twoColumns ? styles.half : styles.type}
+                style={twoColumns ? shared : styles.type}
                 onPress={() => onAction?.({ kind: 'signIn', typeId: type.id })}
               />
             ))}
@@ -57,16 +61,18 @@ export function WaysIn({
         <Row gap="lg" wrap align="stretch">
           <Button
             variant="secondary"
+            small
             icon="sign-out"
             label={t('signOut')}
-            style={styles.other}
+            style={styles.lesser}
             onPress={() => onAction?.({ kind: 'signOut' })}
           />
           <Button
             variant="secondary"
+            small
             icon="badge"
             label={t('employee')}
-            style={styles.other}
+            style={styles.lesser}
             onPress={() => onAction?.({ kind: 'employee' })}
           />
         </Row>
@@ -76,6 +82,7 @@ export function WaysIn({
               <Button
                 key={button.id}
                 variant="quiet"
+                small
                 icon="bell"
                 label={translated(button, 'label', language)}
                 onPress={() => onAction?.({ kind: 'express', buttonId: button.id })}
