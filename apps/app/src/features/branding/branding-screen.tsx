@@ -1,4 +1,4 @@
-import type { Branding } from '@visitor-sign/core/branding';
+import { type Branding, isHexColour } from '@visitor-sign/core/branding';
 import { useController } from 'react-hook-form';
 import { ConsolePage, Loaded, useAccountQuery, useAction } from '@/features/console';
 import {
@@ -12,7 +12,7 @@ import {
 } from '@/features/editor';
 import { useStrings } from '@/i18n';
 import { toast } from '@/platform/toast';
-import { Button } from '@/ui';
+import { Button, useTheme } from '@/ui';
 import { FormTextField } from '@/ui/form';
 import { ColourField } from './colour-field';
 import { adjustedShades, BRAND_SWATCHES, brandingSchema, TEXT_SWATCHES, withTidyColours } from './colours';
@@ -34,6 +34,7 @@ function BrandingEditor({ stored }: { stored: Branding }) {
     valuesOf: (saved) => saved,
     onSaved: () => toast(t('saved'), 'done'),
   });
+  const { colors } = useTheme();
   const values = withTidyColours(draft.values);
   const { control, formState } = draft.form;
   const logo = useController({ control, name: 'logoUrl' }).field;
@@ -88,6 +89,9 @@ function BrandingEditor({ stored }: { stored: Branding }) {
           label={t('logo')}
           kind="image"
           hint={t('logoHint')}
+          ground={
+            values.primaryColor && isHexColour(values.primaryColor) ? values.primaryColor : colors.field
+          }
           value={logo.value}
           onChange={logo.onChange}
         />

@@ -5,7 +5,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { useList } from '@/features/console';
 import { Preview } from '@/features/preview';
 import { useSession } from '@/features/session';
-import { Welcome } from '@/features/welcome';
+import { PhoneCode, Welcome } from '@/features/welcome';
 import { LanguageProvider, useStrings } from '@/i18n';
 import { webOnly } from '@/platform/access';
 import { makeStyles, Segmented } from '@/ui';
@@ -62,6 +62,7 @@ export function WelcomePreview({ branding }: { branding: Branding }) {
                 logoUri={branding.logoUrl && api.url(branding.logoUrl)}
                 backgroundUri={branding.backgroundUrl && api.url(branding.backgroundUrl)}
                 types={types.sort((a, b) => a.order - b.order)}
+                phoneCode={building?.phoneSignIn && <PhoneCode link={api.url('/')} />}
               />
             </LanguageProvider>
           </Shrunk>

@@ -15,13 +15,15 @@ interface MediaFieldProps {
   kind: 'image' | 'video';
   hint?: string;
   error?: string;
+  /** The colour that the picture will stand on, for its thumbnail. */
+  ground?: string;
   /** The uploaded file's path on the server. */
   value: string | null | undefined;
   onChange(value: string | null): void;
 }
 
 /** Uploads a picture or video at once. It takes effect when the form around it is saved. */
-export function MediaField({ label, kind, hint, error, value, onChange }: MediaFieldProps) {
+export function MediaField({ label, kind, hint, error, ground, value, onChange }: MediaFieldProps) {
   const t = useStrings(strings);
   const styles = useStyles();
   const { api, accountPath } = useSession();
@@ -60,7 +62,7 @@ export function MediaField({ label, kind, hint, error, value, onChange }: MediaF
     <Field label={label} hint={hint ? `${hint} ${rules}` : rules} error={refusal ?? error}>
       {(access) => (
         <Row role="group" {...access} gap="sm" wrap>
-          <View style={styles.thumbnail}>
+          <View style={[styles.thumbnail, value && ground ? { backgroundColor: ground } : null]}>
             {value && kind === 'image' ? (
               <Image source={{ uri: api.url(value) }} alt={label} resizeMode="contain" style={styles.image} />
             ) : (
