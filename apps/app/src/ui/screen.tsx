@@ -30,9 +30,14 @@ const useStyles = makeStyles(({ colors, space, compact, column, density }) => {
   return {
     screen: { flex: 1, backgroundColor: colors.ground },
     fill: { flex: 1 },
-    header: { paddingHorizontal: gutter, paddingTop: compact ? space.sm : space.lg },
+    header: {
+      borderBottomWidth: 1,
+      borderColor: 'transparent',
+      paddingHorizontal: gutter,
+      paddingTop: compact ? space.sm : space.lg,
+    },
     body: { flexGrow: 1, paddingHorizontal: gutter, paddingVertical: compact ? space.lg : space.xl },
-    // Shows that content passes under the footer.
+    // Shows that content passes under the header or the footer.
     ruled: { borderColor: colors.hairline },
     footer: {
       borderTopWidth: 1,
@@ -77,6 +82,7 @@ function Frame({
   const safe = useSafePadding();
   const [viewHeight, setViewHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
+  const [scrolled, setScrolled] = useState(false);
   const overflows = !backdrop && viewHeight > 0 && contentHeight > viewHeight + styles.body.paddingVertical;
   const content = [styles.content, styles[width]];
   const body = (
@@ -86,12 +92,14 @@ function Frame({
   );
   const parts = (
     <View style={[styles.fill, !nested && safe]}>
-      {header ? <View style={styles.header}>{header}</View> : null}
+      {header ? <View style={[styles.header, scrolled && !backdrop && styles.ruled]}>{header}</View> : null}
       {scroll ? (
         <ScrollView
           ref={scrollRef}
           onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
           onContentSizeChange={(_, height) => setContentHeight(height)}
+          onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+          scrollEventThrottle={100}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.body}
         >

@@ -10,7 +10,7 @@ export const strings = defineEnglish({
   upcomingTab: 'Upcoming',
   pastTab: 'Past and cancelled',
   search: 'Search',
-  searchHint: 'Search by name or company',
+  searchHint: 'Name or company',
   building: 'Building',
   allBuildings: 'All buildings',
   door: 'Sign in at',

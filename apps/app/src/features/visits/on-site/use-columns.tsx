@@ -25,6 +25,9 @@ export function Who({
   missing?: PrintJob;
   remark?: boolean;
 }) {
+  const tag = remark && <RemarkOn visit={visit} />;
+  // On a phone, a remark beside the name would cut the name short.
+  const { compact } = useTheme();
   return (
     <Row gap="md">
       <Portrait visit={visit} size={36} />
@@ -33,13 +36,20 @@ export function Who({
           <Text variant="strong" lines={1}>
             {nameOf(visit)}
           </Text>
-          {remark && <RemarkOn visit={visit} />}
+          {(!compact || missing) && tag}
         </Row>
         {missing && <NotPrintedTag job={missing} />}
-        {!missing && below !== '' && (
-          <Text variant="hint" lines={1} tabular>
-            {below}
-          </Text>
+        {!missing && (
+          <Row gap="sm">
+            {compact && tag}
+            {below !== '' && (
+              <Stack grow>
+                <Text variant="hint" lines={1} tabular>
+                  {below}
+                </Text>
+              </Stack>
+            )}
+          </Row>
         )}
       </Stack>
     </Row>
