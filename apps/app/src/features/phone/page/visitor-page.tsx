@@ -9,13 +9,22 @@ import { ConfirmProvider, OnField, ThemeProvider } from '@/ui';
 import { kept } from '../kept';
 import { TopBar } from './top-bar';
 
-type VisitorPageProps = { branding?: Branding; accountName?: string; place?: string; children: ReactNode };
+type VisitorPageProps = {
+  branding?: Branding;
+  accountName?: string;
+  place?: string;
+  /** Comes before the device's language, and after one that the visitor has picked. */
+  preferred?: Language;
+  children: ReactNode;
+};
 
 const pickedLanguage = kept<Language>('language');
 
 /** The frame of every page on a visitor's own device: the account's colours, the place and the language. */
-export function VisitorPage({ branding, accountName = '', place, children }: VisitorPageProps) {
-  const [language, setLanguage] = useState(deviceLanguage);
+export function VisitorPage({ branding, accountName = '', place, preferred, children }: VisitorPageProps) {
+  const [ofDevice] = useState(deviceLanguage);
+  const [chosen, setLanguage] = useState<Language>();
+  const language = chosen ?? preferred ?? ofDevice;
   const insets = useContext(SafeAreaInsetsContext);
   const belowBar = useMemo(() => insets && { ...insets, top: 0 }, [insets]);
   usePageTitle(accountName);
