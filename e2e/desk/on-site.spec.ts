@@ -140,6 +140,8 @@ test('reception signs someone in once despite a lost answer, and corrects the vi
   await input('Full name').fill('Anna Costa');
   await input('Car registration').fill('XY34 ZZZ');
   await desk.keyboard.press('Escape');
+  await expect(button(desk, 'Keep editing')).toBeVisible();
+  await expectAccessible(desk);
   await button(desk, 'Keep editing').click();
   await button(desk, 'Save').click();
   await expect(row(desk, 'Anna Costa')).toBeVisible();

@@ -196,3 +196,18 @@ test('a code that is no good says why, and offers the ordinary sign-in', async (
   await expect(door.box('E-mail or phone')).toBeVisible();
   expect(await site.api.list('visits')).toEqual([]);
 });
+
+test('an invitation in Arabic opens in Arabic on an English phone, until the visitor picks another language', async ({
+  site,
+  mail,
+  openPage,
+}) => {
+  const { link } = await invite(site, mail, 'Layla Hassan', { language: 'ar', time: '10:30' });
+  const phone = await openPage({ viewport: viewports.phone, hasTouch: true, locale: 'en-GB' });
+  await phone.goto(link);
+  await expect(phone.getByRole('heading', { level: 1 })).toHaveText(/\p{Script=Arabic}/u);
+  await look(phone, 'page-arabic');
+  await phone.getByRole('button', { name: /العربية/ }).tap();
+  await phone.getByRole('dialog').getByText('English').tap();
+  await expect(phone.getByRole('heading', { name: 'You’re invited' })).toBeVisible();
+});

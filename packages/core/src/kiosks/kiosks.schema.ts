@@ -38,7 +38,12 @@ export const kiosk = kioskInput.extend({
 });
 export type Kiosk = z.output<typeof kiosk>;
 
-export const kioskWithCode = kiosk.extend({ pairingCode: z.string(), pairingCodeExpiresAt: instant });
+export const kioskWithCode = kiosk.extend({
+  pairingCode: z.string(),
+  pairingCodeExpiresAt: instant,
+  /** The kiosk's page at the server's public address, or null if the operator has named none. */
+  kioskUrl: z.string().nullable(),
+});
 export type KioskWithCode = z.output<typeof kioskWithCode>;
 
 /** `pin` is needed only while nobody who works there has a staff PIN. It goes to whoever made the code. */

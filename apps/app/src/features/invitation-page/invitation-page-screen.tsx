@@ -68,9 +68,16 @@ export function InvitationPageScreen() {
     );
   }, [api]);
   useEffect(load, [load]);
+  // English is what an invitation gets when its host chooses nothing, so it says less than the phone does.
+  const preferred = page?.language === 'en' ? undefined : page?.language;
 
   return (
-    <VisitorPage branding={page?.branding} accountName={page?.accountName} place={page?.buildingName}>
+    <VisitorPage
+      branding={page?.branding}
+      accountName={page?.accountName}
+      place={page?.buildingName}
+      preferred={preferred}
+    >
       {page ? (
         <Loaded api={api} page={page} onSaved={(page) => setLoaded({ page })} />
       ) : error ? (

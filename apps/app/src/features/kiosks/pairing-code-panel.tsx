@@ -39,7 +39,8 @@ export function PairingCodePanel({ kiosk }: { kiosk: Kiosk | KioskWithCode }) {
     );
   }
 
-  const link = api.url('/kiosk', { code: coded.pairingCode });
+  const address = coded.kioskUrl ?? api.url('/kiosk');
+  const link = `${address}?code=${coded.pairingCode}`;
   return (
     <Stack gap="md" pad="lg" style={styles.panel}>
       <Row gap="lg" wrap justify="center">
@@ -49,7 +50,7 @@ export function PairingCodePanel({ kiosk }: { kiosk: Kiosk | KioskWithCode }) {
           <Text selectable live testID="pairing-code" variant="strong" tabular style={styles.code}>
             {coded.pairingCode}
           </Text>
-          <Text selectable>{t('pairingSteps', { address: api.url('/kiosk') })}</Text>
+          <Text selectable>{t('pairingSteps', { address })}</Text>
           <Text variant="hint">{t('expires', { count: Math.ceil(left / MINUTE) })}</Text>
         </Stack>
       </Row>
@@ -61,7 +62,7 @@ export function PairingCodePanel({ kiosk }: { kiosk: Kiosk | KioskWithCode }) {
             small
             icon="tablet"
             label={t('useBrowser')}
-            onPress={() => void Linking.openURL(link)}
+            onPress={() => void Linking.openURL(api.url('/kiosk', { code: coded.pairingCode }))}
           />
         )}
         <Button variant="quiet" small {...newCode} />

@@ -35,7 +35,8 @@ async function issueCode(
     codeMadeBy: caller.isKey ? null : caller.id,
   });
   announceKiosk(ctx, tx, row);
-  return { ...toKiosk(row), pairingCode, pairingCodeExpiresAt: toIso(codeExpiresAt) };
+  const kioskUrl = ctx.settings.publicUrl ? `${ctx.settings.publicUrl}/kiosk` : null;
+  return { ...toKiosk(row), pairingCode, pairingCodeExpiresAt: toIso(codeExpiresAt), kioskUrl };
 }
 
 export async function createKiosk(

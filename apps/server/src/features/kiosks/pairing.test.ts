@@ -38,6 +38,16 @@ test('a code expires, and a new one can be had', async (t) => {
   assert.equal((await api.refused(409, 'POST', `kiosks/${id}/code`)).code, 'already_paired');
 });
 
+test("a code comes with the kiosk's page at the public address, if the server has one", async (t) => {
+  for (const [env, expected] of [
+    [{ VISITOR_SIGN_URL: 'https://visitors.example.com/' }, 'https://visitors.example.com/kiosk'],
+    [{}, null],
+  ] as const) {
+    const { api, entryPoint } = await testSite(t, { env });
+    assert.equal((await api.post('kiosks', { entryPointId: entryPoint.id })).kioskUrl, expected);
+  }
+});
+
 test('guessing at codes is throttled', async (t) => {
   const tablet = clientOf((await testSite(t)).server);
   for (let tries = 0; tries < 20; tries++) await tablet.refused(400, 'POST', '/pair', { code: 'AAAA-AAAA' });
