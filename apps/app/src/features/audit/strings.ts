@@ -93,6 +93,8 @@ export const DEEDS: Record<string, string> = {
   'me.sign-out': 'Signed out everywhere',
   'me.two-step-on': 'Turned on two-step sign-in',
   'me.two-step-off': 'Turned off two-step sign-in',
+  'people.create': 'Added a person',
+  'people.erasure.remove': 'Called off an erasure',
   'people.merge': 'Merged two people',
   'people.remove': 'Erased a person',
   'people.retention': 'Anonymised old visits',

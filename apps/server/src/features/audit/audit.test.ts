@@ -107,3 +107,11 @@ test('an export is logged without its search, and a refused one is not', async (
   await eventually(async () => (await lines(api, 'category=exports')).length > 0);
   assert.deepEqual(await lines(api, 'category=exports'), ['Olive Owner visits.csv.export']);
 });
+
+test('an erasure is logged by the id of the person who is gone', async (t) => {
+  const { api, signIn } = await testSite(t);
+  const { id, personId } = await signIn('Ana Costa');
+  await api.patch(`visits/${id}`, { status: 'signedOut' });
+  await api.delete(`people/${personId}`);
+  assert.deepEqual(await lines(api, `category=privacy&targetId=${personId}`), ['Olive Owner people.remove']);
+});
