@@ -20,6 +20,7 @@ export const ENTRIES = [
   { name: 'diagnostics', path: '/admin/diagnostics', icon: 'pulse', group: 'desk', least: 'reception' },
   { name: 'log', path: '/admin/log', icon: 'clock', group: 'records', least: 'reception' },
   { name: 'analytics', path: '/admin/analytics', icon: 'chart', group: 'records', least: 'reception' },
+  { name: 'audit', path: '/admin/audit', icon: 'shield', group: 'records', least: 'admin' },
   { name: 'buildings', path: '/admin/buildings', icon: 'building', group: 'settings', least: 'admin' },
   { name: 'kiosks', path: '/admin/kiosks', icon: 'tablet', group: 'settings', least: 'admin' },
   { name: 'posters', path: '/admin/posters', icon: 'qr', group: 'settings', least: 'admin' },
@@ -31,7 +32,6 @@ export const ENTRIES = [
   { name: 'privacy', path: '/admin/privacy', icon: 'shield', group: 'settings', least: 'admin' },
   { name: 'integrations', path: '/admin/integrations', icon: 'plug', group: 'settings', least: 'admin' },
   { name: 'users', path: '/admin/users', icon: 'people', group: 'settings', least: 'owner' },
-  { name: 'audit', path: '/admin/audit', icon: 'shield', group: 'settings', least: 'admin' },
   { name: 'account', path: '/admin/account', icon: 'settings', group: 'settings', least: 'owner' },
   { name: 'profile', path: '/admin/profile', icon: 'person', group: 'settings', least: 'employee' },
 ] as const satisfies Entry[];
