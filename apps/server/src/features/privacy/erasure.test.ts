@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { hash } from 'node:crypto';
 import { readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
@@ -8,6 +9,7 @@ import { muchSeen, ZOFIA, ZOFIA_TERMS } from '../../testing/much-seen.ts';
 import { eventually } from '../../testing/server.ts';
 import { testSite } from '../../testing/site.ts';
 import { tracesIn } from '../../testing/traces.ts';
+import { deletePerson, insertPerson } from '../people/index.ts';
 import { CATALOGUE } from './catalogue.ts';
 
 const tablesOf = async ({ ctx }) => (await ctx.db.read.introspection.getTables()).map(({ name }) => name);
@@ -80,21 +82,28 @@ test('an erasure leaves nothing of a person in the data folder, and all of every
 });
 
 test('no copy stays in the unused part of a page that was split', async (t) => {
-  const { api, server, signIn } = await testSite(t);
-  const emailOf = (number) => `${((number * 7919) % 1009).toString(36)}-only-${number}@example.org`;
-  const visits = await Promise.all(
-    Array.from({ length: 400 }, (_, number) => signIn({ name: `Guest ${number}`, email: emailOf(number) })),
-  );
-  await Promise.all(visits.map(({ id }) => api.patch(`visits/${id}`, { status: 'signedOut' })));
-  const erased = visits.filter((_, number) => number % 4 === 0);
-  await Promise.all(erased.map(({ personId }) => api.delete(`people/${personId}`)));
-  assert.deepEqual(
-    await tracesIn(
-      server.dataFolder,
-      erased.map(({ person }) => person.email),
-    ),
-    [],
-  );
+  const { api, server } = await testSite(t);
+  const blank = {
+    name: 'G',
+    phone: null,
+    company: null,
+    remembered: true,
+    savedAnswers: {},
+    agreementVersions: {},
+  };
+  // Keys of uneven length in no order. With these, zeroing deleted rows alone leaves copies behind.
+  const people = Array.from({ length: 3000 }, (_, number) => ({
+    ...blank,
+    ...{ id: `p${number}`, accountId: api.accountId, detailsAt: number, createdAt: number },
+    email: `${hash('sha1', String(number)).slice(0, 4 + (number % 30))}@${number % 2 ? 'kept' : 'erased'}.example`,
+  }));
+  const [last, ...others] = people.filter(({ email }) => email.includes('erased'));
+  await server.ctx.db.write(async (tx) => {
+    for (const person of people) await insertPerson(tx.sql, person);
+    for (const { id } of others) await deletePerson(tx.sql, id);
+  });
+  await api.delete(`people/${last.id}`);
+  assert.deepEqual(await tracesIn(server.dataFolder, ['erased.example']), []);
 });
 
 test('someone on site stays on the fire list, through an emergency too, and is erased when they have left', async (t) => {
