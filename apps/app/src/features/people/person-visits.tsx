@@ -7,7 +7,7 @@ import { Section } from '@/features/editor';
 import { useSession } from '@/features/session';
 import { StatusOf, useBuildings } from '@/features/visits';
 import { useStrings } from '@/i18n';
-import { Button, ChoiceRow, Row, Stack, Text } from '@/ui';
+import { Button, ChoiceRow, makeStyles, Row, Stack, Text } from '@/ui';
 import { strings } from './strings';
 
 const PAGE_SIZE = 10;
@@ -15,6 +15,7 @@ const PAGE_SIZE = 10;
 export function PersonVisits({ personId }: { personId: string }) {
   const t = useStrings(strings);
   const { api, accountPath } = useSession();
+  const styles = useStyles();
   const buildings = useBuildings();
   const visits = useInfiniteQuery({
     queryKey: ['people', personId, 'visits'],
@@ -28,7 +29,7 @@ export function PersonVisits({ personId }: { personId: string }) {
     select: ({ pages }) => pages.flatMap((page) => page.items),
   });
 
-  function row(visit: Visit) {
+  function row(visit: Visit, index: number, all: Visit[]) {
     const building = buildings.find(({ id }) => id === visit.buildingId);
     return (
       <ChoiceRow
@@ -40,6 +41,7 @@ export function PersonVisits({ personId }: { personId: string }) {
           visit.hostName && t('visiting', { host: visit.hostName }),
         )}
         trailing={<StatusOf visit={visit} />}
+        style={index === all.length - 1 && styles.last}
         onPress={() => router.push(`/admin/log?visit=${visit.id}`)}
       />
     );
@@ -66,3 +68,6 @@ export function PersonVisits({ personId }: { personId: string }) {
     </Section>
   );
 }
+
+/** The next section draws its own rule. */
+const useStyles = makeStyles(() => ({ last: { borderBottomWidth: 0 } }));

@@ -9,7 +9,7 @@ export function NoticeText({ notice }: { notice: PublicNotice }) {
   const text = translated(notice, 'notice', useLanguage().language);
   // It takes the focus, so that a long notice can be scrolled from a keyboard.
   return (
-    <Stack gap="lg" tabIndex={0}>
+    <Stack gap="xl" tabIndex={0}>
       {text ? <Text>{text}</Text> : null}
       {notice.retentionDays ? (
         <Text variant="strong">{t('kept', { count: notice.retentionDays })}</Text>
