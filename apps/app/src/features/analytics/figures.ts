@@ -15,7 +15,7 @@ export interface Datum extends Counts {
 }
 
 export const formatCount = (count: number): string =>
-  count.toLocaleString('en', { maximumFractionDigits: 1 });
+  count.toLocaleString('en', { maximumFractionDigits: count < 1 ? 2 : 1 });
 
 export const readingOf = ({ label, visits, previous }: Datum): string =>
   t('reading', { label, count: visits, number: formatCount(visits), before: formatCount(previous) });

@@ -1,8 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
-import { HttpResponse, http } from 'msw';
-import { server } from '@/testing';
-import { ACCOUNT, renderInConsole } from '@/testing/console';
+import { renderInConsole } from '@/testing/console';
 import { deviceFiles } from '@/testing/native/files';
 import { Button } from '@/ui';
 import { DownloadStatus, useDownload } from '.';
@@ -29,7 +27,8 @@ async function halfway() {
     },
   });
   const headers = { 'content-type': 'text/csv; charset=utf-8', 'x-parts': '2' };
-  server.use(http.get(`${ACCOUNT}/visits.csv`, () => new HttpResponse(body, { headers })));
+  // Not through msw, which turns a broken stream into one that ends well.
+  jest.spyOn(globalThis, 'fetch').mockResolvedValueOnce(new Response(body, { headers }));
   jest.mocked(shareAsync).mockClear();
   await renderInConsole(<Exporter />);
   await fireEvent.press(screen.getByRole('button', { name: 'Export' }));

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { get } from 'node:http';
+import { finished } from 'node:stream/promises';
 import { test } from 'node:test';
 import { followProgress, MAX_PDF_ROWS, PARTS_HEADER } from '@visitor-sign/core/reports';
 import { MINUTE } from '@visitor-sign/core/time';
@@ -104,7 +105,7 @@ test('a PDF draws names in any script, and wraps a long one without loss', async
     assert.ok(nameColumn.includes(name.replaceAll(' ', '')), `${name} in ${nameColumn}`);
 });
 
-test('a PDF past its limit is refused, and an export that is left frees its place', async (t) => {
+test('a PDF past its limit is refused, a left export frees its place, and one cut off fails', async (t) => {
   const site = await testSite(t);
   const company = 'Kestrel Avionics '.repeat(40);
   await addHistory(
@@ -125,4 +126,11 @@ test('a PDF past its limit is refused, and an export that is left frees its plac
   assert.equal((await site.api.refused(429, 'GET', 'visits.csv?q=nobody')).code, 'exports_busy');
   for (const response of unread) response.destroy();
   await eventually(async () => (await site.api.send('GET', 'visits.csv?q=nobody')).status === 200);
+
+  const cutOff = await begin();
+  const reading = assert.rejects(finished(cutOff), /aborted/);
+  await site.server.stop();
+  cutOff.resume();
+  await reading;
+  await site.server.start();
 });
