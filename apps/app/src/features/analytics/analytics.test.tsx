@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
 import { HttpResponse, http } from 'msw';
+import { openLog } from '@/features/log';
 import { server } from '@/testing';
 import { ACCOUNT, renderInConsole } from '@/testing/console';
 import { AnalyticsScreen } from '.';
+
+jest.mock('@/features/log', () => ({ ...jest.requireActual('@/features/log'), openLog: jest.fn() }));
 
 const period = { from: '2027-01-04', to: '2027-01-04' };
 const counts = { visits: 3, previous: 2 };
@@ -27,10 +29,9 @@ beforeEach(() =>
 );
 
 test("a bar opens the log with the chart's days and its own filter", async () => {
-  const push = jest.spyOn(router, 'push').mockImplementation(() => {});
   await renderInConsole(<AnalyticsScreen />, { url: '/?from=2027-01-04&to=2027-01-04' });
   await fireEvent.press(await screen.findByRole('link', { name: /Guest/ }));
-  expect(push).toHaveBeenCalledWith({ pathname: '/admin/log', params: { ...period, visitorTypeId: 'a,b' } });
+  expect(openLog).toHaveBeenCalledWith({ ...period, visitorTypeId: 'a,b' });
 });
 
 test('a link with a reversed range says what is wrong with it', async () => {

@@ -27,8 +27,10 @@ async function halfway() {
     },
   });
   const headers = { 'content-type': 'text/csv; charset=utf-8', 'x-parts': '2' };
-  // Not through msw, which turns a broken stream into one that ends well.
-  jest.spyOn(globalThis, 'fetch').mockResolvedValueOnce(new Response(body, { headers }));
+  // The stream itself, since the test environment's Response turns a broken one into one that ends well.
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockResolvedValueOnce({ ok: true, body, headers: new Headers(headers) } as Response);
   jest.mocked(shareAsync).mockClear();
   await renderInConsole(<Exporter />);
   await fireEvent.press(screen.getByRole('button', { name: 'Export' }));
