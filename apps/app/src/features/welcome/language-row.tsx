@@ -1,6 +1,7 @@
+import { useWindowDimensions } from 'react-native';
 import { languageNames, languages, useLanguage, useStrings } from '@/i18n';
 import { webOnly } from '@/platform/access';
-import { makeStyles, Row, Text, Touchable } from '@/ui';
+import { makeStyles, Row, Text, Touchable, useTheme } from '@/ui';
 import type { WelcomeProps } from './props';
 import { strings } from './strings';
 
@@ -9,10 +10,11 @@ const useStyles = makeStyles(({ colors, space, radius, target, compact }) => ({
   reversed: { flexDirection: 'row-reverse' },
   choice: {
     minWidth: target,
-    paddingHorizontal: compact ? space.xs : space.lg,
+    paddingHorizontal: compact ? space.sm : space.lg,
     justifyContent: 'center',
     borderRadius: radius,
   },
+  third: { flexBasis: '30%' },
   name: { paddingVertical: space.xs, borderBottomWidth: 1, borderColor: 'transparent' },
   current: { borderColor: colors.brass },
 }));
@@ -20,6 +22,9 @@ const useStyles = makeStyles(({ colors, space, radius, target, compact }) => ({
 export function LanguageRow({ onLanguage }: Pick<WelcomeProps, 'onLanguage'>) {
   const t = useStrings(strings);
   const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  // On an upright phone, two even rows instead of one with a straggler.
+  const upright = useTheme().compact && width < height;
   const { language: current, direction } = useLanguage();
   return (
     <Row
@@ -34,7 +39,7 @@ export function LanguageRow({ onLanguage }: Pick<WelcomeProps, 'onLanguage'>) {
           key={language}
           role="radio"
           aria-checked={language === current}
-          style={styles.choice}
+          style={[styles.choice, upright && styles.third]}
           onPress={() => onLanguage?.(language)}
         >
           <Text

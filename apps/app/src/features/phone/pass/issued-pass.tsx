@@ -31,7 +31,9 @@ export function IssuedPass({ sitting, entry, issued, entries, picker, children }
   const api = useMemo(() => clientWith(token), [token]);
   const { stale } = useLivePass(sitting, entry.id, token);
   const remembered = useStore(sitting.store, ({ memory }) => memory !== undefined);
-  const day = new Date(`${pass.inDay}T12:00:00`).toLocaleDateString(useLanguage().language, DAY_FORMAT);
+  const { language } = useLanguage();
+  const locale = language === 'en' ? 'en-GB' : language;
+  const day = new Date(`${pass.inDay}T12:00:00`).toLocaleDateString(locale, DAY_FORMAT);
   const wording = {
     signedIn: { title: t('signedIn') },
     held: { icon: 'desk', title: t('held'), detail: entry.message ?? t('heldDetail') },
