@@ -33,7 +33,6 @@ export const ENTRIES = [
   { name: 'integrations', path: '/admin/integrations', icon: 'plug', group: 'settings', least: 'admin' },
   { name: 'users', path: '/admin/users', icon: 'people', group: 'settings', least: 'owner' },
   { name: 'account', path: '/admin/account', icon: 'settings', group: 'settings', least: 'owner' },
-  { name: 'profile', path: '/admin/profile', icon: 'person', group: 'settings', least: 'employee' },
 ] as const satisfies Entry[];
 
 export type EntryName = (typeof ENTRIES)[number]['name'];

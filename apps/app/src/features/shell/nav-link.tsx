@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { webOnly } from '@/platform/access';
 import { mouseOnly } from '@/platform/pointer';
-import { Icon, type IconName, makeStyles, Text } from '@/ui';
+import { Icon, type IconName, makeStyles, Stack, Text } from '@/ui';
 
 const LEAST_ROW = 28;
 
@@ -11,12 +11,14 @@ interface NavLinkProps {
   path: string;
   icon: IconName;
   label: string;
+  /** A second line, under the label. */
+  detail?: string;
   count?: string;
   onPress?: () => void;
 }
 
 /** A real link, so that a browser can also open it in a new tab. */
-export function NavLink({ path, icon, label, count, onPress }: NavLinkProps) {
+export function NavLink({ path, icon, label, detail, count, onPress }: NavLinkProps) {
   const styles = useStyles();
   const current = usePathname() === path;
   const [lit, setLit] = useState(false);
@@ -31,12 +33,22 @@ export function NavLink({ path, icon, label, count, onPress }: NavLinkProps) {
         onHoverOut={() => setLit(false)}
         onPressIn={() => setLit(true)}
         onPressOut={() => setLit(false)}
-        style={StyleSheet.flatten([styles.link, (lit || current) && styles.lit, current && styles.current])}
+        style={StyleSheet.flatten([
+          styles.link,
+          !detail && mouseOnly() && styles.yielding,
+          (lit || current) && styles.lit,
+          current && styles.current,
+        ])}
       >
         <Icon name={icon} tone={current ? 'brass' : 'muted'} />
-        <Text variant={current ? 'strong' : 'body'} style={styles.label}>
-          {label}
-        </Text>
+        <Stack grow>
+          <Text variant={current ? 'strong' : 'body'}>{label}</Text>
+          {detail && (
+            <Text variant="hint" lines={1}>
+              {detail}
+            </Text>
+          )}
+        </Stack>
         {count && (
           <Text variant="label" tone="brass" tabular>
             {count}
@@ -52,8 +64,7 @@ const useStyles = makeStyles(({ colors, space, target }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    // Under a mouse, the rows close up before the bar has to scroll.
-    ...(mouseOnly() ? { flexGrow: 1, minHeight: LEAST_ROW, maxHeight: target } : { minHeight: target }),
+    minHeight: target,
     paddingStart: space.xl - 2,
     paddingEnd: space.lg,
     borderStartWidth: 2,
@@ -63,5 +74,6 @@ const useStyles = makeStyles(({ colors, space, target }) => ({
   },
   lit: { backgroundColor: colors.sunken },
   current: { borderColor: colors.brass },
-  label: { flexGrow: 1 },
+  // Under a mouse, the rows close up before the bar has to scroll.
+  yielding: { flexGrow: 1, minHeight: LEAST_ROW, maxHeight: target },
 }));

@@ -45,7 +45,7 @@ test('an employee is refused a page for reception, which asks the server for not
   await screen.findByText('Not permitted');
   await fireEvent.press(screen.getByRole('button', { name: 'Menu' }));
   expect(screen.getAllByRole('link')).toHaveLength(3);
-  await fireEvent.press(screen.getByRole('link', { name: 'My profile' }));
+  await fireEvent.press(screen.getByRole('link', { name: /^My profile/ }));
   await screen.findByLabelText('QR pass of Robin Reyes');
   expect(asked).toEqual([]);
 });

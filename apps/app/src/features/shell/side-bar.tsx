@@ -74,14 +74,15 @@ export function SideBar({ counts, onClose }: SideBarProps) {
           <Text variant="hint">{warning}</Text>
         </Touchable>
       )}
-      <Row gap="sm" padY="sm" style={styles.foot}>
+      <Row padY="xs" style={styles.foot}>
         <Stack grow>
-          <Text variant="label" lines={1}>
-            {me.user.name}
-          </Text>
-          <Text variant="hint" lines={1}>
-            {me.user.email}
-          </Text>
+          <NavLink
+            path="/admin/profile"
+            icon="person"
+            label={t('profile')}
+            detail={me.user.name}
+            onPress={onClose}
+          />
         </Stack>
         <IconButton icon="sign-out" label={t('signOut')} tone="muted" onPress={signOut} />
       </Row>
@@ -104,5 +105,5 @@ const useStyles = makeStyles(({ colors, space }) => ({
     paddingVertical: space.sm,
     outlineOffset: -2,
   },
-  foot: { paddingStart: space.xl, paddingEnd: space.sm },
+  foot: { paddingEnd: space.sm },
 }));
