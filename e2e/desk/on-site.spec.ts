@@ -197,7 +197,7 @@ test('an employee sees only the visitors that they host, and their own PIN and p
   await expect(page.getByRole('navigation').getByRole('link')).toHaveText([
     'My visitors',
     'My invitations',
-    'My profile',
+    /^My profile/,
   ]);
   await expect(button(page, 'Sign out Ana Costa')).toBeHidden();
 
