@@ -19,6 +19,10 @@ async function open(role: Role) {
     http.get(`${ACCOUNT}/messaging`, () =>
       HttpResponse.json({ email: 'outbox', sms: 'outbox', queued: 0, waiting: 0, failed: 0 }),
     ),
+    http.get(`${ACCOUNT}/server`, ({ request }) => {
+      asked.push(request.url);
+      return HttpResponse.json({ version: '0.1.0', database: 'sqlite', now: Date.now() });
+    }),
     // A user's own alert settings, which every role may read on their profile.
     http.get(`${ACCOUNT}/users/me/alerts`, () =>
       HttpResponse.json({ channels: ['email'], reachableBy: ['email'], departures: true, deputy: null }),
