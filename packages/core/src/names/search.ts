@@ -2,6 +2,13 @@ import { foldName, nameWords } from './fold.ts';
 
 export type NameSearch<T> = (query: string, limit: number) => T[];
 
+/** One bit for each letter in the text. Letters may share a bit, so this can only rule a name out. */
+function letterBits(text: string): number {
+  let bits = 0;
+  for (let at = 0; at < text.length; at++) bits |= 1 << (text.charCodeAt(at) % 30);
+  return bits;
+}
+
 /**
  * Folds every name once, so that a keystroke only compares. The very name comes first, then names that hold each
  * word of the query whole, then names with a word that starts with each, then names that hold the words anywhere.
@@ -9,7 +16,8 @@ export type NameSearch<T> = (query: string, limit: number) => T[];
 export function indexByName<T extends { name: string }>(items: readonly T[]): NameSearch<T> {
   const entries = items.map((item) => {
     const folded = foldName(item.name);
-    return { item, spaced: ` ${folded} `, joined: folded.replace(/ /g, '') };
+    const joined = folded.replace(/ /g, '');
+    return { item, spaced: ` ${folded} `, joined, letters: letterBits(joined) };
   });
   return (query, limit) => {
     const words = nameWords(query);
@@ -18,8 +26,9 @@ export function indexByName<T extends { name: string }>(items: readonly T[]): Na
     const wholes = starts.map((start) => `${start} `);
     const [exact, whole, started, others]: [T[], T[], T[], T[]] = [[], [], [], []];
     const queryLength = words.join('').length;
-    for (const { item, spaced, joined } of entries) {
-      if (!words.every((word) => joined.includes(word))) continue;
+    const needed = letterBits(words.join(''));
+    for (const { item, spaced, joined, letters } of entries) {
+      if ((letters & needed) !== needed || !words.every((word) => joined.includes(word))) continue;
       let rank = others;
       if (joined.length === queryLength) rank = exact;
       else if (wholes.every((word) => spaced.includes(word))) rank = whole;

@@ -1,11 +1,20 @@
 import { cache } from '@/platform/cache';
 
 let turn: Promise<unknown> = Promise.resolve();
+let written = turn;
 
 /** In the order asked. A browser that refuses storage still signs in, and only forgets on a reload. */
 function inTurn<T>(work: () => Promise<T>): Promise<T | undefined> {
   const done = turn.then(work).catch(() => undefined);
   turn = done;
+  written = done;
+  return done;
+}
+
+/** Reads wait for earlier writes but not for each other, since the first question waits for several. */
+function afterWrites<T>(read: () => Promise<T>): Promise<T | undefined> {
+  const done = written.then(read).catch(() => undefined);
+  turn = turn.then(() => done);
   return done;
 }
 
@@ -14,7 +23,7 @@ export function kept<T>(name: string) {
   const key = `phone/${name}`;
   let latest: T | undefined;
   return {
-    read: () => inTurn(() => cache.get<T>(key)),
+    read: () => afterWrites(() => cache.get<T>(key)),
     /** Of a burst of keystrokes, only the last is written. */
     write(value: T | undefined) {
       latest = value;

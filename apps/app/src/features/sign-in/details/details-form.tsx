@@ -1,6 +1,6 @@
 import { translated } from '@visitor-sign/core/common';
 import { isChoice, MAX_ANSWER_LENGTH } from '@visitor-sign/core/fields';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { useLanguage, useStrings } from '@/i18n';
 import { makeStyles } from '@/ui';
@@ -41,25 +41,29 @@ const useStyles = makeStyles(({ space, density, compact }) => {
   };
 });
 
-function HostInput({ details, searchHosts, focus }: DetailsFormProps) {
+type HostInputProps = Pick<Details, 'control' | 'searching' | 'setSearching'> & {
+  required: boolean;
+  autoFocus: boolean;
+  search: HostSearch;
+};
+
+// Memoised like the other inputs, since the form redraws once as it opens and at every keystroke.
+const HostInput = memo(({ control, searching, setSearching, ...picker }: HostInputProps) => {
   const t = useStrings(strings);
-  const { field, error } = useInput(details.control, 'host');
-  const required = details.form.type.host === 'required';
+  const { field, error } = useInput(control, 'host');
   return (
     <HostPicker
+      {...picker}
       label={t('host')}
-      required={required}
-      optional={!required}
-      autoFocus={focus === 'host'}
+      optional={!picker.required}
       inputRef={field.ref}
-      search={searchHosts}
       value={field.value}
-      error={details.searching ? undefined : error}
+      error={searching ? undefined : error}
       onChange={field.onChange}
-      onSearching={details.setSearching}
+      onSearching={setSearching}
     />
   );
-}
+});
 
 /** The inputs of a visitor type: who the visitor is, whom they visit, and the admin's own questions. */
 export function DetailsForm({
@@ -76,7 +80,7 @@ export function DetailsForm({
   const [focus] = useState(props.focus);
   // The questions follow a frame later, so that a long form opens as fast as a short one.
   const whole = useDeferredValue(true, false);
-  const { form, masks, control, setFocus } = details;
+  const { form, masks, control, setFocus, searching, setSearching } = details;
   const asked = PERSON.filter(({ key }) => (key === 'name' ? asksName : form.type[key] !== 'off'));
   const order: (DetailName | undefined)[] = [
     ...asked.map(({ key }) => `person.${key}` as const),
@@ -106,7 +110,14 @@ export function DetailsForm({
           </View>
         ))}
       </View>
-      {form.type.host !== 'off' && <HostInput {...{ details, searchHosts, focus }} />}
+      {form.type.host !== 'off' && (
+        <HostInput
+          {...{ control, searching, setSearching }}
+          required={form.type.host === 'required'}
+          autoFocus={focus === 'host'}
+          search={searchHosts}
+        />
+      )}
       {whole &&
         form.fields.map((question) =>
           isChoice(question.kind) ? (
