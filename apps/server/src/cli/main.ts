@@ -15,7 +15,9 @@ Settings are environment variables:
   VISITOR_SIGN_URL   Address that people reach the server by
   DATABASE_URL       PostgreSQL, in place of SQLite
   SMTP_URL           Mail server, in place of the outbox folder
-  SMTP_FROM          Sender of e-mail`;
+  SMTP_FROM          Sender of e-mail
+
+The manual's page "Running the server" has those for proxies, webhooks and inbound SMS.`;
 
 /** Each reads its own arguments, and loads only when it is run. */
 const COMMANDS = new Map<string, () => Promise<(settings: Settings, args: string[]) => Promise<void>>>([

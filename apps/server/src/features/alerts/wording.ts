@@ -33,8 +33,8 @@ const arrival: Wording = async (scene, { topic, userId }) => {
   const several = members.length > 1;
   const who = several ? listOfNames.format(members.map(({ name }) => name ?? '')) : scene.who;
   const details = several ? [] : await detailsOf(scene, visit);
-  for (const member of several ? members : [])
-    details.push(...filled([['Name', member.name]]), ...(await detailsOf(scene, member)));
+  for (const [index, member] of (several ? members : []).entries())
+    details.push(...filled([[`Visitor ${index + 1}`, member.name]]), ...(await detailsOf(scene, member)));
   const forHost = hostName && userId !== visit.hostUserId ? ` for ${hostName}` : '';
   return {
     subject: `${scene.who} ${several ? `and ${members.length - 1} more have` : 'has'} arrived${forHost}`,
