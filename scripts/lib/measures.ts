@@ -1,0 +1,46 @@
+import { readdirSync } from 'node:fs';
+import { availableParallelism, cpus } from 'node:os';
+import { join } from 'node:path';
+import type { Figure } from '../../bench/support/figure.ts';
+import { table } from '../../bench/support/report.ts';
+import { TaskError } from './run.ts';
+
+/** The files of a folder that end in the suffix and have one of the words in their name, or all with no words. */
+export function findMeasures(folder: string, suffix: string, words: string[]) {
+  const all = readdirSync(folder)
+    .filter((file) => file.endsWith(suffix))
+    .map((file) => ({ name: file.slice(0, -suffix.length), file: join(folder, file) }));
+  const unknown = words.find((word) => !all.some(({ name }) => name.includes(word)));
+  if (unknown) {
+    const names = all.map(({ name }) => name).join(', ');
+    throw new TaskError(`Nothing has "${unknown}" in its name. There are: ${names}.`);
+  }
+  return all.filter(({ name }) => words.length === 0 || words.some((word) => name.includes(word)));
+}
+
+export type Measure = { name: string; take(): Promise<Figure[]> };
+
+/** Takes the measures in turn and prints their figures. One that throws fails the run, after the rest. */
+export async function report(measures: Measure[], { json }: { json: boolean }) {
+  const machine = `${availableParallelism()} cores of ${cpus()[0]?.model}, ${process.platform}, Node ${process.version}`;
+  if (!json) console.log(machine);
+  const taken: Record<string, Figure[]> = {};
+  const failed: string[] = [];
+  for (const { name, take } of measures) {
+    try {
+      const figures = await take();
+      taken[name] = figures;
+      if (!json) console.log(table(name, figures));
+    } catch (error) {
+      failed.push(name);
+      console.error(`\n${name} failed:`, error);
+    }
+  }
+  if (json) console.log(JSON.stringify({ machine, measures: taken, failed }, null, 2));
+  return failed.length === 0 ? 0 : 1;
+}
+
+export async function takeMeasure(file: string): Promise<Figure[]> {
+  const { measure }: { measure(): Promise<Figure[]> } = await import(file);
+  return measure();
+}
