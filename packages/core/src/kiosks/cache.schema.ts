@@ -28,6 +28,8 @@ export const kioskConfig = z.object({
   doorKey: z.string(),
   /** Where phones reach the server. Null if that is where the kiosk does. */
   publicUrl: z.string().nullable(),
+  /** The server has the model with which it recognises speech. */
+  speech: z.boolean().optional(),
 });
 export type KioskConfig = z.output<typeof kioskConfig>;
 
