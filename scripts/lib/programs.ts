@@ -14,6 +14,7 @@ export type Program = {
 
 /** What tests need from the system. To add a program, give it a row here and name it in a suite's `needs`. */
 export const programs = {
+  caddy: { packages: ['caddy'], commands: ['caddy'] },
   chromium: {
     packages: ['chromium'],
     setting: 'CHROMIUM_PATH',

@@ -39,7 +39,7 @@ function nativeExport(platform: 'ios' | 'android'): Suite {
 export const suites: Suite[] = [
   {
     name: 'browser',
-    needs: ['chromium', 'fonts', 'poppler'],
+    needs: ['chromium', 'fonts', 'poppler', 'caddy'],
     wants: ['openldap'],
     prepare: buildWebApp,
     alone: true,
