@@ -1,5 +1,5 @@
 import { type InvitationPage, spellDays } from '@visitor-sign/core/invitations';
-import { Message } from '@/features/phone';
+import { Message } from '@/features/visitor-page';
 import { useLanguage, useStrings } from '@/i18n';
 import { Button, QrCode, Stack, Text } from '@/ui';
 import { strings } from './strings';

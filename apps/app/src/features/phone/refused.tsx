@@ -1,8 +1,8 @@
 import { ApiError } from '@/api';
+import { Message } from '@/features/visitor-page';
 import { useStrings } from '@/i18n';
 import { Button } from '@/ui';
 import { isPassing } from './keep-trying';
-import { Message } from './page/message';
 import { strings } from './strings';
 
 /** What went wrong, as the key of its title. The key with `Detail` after it says what to do. */

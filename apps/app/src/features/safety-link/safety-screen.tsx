@@ -2,8 +2,8 @@ import type { SafetyNotice } from '@visitor-sign/core/emergency';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { ApiError, createClient } from '@/api';
-import { Message, VisitorPage } from '@/features/phone';
 import { AlarmField, SafetyPanel, safetyStrings } from '@/features/safety';
+import { Message, VisitorPage } from '@/features/visitor-page';
 import { useStrings } from '@/i18n';
 import { LoadingState, Screen } from '@/ui';
 

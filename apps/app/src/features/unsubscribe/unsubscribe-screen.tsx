@@ -1,7 +1,7 @@
 import type { Subscription } from '@visitor-sign/core/follow-ups';
 import { useLocalSearchParams } from 'expo-router';
 import { type Linked, useLinked } from '@/features/link-page';
-import { Message, VisitorPage } from '@/features/phone';
+import { Message, VisitorPage } from '@/features/visitor-page';
 import { useStrings } from '@/i18n';
 import { Button, ErrorState, LoadingState, Notice, Screen } from '@/ui';
 import { strings } from './strings';

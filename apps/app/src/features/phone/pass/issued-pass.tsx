@@ -1,9 +1,9 @@
 import { type ReactNode, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { Message } from '@/features/visitor-page';
 import { useLanguage, useStrings } from '@/i18n';
 import { QrCode, Stack, Text } from '@/ui';
-import { Facts } from '../page/facts';
-import { Message } from '../page/message';
+import { Facts } from '../facts';
 import { clientWith, type Entry, type Sitting } from '../sitting/sitting';
 import { strings as doorStrings } from '../strings';
 import { CallReception } from './call-reception';

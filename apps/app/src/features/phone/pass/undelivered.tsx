@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { Message } from '@/features/visitor-page';
 import { useStrings } from '@/i18n';
 import { Notice } from '@/ui';
-import { Message } from '../page/message';
 import { useExplanation } from '../refused';
 import type { Entry, Sitting } from '../sitting/sitting';
 import { CallReception } from './call-reception';

@@ -1,8 +1,8 @@
 import { type Door, type EarlierVisit, type Pass, STARTED_LIFETIME_MS } from '@visitor-sign/core/phone';
 import { createStore } from 'zustand';
 import { ApiError, createClient } from '@/api';
+import { kept } from '@/features/visitor-page';
 import { isPassing } from '../keep-trying';
-import { kept } from '../kept';
 import {
   clientWith,
   type Entry,

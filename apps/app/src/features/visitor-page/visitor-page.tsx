@@ -6,7 +6,7 @@ import { type Language, LanguageProvider } from '@/i18n';
 import { deviceLanguage } from '@/platform/device-language';
 import { usePageTitle } from '@/platform/page-title';
 import { ConfirmProvider, OnField, ThemeProvider } from '@/ui';
-import { kept } from '../kept';
+import { kept } from './kept';
 import { TopBar } from './top-bar';
 
 type VisitorPageProps = {

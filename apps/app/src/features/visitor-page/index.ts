@@ -1,0 +1,3 @@
+export { kept } from './kept';
+export { Message } from './message';
+export { VisitorPage } from './visitor-page';
