@@ -90,7 +90,7 @@ test('express buttons appear with unattended mode, and take one tap or a name', 
   await dismiss(page, 'Thank you');
   await mail.waitFor({ to: 'hana@example.com', subject: /Delivery/ });
 
-  await button(page, 'Add your name').click();
+  await button(page, 'Ring and leave your name').click();
   await field(page, 'Your name').fill('Kit');
   await look(page, 'express');
   await button(page, 'Delivery').click();

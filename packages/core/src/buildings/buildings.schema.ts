@@ -43,6 +43,8 @@ export const buildingInput = z.object({
   employeePin: z.boolean().default(false),
   /** Whether visitors may sign in on their own phones, by a kiosk's or a poster's code. */
   phoneSignIn: z.boolean().default(true),
+  /** Whether kiosks offer the spoken sign-in. They do so only while the server has the speech model. */
+  voiceSignIn: z.boolean().default(true),
   openingHours: z
     .array(openingSpan)
     .max(28)

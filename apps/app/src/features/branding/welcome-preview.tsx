@@ -62,6 +62,7 @@ export function WelcomePreview({ branding }: { branding: Branding }) {
                 logoUri={branding.logoUrl && api.url(branding.logoUrl)}
                 backgroundUri={branding.backgroundUrl && api.url(branding.backgroundUrl)}
                 types={types.sort((a, b) => a.order - b.order)}
+                hasVoice={building?.voiceSignIn}
                 phoneCode={building?.phoneSignIn && <PhoneCode link={api.url('/')} />}
               />
             </LanguageProvider>

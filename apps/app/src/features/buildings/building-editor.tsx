@@ -39,6 +39,7 @@ export function BuildingEditor({ slot }: { slot: Slot<'buildings'> }) {
       employeePin: false,
       emergencyTemplates: [],
       phoneSignIn: true,
+      voiceSignIn: true,
       openingHours: buildingInput.shape.openingHours.parse(undefined),
     },
     valuesOf: (building) => building,
@@ -93,6 +94,7 @@ export function BuildingEditor({ slot }: { slot: Slot<'buildings'> }) {
       />
       <FormSwitch control={control} name="employeePin" label={t('employeePin')} hint={t('employeePinHint')} />
       <FormSwitch control={control} name="phoneSignIn" label={t('phoneSignIn')} hint={t('phoneSignInHint')} />
+      <FormSwitch control={control} name="voiceSignIn" label={t('voiceSignIn')} hint={t('voiceSignInHint')} />
       {slot.record ? (
         <EntryPoints buildingId={slot.record.id} />
       ) : (

@@ -20,6 +20,9 @@ export const strings = defineEnglish({
   employeePinHint: 'Asked when they pick their name at a kiosk. A QR pass needs none.',
   phoneSignIn: 'Visitors can use their own phones',
   phoneSignInHint: 'Kiosks show a QR code for signing in, and posters work.',
+  voiceSignIn: 'Visitors can speak their answers',
+  voiceSignInHint:
+    'Kiosks show a microphone button. Your own server recognises the speech, in English, and keeps none of it.',
   removal: 'Its entry points and visitor types go with it. Past visits stay in the log.',
 
   hours: 'Opening hours',

@@ -167,7 +167,7 @@ test('with no server it starts cold, signs in and out, and sends both in order l
 test('a full disk says so in place of Done, and keeps what was typed', async () => {
   await startPaired();
   deviceStorage.full = true;
-  await press('Add your name');
+  await press('Ring and leave your name');
   await type(/^Your name/, 'Kit');
   await press('Delivery');
   await sees(/storage is full/);

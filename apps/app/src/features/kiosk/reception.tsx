@@ -31,6 +31,8 @@ function SceneScreen({ scene, ...props }: SceneProps & { scene: Scene }) {
   switch (scene.kind) {
     case 'signIn':
       return <VisitorSignIn {...props} typeId={scene.typeId} />;
+    case 'voice':
+      return <VisitorSignIn {...props} spoken />;
     case 'invitation':
       return <InvitationScreen {...props} />;
     case 'signOut':

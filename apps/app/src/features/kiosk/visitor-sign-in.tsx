@@ -4,7 +4,11 @@ import { useRecognisedGuest } from './invited/use-recognised-guest';
 import { useKioskPorts } from './kiosk-ports';
 import type { SceneProps } from './scenes';
 
-export function VisitorSignIn({ typeId, ...props }: SceneProps & { typeId?: string }) {
+export function VisitorSignIn({
+  typeId,
+  spoken,
+  ...props
+}: SceneProps & { typeId?: string; spoken?: boolean }) {
   const { config } = props;
   const { guest, ports } = useRecognisedGuest(config, useKioskPorts(props));
   if (guest) return <GuestSignIn {...props} guest={guest} scanned={false} />;
@@ -13,7 +17,7 @@ export function VisitorSignIn({ typeId, ...props }: SceneProps & { typeId?: stri
       forms={config.forms}
       visitorTypeId={typeId}
       country={config.building.country}
-      channel="kiosk"
+      channel={spoken ? 'voice' : 'kiosk'}
       ports={ports}
     />
   );

@@ -1,5 +1,5 @@
 import { checksPass, currentStep, type FlowSetup, type FlowState, startFlow } from '@visitor-sign/core/flow';
-import { useEffect, useEffectEvent } from 'react';
+import { type ComponentType, useEffect, useEffectEvent } from 'react';
 import { useStrings } from '@/i18n';
 import { ErrorState, LoadingState } from '@/ui';
 import type { SignInPorts } from './ports';
@@ -11,7 +11,7 @@ import { SignOutFirst } from './steps/sign-out-first';
 import { Told } from './steps/told';
 import { TypeStep } from './steps/type-step';
 import { strings } from './strings';
-import { useFlow } from './use-flow';
+import { type Flow, useFlow } from './use-flow';
 
 /** All but the ports is read once, so that a change of configuration never lands in the middle of a form. */
 export type SignInFlowProps = Omit<FlowSetup, 'recognises'> & {
@@ -19,12 +19,20 @@ export type SignInFlowProps = Omit<FlowSetup, 'recognises'> & {
   preview?: boolean;
   /** Turns the fresh state into the one to start from, such as a restored draft. */
   begin?: (fresh: FlowState) => FlowState;
+  /** Another way to ask, which shows `Steps` for whatever it leaves to the usual screens. */
+  Asker?: ComponentType<{ flow: Flow }>;
 };
 
-export function SignInFlow({ ports, preview = false, begin = (fresh) => fresh, ...setup }: SignInFlowProps) {
-  const t = useStrings(strings);
+export function SignInFlow(props: SignInFlowProps) {
+  const { ports, preview = false, begin = (fresh) => fresh, Asker = Steps, ...setup } = props;
   const recognises = ports.findReturning !== undefined;
   const flow = useFlow(() => begin(startFlow({ ...setup, recognises })), ports, preview);
+  return <Asker flow={flow} />;
+}
+
+export function Steps({ flow }: { flow: Flow }) {
+  const t = useStrings(strings);
+  const { ports } = flow;
   const later = useLaterSteps();
   const { form, phase } = flow.state;
   const step = currentStep(flow.state);

@@ -61,6 +61,7 @@ export function StepFrame({ flow, title, intro, footer, scroll = true, centered,
         collapsable={false}
         style={[styles.content, !scroll && styles.fill, centered && styles.raised]}
       >
+        {flow.note}
         {justIn && (
           <Notice
             tone="good"

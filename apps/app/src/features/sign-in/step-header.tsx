@@ -44,6 +44,7 @@ function StepRule({ step, of }: { step: number; of: number }) {
 
 type BarProps = {
   send: Flow['send'];
+  onBack: Flow['onBack'];
   step: number;
   of: number;
   first: boolean;
@@ -52,7 +53,7 @@ type BarProps = {
 };
 
 // Memoised, since the flow's state changes with every keystroke.
-const Bar = memo(({ send, step, of, first, typed }: BarProps) => {
+const Bar = memo(({ send, onBack, step, of, first, typed }: BarProps) => {
   const t = useStrings(strings);
   const styles = useStyles();
   const { compact } = useTheme();
@@ -67,7 +68,7 @@ const Bar = memo(({ send, step, of, first, typed }: BarProps) => {
     );
   return (
     <Row gap="sm">
-      <Row style={styles.side}>{control('back', t('back'), back)}</Row>
+      <Row style={styles.side}>{control('back', t('back'), onBack ?? back)}</Row>
       <Stack gap="sm" align="center" style={styles.rule}>
         {of > 1 && <StepRule step={step} of={of} />}
       </Stack>
@@ -90,12 +91,13 @@ const Bar = memo(({ send, step, of, first, typed }: BarProps) => {
   );
 });
 
-export function StepHeader({ flow: { state, send } }: { flow: Flow }) {
+export function StepHeader({ flow: { state, send, onBack } }: { flow: Flow }) {
   const asking = state.phase.kind === 'asking';
   const progress = asking || state.phase.kind === 'saving' ? progressOf(state) : null;
   return (
     <Bar
       send={send}
+      onBack={onBack}
       step={progress?.step ?? 0}
       of={progress?.of ?? 0}
       first={asking && state.at === 0}

@@ -1,5 +1,5 @@
 import { type FlowEvent, type FlowState, openGroupId, reduceFlow } from '@visitor-sign/core/flow';
-import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useLanguage } from '@/i18n';
 import { randomId } from '@/platform/ids';
 import type { SignInPorts } from './ports';
@@ -15,6 +15,10 @@ export interface Flow {
   ports: SignInPorts;
   /** Shown beside an editor, from which it must not take the focus. */
   preview: boolean;
+  /** Stands above the step's question. */
+  note?: ReactNode;
+  /** Takes over Back, where one step is asked as several questions. */
+  onBack?: (() => void) | undefined;
 }
 
 /** Runs the machine, and does through the ports what its phases call for. */
@@ -40,7 +44,7 @@ export function useFlow(start: () => FlowState, ports: SignInPorts, preview: boo
         return after;
       }
       // A tablet's disk answers sooner than a busy button is drawn, so that is shown only for a slow save.
-      if (after.phase.kind === 'saving' && after.setup.channel === 'kiosk')
+      if (after.phase.kind === 'saving' && ['kiosk', 'voice'].includes(after.setup.channel))
         setTimeout(() => setState(live.state), QUICK_SAVE_MS);
       else setState(after);
       if (event.kind === 'next' || event.kind === 'back') setFailure(null);

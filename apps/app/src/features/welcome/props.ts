@@ -6,7 +6,7 @@ import type { Language } from '@/i18n';
 export type WelcomeAction =
   | { kind: 'signIn'; typeId?: string }
   | { kind: 'express'; buttonId: string }
-  | { kind: 'invitation' | 'signOut' | 'employee' | 'namedExpress' | 'privacy' | 'staff' };
+  | { kind: 'voice' | 'invitation' | 'signOut' | 'employee' | 'namedExpress' | 'privacy' | 'staff' };
 
 export interface WelcomeProps {
   accountName: string;
@@ -18,6 +18,7 @@ export interface WelcomeProps {
   types: Pick<VisitorType, 'id' | 'name' | 'translations'>[];
   /** Those that are on offer now. */
   expressButtons?: Pick<ExpressButton, 'id' | 'label' | 'translations'>[];
+  hasVoice?: boolean;
   hasPrivacyNotice?: boolean;
   onAction?(action: WelcomeAction): void;
   onLanguage?(language: Language): void;

@@ -5,7 +5,8 @@ import type { WelcomeProps } from './props';
 import { strings } from './strings';
 
 const useStyles = makeStyles(({ colors, space, target }) => ({
-  main: { minHeight: target + space.md },
+  main: { minHeight: target + space.md, flex: 1, paddingHorizontal: space.md },
+  speak: { flexDirection: 'column', gap: 0, paddingHorizontal: space.md },
   types: { columnGap: space.xl },
   type: { flexGrow: 1, flexBasis: '100%' },
   half: { flexGrow: 1, flexBasis: '40%' },
@@ -18,6 +19,7 @@ const useStyles = makeStyles(({ colors, space, target }) => ({
 export function WaysIn({
   types,
   expressButtons = [],
+  hasVoice,
   onAction,
   twoColumns,
 }: WelcomeProps & { twoColumns: boolean }) {
@@ -32,11 +34,24 @@ export function WaysIn({
       ) : (
         <Stack gap="sm">
           <Row gap="lg" wrap align="stretch">
-            <Button
-              label={t('signIn')}
-              style={[styles.main, styles.other]}
-              onPress={() => onAction?.({ kind: 'signIn' })}
-            />
+            <Row gap="sm" align="stretch" style={styles.other}>
+              <Button
+                label={t('signIn')}
+                style={styles.main}
+                onPress={() => onAction?.({ kind: 'signIn' })}
+              />
+              {hasVoice && (
+                <Button
+                  variant="secondary"
+                  small
+                  icon="mic"
+                  label={t('speak')}
+                  spokenLabel={t('speakInstead')}
+                  style={styles.speak}
+                  onPress={() => onAction?.({ kind: 'voice' })}
+                />
+              )}
+            </Row>
             <Button
               variant="secondary"
               icon="qr"
