@@ -10,6 +10,7 @@ import { freePort } from '../lib/free-port.ts';
 import { root } from '../lib/paths.ts';
 import { withProgress } from '../lib/progress.ts';
 import { TaskError } from '../lib/run.ts';
+import { setUpSpeechModel } from '../lib/speech-model.ts';
 import { buildWebApp } from '../lib/web-build.ts';
 
 const DEMO_PORT = 4381;
@@ -21,6 +22,7 @@ export async function run() {
     throw new TaskError(`Cannot use port ${wanted}. Stop what is using it, or set PORT to another.`);
   });
   await buildWebApp();
+  await setUpSpeechModel();
   const dataDir = join(root, '.demo');
   await rm(dataDir, { recursive: true, force: true });
 

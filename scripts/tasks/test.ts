@@ -1,6 +1,7 @@
 import { installPrograms } from '../lib/install-programs.ts';
 import { installAdvice } from '../lib/programs.ts';
 import { TaskError, wasInterrupted } from '../lib/run.ts';
+import { setUpSpeechModel } from '../lib/speech-model.ts';
 import { runSuites } from '../suites/schedule.ts';
 import { type Suite, suites } from '../suites/suites.ts';
 import { describeTally } from '../suites/tally.ts';
@@ -23,6 +24,7 @@ export async function run(names: string[]) {
   const allRequired = process.env.CI === 'true' || names.length > 0;
   if (allRequired && leftOut.length > 0) throw new TaskError(advice.join('\n'));
 
+  if (chosen.flatMap(uses).includes('flite')) await setUpSpeechModel();
   const results = await runSuites(chosen.filter((suite) => !leftOut.includes(suite)));
   if (wasInterrupted()) throw new TaskError('Stopped.');
 
