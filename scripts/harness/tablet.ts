@@ -1,0 +1,143 @@
+import { randomUUID } from 'node:crypto';
+import type { LiveEvent } from '@visitor-sign/core/live';
+import { createQueue, HEARTBEAT, type NewFact, type Sender, startSender } from '@visitor-sign/core/queue';
+import { memoryQueueStorage } from '../../packages/core/src/testing/memory-queue-storage.ts';
+import type { Api } from './api.ts';
+import { openLive, refresher } from './app-client.ts';
+import { setServerAddress } from './server-address.ts';
+import type { Site } from './site.ts';
+
+const CACHES = ['config', 'staff', 'watchlist', 'invitations', 'presence', 'roll-calls'];
+/** As long as the app waits for an answer. */
+const PATIENCE_MS = 15_000;
+
+type Content<Fact = NewFact> = Fact extends unknown ? Omit<Fact, 'id' | 'at'> : never;
+
+/** A kiosk without a screen. It has the app's queue, sender and socket, and fetches what the app fetches. */
+export class Tablet implements Disposable {
+  readonly queue = createQueue(memoryQueueStorage(), () => {});
+  /** How many requests got each status, with 0 for no answer. */
+  readonly answers = new Map<number, number>();
+  onEvent?: (event: LiveEvent) => void;
+  /** Called for each fact that the server has said it holds. */
+  onAcknowledged?: (id: string) => void;
+  readonly #api: Api;
+  readonly #site: Pick<Site, 'building' | 'visitorType' | 'host'>;
+  readonly #over = new AbortController();
+  readonly #stale = new Set(CACHES);
+  readonly #sender: Sender;
+  #live = false;
+  #online = false;
+
+  constructor(api: Api, site: Pick<Site, 'building' | 'visitorType' | 'host'>) {
+    this.#api = api;
+    this.#site = site;
+    this.#sender = startSender(this.queue, {
+      buildingId: site.building.id,
+      clock: {
+        now: Date.now,
+        after(ms, call) {
+          const timer = setTimeout(call, ms);
+          return () => clearTimeout(timer);
+        },
+      },
+      random: Math.random,
+      report: () => ({}),
+      send: async (request) => {
+        const { text, status, headers } = await this.#call('sync', request);
+        return { status, body: JSON.parse(text), retryAfterMs: Number(headers.get('retry-after')) * 1000 };
+      },
+      keep: async (_presence, delivered) => {
+        for (const { id } of delivered) this.onAcknowledged?.(id);
+      },
+      onLink: ({ state }) => {
+        this.#online = state === 'online';
+      },
+    });
+    this.#follow();
+  }
+
+  get isLive() {
+    return this.#live;
+  }
+
+  /** Its socket is up, it has fetched every cache since, and the server has all its facts. */
+  get isUpToDate() {
+    return this.#live && this.#online && this.#stale.size === 0 && this.queue.entries().length === 0;
+  }
+
+  /** Gives the fact's id as soon as the tablet would show Done. */
+  async record(content: Content): Promise<string> {
+    const id = randomUUID();
+    await this.queue.add({ ...content, id, at: Date.now() }, this.#site.building.id);
+    this.#sender.wake();
+    return id;
+  }
+
+  signIn(person: { name: string; email?: string }, hostUserId = this.#site.host.id) {
+    const visitorTypeId = this.#site.visitorType.id;
+    return this.record({ kind: 'signIn', arrival: { person, visitorTypeId, hostUserId } });
+  }
+
+  /** What a member of staff does with Try again, and what the sender does by itself within a minute. */
+  async retry() {
+    await this.queue.unparkAll();
+    this.#sender.wake();
+  }
+
+  [Symbol.dispose]() {
+    this.#over.abort();
+    this.#sender.stop();
+  }
+
+  async #call(part: string, body?: object) {
+    let status = 0;
+    try {
+      const response = await fetch(this.#api.url(`/device/${part}`), {
+        method: body ? 'POST' : 'GET',
+        headers: this.#api.headers(body && 'application/json'),
+        body: JSON.stringify(body),
+        signal: AbortSignal.timeout(PATIENCE_MS),
+      });
+      const text = await response.text();
+      status = response.status;
+      return { text, status, headers: response.headers };
+    } finally {
+      this.answers.set(status, (this.answers.get(status) ?? 0) + 1);
+    }
+  }
+
+  #follow() {
+    const { signal } = this.#over;
+    const load = (part: string) => async () => {
+      const wasLive = this.#live;
+      const { status } = await this.#call(part);
+      if (status !== 200) throw new Error(`${part} answered ${status}`);
+      if (wasLive) this.#stale.delete(part);
+    };
+    const refreshers = new Map(CACHES.map((part) => [part, refresher(load(part), signal)]));
+    const refreshAll = () => {
+      for (const refresh of refreshers.values()) refresh();
+    };
+    setServerAddress(this.#api.origin);
+    const socket = openLive({
+      token: this.#api.session?.token ?? '',
+      onEvent: (event) => {
+        if (event.type === 'changed') refreshers.get(event.resource)?.();
+        this.onEvent?.(event);
+      },
+      onStatus: (status) => {
+        this.#live = status === 'live';
+        for (const part of CACHES) this.#stale.add(part);
+        if (this.#live) refreshAll();
+        this.#sender.wake();
+      },
+    });
+    const poll = setInterval(() => this.#live || refreshAll(), HEARTBEAT);
+    signal.addEventListener('abort', () => {
+      clearInterval(poll);
+      socket.close();
+    });
+    refreshAll();
+  }
+}
