@@ -25,6 +25,8 @@ export const programs = {
     packages: ['fonts-noto-core', 'fonts-noto-cjk'],
     paths: ['/usr/share/fonts/**/NotoSans*CJK*', '/System/Library/Fonts/Helvetica.ttc'],
   },
+  espeak: { packages: ['espeak-ng'], commands: ['espeak-ng'] },
+  flite: { packages: ['flite'], commands: ['flite'] },
   gammu: { packages: ['gammu-smsd'], commands: ['gammu-smsd'] },
   openldap: { packages: ['slapd', 'openssl'], paths: ['/etc/ldap/schema/core.schema'] },
   poppler: { packages: ['poppler-utils'], commands: ['pdftotext'] },

@@ -40,7 +40,7 @@ export const suites: Suite[] = [
   {
     name: 'browser',
     needs: ['chromium', 'fonts', 'poppler', 'caddy'],
-    wants: ['openldap'],
+    wants: ['openldap', 'flite'],
     prepare: buildWebApp,
     alone: true,
     test: async (run) => tally(await run(['playwright', 'test', '--config', 'e2e']), summaries.playwright),
@@ -57,13 +57,13 @@ export const suites: Suite[] = [
   {
     name: 'postgres',
     needs: ['postgresql', 'poppler'],
-    wants: ['openldap'],
+    wants: ['openldap', 'flite'],
     test: (run) => withPostgres((url) => nodeTests(run, 'apps/server', { TEST_DATABASE_URL: url })),
   },
   {
     name: 'server',
     needs: ['poppler'],
-    wants: ['openldap', 'gammu'],
+    wants: ['openldap', 'gammu', 'flite'],
     test: (run) => nodeTests(run, 'apps/server', { TEST_DATABASE_URL: undefined }),
   },
   { name: 'core', test: (run) => nodeTests(run, 'packages/core') },

@@ -29,6 +29,7 @@ const environment = z.object({
   SMTP_URL: z
     .url({ protocol: /^smtps?$/, error: 'must be an address such as smtp://mail.example.com:587' })
     .optional(),
+  VISITOR_SIGN_SPEECH_MODEL: z.string().default(resolve(import.meta.dirname, '../models/speech')),
   VISITOR_SIGN_INBOUND_SECRET: z.string().optional(),
   VISITOR_SIGN_WEBHOOK_NETWORKS: networks,
   VISITOR_SIGN_PROXY_NETWORKS: networks,
@@ -55,6 +56,7 @@ export function readSettings(variables: Record<string, string | undefined>) {
     inboundSecret: env.VISITOR_SIGN_INBOUND_SECRET,
     proxyNetworks: env.VISITOR_SIGN_PROXY_NETWORKS,
     webhookNetworks: env.VISITOR_SIGN_WEBHOOK_NETWORKS,
+    speechFolder: resolve(env.VISITOR_SIGN_SPEECH_MODEL),
     webFolder: resolve(import.meta.dirname, '../../app/dist'),
   };
 }
