@@ -11,6 +11,8 @@ import { type LaneId, leaseMessages, listDueLanes, listHead, releaseLeases } fro
 /** Longer than an attempt takes when every step of it times out. */
 const LEASE = 2 * MINUTE;
 
+export type Wake = LaneId & { recipient?: string };
+
 const stateOf = perServer(() => ({ lanes: new Map<string, Lane>(), started: false }));
 
 function inBackground(ctx: Context, work: Promise<void>): void {
@@ -40,13 +42,17 @@ async function startNext(ctx: Context, id: LaneId, lane: Lane): Promise<void> {
   for (const row of leased) inBackground(ctx, send(ctx, config, lane, row));
 }
 
-/** Starts as many of a lane's due messages as it has room for. No lane ever waits for another. */
-export function wakeLane(ctx: Context, { channel, lane: laneId }: LaneId): void {
+/**
+ * Starts as many of a lane's due messages as it has room for. No lane ever waits for another. A wake for a
+ * recipient who has no room does nothing, since the end of one of their messages brings the next.
+ */
+export function wakeLane(ctx: Context, { channel, lane: laneId, recipient }: Wake): void {
   const { lanes, started } = stateOf(ctx);
   if (!started) return;
   const key = `${channel} ${laneId}`;
   const lane = lanes.get(key) ?? new Lane();
   lanes.set(key, lane);
+  if (recipient !== undefined && !lane.hasRoomFor(recipient)) return;
   const run = lane.takeTurn(() => startNext(ctx, { channel, lane: laneId }, lane));
   if (run) inBackground(ctx, run);
 }

@@ -4,9 +4,9 @@ import { bit, newId } from '../../db/tables.ts';
 import type { Addressee } from './addressees.model.ts';
 import { announceChange } from './announce.service.ts';
 import { RECALL_JOB } from './attempts.service.ts';
-import { wakeLane } from './delivery.service.ts';
+import { type Wake, wakeLane } from './delivery.service.ts';
 import type { NotificationRow } from './notifications.repository.ts';
-import { insertNotifications, type LaneId } from './queue.repository.ts';
+import { insertNotifications } from './queue.repository.ts';
 import { amendTopic, listUnsent, withdrawTopic } from './topics.repository.ts';
 
 /** Lower goes first, on every channel and in the modem's folder. */
@@ -29,10 +29,9 @@ export interface Outgoing {
   onePending?: boolean;
 }
 
-export function wakeLanes(ctx: Context, tx: Transaction, queued: LaneId[]): void {
-  const lanes = new Map(queued.map((id) => [`${id.channel} ${id.lane}`, id]));
+export function wakeLanes(ctx: Context, tx: Transaction, queued: Wake[]): void {
   tx.afterCommit(() => {
-    for (const id of lanes.values()) wakeLane(ctx, id);
+    for (const wake of queued) wakeLane(ctx, wake);
   });
 }
 
