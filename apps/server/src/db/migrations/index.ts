@@ -10,6 +10,7 @@ import * as printing from './009-printing.ts';
 import * as reports from './010-reports.ts';
 import * as privacy from './011-privacy.ts';
 import * as security from './012-security.ts';
+import * as operations from './013-operations.ts';
 
 export const migrations: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -23,4 +24,5 @@ export const migrations: Record<string, Migration> = {
   '010-reports': reports,
   '011-privacy': privacy,
   '012-security': security,
+  '013-operations': operations,
 };

@@ -97,6 +97,8 @@ export const CATALOGUE: Record<string, TableNote> = {
   directories: { visitors: 'nothing' },
   directory_members: { visitors: 'nothing' },
   visit_days: { visitors: 'nothing' },
+  installation: { visitors: 'nothing' },
+  commit_count: { visitors: 'nothing' },
 };
 
 /** The kinds of configuration that hold no secret. Integrations and webhooks do. */
