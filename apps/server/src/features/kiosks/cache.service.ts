@@ -14,6 +14,7 @@ import {
 } from '../configuration/index.ts';
 import { doorKey } from '../phone/index.ts';
 import { noticeOf } from '../privacy/index.ts';
+import { hasSpeechModel } from '../speech/index.ts';
 import { trustKeysFor } from '../trust-lists/index.ts';
 import { listBuildingStaff } from '../users/index.ts';
 import {
@@ -46,6 +47,7 @@ export async function kioskConfigOf(ctx: Context, caller: KioskCaller): Promise<
     hashKey: config.account.hashKey,
     doorKey: doorKey(ctx, id),
     publicUrl: ctx.settings.publicUrl ?? null,
+    speech: hasSpeechModel(ctx),
   };
 }
 

@@ -1,0 +1,87 @@
+import { readFile } from 'node:fs/promises';
+import tokenizer from 'llama-tokenizer-js';
+import { env, InferenceSession, Tensor } from 'onnxruntime-web';
+import { modelFiles } from '../model-files.ts';
+
+/** A token that follows one of the rows of the step before. */
+export interface Row {
+  parent: number;
+  token: number;
+}
+
+/** Writes one clip down in several ways at once. Each call gives every row's logits for its next token. */
+export type Decoder = (rows: Row[]) => Promise<Float32Array[]>;
+
+export interface SpeechModel {
+  /** Each token's text. It is empty for one that stands for no text of its own. */
+  vocabulary: string[];
+  listen(samples: Float32Array): Promise<Decoder>;
+}
+
+export const START_TOKEN = 1;
+export const END_TOKEN = 2;
+const EMPTY_CACHE = [0, 8, 1, 36];
+
+function floatsOf(tensor: Tensor | undefined): Float32Array {
+  if (!(tensor?.data instanceof Float32Array)) throw new Error('The speech model is not Moonshine tiny');
+  return tensor.data;
+}
+
+/** What a layer remembers of each row's parent. */
+function inherited(cache: Tensor, rows: Row[]): Tensor {
+  const [count = 1, ...shape] = cache.dims;
+  const size = cache.size / count;
+  const data = new Float32Array(size * rows.length);
+  rows.forEach(({ parent }, row) => {
+    data.set(floatsOf(cache).subarray(parent * size, (parent + 1) * size), row * size);
+  });
+  return new Tensor(data, [rows.length, ...shape]);
+}
+
+/** Moonshine tiny on WebAssembly. The native runtime is a little quicker, but reports usage to its makers. */
+export async function loadMoonshine(folder: string): Promise<SpeechModel> {
+  // One core, so that the rest of the server always has another.
+  env.wasm.numThreads = 1;
+  const files = modelFiles(folder);
+  const decoder = await InferenceSession.create(await readFile(files.decoder), {
+    // Has the output layer's weights unpacked once, and not at every step.
+    extra: { session: { disable_quant_qdq: '1' } },
+  });
+  const encoder = await InferenceSession.create(await readFile(files.encoder));
+  const caches = decoder.inputNames.filter((name) => name.startsWith('past_key_values'));
+
+  return {
+    vocabulary: tokenizer.vocabById.map((piece) => (/^<.+>$/.test(piece) ? '' : piece.replaceAll('▁', ' '))),
+    async listen(samples) {
+      const encoded = await encoder.run({ input_values: new Tensor(samples, [1, samples.length]) });
+      const sound = new Tensor(floatsOf(encoded.last_hidden_state), encoded.last_hidden_state?.dims);
+      const past = new Map<string, Tensor>();
+
+      return async (rows) => {
+        const started = past.size > 0;
+        const feeds: Record<string, Tensor> = {
+          input_ids: new Tensor(
+            BigInt64Array.from(rows, ({ token }) => BigInt(token)),
+            [rows.length, 1],
+          ),
+          encoder_hidden_states: sound,
+          use_cache_branch: new Tensor('bool', [started]),
+        };
+        // What the layers make of the sound is worked out at the first step, and shared by all rows.
+        const isOfSound = (name: string) => name.includes('encoder');
+        for (const name of caches) {
+          const cache = past.get(name) ?? new Tensor(new Float32Array(), EMPTY_CACHE);
+          feeds[name] = started && !isOfSound(name) ? inherited(cache, rows) : cache;
+        }
+        const outputs = await decoder.run(feeds);
+        for (const name of caches) {
+          const present = outputs[name.replace('past_key_values', 'present')];
+          if (present && !(started && isOfSound(name))) past.set(name, present);
+        }
+        const logits = floatsOf(outputs.logits);
+        const size = logits.length / rows.length;
+        return rows.map((_, row) => logits.subarray(row * size, (row + 1) * size));
+      };
+    },
+  };
+}

@@ -1,0 +1,113 @@
+import type { SpeechResult } from '@visitor-sign/core/speech';
+import type { Context } from '../../context.ts';
+import { HttpError } from '../../http/errors.ts';
+import { startThread, type Thread } from '../../jobs/thread.ts';
+import { listBuildingStaff } from '../users/index.ts';
+import type { Order, RecogniserApi } from './recogniser.worker.ts';
+
+/** The model takes far more memory than the rest of the server, so it is let go between visitors. */
+const IDLE_MS = 5 * 60_000;
+/** Behind more clips than this, a visitor is better off typing. */
+export const MAX_QUEUED = 6;
+
+interface Place {
+  accountId: string;
+  buildingId: string;
+}
+
+/** Owns the thread that holds the model, and hands it one job at a time. */
+export class Recogniser {
+  readonly #ctx: Context;
+  readonly #idleMs: number;
+  readonly #thread: Thread<RecogniserApi>;
+  /** The buildings whose hosts the thread has, each with the way to stop watching for changes. */
+  readonly #known = new Map<string, () => void>();
+  #last: Promise<unknown> = Promise.resolve();
+  #queued = 0;
+  #idle: NodeJS.Timeout | undefined;
+
+  constructor(ctx: Context, idleMs = IDLE_MS) {
+    this.#ctx = ctx;
+    this.#idleMs = idleMs;
+    this.#thread = startThread(new URL('./recogniser.worker.ts', import.meta.url), ctx.closing, {
+      workerData: ctx.settings.speechFolder,
+    });
+  }
+
+  get isLoaded(): boolean {
+    return this.#thread.isRunning();
+  }
+
+  prepare(place: Place): Promise<void> {
+    return this.#inTurn(() => this.#teachHosts(place));
+  }
+
+  recognise({ accountId, ...order }: Order & Place): Promise<SpeechResult> {
+    return this.#inTurn(async () => {
+      if (order.field.kind === 'host') await this.#teachHosts({ accountId, buildingId: order.buildingId });
+      return this.#thread.call('recognise', order);
+    });
+  }
+
+  async #inTurn<T>(job: () => Promise<T>): Promise<T> {
+    if (this.#queued >= MAX_QUEUED)
+      throw new HttpError(
+        503,
+        'speech_busy',
+        'Too many people are speaking at once. Type the answer instead.',
+      );
+    this.#queued++;
+    clearTimeout(this.#idle);
+    const result = this.#last.then(() => this.#load()).then(job);
+    this.#last = result.catch(() => {});
+    try {
+      return await result;
+    } finally {
+      if (--this.#queued === 0) this.#idle = setTimeout(() => this.#unload(), this.#idleMs).unref();
+    }
+  }
+
+  async #load(): Promise<void> {
+    if (this.isLoaded) return;
+    for (const buildingId of this.#known.keys()) this.#forget(buildingId);
+    await this.#thread.call('warmUp', null).catch((cause) => {
+      const { log, settings } = this.#ctx;
+      log.error({ err: cause }, `The speech model in ${settings.speechFolder} cannot be loaded`);
+      throw new HttpError(
+        503,
+        'speech_unavailable',
+        "The speech model cannot be loaded. See the server's log.",
+      );
+    });
+  }
+
+  #unload(): void {
+    this.#last = this.#thread.stop();
+  }
+
+  /** The very list that the building's kiosks hold, read again whenever they are told to fetch theirs. */
+  async #teachHosts({ accountId, buildingId }: Place): Promise<void> {
+    if (this.#known.has(buildingId)) return;
+    const stopWatching = this.#ctx.bus.subscribe(accountId, (notice) => {
+      const mayHaveChanged =
+        notice.kind !== 'event' || (notice.event.type === 'changed' && notice.event.resource === 'staff');
+      if (mayHaveChanged) this.#forget(buildingId);
+    });
+    this.#known.set(buildingId, stopWatching);
+    try {
+      const staff = await listBuildingStaff(this.#ctx.db.read, accountId, buildingId);
+      await this.#thread.call('learnHosts', {
+        buildingId,
+        hosts: staff.map(({ id, name }) => ({ id, name })),
+      });
+    } catch (error) {
+      this.#forget(buildingId);
+      throw error;
+    }
+  }
+
+  #forget(buildingId: string): void {
+    this.#known.get(buildingId)?.();
+    this.#known.delete(buildingId);
+  }
+}

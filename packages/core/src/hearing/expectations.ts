@@ -1,0 +1,119 @@
+import { normalisePhone } from '../contacts/index.ts';
+import { SPEECH_COMMANDS, type SpeechField, type SpeechResult } from '../speech/index.ts';
+import { digitGrammar, digitsOf } from './digits.ts';
+import { anyOf, type Grammar, type Readings } from './grammar.ts';
+import type { PhraseBook } from './phrase-book.ts';
+import { commandBook, emailBook, hostBook, optionBook, yesNoBook } from './phrases.ts';
+import { rank } from './ranking.ts';
+import { choose, type Strictness } from './verdict.ts';
+
+/** What to listen for at one question, and what to make of it. */
+export interface Expectation {
+  grammar: Grammar;
+  /** A full stop is the word "dot". */
+  dots: boolean;
+  /** How many readings to follow at once. */
+  widths: { free: number; allowed: number };
+  judge(readings: Readings): SpeechResult;
+}
+
+const HOST: Strictness = { sure: 7, lead: 2.5, plausible: 15 };
+const SHORT_LIST: Strictness = { sure: 10, lead: 2, plausible: 15 };
+/** The worst fit at which a command is obeyed: where any words may be the answer, and where few may. */
+const COMMAND = { inDictation: 3, elsewhere: 8 };
+/** How much less likely a number may be, and still win for having a length that a line can have. */
+const POSSIBLE_NUMBER_BONUS = 6;
+const DIGITS = { lead: 1, plausible: 12, least: 5 };
+
+const LEAD_INS = {
+  name: /^((hi|hello)\W+)?(my name is|my name's|the name is|i'm|i am|this is|it's)\W+/i,
+  company: /^((i'm|i am) (from|with)|i work (for|at)|my company is|from|it's)\W+/i,
+};
+
+function commandIn(commands: PhraseBook, readings: Readings, worstFit: number): SpeechResult | undefined {
+  const [best] = rank(commands, readings);
+  const command = SPEECH_COMMANDS.find((name) => name === best?.value);
+  return best && command && best.misfit < worstFit ? { kind: 'command', command } : undefined;
+}
+
+function expectPhrase(book: PhraseBook, strictness: Strictness, dots = false): Expectation {
+  const commands = commandBook(dots);
+  return {
+    grammar: anyOf(book, commands),
+    dots,
+    widths: { free: 4, allowed: dots ? 6 : 10 },
+    judge(readings) {
+      const candidates = rank(book, readings);
+      // An option that is called "Back" is that option.
+      const worstFit = Math.min(COMMAND.elsewhere, candidates[0]?.misfit ?? Infinity);
+      return commandIn(commands, readings, worstFit) ?? choose(candidates, strictness);
+    },
+  };
+}
+
+function expectPhone(country: string | null): Expectation {
+  const commands = commandBook();
+  function numbersIn({ allowed, free }: Readings) {
+    const best = Math.max(...[...free, ...allowed].map((reading) => reading.logProbability));
+    const misfits = new Map<string, number>();
+    for (const { letters, logProbability } of allowed) {
+      const value = digitsOf(letters) ?? '';
+      if (value.length < DIGITS.least || misfits.has(value)) continue;
+      misfits.set(
+        value,
+        best - logProbability + (normalisePhone(value, country) ? 0 : POSSIBLE_NUMBER_BONUS),
+      );
+    }
+    return [...misfits]
+      .map(([value, misfit]) => ({ value, misfit, partial: false }))
+      .sort((a, b) => a.misfit - b.misfit);
+  }
+  return {
+    grammar: anyOf(digitGrammar, commands),
+    dots: false,
+    widths: { free: 1, allowed: 6 },
+    judge(readings) {
+      const number = choose(numbersIn(readings), { ...DIGITS, sure: DIGITS.plausible });
+      return number.kind === 'nothing'
+        ? (commandIn(commands, readings, COMMAND.elsewhere) ?? number)
+        : number;
+    },
+  };
+}
+
+function expectDictation(of?: keyof typeof LEAD_INS): Expectation {
+  const commands = commandBook();
+  function draft({ free }: Readings): SpeechResult {
+    const text = free[0]?.text.trim() ?? '';
+    const words = of ? text.replace(LEAD_INS[of], '').replace(/[,?!]/g, '') : text;
+    const value = words.replace(/^\W+|[\s.,]+$/g, '');
+    return value ? { kind: 'proposal', value } : { kind: 'nothing' };
+  }
+  return {
+    grammar: commands,
+    dots: false,
+    widths: { free: 4, allowed: 3 },
+    judge: (readings) => commandIn(commands, readings, COMMAND.inDictation) ?? draft(readings),
+  };
+}
+
+export const expectHost = (hosts: { id: string; name: string }[]) => expectPhrase(hostBook(hosts), HOST);
+
+/** `country` is the building's. */
+export function expectAnswer(
+  field: Exclude<SpeechField, { kind: 'host' }>,
+  country: string | null,
+): Expectation {
+  switch (field.kind) {
+    case 'options':
+      return expectPhrase(optionBook(field.options), SHORT_LIST);
+    case 'yesNo':
+      return expectPhrase(yesNoBook(), SHORT_LIST);
+    case 'email':
+      return expectPhrase(emailBook(field.name, field.company ?? '', country ?? 'com'), SHORT_LIST, true);
+    case 'phone':
+      return expectPhone(country);
+    case 'text':
+      return expectDictation(field.of);
+  }
+}
