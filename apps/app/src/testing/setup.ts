@@ -1,5 +1,6 @@
 import { HttpResponse, http } from 'msw';
 import { setServerAddress } from '@/platform/server-address';
+import { resetAudio } from './native/audio';
 import { resetCamera } from './native/camera';
 import { deviceFiles } from './native/files';
 import { FakeSocket } from './native/socket';
@@ -8,9 +9,7 @@ import { SERVER, server } from './server';
 
 jest.mock('@shopify/react-native-skia', () => require('./native/skia').skia);
 jest.mock('burnt', () => ({ toast: jest.fn() }));
-jest.mock('expo-audio', () => ({
-  createAudioPlayer: jest.fn(() => ({ seekTo: jest.fn(), play: jest.fn() })),
-}));
+jest.mock('expo-audio', () => require('./native/audio').audio);
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-document-picker', () => ({
   getDocumentAsync: jest.fn(async () => ({ canceled: true, assets: null })),
@@ -22,6 +21,7 @@ jest.mock('expo-notifications', () => require('./native/notifications').notifica
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
 jest.mock('expo-secure-store', () => require('./native/storage').secureStore);
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-speech', () => require('./native/audio').speech);
 jest.mock('expo-sqlite/kv-store', () => require('./native/storage').keyValueStore);
 jest.mock('expo-video', () => ({
   useVideoPlayer: () => ({ addListener: () => ({ remove() {} }) }),
@@ -38,6 +38,7 @@ beforeAll(() => {
 beforeEach(() => {
   server.resetHandlers(http.all('*', () => HttpResponse.error()));
   resetStorage();
+  resetAudio();
   resetCamera();
   deviceFiles.clear();
   FakeSocket.all = [];

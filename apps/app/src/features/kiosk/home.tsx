@@ -43,6 +43,7 @@ export function Home({ config, onOpen, onDone, onLanguage }: HomeProps) {
         backgroundUri={branding.backgroundUrl && mediaUri(branding.backgroundUrl, media)}
         types={forms.map(({ type }) => type)}
         expressButtons={expressOnOffer(config, serverNow()) ? config.expressButtons : []}
+        hasVoice={config.speech && building.voiceSignIn}
         hasPrivacyNotice={Boolean(config.privacyNotice)}
         onAction={act}
         onLanguage={onLanguage}

@@ -1,4 +1,5 @@
 import { SignInFlow } from '@/features/sign-in';
+import { VoiceSignIn } from '@/features/voice';
 import { GuestSignIn } from './invited/guest-sign-in';
 import { useRecognisedGuest } from './invited/use-recognised-guest';
 import { useKioskPorts } from './kiosk-ports';
@@ -12,12 +13,13 @@ export function VisitorSignIn({
   const { config } = props;
   const { guest, ports } = useRecognisedGuest(config, useKioskPorts(props));
   if (guest) return <GuestSignIn {...props} guest={guest} scanned={false} />;
+  const Flow = spoken ? VoiceSignIn : SignInFlow;
   return (
-    <SignInFlow
+    <Flow
       forms={config.forms}
       visitorTypeId={typeId}
       country={config.building.country}
-      channel={spoken ? 'voice' : 'kiosk'}
+      channel="kiosk"
       ports={ports}
     />
   );

@@ -44,7 +44,7 @@ export function useFlow(start: () => FlowState, ports: SignInPorts, preview: boo
         return after;
       }
       // A tablet's disk answers sooner than a busy button is drawn, so that is shown only for a slow save.
-      if (after.phase.kind === 'saving' && ['kiosk', 'voice'].includes(after.setup.channel))
+      if (after.phase.kind === 'saving' && after.setup.channel === 'kiosk')
         setTimeout(() => setState(live.state), QUICK_SAVE_MS);
       else setState(after);
       if (event.kind === 'next' || event.kind === 'back') setFailure(null);

@@ -1,0 +1,1 @@
+export { VoiceSignIn } from './voice-sign-in';
