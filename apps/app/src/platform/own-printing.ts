@@ -8,11 +8,9 @@ import {
   type LabelSource,
   labelOf,
   type Outcome,
-  type PrinterPorts,
-  sendJob,
 } from '@visitor-sign/core/printing';
 import { File } from 'expo-file-system';
-import TcpSocket from 'react-native-tcp-socket';
+import { sendTo } from './printer-ports';
 import { skiaEngine } from './skia-engine';
 
 export interface OwnPrinting {
@@ -25,25 +23,6 @@ export interface OwnPrinting {
 
 const inTurn = createTurns();
 let render: Renderer | undefined;
-
-const portsTo = (address: { host: string; port: number }): PrinterPorts => ({
-  connect({ opened, data, closed }) {
-    const socket = TcpSocket.createConnection({ ...address, connectTimeout: 3000 }, opened);
-    socket.on('data', (bytes) => typeof bytes !== 'string' && data(bytes));
-    socket.on('error', () => closed(true));
-    socket.on('close', (error) => closed(Boolean(error)));
-    return {
-      write: (bytes, written) => void socket.write(bytes, undefined, (error) => error || written()),
-      // This socket cannot close half-way, so it closes without waiting for the printer to read.
-      end: () => void socket.end(),
-      drop: () => void socket.destroy(),
-    };
-  },
-  after(ms, call) {
-    const timer = setTimeout(call, ms);
-    return () => clearTimeout(timer);
-  },
-});
 
 /** How a native tablet prints with no server. Null in a browser, which cannot open a printer's port. */
 export const ownPrinting: OwnPrinting | null = {
@@ -61,7 +40,7 @@ export const ownPrinting: OwnPrinting | null = {
   async send({ host, model }, job) {
     const address = readAddress(host ?? '');
     if (!address) return failure('forbidden');
-    const sending = async () => sendJob(portsTo(address), model, await job());
+    const sending = async () => sendTo(address, model, await job());
     return inTurn(JSON.stringify(address), sending).catch(() => failure('interrupted'));
   },
 };

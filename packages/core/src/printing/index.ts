@@ -1,3 +1,4 @@
+export * from './brother-snmp.ts';
 export * from './contents.ts';
 export * from './due.ts';
 export * from './encode.ts';

@@ -24,8 +24,8 @@ export interface PrinterPorts {
   askBrother?(): Promise<Uint8Array | null>;
 }
 
-const CONNECT_MS = 2500;
-const TAKE_JOB_MS = 6000;
+export const CONNECT_MS = 2500;
+export const TAKE_JOB_MS = 6000;
 /** Longer than any status. Whatever else is at the address can make us hold no more. */
 const MAX_ANSWER_BYTES = 256;
 

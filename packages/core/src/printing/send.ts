@@ -46,34 +46,49 @@ async function withStatus(link: Link, asking: StatusQuestion, job: Uint8Array | 
   return 'sent';
 }
 
-async function toBrother(link: Link, ports: PrinterPorts, job: Uint8Array | null): Promise<Taken> {
+/** The way to a Brother, which says nothing on the port that it prints from. */
+export interface BrotherLine extends Pick<PrinterPorts, 'askBrother'> {
+  /** Ends once the printer has read it all. Throws a `PrinterFault` otherwise. */
+  deliver(job: Uint8Array | null): Promise<void>;
+}
+
+async function toBrother({ askBrother, deliver }: BrotherLine, job: Uint8Array | null): Promise<Taken> {
   async function checkStatus() {
-    const block = await ports.askBrother?.();
+    const block = await askBrother?.();
     const fault = block && brotherFault(block);
     if (fault) throw new PrinterFault(fault);
   }
   await checkStatus();
-  if (job) await link.write(job);
-  await link.end();
+  await deliver(job);
   // A wrong roll shows only once the printer has read the job.
   if (job) await checkStatus();
   return 'sent';
 }
 
+async function outcomeOf(sending: Promise<Taken>): Promise<Outcome> {
+  try {
+    return { status: await sending, fault: null };
+  } catch (error) {
+    if (error instanceof PrinterFault) return { status: 'failed', fault: error.fault };
+    throw error;
+  }
+}
+
+/** `sendJob` for a Brother, where the socket behind `PrinterPorts` cannot close half-way. */
+export const sendToBrother = (line: BrotherLine, job: Uint8Array | null): Promise<Outcome> =>
+  outcomeOf(toBrother(line, job));
+
 /** Gives a printer one job, or with none only asks after it. Nothing that it answers is passed on. */
 export async function sendJob(ports: PrinterPorts, model: Model, job: Uint8Array | null): Promise<Outcome> {
   const { language } = MODELS[model];
   const link = openLink(ports);
-  try {
-    await link.opened();
-    const status = await (language === 'brother'
-      ? toBrother(link, ports, job)
-      : withStatus(link, language === 'zpl' ? zplStatus : escPosStatus, job));
-    return { status, fault: null };
-  } catch (error) {
-    if (error instanceof PrinterFault) return { status: 'failed', fault: error.fault };
-    throw error;
-  } finally {
-    link.drop();
+  async function deliver(bytes: Uint8Array | null) {
+    if (bytes) await link.write(bytes);
+    await link.end();
   }
+  const send = () =>
+    language === 'brother'
+      ? toBrother({ askBrother: ports.askBrother, deliver }, job)
+      : withStatus(link, language === 'zpl' ? zplStatus : escPosStatus, job);
+  return outcomeOf(link.opened().then(send)).finally(link.drop);
 }
