@@ -1,24 +1,19 @@
 import { useImperativeHandle } from 'react';
 import { CommonResolutions, type Photo, usePhotoOutput } from 'react-native-vision-camera';
 import { toBase64 } from './base64';
+import { shrink } from './camera-picture';
 import { CameraPreview } from './camera-preview';
-import { type CameraProps, fitWithin, PHOTO_QUALITY, PHOTO_SIDE } from './camera-types';
+import { type CameraProps, PHOTO_QUALITY, PHOTO_SIDE } from './camera-types';
 
 export type { CameraHandle, CameraState } from './camera-types';
 
 async function toJpeg(photo: Photo): Promise<string> {
-  // Native pictures are large and the garbage collector cannot see their size.
-  const held: { dispose: () => void }[] = [photo];
   try {
-    const full = await photo.toImageAsync();
-    held.push(full);
-    const small = await full.resizeAsync(...fitWithin(PHOTO_SIDE, full.width, full.height));
-    held.push(small);
-    const unmirrored = photo.isMirrored ? await small.mirrorHorizontallyAsync() : small;
-    if (unmirrored !== small) held.push(unmirrored);
-    return toBase64((await unmirrored.toEncodedImageDataAsync('jpg', PHOTO_QUALITY * 100)).buffer);
+    const picture = await shrink(await photo.toImageAsync(), PHOTO_SIDE, photo.isMirrored);
+    const encoding = picture.toEncodedImageDataAsync('jpg', PHOTO_QUALITY * 100);
+    return toBase64((await encoding.finally(() => picture.dispose())).buffer);
   } finally {
-    for (const picture of held) picture.dispose();
+    photo.dispose();
   }
 }
 

@@ -10,14 +10,13 @@ import {
   useObjectOutput,
   usePhotoOutput,
 } from 'react-native-vision-camera';
+import { type Picture, shrink } from './camera-picture';
 import { CameraPreview } from './camera-preview';
-import { fitWithin, type QrScannerProps } from './camera-types';
+import type { QrScannerProps } from './camera-types';
 import { asLatin1, isZip, useCodeFilter, useFrameLoop } from './scanning';
 import { useLatest } from './use-latest';
 
 export type { CameraState } from './camera-types';
-
-type Picture = Awaited<ReturnType<CameraRef['takeSnapshot']>>;
 
 const QR: ScannedObjectType[] = ['qr'];
 const SIDE = 640;
@@ -29,20 +28,9 @@ function textOf(bytesAsLatin1: string): string {
 }
 
 async function readPicture(picture: Picture, side: number, mirrored: boolean): Promise<string[]> {
-  const held = [picture];
-  const hold = async (making: Promise<Picture>) => {
-    const image = await making;
-    held.push(image);
-    return image;
-  };
-  try {
-    const small = await hold(picture.resizeAsync(...fitWithin(side, picture.width, picture.height)));
-    const upright = mirrored ? await hold(small.mirrorHorizontallyAsync()) : small;
-    const { buffer, width, height } = await upright.toRawPixelDataAsync();
-    return [textOf(decodeQR({ width, height, data: new Uint8Array(buffer) }, { textDecoder: asLatin1 }))];
-  } finally {
-    for (const image of held) image.dispose();
-  }
+  const small = await shrink(picture, side, mirrored);
+  const { buffer, width, height } = await small.toRawPixelDataAsync().finally(() => small.dispose());
+  return [textOf(decodeQR({ width, height, data: new Uint8Array(buffer) }, { textDecoder: asLatin1 }))];
 }
 
 /** iOS reads codes itself, but only as text. A binary one is read here from a photo, which stays in memory. */

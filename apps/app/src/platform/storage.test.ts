@@ -2,6 +2,7 @@ import { HttpResponse, http } from 'msw';
 import { deviceFiles, deviceStorage, SERVER, server } from '@/testing';
 import { cache } from './cache';
 import { cachedMedia, pruneMedia } from './media-cache';
+import { secrets } from './secrets';
 
 const url = `${SERVER}/media/safety.mp4`;
 const serveOnce = () => server.use(http.get(url, () => new HttpResponse('film'), { once: true }));
@@ -38,4 +39,11 @@ test('pruning keeps only the files in use', async () => {
   await cachedMedia('/media/old.mp4', url);
   await pruneMedia(['/media/new.mp4']);
   expect([...deviceFiles.keys()]).toEqual([kept]);
+});
+
+test('a new install does not find the credential that a deleted one left in the keychain', async () => {
+  await secrets.set('kiosk-credential', 'old');
+  expect(await secrets.get('kiosk-credential')).toBe('old');
+  deviceStorage.values.clear();
+  expect(await secrets.get('kiosk-credential')).toBeNull();
 });

@@ -11,15 +11,22 @@ export const resetCamera = () => Object.assign(deviceCamera, initial);
 
 const isBinary = (code: string) => code.startsWith('PK\x03\x04');
 
-/** A nitro-image picture whose pixels show a code, mirrored as a front camera's are. */
-function image(width: number, height: number, mirrored: boolean, code = deviceCamera.code) {
+/**
+ * A nitro-image picture whose pixels show a code, mirrored as a front camera's are. On iOS mirroring
+ * only sets a flag, and the pixels follow it when the picture is next drawn.
+ */
+function image(width: number, height: number, mirrored: boolean, code = deviceCamera.code, flagged = false) {
   deviceCamera.undisposed++;
   return {
     width,
     height,
     dispose: () => deviceCamera.undisposed--,
-    resizeAsync: async (newWidth: number, newHeight: number) => image(newWidth, newHeight, mirrored, code),
-    mirrorHorizontallyAsync: async () => image(width, height, !mirrored, code),
+    resizeAsync: async (newWidth: number, newHeight: number) =>
+      image(newWidth, newHeight, mirrored !== flagged, code),
+    mirrorHorizontallyAsync: async () =>
+      Platform.OS === 'ios'
+        ? image(width, height, mirrored, code, !flagged)
+        : image(width, height, !mirrored, code),
     toEncodedImageDataAsync: async (format: string) => ({
       buffer: Uint8Array.from(Buffer.from(`${format} ${width}x${height}${mirrored ? ' mirrored' : ''}`))
         .buffer,

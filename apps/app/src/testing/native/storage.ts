@@ -5,7 +5,11 @@ export const deviceStorage = {
   full: false,
 };
 
+/** The keychain service that each secret was written under. One that a test puts in place has none. */
+const services = new Map<string, string>();
+
 export function resetStorage() {
+  services.clear();
   deviceStorage.secrets.clear();
   deviceStorage.values.clear();
   deviceStorage.full = false;
@@ -17,8 +21,14 @@ function checked(key: string): string {
 }
 
 export const secureStore = {
-  getItemAsync: async (key: string) => deviceStorage.secrets.get(checked(key)) ?? null,
-  setItemAsync: async (key: string, value: string) => void deviceStorage.secrets.set(checked(key), value),
+  getItemAsync: async (key: string, { keychainService }) =>
+    (services.get(key) ?? keychainService) === keychainService
+      ? (deviceStorage.secrets.get(checked(key)) ?? null)
+      : null,
+  async setItemAsync(key: string, value: string, { keychainService }) {
+    deviceStorage.secrets.set(checked(key), value);
+    services.set(key, keychainService);
+  },
   deleteItemAsync: async (key: string) => void deviceStorage.secrets.delete(checked(key)),
 };
 
