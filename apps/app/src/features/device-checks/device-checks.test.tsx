@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FAULTS, printerSettings } from '@visitor-sign/core/printers';
 import { HttpResponse, http } from 'msw';
+import { Platform } from 'react-native';
 import { useDevice } from '@/features/device';
 import { lastCameraState } from '@/platform/camera-health';
 import { deviceCamera, renderUi, SERVER, server } from '@/testing';
+import { deviceLock } from '@/testing/native/kiosk-lock';
 import { devicePrinters } from '@/testing/native/tcp';
 import { DeviceChecks } from '.';
 
@@ -51,4 +53,17 @@ test('failed messages are counted, and gone once they are retried', async () => 
   await see('2 failed');
   await press('Retry the failed messages');
   await see('None');
+});
+
+test('an unlocked tablet says how to lock it, and notices when staff have', async () => {
+  await open();
+  if (Platform.OS === 'android') {
+    await press('Pin the screen');
+    await see('Screen pinned');
+  } else {
+    await see(/turn on Guided Access/);
+    deviceLock.state = 'locked';
+    await see('On');
+  }
+  expect(screen.queryByText(/Visitors can leave this app/)).toBeNull();
 });

@@ -6,6 +6,7 @@ import { useDevice } from '@/features/device';
 import { Divider, Stack } from '@/ui';
 import appConfig from '../../../app.json';
 import { Check } from './check';
+import { LockCheck } from './lock-check';
 import { CameraCheck, MessagesCheck, PrinterCheck, ServerCheck } from './probes';
 import { t } from './strings';
 
@@ -31,6 +32,7 @@ export function DeviceChecks({ building, entryPoint, waiting, timeOf }: DeviceCh
       <Divider />
       <Check label={t('place')} value={`${building.name} · ${entryPoint.name}`} />
       <ServerCheck />
+      <LockCheck />
       <CameraCheck />
       {uses.map((use) => {
         const printer = printerOf(entryPoint, use);

@@ -34,6 +34,18 @@ const strings = defineEnglish({
     'The browser may clear it when space runs low. Add the kiosk to the home screen, or use the app.',
   version: 'App version',
 
+  lock: 'Kiosk lock',
+  locked: 'On',
+  pinned: 'Screen pinned',
+  open: 'Off',
+  pin: 'Pin the screen',
+  iosHelp:
+    'Visitors can leave this app. In Settings, under Accessibility, turn on Guided Access and give it a passcode. Then come back here and triple-click the top or Home button.',
+  androidHelp:
+    'Visitors can leave this app. Pinning the screen makes that harder. A full lock needs device management.',
+  pinnedHelp:
+    'A gesture ends pinning, and so does a restart. In Settings, have App pinning ask for the tablet’s PIN. A full lock needs device management.',
+
   camera: 'Camera',
   preview: 'What the camera sees',
   starting: 'Testing…',
