@@ -1,3 +1,4 @@
+export { connectionAdvice } from '@/platform/connection-advice';
 export { getServerAddress, needsServerAddress, setServerAddress } from '@/platform/server-address';
 export {
   type Client,

@@ -1,6 +1,6 @@
 import { setupState } from '@visitor-sign/core/accounts';
 import { useState } from 'react';
-import { createClient, getServerAddress, setServerAddress } from '@/api';
+import { connectionAdvice, createClient, getServerAddress, setServerAddress } from '@/api';
 import { useStrings } from '@/i18n';
 import { Button, Stack, TextField } from '@/ui';
 import { Frame } from './frame';
@@ -17,10 +17,11 @@ export function AddressStep({ onFound, onScan, onBack }: AddressStepProps) {
   const [typed, setTyped] = useState(getServerAddress);
   const { run, busy, failure, clear } = useAttempt();
   const address = readAddress(typed);
+  const complaint = address ? `${t('addressUnanswered')} ${connectionAdvice(address)}` : t('addressInvalid');
   const check = () =>
     run(async () => {
       if (!address) throw new Error('Not an address');
-      setupState.parse(await createClient({ address }).get('/setup', { timeoutMs: TIMEOUT_MS }));
+      setupState.parse(await createClient({ address }).get('/setup/state', { timeoutMs: TIMEOUT_MS }));
       setServerAddress(address);
       onFound();
     });
@@ -31,7 +32,7 @@ export function AddressStep({ onFound, onScan, onBack }: AddressStepProps) {
         kind="url"
         placeholder={t('addressExample')}
         value={typed}
-        error={failure ? t(address ? 'addressUnanswered' : 'addressInvalid') : undefined}
+        error={failure ? complaint : undefined}
         onChange={(value) => {
           clear();
           setTyped(value);

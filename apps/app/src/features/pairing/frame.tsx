@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ApiError } from '@/api';
+import { ApiError, connectionAdvice, getServerAddress } from '@/api';
 import { useStrings } from '@/i18n';
 import { Button, Heading, Notice, Ornament, Row, Screen, Stack, Text } from '@/ui';
 import { strings } from './strings';
@@ -16,7 +16,14 @@ function Failure({ error }: { error: unknown }) {
   const t = useStrings(strings);
   if (!(error instanceof ApiError)) return <Notice tone="danger" message={t('failed')} />;
   if (error.kind === 'unreachable')
-    return <Notice tone="danger" icon="offline" title={t('unreachable')} message={t('unreachableDetail')} />;
+    return (
+      <Notice
+        tone="danger"
+        icon="offline"
+        title={t('unreachable')}
+        message={`${t('unreachableDetail')} ${connectionAdvice(getServerAddress())}`.trim()}
+      />
+    );
   const own = { pairing_code_invalid: t('codeInvalid'), not_permitted: t('notAdmin') }[error.code];
   return <Notice tone="danger" message={own ?? error.message} />;
 }

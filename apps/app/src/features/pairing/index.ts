@@ -1,1 +1,2 @@
+export { redirectSystemPath } from './opened-link';
 export { Pairing } from './pairing';

@@ -1,13 +1,19 @@
-import { ApiError } from '@/api';
+import { ApiError, connectionAdvice } from '@/api';
 import { useStrings } from '@/i18n';
 import { Notice } from '@/ui';
 import { strings } from './strings';
 
-export function LoginFailure({ error }: { error: unknown }) {
+export function LoginFailure({ error, address = '' }: { error: unknown; address?: string }) {
   const t = useStrings(strings);
   // A proxy answers 5xx for a server that is down.
   if (!(error instanceof ApiError) || error.kind === 'unreachable' || error.status >= 500)
-    return <Notice tone="danger" title={t('unreachable')} message={t('unreachableHelp')} />;
+    return (
+      <Notice
+        tone="danger"
+        title={t('unreachable')}
+        message={`${t('unreachableHelp')} ${connectionAdvice(address)}`.trim()}
+      />
+    );
   if (error.code === 'wrong_code')
     return <Notice tone="danger" title={t('wrongCode')} message={t('wrongCodeHelp')} />;
   if (error.status === 401) return <Notice tone="danger" title={t('wrong')} message={t('wrongHelp')} />;

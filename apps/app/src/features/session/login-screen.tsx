@@ -77,7 +77,7 @@ export function LoginScreen() {
     <EntranceFrame title={t('title')} intro={t('intro')}>
       {needsSetup && <Notice tone="info" message={t('notSetUp')} />}
       {expired && !failure && <Notice tone="info" message={t('expired')} />}
-      {failure !== null && <LoginFailure error={failure} />}
+      {failure !== null && <LoginFailure error={failure} address={getValues('server')} />}
       {needsServerAddress && (
         <FormTextField
           control={control}
