@@ -9,8 +9,8 @@ export function expoExport(platform: 'web' | 'ios' | 'android') {
   // Metro caches in the temporary folder, where another clone's entries would be taken for this one's.
   const temporary = join(cacheDir, 'metro');
   mkdirSync(temporary, { recursive: true });
-  // The Hermes compiler is not published for Linux on Arm.
-  const flags = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+  // scripts/native/check-bundle.ts reads a native bundle as text, and then compiles it.
+  const flags = platform === 'web' ? [] : ['--no-bytecode', '--source-maps'];
   const command: Command = ['expo', 'export', '--platform', platform, '--output-dir', folder, ...flags];
   const options: RunOptions = { cwd: appDir, env: { CI: '1', TMPDIR: temporary } };
   return { command, options, folder };
