@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import type { LiveEvent } from '@visitor-sign/core/live';
 import type { Role } from '@visitor-sign/core/users';
+import type { Peers } from './db/peers/peers.ts';
 
 export type Audience =
   /** Staff of at least this role, who work in the building if one is named. */
@@ -15,14 +16,31 @@ export type Audience =
 export type Notice =
   | { kind: 'event'; audience: Audience; event: LiveEvent }
   /** What a user or kiosk may see has changed, so its sockets must be checked again. */
-  | { kind: 'access'; id: string };
+  | { kind: 'access'; id: string }
+  /** Notices from other processes may have been missed, so all that was loaded must be loaded again. */
+  | { kind: 'gap' };
 
 /** Carries what has just been committed to whoever is listening to that account. */
 export class Bus {
   readonly #accounts = new EventEmitter().setMaxListeners(0);
+  #peers: Peers | undefined;
+
+  /** False while notices from other processes cannot arrive. */
+  get isWhole(): boolean {
+    return this.#peers?.isLinked ?? true;
+  }
+
+  shareWith(peers: Peers): void {
+    this.#peers = peers;
+    peers.listen<[string, Notice]>('notice', ([accountId, notice]) => this.#accounts.emit(accountId, notice));
+    peers.onGap(() => {
+      for (const accountId of this.#accounts.eventNames())
+        this.#accounts.emit(accountId, { kind: 'gap' } satisfies Notice);
+    });
+  }
 
   publish(accountId: string, audience: Audience, event: LiveEvent): void {
-    this.#accounts.emit(accountId, { kind: 'event', audience, event } satisfies Notice);
+    this.#send(accountId, { kind: 'event', audience, event });
   }
 
   /** Tells reception and above that something under an API path has changed. */
@@ -36,12 +54,17 @@ export class Bus {
   }
 
   accessChanged(accountId: string, id: string): void {
-    this.#accounts.emit(accountId, { kind: 'access', id } satisfies Notice);
+    this.#send(accountId, { kind: 'access', id });
   }
 
   /** Gives the way to stop listening. */
   subscribe(accountId: string, listener: (notice: Notice) => void): () => void {
     this.#accounts.on(accountId, listener);
     return () => this.#accounts.off(accountId, listener);
+  }
+
+  #send(accountId: string, notice: Notice): void {
+    if (this.#peers) this.#peers.broadcast('notice', [accountId, notice]);
+    else this.#accounts.emit(accountId, notice);
   }
 }

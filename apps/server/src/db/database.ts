@@ -1,3 +1,4 @@
+import type { Peers } from './peers/peers.ts';
 import type { Sql } from './tables.ts';
 
 export interface Transaction {
@@ -26,5 +27,7 @@ export interface Database {
   write<T>(job: (tx: Transaction) => Promise<T>): Promise<T>;
   /** Left out where the files are not this server's own. */
   scrubber?: Scrubber;
+  /** Left out where no other server can use the database. */
+  peers?: Peers;
   close(): Promise<void>;
 }

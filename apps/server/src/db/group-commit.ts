@@ -19,10 +19,14 @@ interface Job {
   reject(error: unknown): void;
 }
 
-async function runBatch(sql: Sql, begin: readonly CompiledQuery[], batch: Job[]): Promise<(() => void)[]> {
+/** Runs a commit's effects. It is given the first row of the last statement that began the transaction. */
+type Settle<Row> = (opening: Row, effects: () => void) => void;
+
+async function runBatch<Row>(sql: Sql, begin: readonly CompiledQuery[], batch: Job[], settle: Settle<Row>) {
   const outcomes: (() => void)[] = [];
   try {
-    for (const statement of begin) await sql.executeQuery(statement);
+    let opening: unknown;
+    for (const statement of begin) [opening] = (await sql.executeQuery(statement)).rows;
     for (const job of batch) {
       await sql.executeQuery(SAVEPOINT);
       try {
@@ -35,7 +39,10 @@ async function runBatch(sql: Sql, begin: readonly CompiledQuery[], batch: Job[])
       await sql.executeQuery(RELEASE);
     }
     await sql.executeQuery(COMMIT);
-    return outcomes;
+    return () =>
+      settle(opening as Row, () => {
+        for (const outcome of outcomes) outcome();
+      });
   } catch (error) {
     // There is nothing to roll back if the database has already done so.
     await sql.executeQuery(ROLLBACK).catch(() => {});
@@ -47,7 +54,11 @@ async function runBatch(sql: Sql, begin: readonly CompiledQuery[], batch: Job[])
  * One writer that gathers the jobs of an event-loop turn into one transaction, so that they share the wait
  * for the disk. Each has a savepoint, so one that fails takes no other with it.
  */
-export function groupCommit(writer: Sql, beginStatements: readonly string[]) {
+export function groupCommit<Row>(
+  writer: Sql,
+  beginStatements: readonly string[],
+  settle: Settle<Row> = (_opening, effects) => effects(),
+) {
   const begin = beginStatements.map((statement) => CompiledQuery.raw(statement));
   const queue: Job[] = [];
   let draining: Promise<void> | undefined;
@@ -56,11 +67,13 @@ export function groupCommit(writer: Sql, beginStatements: readonly string[]) {
     do {
       await new Promise(setImmediate);
       const batch = queue.splice(0, MAX_BATCH);
-      const outcomes = await writer
+      const finish = await writer
         .connection()
-        .execute((sql) => runBatch(sql, begin, batch))
-        .catch((error) => batch.map((job) => () => job.reject(error)));
-      for (const settle of outcomes) settle();
+        .execute((sql) => runBatch(sql, begin, batch, settle))
+        .catch((error) => () => {
+          for (const job of batch) job.reject(error);
+        });
+      finish();
     } while (queue.length > 0);
     draining = undefined;
   }

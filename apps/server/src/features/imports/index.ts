@@ -1,5 +1,6 @@
 import type { Feature } from '../../context.ts';
 import { importRoutes } from './imports.routes.ts';
+import { progressTopic } from './saving.service.ts';
 
 export { changeInBulk, isBusy, type Saver } from './saving.service.ts';
 export {
@@ -11,4 +12,4 @@ export {
 } from './staff.repository.ts';
 export { saveUpdates, showProfile } from './staff.service.ts';
 
-export const importsFeature: Feature = { routes: importRoutes };
+export const importsFeature: Feature = { routes: importRoutes, topics: [progressTopic] };

@@ -1,4 +1,7 @@
 import type { ImportProgress } from '@visitor-sign/core/imports';
+import { LRUCache } from 'lru-cache';
+import { hasDuty } from '../../cluster/duty.ts';
+import { topic } from '../../cluster/topic.ts';
 import { type Context, perServer } from '../../context.ts';
 import type { Transaction } from '../../db/database.ts';
 import { conflict } from '../../http/errors.ts';
@@ -16,12 +19,26 @@ export interface Saver {
 
 const runningOf = perServer(() => new Map<string, ImportProgress>());
 
+/** What other processes have said of theirs. One that dies says no more, so it is soon forgotten. */
+const elsewhereOf = perServer(() => new LRUCache<string, ImportProgress>({ max: 1000, ttl: 30_000 }));
+
+export const progressTopic = topic<[key: string, progress: ImportProgress | null]>(
+  'import',
+  (ctx, [key, progress]) => elsewhereOf(ctx).set(key, progress ?? undefined),
+);
+
+const keyOf = (accountId: string, list: List) => `import ${accountId} ${list}`;
+
+const busy = () =>
+  conflict('import_running', 'Another import or sync is changing this list. Try again in a moment.');
+
 export function progressOf(ctx: Context, accountId: string, list: List): ImportProgress {
-  return runningOf(ctx).get(`${accountId} ${list}`) ?? { done: 0, total: 0 };
+  const key = keyOf(accountId, list);
+  return runningOf(ctx).get(key) ?? elsewhereOf(ctx).get(key) ?? { done: 0, total: 0 };
 }
 
 export const isBusy = (ctx: Context, accountId: string, list: List) =>
-  runningOf(ctx).has(`${accountId} ${list}`);
+  [runningOf(ctx), elsewhereOf(ctx)].some((imports) => imports.has(keyOf(accountId, list)));
 
 /**
  * Lets one import or sync at a time plan changes to a list, then saves them. Consoles and kiosks are told once,
@@ -33,12 +50,17 @@ export async function changeInBulk<Result>(
   plan: (saver: Saver) => Promise<Result>,
 ): Promise<Result> {
   if (dryRun) return plan({ add() {} });
-  if (isBusy(ctx, accountId, list))
-    throw conflict('import_running', 'Another import or sync is changing this list. Try again in a moment.');
+  const key = keyOf(accountId, list);
+  if (runningOf(ctx).has(key)) throw busy();
   const { resource, batchSize } = LISTS[list];
   const progress = { done: 0, total: 0 };
   const batches: { size: number; job(tx: Transaction): Promise<unknown> }[] = [];
-  runningOf(ctx).set(`${accountId} ${list}`, progress);
+  runningOf(ctx).set(key, progress);
+  if (!(await hasDuty(ctx, key))) {
+    runningOf(ctx).delete(key);
+    throw busy();
+  }
+  progressTopic.tell(ctx, [key, progress]);
   try {
     const result = await plan({
       add(items, save) {
@@ -52,10 +74,13 @@ export async function changeInBulk<Result>(
     for (const { size, job } of batches) {
       await ctx.db.write(job);
       progress.done += size;
+      progressTopic.tell(ctx, [key, progress]);
     }
     return result;
   } finally {
-    runningOf(ctx).delete(`${accountId} ${list}`);
+    runningOf(ctx).delete(key);
+    ctx.db.peers?.release(key);
+    progressTopic.tell(ctx, [key, null]);
     if (progress.done > 0) {
       ctx.bus.changed(accountId, resource);
       ctx.bus.refreshKiosks(accountId, list);

@@ -2,6 +2,7 @@ import { MAX_ATTEMPTS, waitAfterAttempt } from '@visitor-sign/core/notifications
 import { DAY } from '@visitor-sign/core/time';
 import { PermanentFailure, reasonOf, Throttled } from '../../adapters/delivery.ts';
 import type { Context } from '../../context.ts';
+import { isOutage } from '../../db/outages.ts';
 import type { Configuration } from '../configuration/index.ts';
 import { announceChange } from './announce.service.ts';
 import { channelOf, type Outcome } from './channel.model.ts';
@@ -14,6 +15,7 @@ export const RECALL_JOB = 'remove-withdrawn';
 const LAST_OFFER_MS = 5000;
 /** After this, being told to wait counts as failing. */
 const LONGEST_THROTTLING = DAY;
+const OUTAGE_PAUSE_MS = 1000;
 
 const unchanged = ({ attempts, dueAt, error }: NotificationRow): Progress => ({
   status: 'queued',
@@ -55,6 +57,8 @@ export async function attempt(
     return { progress: afterOutcome(ctx, row, await channelOf(ctx, row.channel).deliver(ctx, config, row)) };
   } catch (failure) {
     if (ctx.messenger.closing.aborted) return { progress: unchanged(row) };
+    // Our own database or disk failed, which says nothing of the recipient.
+    if (isOutage(failure)) return { progress: unchanged(row), pauseMs: OUTAGE_PAUSE_MS };
     if (failure instanceof Throttled && ctx.now() - row.dueAt < LONGEST_THROTTLING)
       return { progress: { ...unchanged(row), error: reasonOf(failure) }, pauseMs: failure.pauseMs };
     return { progress: afterFailure(ctx, row, row.attempts + 1, failure) };

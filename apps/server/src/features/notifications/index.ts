@@ -1,7 +1,7 @@
 import type { Feature } from '../../context.ts';
 import { channels } from './channels.ts';
 import { collectionJob, recallJob } from './collection.service.ts';
-import { deliveryJob } from './delivery.service.ts';
+import { deliveryJob, laneTopic } from './delivery.service.ts';
 import { inboundRoutes } from './inbound.routes.ts';
 import { inboxJob } from './inbound.service.ts';
 import { notificationRoutes } from './notifications.routes.ts';
@@ -34,6 +34,7 @@ export { amendTopic, listTopic } from './topics.repository.ts';
 export const notificationsFeature: Feature = {
   routes: [...notificationRoutes, ...inboundRoutes],
   jobs: [deliveryJob, collectionJob, recallJob, inboxJob],
+  topics: [laneTopic],
   channels,
   personalData,
 };

@@ -6,6 +6,10 @@ const SLOW_AFTER_MS = 500;
 /** What this process is sending on one channel for one account, chat or webhook. */
 export class Lane {
   pausedUntil = 0;
+  /** Whether this process had the lane when it last asked. */
+  isServed = false;
+  /** False while the lane may hold leases that nobody will act on, such as those of a process that died. */
+  isTidy = false;
   /** Taken, with no outcome stored yet. A lease alone would not do, since a clock can jump past it. */
   readonly unrecorded = new Set<string>();
   readonly #sending = new Set<{ recipient: string; since: number }>();

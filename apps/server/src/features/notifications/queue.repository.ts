@@ -81,11 +81,13 @@ export const leaseMessages = prepared(
   ({ ids }) => ids.length,
 );
 
-export async function releaseLeases(sql: Sql): Promise<void> {
+export async function releaseLeases(sql: Sql, { channel, lane }: LaneId): Promise<void> {
   await sql
     .updateTable('notifications')
     .set({ leasedUntil: 0 })
     .where('status', '=', QUEUED)
+    .where('channel', '=', channel)
+    .where('lane', '=', lane)
     .where('leasedUntil', '>', 0)
     .execute();
 }

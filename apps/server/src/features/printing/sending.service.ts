@@ -3,6 +3,7 @@ import { createTurns, failure, type Outcome, STILL_AT_THE_DOOR, sendJob } from '
 import { MINUTE } from '@visitor-sign/core/time';
 import { LRUCache } from 'lru-cache';
 import { printerPorts, resolvePrinter } from '../../adapters/printer.ts';
+import { inTurnWithPeers } from '../../cluster/duty.ts';
 import { type Context, perServer } from '../../context.ts';
 import { isAllowed } from './addresses.service.ts';
 import { bytesOfJob, printerOfJob } from './contents.service.ts';
@@ -52,8 +53,11 @@ export function runJob(ctx: Context, job: JobRow): Promise<JobRow> {
     if (!ctx.closing.aborted) ctx.log.error({ err: error }, 'Printing failed');
     return failure('interrupted');
   }
+  const printer = keyOf(job, 'accountId');
   return stateOf(ctx)
-    .inTurn(keyOf(job, 'accountId'), () => deliver(ctx, job).catch(interrupted))
+    .inTurn(printer, () =>
+      inTurnWithPeers(ctx, `printer ${printer}`, () => deliver(ctx, job)).catch(interrupted),
+    )
     .then(async (outcome) => {
       // A tablet that took the job has settled it already.
       const settled = await ctx.db.write((tx) => settleJob(ctx, tx, job, outcome));
