@@ -3,6 +3,7 @@ import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 import { FileStore } from './adapters/file-store.ts';
 import { createMessenger } from './adapters/messenger.ts';
 import { Bus } from './bus.ts';
+import { joinPeers } from './cluster/join.ts';
 import type { Context } from './context.ts';
 import { openDatabase, prepareDataFolder } from './data-folder.ts';
 import { watchRoute, withAuditTrail } from './features/audit/index.ts';
@@ -65,6 +66,7 @@ export async function startServer(settings: Settings, now: () => number = Date.n
     features,
     closing: closing.signal,
   };
+  await joinPeers(ctx);
 
   async function close() {
     closing.abort();

@@ -1,4 +1,5 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDatabaseAway, isDiskFull } from '../db/outages.ts';
 import { HttpError } from './errors.ts';
 
 function toHttpError(error: FastifyError, request: FastifyRequest): HttpError {
@@ -10,10 +11,15 @@ function toHttpError(error: FastifyError, request: FastifyRequest): HttpError {
       return new HttpError(415, 'unsupported_type', 'body: Must be sent as application/json');
     case 'FST_ERR_CTP_INVALID_JSON_BODY':
       return new HttpError(400, 'invalid', 'body: Must be JSON');
-    case 'SQLITE_FULL':
-    case 'ENOSPC':
-      return new HttpError(507, 'disk_full', "The server's disk is full. Nothing was saved.");
   }
+  if (isDiskFull(error))
+    return new HttpError(507, 'disk_full', "The server's disk is full. Nothing was saved.");
+  if (isDatabaseAway(error))
+    return new HttpError(
+      503,
+      'database_away',
+      'The server cannot reach its database. Try again in a moment.',
+    );
   return error.statusCode && error.statusCode < 500
     ? new HttpError(error.statusCode, 'invalid', error.message)
     : new HttpError(500, 'internal', 'Something went wrong on the server. Its log has the details.');

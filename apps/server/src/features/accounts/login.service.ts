@@ -9,9 +9,9 @@ import { findSecurity } from './security.repository.ts';
 import { spendCode } from './two-step.service.ts';
 
 /** The tightest limit is for one address guessing at one user, so that a stranger cannot easily lock a user out. */
-const PER_USER_AND_ADDRESS: RateLimit = { tries: 8, seconds: 5 * 60 };
-const PER_ADDRESS: RateLimit = { tries: 100, seconds: 15 * 60 };
-const PER_USER: RateLimit = { tries: 100, seconds: 60 * 60 };
+const PER_USER_AND_ADDRESS: RateLimit = { name: 'accounts.per-user-and-address', tries: 8, seconds: 5 * 60 };
+const PER_ADDRESS: RateLimit = { name: 'accounts.per-address', tries: 100, seconds: 15 * 60 };
+const PER_USER: RateLimit = { name: 'accounts.per-user', tries: 100, seconds: 60 * 60 };
 
 const note = (ctx: Context, user: UserRow, action: string, address: string) =>
   ctx.db.write((tx) => audit(ctx, tx, { accountId: user.accountId, actor: user, action, address }));

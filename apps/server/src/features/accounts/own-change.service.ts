@@ -8,7 +8,7 @@ import { type StaffCaller, staff } from '../access/index.ts';
 import { audit } from '../audit/index.ts';
 import { announceUser, requireUser, type UserRow, verifyPassword } from '../users/index.ts';
 
-const WRONG_PASSWORDS: RateLimit = { tries: 8, seconds: 15 * 60 };
+const WRONG_PASSWORDS: RateLimit = { name: 'accounts.wrong-passwords', tries: 8, seconds: 15 * 60 };
 
 export type Person = StaffCaller & { address: string };
 

@@ -18,12 +18,20 @@ import { questionColumns } from './credentials.service.ts';
 import { kindOf, LINK_LIFETIME, linkFor, queueLink, userOfLink } from './links.service.ts';
 import { findSecurity, saveSecurity } from './security.repository.ts';
 
-const REQUESTS_PER_ADDRESS: RateLimit = { tries: 20, seconds: 60 * 60 };
-const REQUESTS_PER_EMAIL: RateLimit = { tries: 3, seconds: 15 * 60 };
-const INVITATIONS_PER_USER: RateLimit = { tries: 10, seconds: 60 * 60 };
+const REQUESTS_PER_ADDRESS: RateLimit = {
+  name: 'accounts.requests-per-address',
+  tries: 20,
+  seconds: 60 * 60,
+};
+const REQUESTS_PER_EMAIL: RateLimit = { name: 'accounts.requests-per-email', tries: 3, seconds: 15 * 60 };
+const INVITATIONS_PER_USER: RateLimit = {
+  name: 'accounts.invitations-per-user',
+  tries: 10,
+  seconds: 60 * 60,
+};
 const WRONG_ANSWERS: RateLimit[] = [
-  { tries: 5, seconds: 60 * 60 },
-  { tries: 15, seconds: 24 * 60 * 60 },
+  { name: 'accounts.wrong-answers-burst', tries: 5, seconds: 60 * 60 },
+  { name: 'accounts.wrong-answers-daily', tries: 15, seconds: 24 * 60 * 60 },
 ];
 
 export async function inviteUser(ctx: Context, caller: StaffCaller, id: string): Promise<UserInvitation> {

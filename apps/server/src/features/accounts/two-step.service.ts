@@ -12,8 +12,8 @@ import { findSecurity, NO_TWO_STEP, type Security, saveSecurity } from './securi
 
 /** Only someone who knows the password gets to use these up. */
 const WRONG_CODES: RateLimit[] = [
-  { tries: 5, seconds: 5 * 60 },
-  { tries: 30, seconds: 24 * 60 * 60 },
+  { name: 'accounts.wrong-codes-burst', tries: 5, seconds: 5 * 60 },
+  { name: 'accounts.wrong-codes-daily', tries: 30, seconds: 24 * 60 * 60 },
 ];
 const RECOVERY_CODES = 10;
 /** Without the characters that are read as others. */

@@ -1,8 +1,15 @@
 import { FLOOD_LIMITS, type FloodState, meterAlert } from '@visitor-sign/core/alerts';
 import { LRUCache } from 'lru-cache';
+import { topic } from '../../cluster/topic.ts';
 import { perServer } from '../../context.ts';
 import { newId } from '../../db/tables.ts';
-import { type Addressee, amendTopic, type Outgoing, queueMessages } from '../notifications/index.ts';
+import {
+  type Addressee,
+  amendTopic,
+  listTopic,
+  type Outgoing,
+  queueMessages,
+} from '../notifications/index.ts';
 import type { StoredVisit, VisitWrite } from '../visits/index.ts';
 import type { AlertKind, Digest } from './alerts.model.ts';
 
@@ -12,11 +19,21 @@ export type Alert = Pick<Outgoing, 'topic' | 'dueAt' | 'priority' | 'payload'> &
 
 interface Meter {
   state: FloodState;
-  summary?: { topic: string; dueAt: number; digest: Digest };
+  /** `digest` is left out where another process may add to it. */
+  summary?: { topic: string; dueAt: number; digest?: Digest };
 }
 
 /** Only the counting is in memory. A summary is a queued message, and outlives a restart. */
 const metersOf = perServer(() => new LRUCache<string, Meter>({ max: 50_000 }));
+
+export const meterTopic = topic<[key: string, meter: Meter]>('flood', (ctx, [key, meter]) =>
+  metersOf(ctx).set(key, meter),
+);
+
+async function storedDigest({ tx }: VisitWrite, topic: string): Promise<Digest | undefined> {
+  const [row] = await listTopic(tx.sql, topic);
+  return row && JSON.parse(row.payload);
+}
 
 async function addToSummary(
   write: VisitWrite,
@@ -28,14 +45,15 @@ async function addToSummary(
   const { ctx, tx } = write;
   const entry = { kind: alert.kind, visitId: visit.id };
   const dueAt = meter.state.summaryAt;
-  if (meter.summary?.dueAt === dueAt) {
-    const { topic, digest } = meter.summary;
-    digest.count += 1;
-    if (digest.entries.length < MAX_LISTED) digest.entries.push(entry);
-    if ((await amendTopic(tx.sql, topic, { payload: JSON.stringify(digest) })).length > 0) return;
+  const open = meter.summary?.dueAt === dueAt ? meter.summary : undefined;
+  const soFar = open && (open.digest ?? (await storedDigest(write, open.topic)));
+  if (open && soFar?.entries) {
+    soFar.count += 1;
+    if (soFar.entries.length < MAX_LISTED) soFar.entries.push(entry);
+    if ((await amendTopic(tx.sql, open.topic, { payload: JSON.stringify(soFar) })).length > 0) return;
   }
   const [topic, digest] = [`digest:${newId()}`, { count: 1, entries: [entry] }];
-  meter.summary = { topic, dueAt, digest };
+  meter.summary = { topic, dueAt, digest: ctx.db.peers ? undefined : digest };
   const { accountId, buildingId } = visit;
   const { priority } = alert;
   await queueMessages(
@@ -69,6 +87,7 @@ export async function queueAlert(
     metersOf(ctx).set(key, meter);
     if (verdict.alone) alone.push(...to);
     else await addToSummary(write, meter, visit, alert, to);
+    meterTopic.tell(ctx, [key, meter]);
   }
   await queueMessages(ctx, tx, { accountId: visit.accountId, visitId: visit.id, ...alert }, alone);
   return alone;

@@ -2,6 +2,7 @@ import type { Feature } from '../../context.ts';
 import { alertComposers } from './alerts.composers.ts';
 import { alertOfChange } from './alerts.service.ts';
 import { escalateFailure } from './escalation.service.ts';
+import { meterTopic } from './flood.service.ts';
 import { preferenceRoutes } from './preferences.routes.ts';
 
 export { alertComposers } from './alerts.composers.ts';
@@ -12,6 +13,7 @@ export { changePreferences, describePreferences } from './preferences.service.ts
 
 export const alertsFeature: Feature = {
   routes: preferenceRoutes,
+  topics: [meterTopic],
   onVisit: alertOfChange,
   composers: alertComposers,
   onMessageFailed: escalateFailure,

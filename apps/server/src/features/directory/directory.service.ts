@@ -17,7 +17,7 @@ import type { StaffCaller } from '../access/index.ts';
 import type { DirectoryRow } from './directory.repository.ts';
 import * as repository from './directory.repository.ts';
 
-export const READS = { tries: 30, seconds: 600 };
+export const READS = { name: 'directory.reads', tries: 30, seconds: 600 };
 
 const ldap = () => import('../../adapters/ldap.ts');
 const settingsOf = (row: DirectoryRow) => ldapSettings.parse(JSON.parse(row.settings));

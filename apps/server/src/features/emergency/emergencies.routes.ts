@@ -23,7 +23,7 @@ import { reportOf } from './report.service.ts';
 import { syncConsole } from './sync.service.ts';
 
 const access = staff('reception');
-const ANSWERS_PER_LINK = { tries: 30, seconds: 60 };
+const ANSWERS_PER_LINK = { name: 'emergency.answers-per-link', tries: 30, seconds: 60 };
 
 export const emergencyRoutes = [
   route({

@@ -6,7 +6,7 @@ import { readVisit } from '../visits/index.ts';
 import { alertReader, asksForAnswer, describeAlert } from './alert-page.service.ts';
 import { hasLeft, recordAnswer } from './host-replies.service.ts';
 
-const WRITES_BY_LINK = { tries: 30, seconds: 600 };
+const WRITES_BY_LINK = { name: 'host-replies.writes-by-link', tries: 30, seconds: 600 };
 
 export const hostReplyRoutes = [
   route({

@@ -8,7 +8,7 @@ import { HttpError } from '../../http/errors.ts';
 import { readUpload } from '../../http/uploads.ts';
 import type { FileContent, Task } from './reader/read-file.ts';
 
-const FILES_A_USER = { tries: 60, seconds: 600 };
+const FILES_A_USER = { name: 'imports.files-a-user', tries: 60, seconds: 600 };
 const MAX_READ_MS = 60_000;
 const MAX_HEAP_MB = 512;
 const TOO_MUCH = new Set(['ERR_WORKER_OUT_OF_MEMORY', 'ABORT_ERR']);

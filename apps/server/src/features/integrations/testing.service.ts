@@ -9,7 +9,7 @@ import { buildings, type Configuration, configurationOf } from '../configuration
 import { PRIORITY, senders } from '../notifications/index.ts';
 import { requireScope } from './access.service.ts';
 
-const TESTS = { tries: 30, seconds: 600 };
+const TESTS = { name: 'integrations.tests', tries: 30, seconds: 600 };
 
 /** Tries once, outside the queue, and gives the other side's own words if it fails. */
 export async function outcomeOfTest(

@@ -15,7 +15,11 @@ import { announceKiosk, requireKiosk } from './kiosks.service.ts';
 /** Without the letters and digits that are mistaken for each other. */
 const ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 const CODE_LIFETIME = 15 * MINUTE;
-const WRONG_CODES_PER_ADDRESS: RateLimit = { tries: 20, seconds: 5 * 60 };
+const WRONG_CODES_PER_ADDRESS: RateLimit = {
+  name: 'kiosks.wrong-codes-per-address',
+  tries: 20,
+  seconds: 5 * 60,
+};
 
 const hashOf = (ctx: Context, code: string) =>
   ctx.tokens.digest('pairing', code.toUpperCase().replace(/[^A-Z\d]/g, ''));

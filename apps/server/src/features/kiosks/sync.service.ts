@@ -8,6 +8,7 @@ import {
   type SyncResponse,
 } from '@visitor-sign/core/kiosks';
 import type { Context } from '../../context.ts';
+import { isOutage } from '../../db/outages.ts';
 import { HttpError, parse } from '../../http/errors.ts';
 import type { Caller, KioskCaller, StaffCaller } from '../access/index.ts';
 import { endGroup } from '../alerts/index.ts';
@@ -95,6 +96,8 @@ async function applyFacts(
       try {
         return { id, status: 'applied', presence: (await apply()).map((visit) => toPresence(config, visit)) };
       } catch (error) {
+        // No fact is at fault, so the tablet is to send them all again.
+        if (isOutage(error)) throw error;
         const ours = !(error instanceof HttpError);
         const refusal = ours
           ? new HttpError(500, SERVER_FAULT, 'The server could not record this yet')

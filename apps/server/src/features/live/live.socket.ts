@@ -37,6 +37,7 @@ async function follow(
 ): Promise<void> {
   let caller = await identify(ctx, token);
   if (socket.readyState !== socket.OPEN) return;
+  if (!ctx.bus.isWhole) return socket.close(CLOSE_TRY_AGAIN);
 
   function send(event: LiveEvent) {
     if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
@@ -49,6 +50,7 @@ async function follow(
     turn = turn
       .then(async () => {
         if (notice.kind === 'event') return isFor(caller, notice.audience) ? send(notice.event) : undefined;
+        if (notice.kind === 'gap') return socket.close(CLOSE_TRY_AGAIN);
         if (notice.id !== caller.id) return;
         const before = caller;
         caller = await identify(ctx, token);

@@ -12,7 +12,7 @@ import { buildings, configurationOf } from '../configuration/index.ts';
 import { findPeople, type Person } from './people.repository.ts';
 
 /** Faster than a queue of visitors can type, and too slow for working through a list of addresses. */
-const LOOK_UPS_PER_KIOSK: RateLimit = { tries: 60, seconds: 5 * 60 };
+const LOOK_UPS_PER_KIOSK: RateLimit = { name: 'people.look-ups-per-kiosk', tries: 60, seconds: 5 * 60 };
 const MAX_MATCHES = 3;
 
 /** The saved answers that this form may use again. */

@@ -1,6 +1,7 @@
 import { foldName } from '@visitor-sign/core/names';
 import { isAskedFor } from '@visitor-sign/core/phone';
 import { LRUCache } from 'lru-cache';
+import { topic } from '../../cluster/topic.ts';
 import { type Context, perServer } from '../../context.ts';
 import { pageUsers } from '../users/index.ts';
 import type { PhoneCaller } from './door.service.ts';
@@ -14,6 +15,8 @@ const askedLately = perServer(
   () => new LRUCache<string, true>({ max: 5000, ttl: NEW_SEARCHES_PER_ADDRESS.seconds * 1000 }),
 );
 
+export const searchTopic = topic<string>('host-search', (ctx, search) => askedLately(ctx).set(search, true));
+
 export async function searchHosts(ctx: Context, phone: PhoneCaller, q: string) {
   const { config, building, scanId, address } = phone;
   await ctx.limits.spend(SEARCHES_PER_SCAN, scanId);
@@ -23,6 +26,7 @@ export async function searchHosts(ctx: Context, phone: PhoneCaller, q: string) {
   if (!askedLately(ctx).has(search)) {
     await ctx.limits.spend(NEW_SEARCHES_PER_ADDRESS, address);
     askedLately(ctx).set(search, true);
+    searchTopic.tell(ctx, search);
   }
   const query = { q, buildingId: building.id, limit: MAX_CANDIDATES };
   return (await pageUsers(ctx.db.read, config.account.id, query)).items

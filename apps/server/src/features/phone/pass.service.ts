@@ -92,6 +92,7 @@ export async function nextPass({ ctx, visit }: PassHolder, seen: string, gone: A
     const timer = setTimeout(wake, Math.max(0, deadline - performance.now()));
     over.addEventListener('abort', wake);
     const unsubscribe = ctx.bus.subscribe(visit.accountId, (notice) => {
+      if (notice.kind === 'gap') wake();
       if (notice.kind !== 'event' || notice.audience.to !== 'passes') return;
       if ((notice.audience.visitId ?? visit.id) === visit.id) wake();
     });

@@ -22,7 +22,7 @@ import { labelOfVisit } from './labels.service.ts';
 import { runJob } from './sending.service.ts';
 
 /** Enough to set printers up, and too few to search a network with. */
-const TESTS = { tries: 20, seconds: 60 };
+const TESTS = { name: 'printing.tests', tries: 20, seconds: 60 };
 
 async function printable(ctx: Context, caller: StaffCaller, visitId: string, kind: LabelKind) {
   const visit = await readVisit(ctx.db.read, caller, visitId);

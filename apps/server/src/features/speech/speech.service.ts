@@ -9,7 +9,7 @@ import { modelFiles } from './model-files.ts';
 import { Recogniser } from './recogniser.ts';
 
 /** A question and its answer take several seconds, so no visitor comes near this. */
-export const CLIPS_PER_KIOSK: RateLimit = { tries: 60, seconds: 60 };
+export const CLIPS_PER_KIOSK: RateLimit = { name: 'speech.clips-per-kiosk', tries: 60, seconds: 60 };
 
 export const recogniserOf = perServer((ctx) => new Recogniser(ctx));
 
