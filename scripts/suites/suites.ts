@@ -29,8 +29,10 @@ function nativeExport(platform: 'ios' | 'android'): Suite {
   return {
     name: platform,
     async test(run) {
-      const { command, options } = expoExport(platform);
-      return tally(await run(command, options));
+      const { command, options, folder } = expoExport(platform);
+      const exported = await run(command, options);
+      if (exported.code !== 0) return tally(exported);
+      return tally(await run([process.execPath, 'scripts/native/check-bundle.ts', folder]));
     },
   };
 }

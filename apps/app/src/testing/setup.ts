@@ -3,10 +3,13 @@ import { setServerAddress } from '@/platform/server-address';
 import { resetAudio } from './native/audio';
 import { resetCamera } from './native/camera';
 import { deviceFiles } from './native/files';
+import { resetLock } from './native/kiosk-lock';
 import { FakeSocket } from './native/socket';
 import { resetStorage } from './native/storage';
 import { SERVER, server } from './server';
 
+jest.mock('../../modules/kiosk-lock', () => ({ kioskLock: require('./native/kiosk-lock').kioskLock }));
+jest.mock('../../modules/printer-line', () => ({ printerLine: require('./native/tcp').printerLine }));
 jest.mock('@shopify/react-native-skia', () => require('./native/skia').skia);
 jest.mock('burnt', () => ({ toast: jest.fn() }));
 jest.mock('expo-audio', () => require('./native/audio').audio);
@@ -40,6 +43,7 @@ beforeEach(() => {
   resetStorage();
   resetAudio();
   resetCamera();
+  resetLock();
   deviceFiles.clear();
   FakeSocket.all = [];
   setServerAddress(SERVER);

@@ -9,6 +9,7 @@ import { deliver, retryParked, useQueue } from '@/features/queue';
 import { kioskMode } from '@/platform/kiosk-mode';
 import { openQueueStorage } from '@/platform/queue-storage';
 import { deviceCamera, deviceStorage, FakeSocket, renderUi, SERVER, server } from '@/testing';
+import { deviceLock } from '@/testing/native/kiosk-lock';
 import { sampleForm } from '../../../../../packages/core/src/testing/sample-forms';
 import { KioskScreen } from '.';
 
@@ -49,7 +50,7 @@ function serverUp() {
     invitations: { items: [] },
   };
   server.use(
-    http.get(`${SERVER}/setup`, () => HttpResponse.json({ needed: false })),
+    http.get(`${SERVER}/setup/state`, () => HttpResponse.json({ needed: false })),
     http.post(`${SERVER}/pair`, () => HttpResponse.json(credential)),
     http.get(`${SERVER}/device/:part`, ({ params }) => HttpResponse.json(answers[params.part])),
     http.post(`${SERVER}/device/sync`, async ({ request }) => {
@@ -124,7 +125,7 @@ test('a new tablet asks for its server, checks it, and pairs', async () => {
   await boot();
   await type(/^Server address/, 'http://127.0.0.1:4001');
   await press('Continue');
-  await sees(/No Visitor Sign server answered/);
+  await sees(/No Visitor Sign server answered.*needs an https:\/\/ address/);
   await type(/^Server address/, `${SERVER}/admin`);
   await press('Continue');
   await type(/^Pairing code/, 'K7QM-4WXR');
@@ -242,7 +243,8 @@ test('five wrong PINs lock the staff menu, through a restart, and an employee’
   expect(screen.queryByText('Leave kiosk mode')).toBeNull();
 });
 
-test('staff see a refused write, send it again, and leave kiosk mode', async () => {
+test('staff see a refused write, send it again, and leave kiosk mode, which frees a managed tablet', async () => {
+  deviceLock.managed = true;
   judge = () => ({ status: 'refused', code: 'invalid', message: 'No such button' });
   await startPaired();
   await press('Delivery');
@@ -255,7 +257,9 @@ test('staff see a refused write, send it again, and leave kiosk mode', async () 
   judge = accept;
   await press('Send again');
   await until(() => expect(useQueue.getState().entries).toEqual([]));
+  expect(deviceLock.state).toBe('locked');
   await press('Leave kiosk mode');
+  expect(deviceLock.state).toBe('open');
   expect([kioskMode.isOn(), router.replace.mock.calls]).toEqual([false, [['/']]]);
 });
 
