@@ -23,6 +23,7 @@ import { phoneFeature } from './phone/index.ts';
 import { printingFeature } from './printing/index.ts';
 import { privacyFeature } from './privacy/index.ts';
 import { reportsFeature } from './reports/index.ts';
+import { speechFeature } from './speech/index.ts';
 import { trustListsFeature } from './trust-lists/index.ts';
 import { usersFeature } from './users/index.ts';
 import { visitorTypesFeature } from './visitor-types/index.ts';
@@ -47,6 +48,7 @@ export const features: readonly Feature[] = [
   reportsFeature,
   emergencyFeature,
   kiosksFeature,
+  speechFeature,
   // Ahead of invitations, so that nothing is filled in for a sign-in that must stay nameless.
   privacyFeature,
   phoneFeature,
