@@ -9,6 +9,7 @@ import { runOrFail } from './run.ts';
 import { buildServiceWorker } from './service-worker-build.ts';
 import { buildSlimPages } from './slim-build.ts';
 import { unlessUpToDate } from './stamp.ts';
+import { buildWorklet } from './worklet-build.ts';
 
 const dist = join(appDir, 'dist');
 const notBundled = /^(\..*|node_modules|dist|ios|android|testing|expo-env\.d\.ts|.*\.(test\.tsx?|log))$/;
@@ -17,6 +18,7 @@ async function build() {
   const { command, options, folder } = expoExport('web');
   await runOrFail(command, options);
   await buildSlimPages(folder);
+  await buildWorklet(folder);
   await buildServiceWorker(folder);
   await compressBuild(folder, dist);
   // The old build stays in place until the new one is whole.
