@@ -11,6 +11,10 @@ export async function hasReceipt(sql: Sql, id: string): Promise<boolean> {
   return (await sql.selectFrom('inbound_receipts').select('id').where('id', '=', id).execute()).length > 0;
 }
 
+export async function deleteReceipts(sql: Sql, before: number): Promise<void> {
+  await sql.deleteFrom('inbound_receipts').where('at', '<', before).execute();
+}
+
 export async function insertReceipt(sql: Sql, id: string, at: number): Promise<void> {
   await sql
     .insertInto('inbound_receipts')

@@ -1,12 +1,13 @@
 import { normalisePhone } from '@visitor-sign/core/contacts';
 import { inboundSms } from '@visitor-sign/core/notifications';
+import { DAY } from '@visitor-sign/core/time';
 import { readInbox } from '../../adapters/sms-outbox.ts';
 import { twilioSignature } from '../../adapters/twilio.ts';
 import type { Context } from '../../context.ts';
 import { HttpError, parse } from '../../http/errors.ts';
 import type { Job } from '../../jobs/scheduler.ts';
 import { configurationOf } from '../configuration/index.ts';
-import { hasReceipt, insertReceipt } from './inbound.repository.ts';
+import { deleteReceipts, hasReceipt, insertReceipt } from './inbound.repository.ts';
 import type { ReceivedSms } from './message.model.ts';
 import { listAccountIds } from './queue.repository.ts';
 import { twilioInboundUrl, twilioOf } from './settings.model.ts';
@@ -29,6 +30,18 @@ export const inboxJob: Job = {
       if (sms) await receiveSms(ctx, { ...sms, accountId: null });
       await outbox.remove(file);
     }
+    return false;
+  },
+};
+
+/** Far longer than Twilio goes on repeating a call, or than an emergency lasts. */
+const RECEIPTS_KEPT = 90 * DAY;
+
+export const receiptsJob: Job = {
+  name: 'forget-receipts',
+  everyMs: DAY,
+  async run(ctx) {
+    await ctx.db.write(({ sql }) => deleteReceipts(sql, ctx.now() - RECEIPTS_KEPT));
     return false;
   },
 };
