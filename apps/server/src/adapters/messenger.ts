@@ -9,6 +9,9 @@ import { Mailers } from './mailers.ts';
 import { writeSms } from './sms-outbox.ts';
 import { sendByTwilio, type TwilioAccount } from './twilio.ts';
 
+/** A request that is cut off is sent again after the restart, so one on its way gets this long to be answered. */
+const SETTLE_MS = 2000;
+
 /** The way out for every message. Each has one recipient, so that each has an outcome of its own. */
 export interface Messenger {
   outbox: FileStore;
@@ -27,8 +30,9 @@ export interface Messenger {
 export function createMessenger({ dataFolder, webhookNetworks }: Settings): Messenger {
   const outbox = new FileStore(dataFolder, 'outbox');
   const closing = new AbortController();
-  setMaxListeners(0, closing.signal);
-  const post = createPost(webhookNetworks, closing.signal);
+  const cutOff = new AbortController();
+  setMaxListeners(0, closing.signal, cutOff.signal);
+  const post = createPost(webhookNetworks, cutOff.signal);
   const mailers = new Mailers(post);
   const working = new Set<Promise<void>>();
   let toOutbox: Promise<Mailer> | undefined;
@@ -56,7 +60,10 @@ export function createMessenger({ dataFolder, webhookNetworks }: Settings): Mess
     },
     async close() {
       closing.abort();
+      const timer = setTimeout(() => cutOff.abort(), SETTLE_MS);
       while (working.size > 0) await Promise.all(working);
+      clearTimeout(timer);
+      cutOff.abort();
       await mailers.close();
     },
   };

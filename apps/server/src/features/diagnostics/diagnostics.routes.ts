@@ -1,27 +1,14 @@
 import { pageOf, pageQuery } from '@visitor-sign/core/common';
 import { failedMessage, refusal, serverInfo } from '@visitor-sign/core/diagnostics';
-import * as z from 'zod';
 import manifest from '../../../package.json' with { type: 'json' };
-import { anyone, listOf, route } from '../../http/route.ts';
+import { listOf, route } from '../../http/route.ts';
 import { pairedKiosk, staff } from '../access/index.ts';
-import { hasAnyAccount } from '../accounts/index.ts';
 import { pageNotifications, retryNotification } from '../notifications/index.ts';
 import { pageRefusals } from './refusals.repository.ts';
 
 const SHOWN_ON_A_TABLET = 20;
 
 export const diagnosticsRoutes = [
-  route({
-    method: 'GET',
-    path: '/health',
-    summary: 'Tell whether the server and its database answer',
-    access: anyone,
-    response: z.object({ status: z.literal('ok') }),
-    async handle({ ctx }) {
-      await hasAnyAccount(ctx.db.read);
-      return { status: 'ok' as const };
-    },
-  }),
   route({
     method: 'GET',
     path: '/accounts/:accountId/refusals',

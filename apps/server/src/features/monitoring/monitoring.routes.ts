@@ -1,0 +1,51 @@
+import { timingSafeEqual } from 'node:crypto';
+import * as z from 'zod';
+import { HttpError } from '../../http/errors.ts';
+import { anyone, bearerToken, type Guard, route } from '../../http/route.ts';
+import { requireReady } from './health.service.ts';
+import { monitorOf } from './requests.service.ts';
+
+const healthy = z.object({ status: z.literal('ok') });
+const OK = { status: 'ok' } as const;
+
+const scraper: Guard<null> = {
+  allows: 'whoever holds VISITOR_SIGN_METRICS_TOKEN',
+  async admit({ settings: { metricsToken }, tokens }, request) {
+    const digest = (token: string) => Buffer.from(tokens.digest('metrics', token));
+    if (metricsToken && timingSafeEqual(digest(bearerToken(request)), digest(metricsToken))) return null;
+    throw new HttpError(
+      401,
+      'unauthorised',
+      "Send the server's VISITOR_SIGN_METRICS_TOKEN as the bearer token",
+    );
+  },
+};
+
+export const monitoringRoutes = [
+  route({
+    method: 'GET',
+    path: '/health',
+    summary: 'Tell whether the server is ready: its database answers, and it is not stopping',
+    access: anyone,
+    response: healthy,
+    handle: ({ ctx }) => requireReady(ctx).then(() => OK),
+  }),
+  route({
+    method: 'GET',
+    path: '/health/live',
+    summary: 'Tell whether the process answers, whatever the state of its database',
+    access: anyone,
+    response: healthy,
+    handle: async () => OK,
+  }),
+  route({
+    method: 'GET',
+    path: '/metrics',
+    summary: "Read the server's figures in Prometheus's text format",
+    access: scraper,
+    async handle({ ctx, reply }) {
+      const text = await monitorOf(ctx).metrics?.read();
+      return reply.type('text/plain; version=0.0.4; charset=utf-8').send(text);
+    },
+  }),
+];
