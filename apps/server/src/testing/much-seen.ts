@@ -25,14 +25,14 @@ export const ZOFIA_TERMS = [
 const RUI = { name: 'Rui Pinto', email: 'rui@example.org', phone: '+447700900789' };
 
 /** A site at which Zofia has left a trace in every feature, and Rui in some. Both have gone home. */
-export async function muchSeen(t) {
+export async function muchSeen(t, env = {}) {
   const type = {
     signature: true,
     photo: 'optional',
     followUpTemplate: 'Thank you, {name}.',
     followUpDelayMinutes: 0,
   };
-  const site = await testSite(t, { type, env: { VISITOR_SIGN_INBOUND_SECRET: 'inbound' } });
+  const site = await testSite(t, { type, env: { VISITOR_SIGN_INBOUND_SECRET: 'inbound', ...env } });
   const { api, server, building, host } = site;
   const [car] = await site.addFields({ label: 'Car' });
   const nda = await api.post('agreements', { title: 'NDA', body: 'Tell nobody.' });

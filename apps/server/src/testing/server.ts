@@ -9,7 +9,7 @@ import { startServer } from '../server.ts';
 import { readSettings } from '../settings.ts';
 
 /** A database of its own on the PostgreSQL server that TEST_DATABASE_URL names. Without one, tests use SQLite. */
-async function throwawayDatabase() {
+export async function throwawayDatabase() {
   const serverUrl = process.env.TEST_DATABASE_URL;
   if (!serverUrl) return undefined;
   const name = `test_${randomUUID().replaceAll('-', '')}`;
@@ -94,6 +94,8 @@ export async function testServer(t, { env = {}, now = '2027-01-11T09:00:00Z' } =
     PORT: '0',
     VISITOR_SIGN_DATA: dataFolder,
     DATABASE_URL: database?.url,
+    VISITOR_SIGN_BACKUPS_KEPT: '0',
+    VISITOR_SIGN_LOG: 'warn',
     ...env,
   });
   let running: Awaited<ReturnType<typeof startServer>>;

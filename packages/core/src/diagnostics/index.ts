@@ -1,2 +1,3 @@
+export * from './backups.ts';
 export * from './clock.ts';
 export * from './diagnostics.schema.ts';

@@ -3,6 +3,7 @@ import { ConsolePage, formatDateTime, line, RuledRow } from '@/features/console'
 import { PrinterHealth } from '@/features/printing';
 import { useStrings } from '@/i18n';
 import { Text } from '@/ui';
+import { Backups } from './backups';
 import { Delivery } from './delivery';
 import { KioskHealth } from './kiosk-health';
 import { Latest } from './latest';
@@ -27,6 +28,7 @@ export function DiagnosticsScreen() {
       <PrinterHealth />
       <Network />
       <Delivery />
+      <Backups />
       <Latest
         resource="notifications"
         query={{ status: 'waiting' }}
