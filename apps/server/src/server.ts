@@ -5,11 +5,12 @@ import { createMessenger } from './adapters/messenger.ts';
 import { Bus } from './bus.ts';
 import { joinPeers } from './cluster/join.ts';
 import type { Context } from './context.ts';
-import { openDatabase, prepareDataFolder } from './data-folder.ts';
+import { claimDataFolder, openDatabase, prepareDataFolder } from './data-folder.ts';
 import { watchRoute, withAuditTrail } from './features/audit/index.ts';
 import { recordRefusedWrite } from './features/diagnostics/index.ts';
 import { features } from './features/index.ts';
 import { registerLiveSocket } from './features/live/index.ts';
+import { observeRequests } from './features/monitoring/index.ts';
 import { registerApi } from './http/api.ts';
 import { sendError } from './http/error-handler.ts';
 import { registerOpenApi } from './http/openapi.ts';
@@ -17,7 +18,9 @@ import { createRateLimits } from './http/rate-limits.ts';
 import { createTokens } from './http/tokens.ts';
 import { registerWeb } from './http/web.ts';
 import { Scheduler } from './jobs/scheduler.ts';
+import { logOptions } from './logging.ts';
 import { type Settings, StartupError } from './settings.ts';
+import { shutDown } from './shutdown.ts';
 
 export interface RunningServer {
   ctx: Context;
@@ -41,8 +44,9 @@ async function listen(app: FastifyInstance, { host, port }: Settings): Promise<s
 
 export async function startServer(settings: Settings, now: () => number = Date.now): Promise<RunningServer> {
   const secret = await prepareDataFolder(settings.dataFolder);
+  const release = await claimDataFolder(settings);
   const app = Fastify({
-    logger: { level: 'warn' },
+    ...logOptions(settings),
     trustProxy: settings.proxyNetworks.length > 0 && settings.proxyNetworks,
     forceCloseConnections: 'idle',
     routerOptions: { maxParamLength: 1000 },
@@ -55,7 +59,7 @@ export async function startServer(settings: Settings, now: () => number = Date.n
     now,
     log: app.log,
     db: withAuditTrail(
-      await openDatabase(settings, (error) => app.log.error(`Database connection lost: ${error.message}`)),
+      await openDatabase(settings, (error) => app.log.error({ err: error }, 'Database connection lost')),
     ),
     files: new FileStore(settings.dataFolder, 'files'),
     messenger: createMessenger(settings),
@@ -70,16 +74,15 @@ export async function startServer(settings: Settings, now: () => number = Date.n
 
   async function close() {
     closing.abort();
-    await app.close();
-    await ctx.jobs.stop();
-    await ctx.messenger.close();
-    await ctx.db.close();
+    await shutDown(app, ctx);
+    release();
   }
 
   app.setErrorHandler<FastifyError>(async (error, request, reply) => {
     await recordRefusedWrite(ctx, error, request);
     return sendError(error, request, reply);
   });
+  await observeRequests(app, ctx);
   await registerOpenApi(app);
   await registerWeb(app, settings.webFolder);
   await registerLiveSocket(app, ctx);

@@ -5,6 +5,7 @@ import * as z from 'zod';
 export class StartupError extends Error {}
 
 const PORT_RANGE = 'must be a number from 0 to 65535';
+const A_COUNT = 'must be a whole number, 0 or more';
 
 const networks = z
   .string()
@@ -33,6 +34,12 @@ const environment = z.object({
   VISITOR_SIGN_INBOUND_SECRET: z.string().optional(),
   VISITOR_SIGN_WEBHOOK_NETWORKS: networks,
   VISITOR_SIGN_PROXY_NETWORKS: networks,
+  VISITOR_SIGN_BACKUPS: z.string().optional(),
+  VISITOR_SIGN_BACKUPS_KEPT: z.coerce.number(A_COUNT).int(A_COUNT).min(0, A_COUNT).default(14),
+  VISITOR_SIGN_LOG: z
+    .enum(['error', 'warn', 'info', 'debug'], 'must be error, warn, info or debug')
+    .default('info'),
+  VISITOR_SIGN_METRICS_TOKEN: z.string().min(16, 'must have at least 16 characters').optional(),
   SMTP_FROM: z.string().default('Visitor Sign <visitor-sign@localhost>'),
 });
 
@@ -57,6 +64,10 @@ export function readSettings(variables: Record<string, string | undefined>) {
     proxyNetworks: env.VISITOR_SIGN_PROXY_NETWORKS,
     webhookNetworks: env.VISITOR_SIGN_WEBHOOK_NETWORKS,
     speechFolder: resolve(env.VISITOR_SIGN_SPEECH_MODEL),
+    backupFolder: resolve(env.VISITOR_SIGN_BACKUPS ?? `${env.VISITOR_SIGN_DATA}/backups`),
+    backupsKept: env.VISITOR_SIGN_BACKUPS_KEPT,
+    logLevel: env.VISITOR_SIGN_LOG,
+    metricsToken: env.VISITOR_SIGN_METRICS_TOKEN,
     webFolder: resolve(import.meta.dirname, '../../app/dist'),
   };
 }

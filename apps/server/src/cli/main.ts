@@ -3,9 +3,13 @@ import manifest from '../../package.json' with { type: 'json' };
 import { readSettings, type Settings, StartupError } from '../settings.ts';
 
 const HELP = `Usage: visitor-sign [serve]
+       visitor-sign backup FILE [--replace]
+       visitor-sign restore FILE [--replace | --check]
        visitor-sign create-account --company NAME --name OWNER --email ADDRESS [--password-stdin]
        visitor-sign reset-password --email ADDRESS [--account ID] [--clear-two-step] [--password-stdin]
 
+A backup can be made while the server runs. Stop it to restore one. --replace puts the data that is there
+aside, and --check only reads the file through.
 Without --password-stdin, a random password is made and printed.
 
 Settings are environment variables:
@@ -21,6 +25,8 @@ The manual's page "Running the server" has those for proxies, webhooks and inbou
 
 /** Each reads its own arguments, and loads only when it is run. */
 const COMMANDS = new Map<string, () => Promise<(settings: Settings, args: string[]) => Promise<void>>>([
+  ['backup', async () => (await import('./backups.ts')).backup],
+  ['restore', async () => (await import('./backups.ts')).restore],
   ['create-account', async () => (await import('./logins.ts')).createAccount],
   ['reset-password', async () => (await import('./logins.ts')).resetPassword],
 ]);

@@ -4,6 +4,7 @@ import { agreementsFeature } from './agreements/index.ts';
 import { alertsFeature } from './alerts/index.ts';
 import { apiKeysFeature } from './api-keys/index.ts';
 import { auditFeature } from './audit/index.ts';
+import { backupsFeature } from './backups/index.ts';
 import { brandingFeature } from './branding/index.ts';
 import { buildingsFeature } from './buildings/index.ts';
 import { diagnosticsFeature } from './diagnostics/index.ts';
@@ -17,6 +18,7 @@ import { integrationsFeature } from './integrations/index.ts';
 import { invitationsFeature } from './invitations/index.ts';
 import { kiosksFeature } from './kiosks/index.ts';
 import { logFeature } from './log/index.ts';
+import { monitoringFeature } from './monitoring/index.ts';
 import { notificationsFeature } from './notifications/index.ts';
 import { peopleFeature } from './people/index.ts';
 import { phoneFeature } from './phone/index.ts';
@@ -64,4 +66,6 @@ export const features: readonly Feature[] = [
   importsFeature,
   directoryFeature,
   diagnosticsFeature,
+  backupsFeature,
+  monitoringFeature,
 ];

@@ -3,7 +3,7 @@ import { channels } from './channels.ts';
 import { collectionJob, recallJob } from './collection.service.ts';
 import { deliveryJob, laneTopic } from './delivery.service.ts';
 import { inboundRoutes } from './inbound.routes.ts';
-import { inboxJob } from './inbound.service.ts';
+import { inboxJob, receiptsJob } from './inbound.service.ts';
 import { notificationRoutes } from './notifications.routes.ts';
 import { personalData } from './personal-data.ts';
 
@@ -33,8 +33,8 @@ export { amendTopic, listTopic } from './topics.repository.ts';
 
 export const notificationsFeature: Feature = {
   routes: [...notificationRoutes, ...inboundRoutes],
-  jobs: [deliveryJob, collectionJob, recallJob, inboxJob],
   topics: [laneTopic],
+  jobs: [deliveryJob, collectionJob, recallJob, inboxJob, receiptsJob],
   channels,
   personalData,
 };
