@@ -1,17 +1,16 @@
-import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
-import { Worker } from 'node:worker_threads';
 import { IMPORT_LIMITS } from '@visitor-sign/core/imports';
 import type { FastifyRequest } from 'fastify';
 import { type Context, perServer } from '../../context.ts';
 import { HttpError } from '../../http/errors.ts';
 import { readUpload } from '../../http/uploads.ts';
+import { startThread } from '../../jobs/thread.ts';
 import type { FileContent, Task } from './reader/read-file.ts';
+import type { ReaderApi } from './reader/reader.worker.ts';
 
 const FILES_A_USER = { name: 'imports.files-a-user', tries: 60, seconds: 600 };
 const MAX_READ_MS = 60_000;
 const MAX_HEAP_MB = 512;
-const TOO_MUCH = new Set(['ERR_WORKER_OUT_OF_MEMORY', 'ABORT_ERR']);
 
 const unreadable = (message: string) => new HttpError(400, 'unreadable_file', message);
 
@@ -23,23 +22,24 @@ async function readInWorker<T extends Task>(
   bytes: Buffer,
   task: T,
 ): Promise<FileContent<T['list']>> {
-  const worker = new Worker(new URL('./reader/worker.ts', import.meta.url), {
-    workerData: { bytes, task },
-    resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },
-  });
+  const tooLong = AbortSignal.timeout(MAX_READ_MS);
+  const reader = startThread<ReaderApi>(
+    new URL('./reader/reader.worker.ts', import.meta.url),
+    AbortSignal.any([ctx.closing, tooLong]),
+    { heapMb: MAX_HEAP_MB },
+  );
   try {
-    const signal = AbortSignal.any([ctx.closing, AbortSignal.timeout(MAX_READ_MS)]);
-    const [{ content, refusal }] = await once(worker, 'message', { signal });
+    const { content, refusal } = await reader.call('read', { bytes, task });
     if (refusal) throw unreadable(refusal);
-    return content;
+    return content as FileContent<T['list']>;
   } catch (error) {
-    if (!ctx.closing.aborted && error instanceof Error && 'code' in error && TOO_MUCH.has(String(error.code)))
+    if (tooLong.aborted || (error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY')
       throw unreadable(
         'The file is too much to read at once. Remove unused sheets and columns, or split it.',
       );
     throw error;
   } finally {
-    await worker.terminate();
+    await reader.stop();
   }
 }
 
