@@ -1,4 +1,4 @@
-import type { Compilable, CompiledQuery } from 'kysely';
+import { type Compilable, type CompiledQuery, sql as raw } from 'kysely';
 import type { Sql } from './tables.ts';
 
 interface Template<Row> {
@@ -11,6 +11,20 @@ type Values = Record<string, unknown>;
 
 /** No stored text holds a control character, so a stand-in cannot be mistaken for a constant. */
 const STAND_IN = '\0';
+
+const names = new Map<string, string>();
+
+/** The name under which a database may keep this statement's plan, if it is one of those that are built once. */
+export const statementName = (text: string): string | undefined => names.get(text);
+
+const dialects = new WeakMap<Sql, string>();
+
+/** The databases are told apart by how they write a parameter. */
+function dialectOf(sql: Sql): string {
+  const dialect = dialects.get(sql) ?? raw`${0}`.compile(sql).sql;
+  dialects.set(sql, dialect);
+  return dialect;
+}
 
 function compile<Params, Row>(build: (params: Params) => Compilable<Row>, sample: Values): Template<Row> {
   const getters = new Map<unknown, Template<Row>['slots'][number]>();
@@ -26,6 +40,7 @@ function compile<Params, Row>(build: (params: Params) => Compilable<Row>, sample
       : standIn((values) => values[key]),
   ]);
   const query = build(Object.fromEntries(standIns)).compile();
+  if (!names.has(query.sql)) names.set(query.sql, `prepared_${names.size}`);
   return { query, slots: query.parameters.map((parameter) => getters.get(parameter) ?? (() => parameter)) };
 }
 
@@ -38,10 +53,10 @@ export function prepared<Params extends object, Row>(
   build: (sql: Sql, params: Params) => Compilable<Row>,
   listLength?: (params: Params) => number,
 ): (sql: Sql, params: Params) => Promise<Row[]> {
-  const byDialect = new Map<unknown, Template<Row>[]>();
+  const byDialect = new Map<string, Template<Row>[]>();
   return async (sql, params) => {
     const values = params as Values;
-    const dialect = sql.getExecutor().adapter.constructor;
+    const dialect = dialectOf(sql);
     const templates = byDialect.get(dialect) ?? [];
     const length = listLength?.(params) ?? 0;
     let template = templates[length];

@@ -19,8 +19,10 @@ const groupTopic = (accountId: string, groupId: string) => `group:${accountId}:$
 /** Whether a visitor caused the change, and not a member of staff or a script with a key. */
 const byVisitor = ({ before, after }: VisitChange) => !before && after.channel !== 'desk';
 
+const isActive = ({ archivedAt }: UserRow) => archivedAt === null;
+
 async function activeUsers({ tx }: VisitWrite, { accountId }: StoredVisit, userIds: string[]) {
-  return (await findUsersEver(tx.sql, accountId, userIds)).filter(({ archivedAt }) => archivedAt === null);
+  return (await findUsersEver(tx.sql, accountId, userIds)).filter(isActive);
 }
 
 async function namedOrReception(write: VisitWrite, visit: StoredVisit, userIds: string[]) {
@@ -29,14 +31,16 @@ async function namedOrReception(write: VisitWrite, visit: StoredVisit, userIds: 
 }
 
 /** Whoever is expecting this arrival: an express button's contacts, or the host, with the deputy of one who is away. */
-async function contactsOf(write: VisitWrite, visit: StoredVisit): Promise<UserRow[]> {
+async function contactsOf(write: VisitWrite, { after: visit, host: read }: VisitChange): Promise<UserRow[]> {
   if (visit.kind === 'express')
     return namedOrReception(
       write,
       visit,
       write.config.find(expressButtons, visit.expressButtonId)?.notifyUserIds ?? [],
     );
-  const [host] = await activeUsers(write, visit, visit.hostUserId ? [visit.hostUserId] : []);
+  const [host] = read
+    ? [read].filter(isActive)
+    : await activeUsers(write, visit, visit.hostUserId ? [visit.hostUserId] : []);
   const deputy = host && preferencesOf(host).away ? await deputyOf(write.tx.sql, host) : undefined;
   return [host, deputy].filter((user) => user !== undefined);
 }
@@ -61,7 +65,7 @@ async function alertArrival(write: VisitWrite, change: VisitChange): Promise<voi
   const dueAt = ctx.now() + (topic ? GROUP_PATIENCE : 0);
   if (topic && (await rescheduleMessages(ctx, tx, topic, dueAt)).includes(visit.hostUserId)) return;
 
-  const contacts = await contactsOf(write, visit);
+  const contacts = await contactsOf(write, change);
   const people = preferredAddressesOf(contacts);
   const addressees = [...people, ...chatsOf(write, visit)];
   const alone = await queueAlert(
@@ -77,8 +81,9 @@ async function alertArrival(write: VisitWrite, change: VisitChange): Promise<voi
     await planEscalation(write, visit, host, dueAt);
 }
 
-async function alertDeparture(write: VisitWrite, visit: StoredVisit): Promise<void> {
-  const contacts = (await contactsOf(write, visit)).filter((user) => preferencesOf(user).departures);
+async function alertDeparture(write: VisitWrite, change: VisitChange): Promise<void> {
+  const { after: visit } = change;
+  const contacts = (await contactsOf(write, change)).filter((user) => preferencesOf(user).departures);
   const chats = write.config.get(alertRules).departuresInChat ? chatsOf(write, visit) : [];
   const addressees = [...preferredAddressesOf(contacts), ...chats];
   await queueAlert(write, visit, { kind: 'departure' }, addressees, visit.signedOutBy !== 'staff');
@@ -116,5 +121,5 @@ export async function alertOfChange(write: VisitWrite, change: VisitChange): Pro
   if (arrival?.group?.last) await endGroup(write.ctx, write.tx, after.accountId, arrival.group.id);
 
   const left = before?.status === 'signedIn' && after.status === 'signedOut' && after.signedOutBy !== 'auto';
-  if (left && after.aliasOf === null) await alertDeparture(write, after);
+  if (left && after.aliasOf === null) await alertDeparture(write, change);
 }

@@ -4,6 +4,7 @@ import { type Arrival, type AutoSignOut, EMPLOYEE_AUTO_SIGN_OUT } from '@visitor
 import { invalid } from '../../http/errors.ts';
 import { buildings, expressButtons, formAsSeen, visitorTypes } from '../configuration/index.ts';
 import { normalised, recognise, recordSighting, returningPerson, reusableAnswers } from '../people/index.ts';
+import type { UserRow } from '../users/index.ts';
 import type { Faults } from './checks.service.ts';
 import type { VisitWrite } from './stays.service.ts';
 import type { StoredVisit } from './visits.model.ts';
@@ -23,6 +24,7 @@ export interface Identified {
   visit: StoredVisit;
   autoSignOut: AutoSignOut;
   form?: Form;
+  host?: UserRow;
   /** False if they cannot have been here before. */
   known: boolean;
 }
@@ -152,7 +154,7 @@ const identifyVisitor: Identify = async ({ ctx, tx, config }, blank, arrival, fa
     if (remote) faults.add('arrival', 'Lacks an agreement, signature or photo that this visitor type needs');
     visit.flags = [...visit.flags, 'incomplete'];
   }
-  return { visit, autoSignOut, form, known: known !== undefined };
+  return { visit, autoSignOut, form, host, known: known !== undefined };
 };
 
 export const identifyNobody: Identify = async ({ config }, blank, arrival) => {

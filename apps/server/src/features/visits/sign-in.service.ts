@@ -127,10 +127,14 @@ async function record(write: VisitWrite, signIn: SignIn, attachments: Attachment
 
   const signedOutAlready =
     kioskId !== null && after.status !== 'denied' && (await claimSignOuts(tx.sql, after));
-  const { visit, others, changed } = await saveVisits(write, [{ before: null, after, arrival }], {
-    since: signIn.at,
-    alone: !who.known && !signedOutAlready,
-  });
+  const { visit, others, changed } = await saveVisits(
+    write,
+    [{ before: null, after, arrival, host: who.host }],
+    {
+      since: signIn.at,
+      alone: !who.known && !signedOutAlready,
+    },
+  );
   if (!kioskId && others[0]) throw alreadySignedIn(others[0].id);
   return { visit, changed };
 }

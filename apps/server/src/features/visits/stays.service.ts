@@ -10,6 +10,7 @@ import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/database.ts';
 import type { Sql } from '../../db/tables.ts';
 import type { Configuration } from '../configuration/index.ts';
+import type { UserRow } from '../users/index.ts';
 import { listSignOuts } from './events.repository.ts';
 import { type StoredVisit, withFlag } from './visits.model.ts';
 import { insertVisit, listRecentOfSubject, updateVisit } from './visits.repository.ts';
@@ -31,6 +32,8 @@ export interface VisitChange {
   others: StoredVisit[];
   /** What was sent, for a new sign-in. */
   arrival?: Arrival;
+  /** Its host, where the write has already read them. */
+  host?: UserRow;
 }
 
 declare module '../../context.ts' {
@@ -131,7 +134,7 @@ export async function saveVisits(write: VisitWrite, drafts: [Draft, ...Draft[]],
     .sort((a, b) => Number(isOnSite(a.after)) - Number(isOnSite(b.after)));
   for (const { before, after } of changes) await (before ? updateVisit : insertVisit)(write.tx.sql, after);
   for (const change of changes)
-    for (const feature of write.ctx.features) await feature.onVisit?.(write, change);
+    for (const { onVisit } of write.ctx.features) if (onVisit) await onVisit(write, change);
 
   const first = settled.find(({ after }) => after.id === drafts[0].after.id);
   return {
