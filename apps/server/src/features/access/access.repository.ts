@@ -1,6 +1,6 @@
 import type { ExpressionBuilder } from 'kysely';
 import { prepared } from '../../db/prepared.ts';
-import type { Tables } from '../../db/tables.ts';
+import type { Sql, Tables } from '../../db/tables.ts';
 
 export interface AccountRow {
   id: string;
@@ -42,3 +42,7 @@ export const findKioskAccess = prepared((sql, { id }: { id: string }) =>
     .select(['label', 'accountId', 'buildingId', 'entryPointId', 'revokedAt', configVersion])
     .where('id', '=', id),
 );
+
+export async function listAccountIds(sql: Sql): Promise<string[]> {
+  return (await sql.selectFrom('accounts').select('id').execute()).map(({ id }) => id);
+}

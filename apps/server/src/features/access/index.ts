@@ -1,2 +1,2 @@
-export type { AccountRow } from './access.repository.ts';
+export { type AccountRow, listAccountIds } from './access.repository.ts';
 export * from './access.service.ts';

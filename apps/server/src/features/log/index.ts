@@ -1,4 +1,5 @@
 import type { Feature } from '../../context.ts';
 import { logRoutes } from './log.routes.ts';
+import { warmIndexJob } from './warming.service.ts';
 
-export const logFeature: Feature = { routes: logRoutes };
+export const logFeature: Feature = { routes: logRoutes, jobs: [warmIndexJob] };

@@ -24,9 +24,12 @@ export const indexOf = perServer((ctx) =>
   }),
 );
 
+export const zonesOf = (config: Configuration): Search['zones'] =>
+  Object.fromEntries(config.ever(buildings).map(({ id, timezone }) => [id, timezone]));
+
 export function searchOf(config: Configuration, caller: StaffCaller, filter: VisitFilter): Search {
   const { accountId } = caller;
-  const zones = Object.fromEntries(config.ever(buildings).map(({ id, timezone }) => [id, timezone]));
+  const zones = zonesOf(config);
   if (!hasRole(caller, 'reception')) {
     // A host is not told what reception has flagged.
     const open = { ...filter, needsReview: undefined, flagged: undefined };

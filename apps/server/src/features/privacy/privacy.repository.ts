@@ -78,8 +78,6 @@ export async function deleteErasedKeys(sql: Sql, accountId: string, before: numb
   await sql.deleteFrom('erased_keys').where('accountId', '=', accountId).where('at', '<', before).execute();
 }
 
-export const listAccounts = (sql: Sql) => sql.selectFrom('accounts').select('id as accountId').execute();
-
 export async function anySignInSince(sql: Sql, since: number): Promise<boolean> {
   const recent = sql
     .selectFrom('visits')

@@ -7,13 +7,12 @@ import {
 } from '@visitor-sign/core/privacy';
 import { notFound, parse } from '../../http/errors.ts';
 import { anyone, changes, route } from '../../http/route.ts';
-import { staff } from '../access/index.ts';
+import { listAccountIds, staff } from '../access/index.ts';
 import { configurationOf, editConfiguration } from '../configuration/index.ts';
 import { countNamedBefore } from '../visits/index.ts';
 import { adminOfAll } from './access.service.ts';
 import { exportAccount } from './account-export.service.ts';
 import { sendArchive } from './archives.ts';
-import { listAccounts } from './privacy.repository.ts';
 import { retentionJob } from './retention.service.ts';
 import { noticeOf, privacySettings } from './settings.model.ts';
 
@@ -62,8 +61,8 @@ export const privacyRoutes = [
     access: anyone,
     response: publicNotice,
     async handle({ ctx, params }) {
-      const account = (await listAccounts(ctx.db.read)).find(({ accountId }) => accountId === params.id);
-      const notice = account && noticeOf(await configurationOf(ctx, account));
+      const known = (await listAccountIds(ctx.db.read)).includes(params.id);
+      const notice = known && noticeOf(await configurationOf(ctx, { accountId: params.id }));
       if (!notice) throw notFound('privacy notice');
       return notice;
     },

@@ -3,13 +3,14 @@ import { retentionCutoff } from '@visitor-sign/core/privacy';
 import { DAY, HOUR } from '@visitor-sign/core/time';
 import type { Context } from '../../context.ts';
 import type { Job } from '../../jobs/scheduler.ts';
+import { listAccountIds } from '../access/index.ts';
 import { audit, SYSTEM } from '../audit/index.ts';
 import { configurationOf } from '../configuration/index.ts';
 import { type Erasure, EXPIRE_AT_ONCE } from '../people/index.ts';
 import { listNamedBefore } from '../visits/index.ts';
 import { doChores, removeFiles } from './chores.service.ts';
 import { announce, eraseEverywhere, erasing } from './erasure.service.ts';
-import { deleteErasedKeys, listAccounts, renewScrubChores } from './privacy.repository.ts';
+import { deleteErasedKeys, renewScrubChores } from './privacy.repository.ts';
 import { privacySettings } from './settings.model.ts';
 import { listNeeded } from './subjects.service.ts';
 
@@ -68,7 +69,7 @@ export const retentionJob: Job = {
   name: 'retention',
   everyMs: HOUR,
   async run(ctx) {
-    for (const { accountId } of await listAccounts(ctx.db.read)) {
+    for (const accountId of await listAccountIds(ctx.db.read)) {
       await applyRetention(ctx, accountId);
       await ctx.db.write(({ sql }) => deleteErasedKeys(sql, accountId, ctx.now() - KEYS_KEPT));
     }
