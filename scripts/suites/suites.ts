@@ -68,6 +68,11 @@ export const suites: Suite[] = [
     wants: ['openldap', 'gammu', 'flite'],
     test: (run) => nodeTests(run, 'apps/server', { TEST_DATABASE_URL: undefined }),
   },
+  {
+    name: 'cluster',
+    needs: ['postgresql', 'caddy'],
+    test: async (run) => tally(await run([process.execPath, '--test', 'proofs/*.test.ts']), summaries.node),
+  },
   { name: 'core', test: (run) => nodeTests(run, 'packages/core') },
   {
     name: 'scripts',
