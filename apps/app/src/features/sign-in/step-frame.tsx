@@ -16,7 +16,7 @@ type StepFrameProps = {
   footer?: ReactNode;
   /** Off where a finger must draw and not scroll. */
   scroll?: boolean;
-  /** For a step with no keyboard and no footer. */
+  /** For a step with no keyboard. */
   centered?: boolean;
   children?: ReactNode;
 };

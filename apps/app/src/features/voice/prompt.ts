@@ -76,7 +76,8 @@ function guideOf(talk: Talk, flow: FlowState, t: Say): string {
 
 export function promptOf(talk: Talk, flow: FlowState, t: Say): Prompt {
   const { topic, heard } = talk;
-  const [title, way] = [titleOf(talk, flow, t), guideOf(talk, flow, t)];
+  const title = titleOf(talk, flow, t);
+  const way = talk.turn === 1 ? t('afterTone') : guideOf(talk, flow, t);
   const sorry = talk.slip && t(talk.slip);
   const shown = { title, guide: sentences(sorry, way) };
   if (heard.length > 0) {

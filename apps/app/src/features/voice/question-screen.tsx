@@ -33,7 +33,7 @@ export function QuestionScreen({ prompt, turn, ...props }: TalkProps & { prompt:
         : tool('refresh', t('repeat'), { kind: 'repeat' })}
       {skippable && tool('forward', t('skip'), { kind: 'skip' })}
       {typeable && !typing && tool('edit', t('typeIt'), { kind: 'byHand' })}
-      {tool('list', t('keyboard'), { kind: 'keyboard', reason: 'chosen' })}
+      {tool('list', t(typing ? 'wholeForm' : 'keyboard'), { kind: 'keyboard', reason: 'chosen' })}
     </Row>
   );
   const meter = !detail?.field?.checkOnly && <Meter turn={turn} onSpeak={speak} />;
@@ -72,7 +72,7 @@ export function QuestionScreen({ prompt, turn, ...props }: TalkProps & { prompt:
   );
   // A new key for each question, so that a screen reader starts again from its title.
   return (
-    <StepFrame key={detail?.path ?? topic.kind} {...frame} footer={footer}>
+    <StepFrame key={detail?.path ?? topic.kind} {...frame} centered footer={footer}>
       <Answers {...props} />
     </StepFrame>
   );

@@ -2,22 +2,24 @@ import { contactKinds } from '@visitor-sign/core/flow';
 import { detailsOf, shownFor } from '@visitor-sign/core/voice';
 import { PrivacyLink } from '@/features/privacy-notice';
 import { useStrings } from '@/i18n';
-import { Checkbox, Divider, Icon, makeStyles, Stack, Text, Touchable } from '@/ui';
+import { Checkbox, Icon, makeStyles, Row, Stack, Text, Touchable } from '@/ui';
 import type { TalkProps } from './answers';
 import { strings } from './strings';
 
 const useStyles = makeStyles(({ colors, space }) => ({
+  list: { columnGap: space.xl },
+  // Two to a line where there is room, which keeps "Remember me" in view.
   row: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 260,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.lg,
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
+    gap: space.sm,
+    paddingVertical: space.sm,
     borderBottomWidth: 1,
     borderColor: colors.hairline,
   },
-  label: { flex: 2 },
-  answer: { flex: 3 },
 }));
 
 /** Every detail at a glance, with the prefilled ones that were not asked. */
@@ -26,8 +28,7 @@ export function Review({ flow: { state, send }, dispatch }: TalkProps) {
   const styles = useStyles();
   return (
     <Stack gap="sm">
-      <Stack>
-        <Divider />
+      <Row wrap align="stretch" style={styles.list}>
         {detailsOf(state.form).map((detail) => {
           const { path, label } = detail;
           const answer = shownFor(state, detail);
@@ -37,17 +38,17 @@ export function Review({ flow: { state, send }, dispatch }: TalkProps) {
               style={styles.row}
               onPress={() => dispatch({ kind: 'give', answer: { value: path, label } })}
             >
-              <Text variant="hint" style={styles.label}>
-                {label}
-              </Text>
-              <Text tone={answer ? 'ink' : 'muted'} lines={3} style={styles.answer}>
-                {answer || t('noAnswer')}
-              </Text>
+              <Stack grow>
+                <Text variant="hint">{label}</Text>
+                <Text tone={answer ? 'ink' : 'muted'} lines={3}>
+                  {answer || t('noAnswer')}
+                </Text>
+              </Stack>
               <Icon name="edit" tone="muted" />
             </Touchable>
           );
         })}
-      </Stack>
+      </Row>
       {state.form && contactKinds(state.form.type).length > 0 && (
         <Checkbox
           label={t('remember')}

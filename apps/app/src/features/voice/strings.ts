@@ -20,6 +20,7 @@ export const strings = defineEnglish({
   reviewNext: 'Say “yes” to go on, or “no” to change something.',
   change: 'What would you like to change?',
 
+  afterTone: 'Speak after the tone.',
   yesOrNo: 'Say “yes” or “no”.',
   sayOne: 'Say or tap one.',
   sayEach: 'Say one at a time.',
@@ -48,9 +49,9 @@ export const strings = defineEnglish({
   readScreen: 'Please read the message on the screen.',
   signedIn: 'Thank you. You are signed in.',
 
-  denied: 'This tablet isn’t allowed to use its microphone. Please type. Your answers are kept.',
+  denied: 'The microphone is blocked. Please type. Your answers are kept.',
   noMicrophone: 'The microphone isn’t working. Please type. Your answers are kept.',
-  unreachable: 'Voice needs a connection, and there is none just now. Please type. Your answers are kept.',
+  unreachable: 'Voice needs a connection. Please type. Your answers are kept.',
   unavailable: 'Voice isn’t available just now. Please type. Your answers are kept.',
   tryVoice: 'Try voice again',
   backToVoice: 'Back to voice',
@@ -71,6 +72,7 @@ export const strings = defineEnglish({
   skip: 'Skip',
   typeIt: 'Type this',
   keyboard: 'Switch to keyboard',
+  wholeForm: 'Show the whole form',
   noAnswer: 'No answer',
   remember: 'Remember me',
   rememberHint: 'Your next sign-in will be quicker.',

@@ -77,7 +77,9 @@ test('a sign-in is asked aloud and spoken, and a check-only answer is only ever 
   expect(clips.map(({ field }) => field.kind)).toEqual(['text', 'yesNo', 'host', 'yesNo', 'yesNo']);
   expect(atob(clips[0].audio).length / 2 / 16_000).toBeCloseTo(1.1);
   await waitFor(() =>
-    expect(said()).toMatch(/full name\?\nAna Costa\. Is that right\?\n[\s\S]*You are signed in\.$/),
+    expect(said()).toMatch(
+      /full name\? Speak after the tone\.\nAna Costa\. Is that right\?\n[\s\S]*You are signed in\.$/,
+    ),
   );
   const voice = Platform.OS === 'android' ? 'en-us-x-sfg-local' : undefined;
   for (const words of deviceAudio.said) expect(words).toMatchObject({ voice, audible: true });
@@ -96,7 +98,7 @@ test('a voice that may not be local is told no name, and a failing server leaves
 test('with the microphone refused the visitor types, and the visit does not count as spoken', async () => {
   deviceAudio.allowed = false;
   const ports = await start({ host: 'off' });
-  await sees(/isn’t allowed to use its microphone/);
+  await sees(/The microphone is blocked/);
   await fireEvent.changeText(screen.getByLabelText('Full name'), 'Ana Costa');
   await press('Sign in');
   expect(ports.submit.mock.calls[0][0].arrival.channel).toBe('kiosk');
