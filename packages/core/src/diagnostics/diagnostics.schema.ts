@@ -28,6 +28,7 @@ export const serverInfo = z.object({
   version: z.string(),
   database: z.enum(['sqlite', 'postgres']),
   now: z.number(),
+  publicUrl: z.string().nullable(),
 });
 export type ServerInfo = z.output<typeof serverInfo>;
 

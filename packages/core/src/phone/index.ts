@@ -4,5 +4,6 @@ export * from './host-search.ts';
 export * from './lifetimes.ts';
 export * from './pass.schema.ts';
 export * from './posters.schema.ts';
+export * from './reach.ts';
 export * from './remembered.ts';
 export * from './saved-flow.ts';

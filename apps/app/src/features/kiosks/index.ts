@@ -1,3 +1,4 @@
 export { KiosksScreen } from './kiosks-screen';
-export { LOOPBACK, PairingCodePanel } from './pairing-code-panel';
+export { PairingCodePanel } from './pairing-code-panel';
+export { PhoneWarning } from './phone-warning';
 export { usePlaces } from './use-places';

@@ -6,6 +6,7 @@ import { ListAndEditor, ListPage } from '@/features/editor';
 import { useStrings } from '@/i18n';
 import { KioskEditor } from './kiosk-editor';
 import { kioskState, lastSeenAt, STATE_TONES } from './kiosk-state';
+import { KioskPhoneWarning } from './phone-warning';
 import { PinWarning } from './pin-warning';
 import { strings } from './strings';
 import { usePlaces } from './use-places';
@@ -38,7 +39,12 @@ function Kiosks() {
       resource="kiosks"
       icon="tablet"
       words={t}
-      above={<PinWarning />}
+      above={
+        <>
+          <PinWarning />
+          <KioskPhoneWarning />
+        </>
+      }
       columns={[
         { key: 'label', title: t('label'), text: (kiosk) => kiosk.label },
         {

@@ -1,4 +1,5 @@
 import type { Kiosk, KioskWithCode } from '@visitor-sign/core/kiosks';
+import { phoneObstacle } from '@visitor-sign/core/phone';
 import { MINUTE } from '@visitor-sign/core/time';
 import { Linking } from 'react-native';
 import { needsServerAddress } from '@/api';
@@ -9,7 +10,6 @@ import { Button, makeStyles, Notice, QrCode, Row, Stack, Text } from '@/ui';
 import { strings } from './strings';
 
 const QR_SIZE = 148;
-export const LOOPBACK = /^https?:\/\/(localhost|127\.[\d.]+|\[::1\])[:/]/;
 
 /** A kiosk's one-use code, as text and as a link in a QR code. Only the answer that made a code holds it. */
 export function PairingCodePanel({ kiosk }: { kiosk: Kiosk | KioskWithCode }) {
@@ -54,7 +54,7 @@ export function PairingCodePanel({ kiosk }: { kiosk: Kiosk | KioskWithCode }) {
           <Text variant="hint">{t('expires', { count: Math.ceil(left / MINUTE) })}</Text>
         </Stack>
       </Row>
-      {LOOPBACK.test(link) && <Text variant="hint">{t('loopback')}</Text>}
+      {phoneObstacle(link) === 'loopback' && <Text variant="hint">{t('loopback')}</Text>}
       <Row gap="sm" wrap>
         {!needsServerAddress && (
           <Button

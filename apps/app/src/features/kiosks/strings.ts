@@ -39,7 +39,7 @@ export const strings = defineEnglish({
   pairingSteps: 'On the tablet, scan this, or open {address} and type the code.',
   pairingQr: 'QR code of the pairing link',
   loopback:
-    'This address works only on this computer. For a tablet, start the server with VISITOR_SIGN_URL set to an address that the tablet can reach.',
+    'This address works only on this computer. For a tablet, start the server with --lan, or with VISITOR_SIGN_URL set to an address that the tablet can reach.',
   expires: { one: 'Works once, for {count} more minute.', other: 'Works once, for {count} more minutes.' },
   expired: 'This code has expired.',
   noCode: 'This kiosk is waiting for a tablet.',

@@ -1,6 +1,6 @@
 import type { Poster, PosterLink } from '@visitor-sign/core/phone';
 import { Loaded, showError, useAccountQuery, useList } from '@/features/console';
-import { LOOPBACK } from '@/features/kiosks';
+import { PhoneWarning } from '@/features/kiosks';
 import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
 import { printPage } from '@/platform/print';
@@ -31,7 +31,7 @@ export function PosterCode({ poster }: { poster: Poster }) {
             </Stack>
           </Row>
           {building?.phoneSignIn === false && <Notice tone="caution" message={t('switchedOff')} />}
-          {LOOPBACK.test(url) && <Notice tone="caution" message={t('loopback')} />}
+          <PhoneWarning link={url} />
         </Stack>
       )}
     </Loaded>

@@ -21,6 +21,5 @@ export const strings = defineEnglish({
   code: 'The poster’s QR code',
   print: 'Print poster',
   lasting: 'Unlike a kiosk’s code, a photo of this one works from anywhere. Revoke it if it gets out.',
-  loopback: 'Phones cannot reach this address. Set VISITOR_SIGN_URL on the server before you print.',
   switchedOff: 'Phone sign-in is switched off for this building, so this code does not work.',
 });
