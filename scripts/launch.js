@@ -5,25 +5,9 @@ import { existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { constants, homedir } from 'node:os';
 import { delimiter, dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { askForNode, isNewEnough } from '../bin/node-version.js';
 
 const main = new URL('main.ts', import.meta.url);
-
-/** @param {string} version */
-function isNewEnough(version) {
-  const [major = 0, minor = 0] = version.split('.').map(Number);
-  return major > 24 || (major === 24 && minor >= 3);
-}
-
-/**
- * @param {string} reason
- * @returns {never}
- */
-function askForNode(reason) {
-  console.error(
-    `Visitor Sign needs Node 24.3 or newer (this is ${process.versions.node}, and ${reason}): install it from https://nodejs.org and try again.`,
-  );
-  process.exit(1);
-}
 
 /** Gives the path of Node 24 in the user's cache, and fetches it from conda-forge the first time. */
 function cachedNode() {

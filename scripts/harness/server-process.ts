@@ -20,9 +20,11 @@ export class ServerProcess implements AsyncDisposable {
   /** All that it has printed, in every life. */
   output = '';
   #env: NodeJS.ProcessEnv;
+  #command: string[];
   #child: ChildProcess | undefined;
 
-  private constructor(port: number, env: NodeJS.ProcessEnv) {
+  private constructor(port: number, env: NodeJS.ProcessEnv, command: string[]) {
+    this.#command = command;
     this.url = `http://127.0.0.1:${port}`;
     this.#env = {
       ...isolatedEnv(),
@@ -33,8 +35,9 @@ export class ServerProcess implements AsyncDisposable {
     };
   }
 
-  static async launch(env: NodeJS.ProcessEnv = {}) {
-    const server = new ServerProcess(await freePort(), env);
+  /** `command` is what Node is given. */
+  static async launch(env: NodeJS.ProcessEnv = {}, command = [serverEntry, 'serve']) {
+    const server = new ServerProcess(await freePort(), env, command);
     try {
       await server.start();
       await server.#waitForOutput(/setup\?token=\S+\s/);
@@ -55,7 +58,7 @@ export class ServerProcess implements AsyncDisposable {
 
   async start() {
     const from = this.output.length;
-    const child = spawn(process.execPath, [serverEntry, 'serve'], { env: this.#env });
+    const child = spawn(process.execPath, this.#command, { env: this.#env });
     this.#child = child;
     const leaveNoOrphan = () => child.kill();
     process.on('exit', leaveNoOrphan);
