@@ -12,6 +12,7 @@ import { features } from './features/index.ts';
 import { registerLiveSocket } from './features/live/index.ts';
 import { observeRequests } from './features/monitoring/index.ts';
 import { registerApi } from './http/api.ts';
+import { registerBrowserRules } from './http/browser-rules.ts';
 import { sendError } from './http/error-handler.ts';
 import { registerOpenApi } from './http/openapi.ts';
 import { createRateLimits } from './http/rate-limits.ts';
@@ -19,6 +20,7 @@ import { createTokens } from './http/tokens.ts';
 import { registerWeb } from './http/web.ts';
 import { Scheduler } from './jobs/scheduler.ts';
 import { logOptions } from './logging.ts';
+import { keepPrivate } from './private-folder.ts';
 import { type Settings, StartupError } from './settings.ts';
 import { shutDown } from './shutdown.ts';
 
@@ -83,6 +85,8 @@ export async function startServer(settings: Settings, now: () => number = Date.n
     return sendError(error, request, reply);
   });
   await observeRequests(app, ctx);
+  await keepPrivate(settings.dataFolder);
+  registerBrowserRules(app, settings);
   await registerOpenApi(app);
   await registerWeb(app, settings.webFolder);
   await registerLiveSocket(app, ctx);

@@ -2,8 +2,19 @@ import { errorBody } from '@visitor-sign/core/common';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import type { Context } from '../context.ts';
+import { DATA_HEADERS } from './browser-rules.ts';
 import { parse } from './errors.ts';
+import { createIntake, type Intake, limitSlowRequests, SMALL_BODY } from './intake.ts';
+import { refuseCostlyJson } from './json-shape.ts';
 import { anyone, type Route } from './route.ts';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    batch?: true;
+  }
+}
+
+const USUAL_BODY = 2 ** 20;
 
 const pathPart = z.string().regex(/^[\w.-]+$/, 'Must be an id');
 
@@ -20,16 +31,19 @@ function schemaOf({ path, summary, access, query, body, response, status }: Rout
   };
 }
 
-function mount(app: FastifyInstance, ctx: Context, route: Route): void {
+function mount(app: FastifyInstance, ctx: Context, route: Route, intake: Intake): void {
+  const bodyLimit = route.bodyLimit ?? (route.access === anyone ? SMALL_BODY : USUAL_BODY);
   const callers = new WeakMap<FastifyRequest, unknown>();
   app.route<{ Params: Record<string, string> }>({
     method: route.method,
     url: route.path,
-    bodyLimit: route.bodyLimit,
+    bodyLimit,
+    config: { batch: route.batch },
     schema: schemaOf(route),
     async onRequest(request, reply) {
-      reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+      reply.headers(DATA_HEADERS);
       callers.set(request, await route.access.admit(ctx, request));
+      intake(request, reply, route.upload ? undefined : bodyLimit);
     },
     async handler(request, reply) {
       const { params, query, body } = request;
@@ -54,6 +68,8 @@ export async function registerApi(
   ctx: Context,
   routes: readonly Route[],
 ): Promise<void> {
+  limitSlowRequests(app.server);
+  const intake = createIntake();
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (data) => {
     try {
       return { value: parse(schema, data) };
@@ -67,14 +83,15 @@ export async function registerApi(
   await app.register(async (json) => {
     const parseJson = json.getDefaultJsonParser('error', 'error');
     json.removeAllContentTypeParsers();
-    json.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
-      text ? parseJson(request, text, done) : done(null, undefined),
-    );
-    for (const route of routes) if (!route.upload) mount(json, ctx, route);
+    json.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) => {
+      const refusal = refuseCostlyJson(text, request.routeOptions.config.batch);
+      return text && !refusal ? parseJson(request, text, done) : done(refusal, undefined);
+    });
+    for (const route of routes) if (!route.upload) mount(json, ctx, route, intake);
   });
   await app.register(async (uploads) => {
     uploads.removeAllContentTypeParsers();
     uploads.addContentTypeParser('*', (_request, _payload, done) => done(null));
-    for (const route of routes) if (route.upload) mount(uploads, ctx, route);
+    for (const route of routes) if (route.upload) mount(uploads, ctx, route, intake);
   });
 }

@@ -38,6 +38,8 @@ export interface RouteDefinition<Path, Caller, Query, Body, Response> {
   upload?: true;
   /** In bytes, where the usual limit is too small. */
   bodyLimit?: number;
+  /** The body is a list of items that are each checked by themselves, and may hold many values in all. */
+  batch?: true;
   /** Left out where there is no content, or the handler sends a file. */
   response?: z.ZodType<Response>;
   status?: 201;

@@ -2,7 +2,9 @@ import type { FastifyRequest } from 'fastify';
 import { HttpError } from './errors.ts';
 
 export function tooLarge(what: string, maxBytes: number): HttpError {
-  return new HttpError(413, 'too_large', `${what} must be at most ${Math.round(maxBytes / 2 ** 20)} MB`);
+  const size =
+    maxBytes < 2 ** 20 ? `${Math.round(maxBytes / 1024)} kB` : `${Math.round(maxBytes / 2 ** 20)} MB`;
+  return new HttpError(413, 'too_large', `${what} must be at most ${size}`);
 }
 
 /** The body of an `upload` route, piece by piece. It is refused as soon as it is known to be too large. */

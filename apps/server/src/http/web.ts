@@ -24,10 +24,12 @@ const CONTENT_POLICY = {
   mediaSrc: ["'self'", 'data:', 'blob:', 'https:'],
   connectSrc: ["'self'", 'data:', 'blob:'],
   objectSrc: ["'none'"],
-  baseUri: ["'self'"],
+  baseUri: ["'none'"],
   formAction: ["'self'"],
-  frameAncestors: ["'self'"],
+  frameAncestors: ["'none'"],
 };
+
+const DEVICE_POLICY = 'camera=(self), microphone=(self), geolocation=(), payment=(), usb=()';
 
 /** Serves the built web app, and its one page for every path that the app's router may know. */
 export async function registerWeb(app: FastifyInstance, root: string): Promise<void> {
@@ -35,14 +37,18 @@ export async function registerWeb(app: FastifyInstance, root: string): Promise<v
   await app.register(async (web) => {
     await web.register(helmet, {
       contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
+      xFrameOptions: { action: 'deny' },
+      // See browser-rules.ts.
       strictTransportSecurity: false,
     });
     await web.register(fastifyStatic, {
       root,
+      dotfiles: 'ignore',
       preCompressed: true,
       suppressWarning: true,
       setHeaders(reply, path) {
         const hashed = HASHED_FOLDERS.some((folder) => path.startsWith(join(root, folder) + sep));
+        if (path.includes('.html')) reply.header('permissions-policy', DEVICE_POLICY);
         reply.header('cache-control', hashed ? 'public, max-age=31536000, immutable' : 'no-cache');
       },
     });

@@ -1,7 +1,10 @@
 import * as z from 'zod';
 
-/** Control characters other than tab and line breaks. They come only by pasting, and PostgreSQL cannot store them all. */
-const UNPRINTABLE = /[^\P{Cc}\t\r\n]/gu;
+/**
+ * Control characters other than tab and line breaks, and halves of surrogate pairs. They come only by pasting,
+ * and PostgreSQL cannot store them all.
+ */
+const UNPRINTABLE = /[^\P{Cc}\t\r\n]|\p{Cs}/gu;
 
 export const id = z.string().regex(/^[\w-]{1,64}$/, 'Must be an id: up to 64 letters, digits, - or _');
 

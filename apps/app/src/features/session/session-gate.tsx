@@ -43,7 +43,13 @@ function SignedIn({ session, children }: { session: Session; children: ReactNode
       token,
       accountPath: `/accounts/${accountId}`,
       api: createClient({ token: () => token, onUnauthorized: expire }),
-      signOut: () => void endSession(token, { expired: false }),
+      signOut() {
+        void endSession(token, { expired: false });
+        // Offline, the device still forgets the token, which then lasts until it expires.
+        createClient({ token: () => token })
+          .post('/auth/logout')
+          .catch(() => undefined);
+      },
       expire,
     };
   }, [session]);

@@ -11,6 +11,7 @@ import * as reports from './010-reports.ts';
 import * as privacy from './011-privacy.ts';
 import * as security from './012-security.ts';
 import * as operations from './013-operations.ts';
+import * as sessions from './014-sessions.ts';
 
 export const migrations: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -25,4 +26,5 @@ export const migrations: Record<string, Migration> = {
   '011-privacy': privacy,
   '012-security': security,
   '013-operations': operations,
+  '014-sessions': sessions,
 };

@@ -15,6 +15,8 @@ export interface AccountRow {
 declare module '../../db/tables.ts' {
   interface Tables {
     accounts: AccountRow;
+    /** Tokens that were signed out before they expired. */
+    ended_sessions: { id: string; expiresAt: number };
   }
 }
 
@@ -28,12 +30,19 @@ const configVersion = (eb: ExpressionBuilder<Tables, 'users' | 'kiosks'>) =>
     .$notNull()
     .as('configVersion');
 
-export const findUserAccess = prepared((sql, { id }: { id: string }) =>
+export const findUserAccess = prepared((sql, { id, sessionId }: { id: string; sessionId: string }) =>
   sql
     .selectFrom('users')
     .select(['name', 'accountId', 'role', 'buildingIds', 'tokenVersion', configVersion])
     .where('id', '=', id)
-    .where('archivedAt', 'is', null),
+    .where('archivedAt', 'is', null)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('ended_sessions').select('ended_sessions.id').where('ended_sessions.id', '=', sessionId),
+        ),
+      ),
+    ),
 );
 
 export const findKioskAccess = prepared((sql, { id }: { id: string }) =>

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { DAY } from '@visitor-sign/core/time';
 import { hasRole, type Role, worksEverywhere, worksIn } from '@visitor-sign/core/users';
 import type { Context } from '../../context.ts';
@@ -43,7 +44,11 @@ export function sessionToken(
   user: { id: string; accountId: string; role: Role; tokenVersion: number },
 ) {
   const { id, accountId, role, tokenVersion } = user;
-  return ctx.tokens.sign('api', { sub: id, kind: 'staff', accountId, role, tokenVersion }, SESSION_LIFETIME);
+  return ctx.tokens.sign(
+    'api',
+    { sub: id, kind: 'staff', accountId, role, tokenVersion, jti: randomUUID() },
+    SESSION_LIFETIME,
+  );
 }
 
 /** It never expires, since a tablet may be offline for long. Revoking the kiosk ends it. */
@@ -66,7 +71,7 @@ export async function identify(ctx: Context, token: string): Promise<Caller> {
     if (revokedAt !== null) throw new HttpError(401, 'kiosk_revoked', 'This kiosk has been revoked');
     return { kind: 'kiosk', id, name: label, ...place };
   }
-  const [user] = await findUserAccess(ctx.db.read, { id });
+  const [user] = await findUserAccess(ctx.db.read, { id, sessionId: String(claims.jti) });
   if (!user || user.tokenVersion !== claims.tokenVersion) throw unauthorised();
   const { name, accountId, role, configVersion } = user;
   return {

@@ -10,9 +10,18 @@ import type { Context } from '../../context.ts';
 import { type StaffCaller, sessionToken } from '../access/index.ts';
 import { audit, SYSTEM } from '../audit/index.ts';
 import { configurationOf } from '../configuration/index.ts';
-import { endSessions, hashPassword, requireUser, type UserRow, updateUser } from '../users/index.ts';
+import {
+  endSessions,
+  hashNewPassword,
+  hashPassword,
+  refuseWeakPassword,
+  requireUser,
+  type UserRow,
+  updateUser,
+} from '../users/index.ts';
 import { changeOwn, confirmPassword, type Person } from './own-change.service.ts';
 import { findSecurity, NO_TWO_STEP, saveSecurity } from './security.repository.ts';
+import { insertEndedSession } from './sessions.repository.ts';
 
 export async function securityOf(ctx: Context, userId: string): Promise<SecurityState> {
   const { question, totpSince, recoveryCodes } = await findSecurity(ctx.db.read, userId);
@@ -21,7 +30,8 @@ export async function securityOf(ctx: Context, userId: string): Promise<Security
 
 /** Every session ends, so the caller gets a new one. */
 export async function changePassword(ctx: Context, caller: Person, password: string): Promise<Session> {
-  const passwordHash = await hashPassword(password);
+  const own = await requireUser(ctx.db.read, caller.accountId, caller.id);
+  const passwordHash = await hashNewPassword(ctx, own, password);
   const user = await changeOwn(ctx, caller, 'password', (tx, before) =>
     endSessions(ctx, tx, before, { passwordHash }),
   );
@@ -47,6 +57,16 @@ export async function changePin(ctx: Context, caller: Person, input: PinInput): 
   );
 }
 
+/** Ends this one token and its socket. The user's other devices stay signed in. */
+export async function signOut(ctx: Context, { accountId, id }: Person, token: string): Promise<void> {
+  const claims = ctx.tokens.verify('api', token);
+  if (!claims) return;
+  await ctx.db.write(({ sql }) =>
+    insertEndedSession(sql, String(claims.jti), Number(claims.exp) * 1000, ctx.now()),
+  );
+  ctx.bus.accessChanged(accountId, id);
+}
+
 export async function signOutEverywhere(ctx: Context, caller: Person): Promise<void> {
   await changeOwn(ctx, caller, 'sign-out', (tx, user) => endSessions(ctx, tx, user));
 }
@@ -58,9 +78,10 @@ export async function signUserOut(ctx: Context, { accountId }: StaffCaller, id: 
 /** The last way back in, for whoever can run a command on the server. */
 export async function overridePassword(
   ctx: Pick<Context, 'db' | 'now' | 'bus'>,
-  { accountId, id }: UserRow,
+  { accountId, id, name, email }: UserRow,
   { password, clearTwoStep }: { password: string; clearTwoStep: boolean },
 ): Promise<void> {
+  await refuseWeakPassword(password, [name, email]);
   const passwordHash = await hashPassword(password);
   await ctx.db.write(async (tx) => {
     await endSessions(ctx, tx, await requireUser(tx.sql, accountId, id), { passwordHash });

@@ -99,7 +99,7 @@ export async function setPasswordByLink(ctx: Context, input: PasswordByLink, add
     }
     for (const limit of WRONG_ANSWERS) await ctx.limits.refund(limit, user.id);
   }
-  const passwordHash = await users.hashPassword(input.password);
+  const passwordHash = await users.hashNewPassword(ctx, user, input.password);
   const question = input.newQuestion && (await questionColumns(input.newQuestion));
   await ctx.db.write(async (tx) => {
     // Another request may have used the link in the meantime.

@@ -1,5 +1,5 @@
 import * as schemas from '@visitor-sign/core/accounts';
-import { type Route, type RouteDefinition, route } from '../../http/route.ts';
+import { bearerToken, type Route, type RouteDefinition, route } from '../../http/route.ts';
 import * as credentials from './credentials.service.ts';
 import { confirmPassword, type Person, person } from './own-change.service.ts';
 import * as twoStep from './two-step.service.ts';
@@ -83,6 +83,13 @@ export const securityRoutes = [
     body: schemas.confirmation,
     response: schemas.recoveryCodes,
     handle: ({ ctx, caller }) => twoStep.replaceRecoveryCodes(ctx, caller),
+  }),
+  route({
+    method: 'POST',
+    path: '/auth/logout',
+    summary: 'End this session',
+    access,
+    handle: ({ ctx, caller, request }) => credentials.signOut(ctx, caller, bearerToken(request)),
   }),
   route({
     method: 'POST',

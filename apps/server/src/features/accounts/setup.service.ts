@@ -6,7 +6,7 @@ import { newId, type Sql } from '../../db/tables.ts';
 import { conflict, HttpError } from '../../http/errors.ts';
 import { sessionToken } from '../access/index.ts';
 import { audit, SYSTEM } from '../audit/index.ts';
-import { hashPassword, insertUser, newUserRow, type UserRow } from '../users/index.ts';
+import { hashPassword, insertUser, newUserRow, refuseWeakPassword, type UserRow } from '../users/index.ts';
 import { hasAnyAccount, insertAccount } from './accounts.repository.ts';
 
 /** Only whoever can read the server's output gets to own it. Null once there is an account. */
@@ -27,6 +27,7 @@ export async function addAccount(
     { name, email, phone: null, department: null, role: 'owner', buildingIds: [] },
     createdAt,
   );
+  await refuseWeakPassword(password, [name, email, accountName]);
   owner.passwordHash = await hashPassword(password);
   await ctx.db.write(async (tx) => {
     const { sql } = tx;

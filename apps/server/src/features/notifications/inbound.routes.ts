@@ -6,7 +6,7 @@ import { readUpload } from '../../http/uploads.ts';
 import { receiveFromTwilio, receiveSms } from './inbound.service.ts';
 import { sameSecret } from './short-links.ts';
 
-const MAX_FORM_BYTES = 2 ** 20;
+const MAX_FORM_BYTES = 64 * 1024;
 
 const gateway: Guard<null> = {
   allows: 'whoever holds VISITOR_SIGN_INBOUND_SECRET',

@@ -74,6 +74,7 @@ export const CATALOGUE: Record<string, TableNote> = {
       json: ['buildingIds'],
     },
   },
+  ended_sessions: { visitors: 'nothing' },
   user_security: { visitors: 'nothing' },
   audit_entries: { visitors: 'nothing', exported: { order: ['at', 'id'] } },
   config_records: { visitors: 'nothing', exported: { order: ['id'], json: ['data'] } },

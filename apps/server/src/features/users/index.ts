@@ -4,5 +4,6 @@ import { userRoutes } from './users.routes.ts';
 export { hashPassword, verifyPassword } from './passwords.ts';
 export * from './users.repository.ts';
 export * from './users.service.ts';
+export { refuseWeakPassword } from './weak-passwords.ts';
 
 export const usersFeature: Feature = { routes: userRoutes };

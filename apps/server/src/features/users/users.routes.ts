@@ -4,7 +4,14 @@ import { changes, route } from '../../http/route.ts';
 import { staff } from '../access/index.ts';
 import { passOf } from './passes.service.ts';
 import { pageUsers, toUser } from './users.repository.ts';
-import { archiveUser, changeUser, createUser, reactivateUser, requireUser } from './users.service.ts';
+import {
+  archiveUser,
+  changeUser,
+  createUser,
+  reactivateUser,
+  refusePasswordFromKey,
+  requireUser,
+} from './users.service.ts';
 
 export const userRoutes = [
   route({
@@ -33,7 +40,10 @@ export const userRoutes = [
     body: userInput,
     response: user,
     status: 201,
-    handle: ({ ctx, caller, body }) => createUser(ctx, caller, body),
+    handle({ ctx, caller, body }) {
+      refusePasswordFromKey(caller, body);
+      return createUser(ctx, caller, body);
+    },
   }),
   route({
     method: 'PATCH',
@@ -42,7 +52,10 @@ export const userRoutes = [
     access: staff('owner'),
     body: changes,
     response: user,
-    handle: ({ ctx, caller, params, body }) => changeUser(ctx, caller, params.id, body),
+    handle({ ctx, caller, params, body }) {
+      refusePasswordFromKey(caller, body);
+      return changeUser(ctx, caller, params.id, body);
+    },
   }),
   route({
     method: 'DELETE',

@@ -4,12 +4,13 @@ import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/database.ts';
 import { searchText } from '../../db/name-search.ts';
 import { newId, type Sql } from '../../db/tables.ts';
-import { conflict, invalid, notFound, parse } from '../../http/errors.ts';
+import { conflict, invalid, NotPermitted, notFound, parse } from '../../http/errors.ts';
 import type { StaffCaller } from '../access/index.ts';
 import { buildings, type Configuration, configurationOf } from '../configuration/index.ts';
 import { hashPassword } from './passwords.ts';
 import * as repository from './users.repository.ts';
 import { toUser, type UserRow } from './users.repository.ts';
+import { refuseWeakPassword } from './weak-passwords.ts';
 
 type Profile = Omit<UserInput, 'password' | 'pin'>;
 
@@ -78,10 +79,25 @@ export async function requireUsers(sql: Sql, accountId: string, ids: string[], f
     throw invalid({ [field]: 'No user has this id' });
 }
 
+/** Also refuses the user's own name and address, and the company's. */
+export async function hashNewPassword(
+  ctx: Context,
+  { accountId, name, email }: Pick<UserRow, 'accountId' | 'name' | 'email'>,
+  password: string,
+): Promise<string> {
+  await refuseWeakPassword(password, [name, email, (await configurationOf(ctx, { accountId })).account.name]);
+  return hashPassword(password);
+}
+
+/** A key that could give someone a login would outlive being revoked. */
+export function refusePasswordFromKey(caller: StaffCaller, input: { password?: unknown }): void {
+  if (caller.isKey && input.password) throw new NotPermitted(caller);
+}
+
 export async function createUser(ctx: Context, caller: StaffCaller, input: UserInput): Promise<User> {
   const config = await configurationOf(ctx, caller);
   const row = newUserRow(caller.accountId, checkedProfile(config, input), ctx.now());
-  if (input.password) row.passwordHash = await hashPassword(input.password);
+  if (input.password) row.passwordHash = await hashNewPassword(ctx, row, input.password);
   if (input.pin) row.pinHash = pinHash(config.account.hashKey, row.id, input.pin);
   return ctx.db.write(async (tx) => {
     await checkLogin(tx.sql, row);
@@ -101,7 +117,8 @@ export async function changeUser(
   const { password, pin } = parse(userInput.pick({ password: true, pin: true }), changes);
   if (password && id === account.id)
     throw invalid({ password: 'Change your own under My profile, which asks for the current one' });
-  const passwordHash = password && (await hashPassword(password));
+  const passwordHash =
+    password && (await hashNewPassword(ctx, await requireUser(ctx.db.read, account.accountId, id), password));
   return ctx.db.write(async (tx) => {
     const before = await requireUser(tx.sql, account.accountId, id);
     const columns = {
