@@ -9,6 +9,7 @@ const tasks: Record<string, () => Promise<Task>> = {
   build: () => import('./tasks/build.ts'),
   demo: () => import('./tasks/demo.ts'),
   lint: () => import('./tasks/lint.ts'),
+  package: () => import('./tasks/package.ts'),
   prove: () => import('./tasks/prove.ts'),
   simulate: () => import('./tasks/simulate.ts'),
   start: () => import('./tasks/start.ts'),

@@ -1,13 +1,13 @@
-import { serverEntry } from '../lib/paths.ts';
 import { handOver } from '../lib/run.ts';
 import { setUpSpeechModel } from '../lib/speech-model.ts';
 import { buildWebApp } from '../lib/web-build.ts';
+import { buildServer, serverCommand } from '../package/server-build.ts';
 
 export async function run(args: string[]) {
-  const command = args.length > 0 ? args : ['serve'];
-  if (command[0] === 'serve') {
+  if (args.every((arg) => arg === 'serve' || arg === '--lan')) {
     await buildWebApp();
     await setUpSpeechModel();
   }
-  return handOver([process.execPath, serverEntry, ...command]);
+  await buildServer();
+  return handOver([process.execPath, serverCommand, ...args]);
 }

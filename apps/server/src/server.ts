@@ -18,6 +18,7 @@ import { registerOpenApi } from './http/openapi.ts';
 import { createRateLimits } from './http/rate-limits.ts';
 import { createTokens } from './http/tokens.ts';
 import { registerWeb } from './http/web.ts';
+import { type Https, openHttps } from './https/index.ts';
 import { Scheduler } from './jobs/scheduler.ts';
 import { logOptions } from './logging.ts';
 import { keepPrivate } from './private-folder.ts';
@@ -28,10 +29,11 @@ export interface RunningServer {
   ctx: Context;
   /** Where it listens, which a proxy may hide behind `ctx.publicUrl`. */
   url: string;
+  https: Https | undefined;
   close(): Promise<void>;
 }
 
-async function listen(app: FastifyInstance, { host, port }: Settings): Promise<string> {
+async function listen(app: FastifyInstance, { host, port }: Settings, scheme: string): Promise<string> {
   await app.ready();
   await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
     throw new StartupError(
@@ -41,13 +43,15 @@ async function listen(app: FastifyInstance, { host, port }: Settings): Promise<s
     );
   });
   const name = ['0.0.0.0', '::'].includes(host) ? 'localhost' : host.includes(':') ? `[${host}]` : host;
-  return `http://${name}:${(app.server.address() as AddressInfo).port}`;
+  return `${scheme}://${name}:${(app.server.address() as AddressInfo).port}`;
 }
 
 export async function startServer(settings: Settings, now: () => number = Date.now): Promise<RunningServer> {
   const secret = await prepareDataFolder(settings.dataFolder);
+  const https = await openHttps(settings, now);
   const release = await claimDataFolder(settings);
   const app = Fastify({
+    ...(https && { https: https.credentials }),
     ...logOptions(settings),
     trustProxy: settings.proxyNetworks.length > 0 && settings.proxyNetworks,
     forceCloseConnections: 'idle',
@@ -92,14 +96,15 @@ export async function startServer(settings: Settings, now: () => number = Date.n
   await registerLiveSocket(app, ctx);
   await registerApi(app, ctx, features.flatMap((feature) => feature.routes ?? []).map(watchRoute));
 
-  const url = await listen(app, settings).catch(async (error) => {
+  const url = await listen(app, settings, https ? 'https' : 'http').catch(async (error) => {
     await close();
     throw error;
   });
   ctx.publicUrl = settings.publicUrl ?? url;
+  https?.attach(app.server, ctx);
   ctx.jobs.start(
     ctx,
     features.flatMap((feature) => feature.jobs ?? []),
   );
-  return { ctx, url, close };
+  return { ctx, url, https, close };
 }

@@ -18,11 +18,13 @@ const networks = z
 
 const environment = z.object({
   PORT: z.coerce.number(PORT_RANGE).int(PORT_RANGE).min(0, PORT_RANGE).max(65_535, PORT_RANGE).default(4380),
-  HOST: z.string().default('127.0.0.1'),
+  HOST: z.string().optional(),
   VISITOR_SIGN_DATA: z.string().default('data'),
   VISITOR_SIGN_URL: z
     .url({ protocol: /^https?$/, error: 'must be an address such as https://visitors.example.com' })
     .optional(),
+  VISITOR_SIGN_TLS_CERT: z.string().optional(),
+  VISITOR_SIGN_TLS_KEY: z.string().optional(),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
@@ -43,7 +45,7 @@ const environment = z.object({
   SMTP_FROM: z.string().default('Visitor Sign <visitor-sign@localhost>'),
 });
 
-export function readSettings(variables: Record<string, string | undefined>) {
+export function readSettings(variables: Record<string, string | undefined>, { lan = false } = {}) {
   const result = environment.safeParse(
     Object.fromEntries(Object.entries(variables).filter(([, value]) => value)),
   );
@@ -54,7 +56,10 @@ export function readSettings(variables: Record<string, string | undefined>) {
   const env = result.data;
   return {
     port: env.PORT,
-    host: env.HOST,
+    host: env.HOST ?? (lan ? '0.0.0.0' : '127.0.0.1'),
+    lan,
+    tlsCert: env.VISITOR_SIGN_TLS_CERT,
+    tlsKey: env.VISITOR_SIGN_TLS_KEY,
     dataFolder: resolve(env.VISITOR_SIGN_DATA),
     publicUrl: env.VISITOR_SIGN_URL?.replace(/\/+$/, ''),
     databaseUrl: env.DATABASE_URL,

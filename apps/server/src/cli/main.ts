@@ -2,12 +2,13 @@ import { parseArgs } from 'node:util';
 import manifest from '../../package.json' with { type: 'json' };
 import { readSettings, type Settings, StartupError } from '../settings.ts';
 
-const HELP = `Usage: visitor-sign [serve]
+const HELP = `Usage: visitor-sign [serve] [--lan]
        visitor-sign backup FILE [--replace]
        visitor-sign restore FILE [--replace | --check]
        visitor-sign create-account --company NAME --name OWNER --email ADDRESS [--password-stdin]
        visitor-sign reset-password --email ADDRESS [--account ID] [--clear-two-step] [--password-stdin]
 
+--lan serves HTTPS to your own network, with a page that leads tablets and phones through trusting it.
 A backup can be made while the server runs. Stop it to restore one. --replace puts the data that is there
 aside, and --check only reads the file through.
 Without --password-stdin, a random password is made and printed.
@@ -21,7 +22,7 @@ Settings are environment variables:
   SMTP_URL           Mail server, in place of the outbox folder
   SMTP_FROM          Sender of e-mail
 
-The manual's page "Running the server" has those for proxies, webhooks and inbound SMS.`;
+The manual's page "Running the server" has those for certificates, proxies, webhooks and inbound SMS.`;
 
 /** Each reads its own arguments, and loads only when it is run. */
 const COMMANDS = new Map<string, () => Promise<(settings: Settings, args: string[]) => Promise<void>>>([
@@ -44,11 +45,13 @@ async function main(): Promise<void> {
   if (command) return command(readSettings(process.env), args);
   const unknown = [
     ...positionals.filter((word) => word !== 'serve'),
-    ...Object.keys(values).map((name) => `--${name}`),
+    ...Object.keys(values)
+      .filter((name) => name !== 'lan' || values.lan !== true)
+      .map((name) => `--${name}`),
   ];
   if (unknown.length > 0) throw new StartupError(`Unknown argument ${unknown[0]}. See --help.`);
   const { serve } = await import('./serve.ts');
-  await serve(readSettings(process.env));
+  await serve(readSettings(process.env, { lan: values.lan === true }));
 }
 
 try {

@@ -21,10 +21,15 @@ export const diagnosticsRoutes = [
   route({
     method: 'GET',
     path: '/accounts/:accountId/server',
-    summary: "Read the server's version, database and clock",
+    summary: "Read the server's version, database, clock and public address",
     access: staff('reception'),
     response: serverInfo,
-    handle: async ({ ctx }) => ({ version: manifest.version, database: ctx.db.engine, now: ctx.now() }),
+    handle: async ({ ctx }) => ({
+      version: manifest.version,
+      database: ctx.db.engine,
+      now: ctx.now(),
+      publicUrl: ctx.settings.publicUrl ?? null,
+    }),
   }),
   route({
     method: 'GET',
