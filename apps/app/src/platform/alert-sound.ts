@@ -1,4 +1,4 @@
-import { type AudioPlayer, createAudioPlayer } from 'expo-audio';
+import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
 import { chime } from './chime';
 
@@ -14,6 +14,8 @@ function createPlayer(): AudioPlayer {
 export async function playAlert(): Promise<boolean> {
   try {
     player ??= createPlayer();
+    // Until it is set, iOS is silent in silent mode, and after a recording.
+    await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
     await player.seekTo(0);
     player.play();
     return true;
