@@ -165,6 +165,41 @@ test('with no server it starts cold, signs in and out, and sends both in order l
   expect(await openQueueStorage('queue').entriesAfter(0)).toEqual([]);
 });
 
+test('with no server staff take a roll call of those signed in since, through a restart, and send it later', async () => {
+  const building = { ...config.building, emergencyTemplates: [] };
+  const people = [{ id: 'v0', kind: 'visitor', name: 'Ben Okoro', inAt: 1 }];
+  const list = { building, asOf: Date.now(), people, open: [], silentKiosks: [] };
+  server.use(
+    http.get(`${SERVER}/device/config`, () => HttpResponse.json({ ...config, building })),
+    http.get(`${SERVER}/device/roll-calls`, () => HttpResponse.json({ items: [list] })),
+  );
+  await startPaired();
+  await until(() => expect(useDevice.getState().rollCall.lists).toHaveLength(1));
+  serverDown();
+  await signIn('Ana Costa');
+  await press('Done');
+  await press('Staff menu');
+  await unlock('2468');
+  await press('Start an emergency');
+  await press('Start emergency');
+  await fireEvent.press(await sees('Ana Costa'));
+  await sees('1 of 2 safe');
+
+  await screen.unmount();
+  stopDevice();
+  useDevice.setState(useDevice.getInitialState());
+  await boot();
+  await press('Staff: roll call');
+  await unlock('2468');
+  await sees('1 of 2 safe');
+
+  serverUp();
+  await act(() => FakeSocket.latest.accept());
+  await until(() =>
+    expect(received.map(({ kind }) => kind)).toEqual(['signIn', 'emergencyStart', 'rollCallMark']),
+  );
+});
+
 test('a full disk says so in place of Done, and keeps what was typed', async () => {
   await startPaired();
   deviceStorage.full = true;
