@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { Agent, type IncomingMessage, request } from 'node:http';
+import { finished } from 'node:stream/promises';
 import type { LiveEvent } from '@visitor-sign/core/live';
 import { createQueue, HEARTBEAT, type NewFact, type Sender, startSender } from '@visitor-sign/core/queue';
 import { memoryQueueStorage } from '../../packages/core/src/testing/memory-queue-storage.ts';
@@ -24,6 +26,8 @@ export class Tablet implements Disposable {
   readonly #api: Api;
   readonly #site: Pick<Site, 'building' | 'visitorType' | 'host'>;
   readonly #over = new AbortController();
+  /** As many connections as a browser opens. */
+  readonly #agent = new Agent({ keepAlive: true, maxSockets: 6 });
   readonly #stale = new Set(CACHES);
   readonly #sender: Sender;
   #live = false;
@@ -43,9 +47,9 @@ export class Tablet implements Disposable {
       },
       random: Math.random,
       report: () => ({}),
-      send: async (request) => {
-        const { text, status, headers } = await this.#call('sync', request);
-        return { status, body: JSON.parse(text), retryAfterMs: Number(headers.get('retry-after')) * 1000 };
+      send: async (facts) => {
+        const { text, status, headers } = await this.#call('sync', facts);
+        return { status, body: JSON.parse(text), retryAfterMs: Number(headers['retry-after'] ?? 0) * 1000 };
       },
       keep: async (_presence, delivered) => {
         for (const { id } of delivered) this.onAcknowledged?.(id);
@@ -79,29 +83,33 @@ export class Tablet implements Disposable {
     return this.record({ kind: 'signIn', arrival: { person, visitorTypeId, hostUserId } });
   }
 
-  /** What a member of staff does with Try again, and what the sender does by itself within a minute. */
-  async retry() {
-    await this.queue.unparkAll();
-    this.#sender.wake();
-  }
-
   [Symbol.dispose]() {
     this.#over.abort();
     this.#sender.stop();
+    this.#agent.destroy();
   }
 
+  /** Not `fetch`, which costs thousands of tablets in one process more than it costs the server. */
   async #call(part: string, body?: object) {
     let status = 0;
     try {
-      const response = await fetch(this.#api.url(`/device/${part}`), {
+      const { promise, resolve, reject } = Promise.withResolvers<IncomingMessage>();
+      const call = request(this.#api.url(`/device/${part}`), {
+        agent: this.#agent,
         method: body ? 'POST' : 'GET',
         headers: this.#api.headers(body && 'application/json'),
-        body: JSON.stringify(body),
-        signal: AbortSignal.timeout(PATIENCE_MS),
       });
-      const text = await response.text();
-      status = response.status;
-      return { text, status, headers: response.headers };
+      const timer = setTimeout(() => call.destroy(new Error('No answer')), PATIENCE_MS);
+      call
+        .on('response', resolve)
+        .on('error', reject)
+        .on('close', () => clearTimeout(timer));
+      call.end(JSON.stringify(body));
+      const response = await promise;
+      const chunks: Buffer[] = [];
+      await finished(response.on('data', (chunk) => body && chunks.push(chunk)));
+      status = response.statusCode ?? 0;
+      return { status, text: String(Buffer.concat(chunks)), headers: response.headers };
     } finally {
       this.answers.set(status, (this.answers.get(status) ?? 0) + 1);
     }
