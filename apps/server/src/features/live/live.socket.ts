@@ -46,7 +46,15 @@ async function follow(
 
   // Notices wait their turn behind a new check of access, so none slips out under rights that have gone.
   let turn = Promise.resolve();
+  let waiting = 0;
   function handle(notice: Notice) {
+    // Every socket of the account sees every notice, and most are for others.
+    const isForOthers =
+      notice.kind === 'event'
+        ? !isFor(caller, notice.audience)
+        : notice.kind === 'access' && notice.id !== caller.id;
+    if (waiting === 0 && isForOthers) return;
+    waiting += 1;
     turn = turn
       .then(async () => {
         if (notice.kind === 'event') return isFor(caller, notice.audience) ? send(notice.event) : undefined;
@@ -56,7 +64,8 @@ async function follow(
         caller = await identify(ctx, token);
         if (rightsOf(before) !== rightsOf(caller)) socket.close(CLOSE_TRY_AGAIN);
       })
-      .catch(end);
+      .catch(end)
+      .then(() => void waiting--);
   }
 
   const unsubscribe = ctx.bus.subscribe(caller.accountId, handle);
