@@ -9,6 +9,7 @@ import { assets, LOOKS_BESIDE_ITSELF, REVIEWED } from './assets.ts';
 import { notices } from './notices.ts';
 
 const WORKER = /new URL\(\s*'(\.[^']+\.ts)',\s*import\.meta\.url,?\s*\)/g;
+const PACKAGE_ON_DEMAND = /(?<!typeof )\bimport\(\s*'[^.'][^']*'\s*\)(?!\.[A-Z])/g;
 
 /** For the CommonJS packages among the ES modules. */
 const REQUIRE =
@@ -16,13 +17,17 @@ const REQUIRE =
 
 const workerName = (file: string) => relative(root, file).replace(/\.ts$/, '').replaceAll(/[\\/]/g, '-');
 
+/** Loaded on demand, a CommonJS package has only a default export in a bundle. Node also gives its names. */
+const withNamedExports = (source: string) =>
+  source.replace(PACKAGE_ON_DEMAND, '$&.then((loaded) => ({ ...loaded.default, ...loaded }))');
+
 /** Points each worker's URL at its bundle, and adds it to the entries that are still to be built. */
-const findWorkers = (entries: Map<string, string>): Plugin => ({
-  name: 'workers',
+const ownSources = (entries: Map<string, string>): Plugin => ({
+  name: 'own-sources',
   setup({ onLoad }) {
     onLoad({ filter: /\.ts$/ }, ({ path }) => ({
       loader: 'ts',
-      contents: readFileSync(path, 'utf8').replace(WORKER, (_, target: string) => {
+      contents: withNamedExports(readFileSync(path, 'utf8')).replace(WORKER, (_, target: string) => {
         const file = resolve(dirname(path), target);
         entries.set(workerName(file), file);
         return `new URL('./${workerName(file)}.js', import.meta.url)`;
@@ -72,7 +77,7 @@ export async function bundleServer(folder: string, main = serverEntry) {
         legalComments: 'none',
         lineLimit: 200,
         metafile: true,
-        plugins: [findWorkers(entries)],
+        plugins: [ownSources(entries)],
       });
       for (const { inputs } of Object.values(metafile.outputs))
         for (const [source, { bytesInOutput }] of Object.entries(inputs))

@@ -1,0 +1,17 @@
+import { spawnSync } from 'node:child_process';
+import { InstalledPackage } from '../../scripts/harness/installed-package.ts';
+import { findProgram } from '../../scripts/lib/programs.ts';
+import { expect, test } from '../support/index.ts';
+import { runMainJob } from './main-job.ts';
+
+test('the packed file, installed in an empty folder, runs the main job', async ({ browser }) => {
+  test.skip(!findProgram('flite'), 'It needs flite to speak');
+  test.setTimeout(600_000);
+  using installed = await InstalledPackage.fromFile();
+  await runMainJob(installed, browser);
+
+  const oldNode = `data:text/javascript,Object.defineProperty(process.versions,'node',{value:'20.20.2'})`;
+  const { status, stderr } = spawnSync(process.execPath, ['--import', oldNode, installed.command, '--help']);
+  expect(status).toBe(1);
+  expect(String(stderr)).toMatch(/^Visitor Sign needs Node 24\.3 or newer \(this is 20\.20\.2\).*\n$/);
+});
