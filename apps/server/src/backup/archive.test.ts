@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
-import { existsSync } from 'node:fs';
+import { randomBytes } from 'node:crypto';
+import { existsSync, promises as fs } from 'node:fs';
 import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { syncBuiltinESMExports } from 'node:module';
 import { dirname, join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { test } from 'node:test';
@@ -91,4 +93,23 @@ test('a backup that fails leaves the earlier file as it was, and nothing else', 
   });
   assert.deepEqual(await readdir(dirname(file)), ['backup.tar.gz']);
   assert.deepEqual(await readFile(file), before);
+});
+
+test('a large file comes back whole, and a backup gives up before it fills the disk', async (t) => {
+  const { server } = await testSite(t);
+  const video = randomBytes(9 * 2 ** 20);
+  await server.ctx.files.put('media/safety.mp4', video);
+  const [file, place] = [await backUp(t, server), await emptyPlace(t, { sqlite: true })];
+  await restoreInto(place, file);
+  assert.ok(video.equals(await readFile(join(place.dataFolder, 'files/media/safety.mp4'))));
+
+  const statfs = t.mock.method(fs, 'statfs', async () => ({ bavail: 99, bsize: 2 ** 20 }));
+  syncBuiltinESMExports();
+  t.after(() => {
+    statfs.mock.restore();
+    syncBuiltinESMExports();
+  });
+  const order = { ...addressOf(server.ctx.settings), file: `${file}.next`, madeAt: 0 };
+  await assert.rejects(createBackup(order), { code: 'ENOSPC' });
+  assert.deepEqual(await readdir(dirname(file)), ['backup.tar.gz']);
 });

@@ -216,6 +216,7 @@ test('a kiosk that is ahead of the restored server loses nothing that it still h
   const [field] = await site.addFields({ label: 'Car' });
   const host = await api.post('users', { name: 'New Host' });
   const [{ version: formVersion }] = (await kiosk.get('/device/config')).forms;
+  const type = await api.post('visitor-types', { buildingId: site.building.id, name: 'Auditor' });
   const later = await site.pairKiosk();
   const held = [
     kiosk.fact('signOut', { visitId: forgotten.id }),
@@ -233,9 +234,10 @@ test('a kiosk that is ahead of the restored server loses nothing that it still h
     ['applied', 'applied'],
   );
   assert.notEqual((await kiosk.get('/device/config')).forms[0].version, formVersion);
+  await kiosk.sync([kiosk.fact('signIn', { arrival: arrival('Tia Typed', { visitorTypeId: type.id }) })]);
   await later.refused(401, 'GET', '/device/config');
   await (await site.pairKiosk()).sync([orphan]);
-  assert.deepEqual(await site.onSite(), ['Hal Held', 'Ola Orphan']);
+  assert.deepEqual(await site.onSite(), ['Hal Held', 'Ola Orphan', 'Tia Typed']);
 });
 
 test('messages queued in an old backup wait for Retry, and those in a fresh one are sent', async (t) => {

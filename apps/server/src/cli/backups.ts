@@ -28,7 +28,7 @@ export async function backup(settings: Settings, args: string[]): Promise<void> 
     );
   const order = { ...addressOf(settings), file, madeAt: Date.now() };
   const bytes = await createBackup(order).catch(failure('No backup was made'));
-  console.log(`Backed up to ${file} (${(bytes / 1e6).toFixed(1)} MB).`);
+  console.log(`Backed up to ${file} (${Math.max(bytes / 1e6, 0.1).toFixed(1)} MB).`);
   console.log("It holds visitors' details and the server's secret, unencrypted. Keep it safe.");
 }
 
