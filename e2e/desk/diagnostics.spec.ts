@@ -30,6 +30,7 @@ test('Diagnostics shows what failed, waits or was refused, and a retry delivers'
   await desk.reload();
   await expect(desk.getByText('Last sync just now · Queue 3 · Clock 10 min slow')).toBeVisible();
   await expect(desk.getByText(/Turn on automatic date and time/)).toBeVisible();
+  await expect(desk.getByText('The first is made a few minutes after the server starts.')).toBeVisible();
   await expectAccessible(desk);
   await screenshot(desk, 'diagnostics');
 
