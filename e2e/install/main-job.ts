@@ -55,7 +55,7 @@ async function useWorkersAndAssets(site: Site) {
 /** Throws unless the installed package can be set up, pair a kiosk, sign a visitor in and alert the host. */
 export async function runMainJob(installed: InstalledPackage, browser: Browser) {
   await using server = await installed.launch();
-  const env = { ...isolatedEnv(), VISITOR_SIGN_DATA: server.dataDir, XDG_CACHE_HOME: installed.folder };
+  const env = { ...isolatedEnv(), VISITOR_SIGN_DATA: server.dataDir };
   const say = (...args: string[]) => execFileSync(installed.command, args, { env, encoding: 'utf8' });
   assert.equal(say('--version').trim(), manifest.version);
   assert.match(say('--help'), /^Usage: visitor-sign/);

@@ -42,7 +42,7 @@ export class InstalledPackage implements Disposable {
 
   /** With a new data folder. */
   launch(env: NodeJS.ProcessEnv = {}) {
-    return ServerProcess.launch({ XDG_CACHE_HOME: this.folder, ...env }, [this.command]);
+    return ServerProcess.launch(env, [this.command]);
   }
 
   [Symbol.dispose]() {

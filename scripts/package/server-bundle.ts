@@ -1,5 +1,5 @@
 import { cpSync, readFileSync, writeFileSync } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
+import { mkdir, rename, rm } from 'node:fs/promises';
 import { dirname, join, relative, resolve } from 'node:path';
 import { build, type Plugin } from 'esbuild';
 import manifest from '../../package.json' with { type: 'json' };
@@ -36,6 +36,23 @@ const ownSources = (entries: Map<string, string>): Plugin => ({
   },
 });
 
+/** Importing node:http reads each of its exports, and one of them loads Node's whole fetch client. */
+const requiredHttp: Plugin = {
+  name: 'required-http',
+  setup({ onResolve, onLoad }) {
+    onResolve({ filter: /^node:http$/ }, ({ kind }) =>
+      kind === 'import-statement' ? { path: 'http', namespace: 'required' } : undefined,
+    );
+    onLoad({ filter: /./, namespace: 'required' }, () => ({
+      contents: "module.exports = require('node:http')",
+    }));
+  },
+};
+
+/** esbuild leaves wide characters in regular expressions, and one makes V8 hold the file at twice its size. */
+const narrowed = (code: string) =>
+  code.replace(/[\u0100-\uffff]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
+
 function refuseUnknownPaths(sources: string[]) {
   const unknown = sources.filter(
     (file) =>
@@ -57,10 +74,11 @@ export async function bundleServer(folder: string, main = serverEntry) {
   const outdir = `${folder}.${process.pid}`;
   const entries = new Map([['main', main]]);
   const sources = new Set<string>();
+  await mkdir(outdir, { recursive: true });
   try {
     // One build each, so that the server loads nothing that only a worker needs. The map grows on the way.
     for (const [name, file] of entries) {
-      const { metafile } = await build({
+      const { metafile, outputFiles } = await build({
         absWorkingDir: root,
         entryPoints: { [name]: file },
         outdir,
@@ -77,11 +95,13 @@ export async function bundleServer(folder: string, main = serverEntry) {
         legalComments: 'none',
         lineLimit: 200,
         metafile: true,
-        plugins: [ownSources(entries)],
+        plugins: [ownSources(entries), requiredHttp],
+        write: false,
       });
+      for (const { path, text } of outputFiles) writeFileSync(path, narrowed(text));
       for (const { inputs } of Object.values(metafile.outputs))
         for (const [source, { bytesInOutput }] of Object.entries(inputs))
-          if (bytesInOutput > 0) sources.add(source);
+          if (bytesInOutput > 0 && !source.startsWith('required:')) sources.add(source);
     }
     refuseUnknownPaths([...sources]);
     for (const { from, to } of assets) cpSync(join(root, from), join(outdir, to));

@@ -1,3 +1,4 @@
+import { flushCompileCache } from 'node:module';
 import { join } from 'node:path';
 import { setupLink } from '../features/accounts/index.ts';
 import { startServer } from '../server.ts';
@@ -24,6 +25,7 @@ export async function serve(settings: Settings): Promise<void> {
       : `Console: ${ctx.publicUrl}/admin   Kiosk: ${ctx.publicUrl}/kiosk`,
   );
   console.log(`Messages that have no other way out wait in ${join(settings.dataFolder, 'outbox')}`);
+  flushCompileCache();
 
   await signalled;
   await close();
