@@ -1,9 +1,10 @@
 import * as z from 'zod';
 import { idList, optional, optionalText, recordMeta, requiredText } from '../common/index.ts';
 import { email } from '../contacts/index.ts';
+import { nameKeys } from '../names/index.ts';
 
 export const watchEntryInput = z.object({
-  name: requiredText(200),
+  name: requiredText(200).refine((name) => nameKeys(name).length > 0, 'Must hold a letter or a digit'),
   email: optional(email),
   kind: z.enum(['vip', 'blocked']).default('blocked'),
   /** What reception should know or do. Never reaches a tablet, a host or the visitor. */

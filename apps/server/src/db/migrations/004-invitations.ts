@@ -7,7 +7,7 @@ export const up = statements(`
     "buildingId" text not null references config_records,
     "visitorTypeId" text,
     "hostUserId" text not null references users,
-    "createdBy" text not null references users,
+    "createdBy" text not null,
     "personEmail" text not null,
     "personName" text,
     company text,

@@ -45,6 +45,7 @@ export async function testChannel(
   const buildingId = 'buildingId' in input ? input.buildingId : null;
   requireScope(caller, buildingId);
   const config = await configurationOf(ctx, caller);
+  if (buildingId) config.referenced(buildings, buildingId, 'buildingId');
   const to = {
     id: newId(),
     accountId,

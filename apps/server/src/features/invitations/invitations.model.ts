@@ -28,6 +28,7 @@ export interface StoredInvitation {
   buildingId: string;
   visitorTypeId: string | null;
   hostUserId: string;
+  /** A user or an API key. */
   createdBy: string;
   personEmail: string;
   personName: string | null;

@@ -129,3 +129,9 @@ test('a host sees that their visitor is held, and not why', async (t) => {
   assert.deepEqual([seen.status, seen.screening, seen.watchMatches], ['held', null, []]);
   assert.equal((await host.list('visits'))[0].screening, null);
 });
+
+test('a watchlist entry whose name could match nobody is refused', async (t) => {
+  const { api } = await testSite(t);
+  const { fields } = await api.refused(400, 'POST', 'watch-entries', { name: '_' });
+  assert.equal(fields.name, 'Must hold a letter or a digit');
+});

@@ -99,5 +99,5 @@ export async function saveWatchEntry(sql: Sql, entry: WatchEntry, hashKey: strin
     hash: watchHash(hashKey, key),
     entryId: id,
   }));
-  await sql.insertInto('watch_keys').values(keys).execute();
+  if (keys.length > 0) await sql.insertInto('watch_keys').values(keys).execute();
 }
