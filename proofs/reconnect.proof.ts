@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { EntryPoint } from '@visitor-sign/core/buildings';
 import type { Visit } from '@visitor-sign/core/visits';
-import { type Figure, percentile, timed } from '../bench/support/figure.ts';
+import { type Figure, timed } from '../bench/support/figure.ts';
 import { fill } from '../bench/support/load.ts';
 import { newVisit } from '../bench/support/site.ts';
 import type { Api } from '../scripts/harness/api.ts';
@@ -84,7 +84,9 @@ export async function measure(): Promise<Figure[]> {
   const connected = all('sockets to be back', (tablet) => tablet.isLive).then(sinceStart);
   const upToDate = all('kiosks to catch up', (tablet) => tablet.isUpToDate).then(sinceStart);
   const back = Promise.all([connected, upToDate]);
-  do atDesk.push(await timed(() => api.get(`visits?status=onSite&buildingId=${office.building.id}`)));
+  // A console also asks again when it cannot connect, and that wait counts.
+  const list = () => api.get(`visits?status=onSite&buildingId=${office.building.id}`).catch(() => undefined);
+  do atDesk.push(await timed(() => waitFor(list, () => 'the on-site list', PATIENCE_MS)));
   while (!(await Promise.race([back, sleep(250)])));
   const { cpuSeconds, peakMb } = usageOf(server);
 
@@ -113,7 +115,7 @@ export async function measure(): Promise<Figure[]> {
     { name: 'Requests answered', value: count((status) => status === 200), unit: '' },
     { name: 'Requests with no answer, made again', value: count((status) => status === 0), unit: '' },
     { name: 'Visits made meanwhile, none lost', value: offline.length, unit: '' },
-    { name: 'On-site list meanwhile, 95th percentile', value: percentile(atDesk, 0.95), unit: 'ms' },
+    { name: 'On-site list meanwhile, at most', value: Math.max(...atDesk), unit: 'ms' },
     { name: "Server's CPU time, start included", value: cpuSeconds, unit: 's' },
     { name: "Server's peak memory", value: peakMb, unit: 'MB' },
     { name: 'Alarms in every building, to the last kiosk', value: alarmMs, unit: 'ms' },

@@ -52,16 +52,14 @@ export async function badDay(
   async function countSomeone() {
     const [personId, visitId] = [early.pop(), early.pop()];
     if (!personId || !visitId) return;
-    await ledger
-      .nextTablet()
-      .record({
-        kind: 'rollCallMark',
-        buildingId: building.id,
-        emergencyId,
-        personId,
-        state: 'safe',
-        replaces: [],
-      });
+    await ledger.nextTablet().record({
+      kind: 'rollCallMark',
+      buildingId: building.id,
+      emergencyId,
+      personId,
+      state: 'safe',
+      replaces: [],
+    });
     await ledger.nextTablet().record({ kind: 'signOut', visitId });
     safe.add(personId);
     gone.add(visitId);
