@@ -77,8 +77,10 @@ export async function fetchSpeechModel(folder: string): Promise<void> {
   });
 }
 
-/** Puts the model where this clone's server looks for it. */
-export const requireSpeechModel = () => fetchSpeechModel(join(root, 'apps', 'server', 'models', 'speech'));
+/** Where this clone's server looks for the model. */
+export const speechFolder = join(root, 'apps', 'server', 'models', 'speech');
+
+export const requireSpeechModel = () => fetchSpeechModel(speechFolder);
 
 /** Like `requireSpeechModel`, but a failure only leaves the voice assistant off. */
 export async function setUpSpeechModel(): Promise<void> {

@@ -1,10 +1,10 @@
 import { normalisePhone } from '../contacts/index.ts';
 import { SPEECH_COMMANDS, type SpeechField, type SpeechResult } from '../speech/index.ts';
 import { digitGrammar, digitsOf } from './digits.ts';
-import { anyOf, type Grammar, type Readings } from './grammar.ts';
+import { anyOf, type Breadth, type Grammar, type Readings } from './grammar.ts';
 import type { PhraseBook } from './phrase-book.ts';
 import { commandBook, emailBook, hostBook, optionBook, yesNoBook } from './phrases.ts';
-import { rank } from './ranking.ts';
+import { bestLogProbability, rank } from './ranking.ts';
 import { choose, type Strictness } from './verdict.ts';
 
 /** What to listen for at one question, and what to make of it. */
@@ -12,15 +12,22 @@ export interface Expectation {
   grammar: Grammar;
   /** A full stop is the word "dot". */
   dots: boolean;
-  /** How many readings to follow at once. */
-  widths: { free: number; allowed: number };
+  search: { free: Breadth; allowed: Breadth };
   judge(readings: Readings): SpeechResult;
 }
 
-const HOST: Strictness = { sure: 7, lead: 2.5, plausible: 15 };
-const SHORT_LIST: Strictness = { sure: 10, lead: 2, plausible: 15 };
+const FREE: Breadth = { width: 4, margin: 3, letterBonus: 0.3 };
+const PHRASES: Breadth = { width: 14, margin: 10, letterBonus: 1 };
+const FEW_PHRASES: Breadth = { ...PHRASES, width: 7 };
+
+const HOST: Strictness = { sure: 7.5, lead: 3, plausible: 14 };
+const SHORT_LIST: Strictness = { sure: 7.5, lead: 2, plausible: 12 };
+/** An address is long, so even the right one can fit badly. */
+const ADDRESS: Strictness = { ...SHORT_LIST, plausible: 15 };
+/** A yes is not confirmed in its turn, so other talk must not pass for one. */
+const YES_OR_NO: Strictness = { sure: 6, lead: 1, plausible: 6 };
 /** The worst fit at which a command is obeyed: where any words may be the answer, and where few may. */
-const COMMAND = { inDictation: 3, elsewhere: 8 };
+const COMMAND = { inDictation: 3.5, elsewhere: 7 };
 /** How much less likely a number may be, and still win for having a length that a line can have. */
 const POSSIBLE_NUMBER_BONUS = 6;
 const DIGITS = { lead: 1, plausible: 12, least: 5 };
@@ -41,7 +48,7 @@ function expectPhrase(book: PhraseBook, strictness: Strictness, dots = false): E
   return {
     grammar: anyOf(book, commands),
     dots,
-    widths: { free: 4, allowed: dots ? 6 : 10 },
+    search: { free: FREE, allowed: dots ? FEW_PHRASES : PHRASES },
     judge(readings) {
       const candidates = rank(book, readings);
       // An option that is called "Back" is that option.
@@ -53,10 +60,10 @@ function expectPhrase(book: PhraseBook, strictness: Strictness, dots = false): E
 
 function expectPhone(country: string | null): Expectation {
   const commands = commandBook();
-  function numbersIn({ allowed, free }: Readings) {
-    const best = Math.max(...[...free, ...allowed].map((reading) => reading.logProbability));
+  function numbersIn(readings: Readings) {
+    const best = bestLogProbability(readings);
     const misfits = new Map<string, number>();
-    for (const { letters, logProbability } of allowed) {
+    for (const { letters, logProbability } of readings.allowed) {
       const value = digitsOf(letters) ?? '';
       if (value.length < DIGITS.least || misfits.has(value)) continue;
       misfits.set(
@@ -71,7 +78,7 @@ function expectPhone(country: string | null): Expectation {
   return {
     grammar: anyOf(digitGrammar, commands),
     dots: false,
-    widths: { free: 1, allowed: 6 },
+    search: { free: { ...FREE, width: 1 }, allowed: { width: 6, margin: 5 } },
     judge(readings) {
       const number = choose(numbersIn(readings), { ...DIGITS, sure: DIGITS.plausible });
       return number.kind === 'nothing'
@@ -84,15 +91,17 @@ function expectPhone(country: string | null): Expectation {
 function expectDictation(of?: keyof typeof LEAD_INS): Expectation {
   const commands = commandBook();
   function draft({ free }: Readings): SpeechResult {
-    const text = free[0]?.text.trim() ?? '';
+    const texts = free.slice(0, 2).map(({ text }) => text.trim());
+    // "My name is Ben" is as easily "My name has been".
+    const text = texts.find((text) => of && LEAD_INS[of].test(text)) ?? texts[0] ?? '';
     const words = of ? text.replace(LEAD_INS[of], '').replace(/[,?!]/g, '') : text;
-    const value = words.replace(/^\W+|[\s.,]+$/g, '');
+    const value = words.replace(/^[\s.,-]+|[\s.,]+$/g, '');
     return value ? { kind: 'proposal', value } : { kind: 'nothing' };
   }
   return {
     grammar: commands,
     dots: false,
-    widths: { free: 4, allowed: 3 },
+    search: { free: FREE, allowed: FEW_PHRASES },
     judge: (readings) => commandIn(commands, readings, COMMAND.inDictation) ?? draft(readings),
   };
 }
@@ -108,9 +117,9 @@ export function expectAnswer(
     case 'options':
       return expectPhrase(optionBook(field.options), SHORT_LIST);
     case 'yesNo':
-      return expectPhrase(yesNoBook(), SHORT_LIST);
+      return expectPhrase(yesNoBook(), YES_OR_NO);
     case 'email':
-      return expectPhrase(emailBook(field.name, field.company ?? '', country ?? 'com'), SHORT_LIST, true);
+      return expectPhrase(emailBook(field.name, field.company ?? '', country ?? 'com'), ADDRESS, true);
     case 'phone':
       return expectPhone(country);
     case 'text':

@@ -18,6 +18,16 @@ export interface Readings {
   allowed: Reading[];
 }
 
+/** How widely readings are searched for. */
+export interface Breadth {
+  /** How many are followed at once. */
+  width: number;
+  /** How far behind the best, in log-probability, one is still followed. */
+  margin: number;
+  /** Added for each letter when they are compared. Without it, those that have said least crowd out the rest. */
+  letterBonus?: number;
+}
+
 export const anyOf = (...grammars: Grammar[]): Grammar => ({
   begins: (letters) => grammars.some((grammar) => grammar.begins(letters)),
   accepts: (letters) => grammars.some((grammar) => grammar.accepts(letters)),

@@ -1,4 +1,5 @@
 import { SPEECH_SAMPLE_RATE } from '../speech/index.ts';
+import { denoise } from './denoise.ts';
 
 const FRAME = SPEECH_SAMPLE_RATE / 50;
 const PADDING = SPEECH_SAMPLE_RATE * 0.25;
@@ -6,7 +7,9 @@ const QUIETEST_SPEECH = 0.001;
 /** Speech rises and falls. A fan or a hum does not. */
 const LEAST_CONTRAST = 2;
 const LEAST_LOUD_FRAMES = 4;
-const PEAK = 0.6;
+const PEAK = 0.9;
+/** Lifts the consonants over the vowels. The model hears names better so. */
+const EMPHASIS = 0.7;
 
 /** Each frame's level between about 250 and 1,200 Hz, where speech stands highest above rumble and hiss. */
 function levelsOf(samples: Float32Array): number[] {
@@ -22,18 +25,25 @@ function levelsOf(samples: Float32Array): number[] {
   });
 }
 
-/** The part of a clip that holds speech, at a set level. Null if none does: the model finds words in silence. */
-export function speechIn(samples: Float32Array): Float32Array | null {
-  const levels = levelsOf(samples);
+function rangeOf(levels: number[]) {
   const sorted = levels.toSorted((a, b) => a - b);
-  const floor = sorted[Math.floor(sorted.length / 10)] ?? 0;
-  const loud = sorted.at(-LEAST_LOUD_FRAMES) ?? 0;
-  if (loud < Math.max(QUIETEST_SPEECH, floor * LEAST_CONTRAST)) return null;
+  return { floor: sorted[Math.floor(sorted.length / 10)] ?? 0, loud: sorted.at(-LEAST_LOUD_FRAMES) ?? 0 };
+}
 
-  const isSound = (level: number) => level >= Math.max(floor * 1.4, loud / 100);
+function trimmed(samples: Float32Array): Float32Array {
+  const levels = levelsOf(samples);
+  const { floor, loud } = rangeOf(levels);
+  const isSound = (level: number) => level >= Math.min(loud, Math.max(floor * 4, loud / 60));
   const start = levels.findIndex(isSound) * FRAME - PADDING;
   const end = (levels.findLastIndex(isSound) + 1) * FRAME + PADDING;
-  const speech = new Float32Array(end - start).map((_, at) => samples[start + at] ?? 0);
-  const peak = speech.reduce((most, sample) => Math.max(most, Math.abs(sample)), 0);
+  return new Float32Array(end - start).map((_, at) => samples[start + at] ?? 0);
+}
+
+/** The speech in a clip, made ready for the model. Null if there is none: the model finds words in silence. */
+export function speechIn(samples: Float32Array): Float32Array | null {
+  const { floor, loud } = rangeOf(levelsOf(samples));
+  if (loud < Math.max(QUIETEST_SPEECH, floor * LEAST_CONTRAST)) return null;
+  const speech = trimmed(denoise(samples)).map((sample, at, all) => sample - EMPHASIS * (all[at - 1] ?? 0));
+  const peak = speech.reduce((most, sample) => Math.max(most, Math.abs(sample)), QUIETEST_SPEECH);
   return speech.map((sample) => (sample * PEAK) / peak);
 }

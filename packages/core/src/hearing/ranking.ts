@@ -8,10 +8,20 @@ export interface Candidate {
   partial: boolean;
 }
 
-export const W = { gap: 0.5, cap: 16, sound: 2, alt: 0.3, partial: 2, limit: 5, n: 3 };
+// Fitted to the benchmark's tuning set. A gap is a log-probability below the best reading's.
+const PER_GAP = 0.3;
+const WIDEST_GAP = 18;
+/** For a phrase that the search did not reach. */
+const UNREACHED = 9;
+const PER_SOUND = 1.3;
+const FURTHEST_SOUND = 7;
+const FREE_READINGS = 4;
+
+/** It costs the model little to stop early, so a part of an answer counts only when it fits well. */
+const asPartial = (misfit: number) => 1 + 2.2 * misfit;
 
 export const bestLogProbability = ({ free, allowed }: Readings) =>
-  Math.max(free[0]?.logProbability ?? -Infinity, allowed[0]?.logProbability ?? -Infinity);
+  Math.max(...[...free.slice(0, 1), ...allowed].map(({ logProbability }) => logProbability));
 
 /**
  * The book's values, best first. Two things count: how likely the model finds a phrase as it is spelt, and how
@@ -22,22 +32,23 @@ export function rank(book: PhraseBook, readings: Readings): Candidate[] {
   const best = bestLogProbability(readings);
   const gaps = new Map<Phrase, number>();
   for (const { letters, logProbability } of readings.allowed)
-    for (const phrase of book.said(letters)) if (!gaps.has(phrase)) gaps.set(phrase, best - logProbability);
+    for (const phrase of book.said(letters))
+      gaps.set(phrase, Math.min(best - logProbability, gaps.get(phrase) ?? Infinity));
 
   const distances = new Map<Phrase, number>();
-  for (const { letters, logProbability } of readings.free.slice(0, W.n))
-    for (const [phrase, distance] of book.near(letters, W.limit)) {
-      const cost = distance + W.alt * (best - logProbability);
-      distances.set(phrase, Math.min(cost, distances.get(phrase) ?? W.limit));
+  for (const { letters, logProbability } of readings.free.slice(0, FREE_READINGS))
+    for (const [phrase, distance] of book.near(letters, FURTHEST_SOUND)) {
+      const cost = distance + PER_GAP * Math.abs(best - logProbability);
+      distances.set(phrase, Math.min(cost, distances.get(phrase) ?? FURTHEST_SOUND));
     }
 
   const candidates = new Map<string, Candidate>();
   for (const phrase of new Set([...gaps.keys(), ...distances.keys()])) {
     const { value, partial = false } = phrase;
-    const misfit =
-      W.gap * Math.min(gaps.get(phrase) ?? W.cap, W.cap) +
-      W.sound * (distances.get(phrase) ?? W.limit) +
-      (partial ? W.partial : 0);
+    const gap = gaps.get(phrase);
+    const spelling = gap === undefined ? UNREACHED : PER_GAP * Math.min(gap, WIDEST_GAP);
+    const whole = spelling + PER_SOUND * (distances.get(phrase) ?? FURTHEST_SOUND);
+    const misfit = partial ? asPartial(whole) : whole;
     if (misfit < (candidates.get(value)?.misfit ?? Infinity))
       candidates.set(value, { value, misfit, partial });
   }

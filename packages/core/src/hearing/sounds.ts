@@ -73,6 +73,3 @@ export function align(heard: string, before: Alignment, expected: string): Align
   }
   return costs;
 }
-
-export const soundDistance = (heard: string, expected: string) =>
-  align(heard, startAlignment(heard), expected).at(-1) ?? 0;

@@ -1,19 +1,14 @@
-import type { Grammar, Reading } from '@visitor-sign/core/hearing';
-import { END_TOKEN, type Row } from './adapters/moonshine.ts';
+import type { Breadth, Grammar, Reading } from '@visitor-sign/core/hearing';
+import { END_TOKEN, type Row, START_TOKEN } from './adapters/moonshine.ts';
 import type { Vocabulary } from './vocabulary.ts';
 
-export interface BeamShape {
-  width: number;
-  /** How far below the best whole reading, in log-probability, another is still of interest. */
-  margin: number;
-  grammar?: Grammar;
-}
+type BeamShape = Breadth & { grammar?: Grammar };
 
 /** A reading so far. `row` is its place in the decoder's batch, once it has been given one. */
 export interface Path extends Reading, Row {
   row: number;
   /** How many tokens in a row have added no letter. */
-  idle: number;
+  pauses: number;
 }
 
 /** The model's scores for a row's next token. Less `scale`, they are log-probabilities. */
@@ -22,10 +17,13 @@ export interface Outlook {
   scale: number;
 }
 
-const MAX_IDLE_TOKENS = 2;
+const MAX_PAUSES = 2;
+/** A comma or a space that costs more than this only makes a worse twin of its path. */
+const UNLIKELY_PAUSE = 5;
+/** A path is dropped when it reaches letters that fewer tokens reached, and with this much more likelihood. */
+const OVERTAKEN = 1;
 
 const eitherOf = (a: number, b: number) => Math.max(a, b) + Math.log1p(Math.exp(-Math.abs(a - b)));
-const likeliestFirst = (a: Reading, b: Reading) => b.logProbability - a.logProbability;
 
 /** Readings that differ only in spacing, capitals or punctuation are one, and as likely as all of them together. */
 function merge<T extends Reading>(readings: Map<string, T>, reading: T): void {
@@ -49,40 +47,51 @@ function likeliestTokens(tokens: number[], logits: Float32Array, count: number) 
 
 /** A beam search, which follows the likeliest few readings that its grammar allows. */
 export class Beam {
-  paths: Path[];
+  paths: Path[] = [
+    { parent: 0, token: START_TOKEN, row: 0, text: '', letters: '', logProbability: 0, pauses: 0 },
+  ];
   readonly #ended = new Map<string, Reading>();
+  readonly #reached = new Map<string, number>();
   readonly #shape: BeamShape;
   readonly #vocabulary: Vocabulary;
 
-  constructor(shape: BeamShape, vocabulary: Vocabulary, start: Row) {
+  constructor(shape: BeamShape, vocabulary: Vocabulary) {
     this.#shape = shape;
     this.#vocabulary = vocabulary;
-    this.paths = [{ ...start, row: 0, text: '', letters: '', logProbability: 0, idle: 0 }];
   }
 
+  readonly #promise = ({ logProbability, letters }: Reading) =>
+    logProbability + (this.#shape.letterBonus ?? 0) * letters.length;
+
+  /** Best first. */
   get readings(): Reading[] {
-    return [...this.#ended.values()].sort(likeliestFirst);
+    return [...this.#ended.values()].sort((a, b) => this.#promise(b) - this.#promise(a));
   }
 
   /** Moves each path on by one token, and gives up those that are less likely than `hopeless`. */
   advance(outlooks: Outlook[], hopeless = -Infinity): void {
-    const { width, margin, grammar } = this.#shape;
+    const { width, margin } = this.#shape;
     const next = new Map<string, Path>();
     for (const path of this.paths) {
       const outlook = outlooks[path.row];
       if (!outlook) continue;
-      const { text, letters } = path;
-      const logProbability = path.logProbability + (outlook.logits[END_TOKEN] ?? -Infinity) - outlook.scale;
-      // The model is too ready to say that a short clip holds no words.
-      if (letters && (grammar?.accepts(letters) ?? true))
-        merge(this.#ended, { text, letters, logProbability });
+      this.#end(path, outlook);
       for (const longer of this.#extensions(path, outlook)) merge(next, longer);
     }
-    const floor = Math.max(hopeless, (this.readings[0]?.logProbability ?? -Infinity) - margin);
+    const promise = this.#promise;
+    const floor = Math.max(...[...this.#ended.values(), ...next.values()].map(promise)) - margin;
     this.paths = [...next.values()]
-      .filter((path) => path.logProbability > floor)
-      .sort(likeliestFirst)
+      .filter((path) => path.logProbability > hopeless && promise(path) > floor)
+      .sort((a, b) => promise(b) - promise(a))
       .slice(0, width);
+    for (const { letters, logProbability } of this.paths)
+      if (!this.#reached.has(letters)) this.#reached.set(letters, logProbability);
+  }
+
+  #end({ text, letters, logProbability }: Path, { logits, scale }: Outlook): void {
+    // The model is too ready to say that a short clip holds no words.
+    if (!letters || this.#shape.grammar?.accepts(letters) === false) return;
+    merge(this.#ended, { text, letters, logProbability: logProbability + (logits[END_TOKEN] ?? 0) - scale });
   }
 
   #extensions(path: Path, { logits, scale }: Outlook): Path[] {
@@ -96,8 +105,12 @@ export class Beam {
         text: path.text + vocabulary.textOf(token),
         letters: path.letters + vocabulary.lettersOf(token),
         logProbability: path.logProbability + logit - scale,
-        idle: vocabulary.lettersOf(token) ? 0 : path.idle + 1,
+        pauses: vocabulary.lettersOf(token) ? 0 : path.pauses + 1,
       }))
-      .filter(({ idle }) => idle <= MAX_IDLE_TOKENS);
+      .filter(({ letters, logProbability, pauses }) =>
+        pauses > 0
+          ? letters && pauses <= MAX_PAUSES && logProbability > path.logProbability - UNLIKELY_PAUSE
+          : logProbability > (this.#reached.get(letters) ?? -Infinity) - OVERTAKEN,
+      );
   }
 }

@@ -1,15 +1,17 @@
 import type { Expectation, Readings } from '@visitor-sign/core/hearing';
 import { SPEECH_SAMPLE_RATE } from '@visitor-sign/core/speech';
-import { type Row, type SpeechModel, START_TOKEN } from './adapters/moonshine.ts';
+import type { Row, SpeechModel } from './adapters/moonshine.ts';
 import { Beam, type Outlook } from './beam.ts';
 import { vocabularyOf } from './vocabulary.ts';
 
 /** A token this far below the likeliest adds nothing to the sum of their probabilities. */
 const NEGLIGIBLE = -11;
 /** An allowed reading this far below the best free one is given up. */
-const HOPELESS = 20;
+const HOPELESS = 24;
 /** The model can repeat itself for ever. */
 const MAX_TOKENS_A_SECOND = 9;
+/** A rare name takes a few more tokens than the everyday words that it is mistaken for. */
+const STEPS_AFTER_FREE = 5;
 
 function outlookOf(logits: Float32Array): Outlook {
   let top = -Infinity;
@@ -36,11 +38,10 @@ function batchOf(beams: Beam[]): Row[] {
 export function createTranscriber(model: SpeechModel) {
   const [plain, dotted] = [vocabularyOf(model.vocabulary, false), vocabularyOf(model.vocabulary, true)];
 
-  return async (speech: Float32Array, { grammar, dots, widths }: Expectation): Promise<Readings> => {
-    const start = { parent: 0, token: START_TOKEN };
+  return async (speech: Float32Array, { grammar, dots, search }: Expectation): Promise<Readings> => {
     const vocabulary = dots ? dotted : plain;
-    const free = new Beam({ width: widths.free, margin: 3 }, vocabulary, start);
-    const allowed = new Beam({ width: widths.allowed, margin: 6, grammar }, vocabulary, start);
+    const free = new Beam(search.free, vocabulary);
+    const allowed = new Beam({ ...search.allowed, grammar }, vocabulary);
     const decode = await model.listen(speech);
 
     for (let left = 3 + (speech.length / SPEECH_SAMPLE_RATE) * MAX_TOKENS_A_SECOND; left > 0; left--) {
@@ -48,6 +49,7 @@ export function createTranscriber(model: SpeechModel) {
       if (rows.length === 0) break;
       const outlooks = (await decode(rows)).map(outlookOf);
       free.advance(outlooks);
+      if (free.paths.length === 0) left = Math.min(left, STEPS_AFTER_FREE);
       const bestFree = Math.max(...[...free.paths, ...free.readings].map((path) => path.logProbability));
       allowed.advance(outlooks, bestFree - HOPELESS);
     }

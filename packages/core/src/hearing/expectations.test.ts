@@ -1,0 +1,117 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { SPEECH_SAMPLE_RATE } from '../speech/index.ts';
+import { denoise } from './denoise.ts';
+import { expectAnswer, expectHost } from './expectations.ts';
+import { lettersOf } from './letters.ts';
+import { speechIn } from './level.ts';
+
+/** The verdict if the model found each text this likely. */
+function judge(expected, texts: Record<string, number>) {
+  const free = Object.entries(texts).map(([text, logProbability]) => ({
+    text,
+    letters: lettersOf(text, expected.dots),
+    logProbability,
+  }));
+  return expected.judge({ free, allowed: free.filter(({ letters }) => expected.grammar.accepts(letters)) });
+}
+const hearing = (field, text) => judge(expectAnswer(field, 'GB'), { [text]: 0 });
+const proposal = (value) => ({ kind: 'proposal', value });
+const NOTHING = { kind: 'nothing' };
+
+const staff = [
+  'Dr. Inés Muñoz',
+  'Mei Lin Chen',
+  'Sofia Kaplan',
+  '王伟',
+  ...['Ash', 'Bell', 'Cole', 'Dunn'].map((name) => `David ${name}`),
+];
+const hosts = expectHost(staff.map((name) => ({ id: name, name })));
+
+test('a host is found without accents, title or middle name, and by sound alone', () => {
+  assert.deepEqual(judge(hosts, { "I'm here to see Ines Munoz, please.": 0 }), proposal('Dr. Inés Muñoz'));
+  assert.deepEqual(judge(hosts, { 'Mei Chen': 0 }), proposal('Mei Lin Chen'));
+  assert.equal(judge(hosts, { 'Sophia Caplan': 0 }).values[0], 'Sofia Kaplan');
+});
+
+test('part of a name is only offered, and not at all when many share it', () => {
+  assert.deepEqual(judge(hosts, { 'Mrs Kaplan': 0 }), { kind: 'choices', values: ['Sofia Kaplan'] });
+  assert.deepEqual(judge(hosts, { David: 0 }), NOTHING);
+});
+
+test('an answer far less likely than other words is not proposed', () => {
+  assert.deepEqual(judge(hosts, { 'Where are the lifts?': 0, 'David Bell': -20 }), NOTHING);
+});
+
+test('an option is heard by its number in words, or by a word of its own, but never without its "no"', () => {
+  const field = { kind: 'options', options: ['Floor 21', 'Job interview', 'No symptoms', 'Back', 'Yes'] };
+  assert.deepEqual(hearing(field, 'Floor twenty-one'), proposal('Floor 21'));
+  assert.deepEqual(hearing(field, 'An interview'), { kind: 'choices', values: ['Job interview'] });
+  assert.deepEqual(hearing(field, 'Yeah'), proposal('Yes'));
+  assert.deepEqual(hearing(field, 'Back'), proposal('Back'));
+  assert.notEqual(hearing(field, 'Symptoms').kind, 'proposal');
+});
+
+test('every kind of field obeys the commands', () => {
+  const fields = ['yesNo', 'phone', 'text', 'email', 'options'].map((kind) => ({
+    kind,
+    name: 'Al',
+    options: ['A'],
+  }));
+  for (const expected of [hosts, ...fields.map((field) => expectAnswer(field, null))])
+    for (const [command, text] of Object.entries({
+      back: 'Go back.',
+      repeat: 'Repeat, please',
+      skip: 'Skip.',
+    }))
+      assert.deepEqual(judge(expected, { [text]: 0 }), { kind: 'command', command });
+});
+
+test('a number that a line can have beats a likelier one that none can', () => {
+  const heard = { '07700 9001234': -1, '07700 900123': -3 };
+  assert.deepEqual(judge(expectAnswer({ kind: 'phone' }, 'GB'), heard), proposal('07700900123'));
+});
+
+test("an address is made of the visitor's name and company, and its dot is heard", () => {
+  const field = { kind: 'email', name: 'Zoë Hart', company: 'Oak & Ash Ltd' };
+  assert.deepEqual(
+    hearing(field, 'Zoe dot Hart at Oak Ash dot co dot UK.'),
+    proposal('zoe.hart@oakash.co.uk'),
+  );
+  assert.deepEqual(hearing(field, 'zoehart@gmail.com'), proposal('zoehart@gmail.com'));
+});
+
+test('a dictated name loses its lead-in and punctuation', () => {
+  const name = { kind: 'text', of: 'name' };
+  assert.deepEqual(hearing(name, ' Hello, my name is Ada, Stone.'), proposal('Ada Stone'));
+  assert.deepEqual(hearing(name, ' Émile Beck.'), proposal('Émile Beck'));
+});
+
+const seconds = (length, sampleAt) =>
+  new Float32Array(length * SPEECH_SAMPLE_RATE).map((_, at) => sampleAt(at / SPEECH_SAMPLE_RATE));
+const tone = (time) => 0.2 * Math.sin(2 * Math.PI * 440 * time);
+const burst = (time) => (time >= 1 && time < 1.5 ? tone(time) : 0);
+
+test('silence, a steady hum, a click and an empty clip hold no speech', () => {
+  for (const clip of [
+    seconds(2, () => 0),
+    seconds(2, tone),
+    seconds(2, (time) => Number(time === 1)),
+    seconds(0, tone),
+  ])
+    assert.equal(speechIn(clip), null);
+});
+
+test('a sound is cut out with a little quiet around it, at the same level however softly it came', () => {
+  for (const gain of [1, 0.05]) {
+    const speech = speechIn(seconds(3, (time) => gain * burst(time)));
+    assert.ok(Math.abs(speech.length / SPEECH_SAMPLE_RATE - 1) < 0.1);
+    assert.ok(Math.abs(Math.max(...speech.map(Math.abs)) - 0.9) < 1e-6);
+  }
+});
+
+test('the noise filter takes out a hum and leaves the sound', () => {
+  const cleaned = denoise(seconds(3, (time) => burst(time) + 0.1 * Math.sin(2 * Math.PI * 2000 * time)));
+  const errors = cleaned.map((sample, at) => Math.abs(sample - burst(at / SPEECH_SAMPLE_RATE)));
+  assert.ok(errors.reduce((sum, error) => sum + error) / errors.length < 0.005);
+});
