@@ -20,6 +20,8 @@ export function connectSqlite(file: string, { readonly }: { readonly: boolean })
     connection.pragma('temp_store = MEMORY');
     // A longer log lets one checkpoint write a busy page once for many commits.
     connection.pragma('wal_autocheckpoint = 4000');
+    // The log grows while a backup reads its snapshot, and would otherwise keep that size.
+    connection.pragma('journal_size_limit = 67108864');
   }
   const statements = new LRUCache<string, Statement>({
     max: 500,
