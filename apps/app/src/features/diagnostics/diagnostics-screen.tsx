@@ -27,8 +27,8 @@ export function DiagnosticsScreen() {
       <KioskHealth />
       <PrinterHealth />
       <Network />
-      <Delivery />
       <Backups />
+      <Delivery />
       <Latest
         resource="notifications"
         query={{ status: 'waiting' }}
