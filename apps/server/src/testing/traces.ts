@@ -13,6 +13,7 @@ async function decoded(bytes) {
 }
 
 function formsOf(term) {
+  if (Buffer.isBuffer(term)) return [term];
   const texts = [term, term.toLowerCase(), foldName(term).replaceAll(' ', '')];
   return texts.flatMap((text) => [Buffer.from(text), Buffer.from(text, 'utf16le')]);
 }

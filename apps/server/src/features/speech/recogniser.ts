@@ -71,8 +71,7 @@ export class Recogniser {
     if (this.isLoaded) return;
     for (const buildingId of this.#known.keys()) this.#forget(buildingId);
     await this.#thread.call('warmUp', null).catch((cause) => {
-      const { log, settings } = this.#ctx;
-      log.error({ err: cause }, `The speech model in ${settings.speechFolder} cannot be loaded`);
+      this.#ctx.log.error({ err: cause }, 'The speech model is damaged, or there is no memory for it');
       throw new HttpError(
         503,
         'speech_unavailable',
