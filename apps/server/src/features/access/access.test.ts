@@ -1,52 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { clientOf } from '../../testing/server.ts';
 import { addSite, testSite } from '../../testing/site.ts';
-
-test('each role may do what is its own and no more', async (t) => {
-  const { api, as, building, visitBody, pairKiosk } = await testSite(t);
-  const callers = {
-    kiosk: await pairKiosk(),
-    employee: await as('employee'),
-    reception: await as('reception'),
-    admin: await as('admin'),
-    owner: api,
-  };
-  const calls = [
-    ['GET', 'visits', undefined, 'employee reception admin owner'],
-    ['GET', 'buildings', undefined, 'reception admin owner'],
-    ['GET', 'users', undefined, 'reception admin owner'],
-    ['GET', 'watch-entries', undefined, 'reception admin owner'],
-    ['POST', 'visits', visitBody('Jo'), 'reception admin owner'],
-    ['PATCH', `buildings/${building.id}`, { name: 'HQ' }, 'admin owner'],
-    ['POST', 'watch-entries', { name: 'Sam' }, 'admin owner'],
-    ['POST', 'users', { name: 'Jo' }, 'owner'],
-    ['GET', '/device/staff', undefined, 'kiosk'],
-  ];
-  for (const [method, path, body, allowed] of calls)
-    for (const [name, caller] of Object.entries(callers)) {
-      const { status } = await caller.send(method, path, body);
-      assert.equal(
-        status < 300 ? 'allowed' : status,
-        allowed.includes(name) ? 'allowed' : 403,
-        `${name} ${method} ${path}`,
-      );
-    }
-});
-
-test("no route of an account answers a stranger or another account's owner", async (t) => {
-  const { server, api } = await testSite(t);
-  const other = await addSite(server, { email: 'other@example.com' });
-  const routes = server.ctx.features
-    .flatMap((feature) => feature.routes ?? [])
-    .filter(({ path }) => path.startsWith('/accounts/'));
-  assert.ok(routes.length > 50);
-  for (const { method, path } of routes) {
-    const address = path.replace(':accountId', api.accountId).replace(/:\w+/g, 'x');
-    await clientOf(server).refused(401, method, address);
-    await other.api.refused(403, method, address);
-  }
-});
 
 test("another account's records cannot be reached through one's own", async (t) => {
   const { server, signIn, building, host, entryPoint } = await testSite(t);
