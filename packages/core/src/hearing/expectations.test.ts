@@ -39,8 +39,14 @@ test('part of a name is only offered, and not at all when many share it', () => 
   assert.deepEqual(judge(hosts, { David: 0 }), NOTHING);
 });
 
-test('an answer far less likely than other words is not proposed', () => {
-  assert.deepEqual(judge(hosts, { 'Where are the lifts?': 0, 'David Bell': -20 }), NOTHING);
+test('an answer far less likely than other words is offered at most, and other talk is no yes or no', () => {
+  const unlikely = judge(hosts, { 'Where are the lifts?': 0, 'David Bell': -20 });
+  assert.deepEqual(unlikely, { kind: 'choices', values: ['David Bell'] });
+  assert.deepEqual(judge(hosts, { 'Where are the lifts?': 0 }), NOTHING);
+  assert.deepEqual(
+    judge(expectAnswer({ kind: 'yesNo' }, null), { 'Where are the lifts?': 0, Yes: -15 }),
+    NOTHING,
+  );
 });
 
 test('an option is heard by its number in words, or by a word of its own, but never without its "no"', () => {

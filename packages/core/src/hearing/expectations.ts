@@ -23,7 +23,7 @@ const FEW_PHRASES: Breadth = { ...PHRASES, width: 7 };
 const HOST: Strictness = { sure: 7.5, lead: 3, plausible: 14 };
 const SHORT_LIST: Strictness = { sure: 7.5, lead: 2, plausible: 12 };
 /** An address is long, so even the right one can fit badly. */
-const ADDRESS: Strictness = { ...SHORT_LIST, plausible: 15 };
+const ADDRESS: Strictness = { ...SHORT_LIST, plausible: 17 };
 /** A yes is not confirmed in its turn, so other talk must not pass for one. */
 const YES_OR_NO: Strictness = { sure: 6, lead: 1, plausible: 6 };
 /** The worst fit at which a command is obeyed: where any words may be the answer, and where few may. */

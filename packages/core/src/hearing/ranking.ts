@@ -10,7 +10,7 @@ export interface Candidate {
 
 // Fitted to the benchmark's tuning set. A gap is a log-probability below the best reading's.
 const PER_GAP = 0.3;
-const WIDEST_GAP = 18;
+const WIDEST_GAP = 24;
 /** For a phrase that the search did not reach. */
 const UNREACHED = 9;
 const PER_SOUND = 1.3;
