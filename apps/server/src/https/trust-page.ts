@@ -35,7 +35,7 @@ export function trustPage({ name, certificate }: Authority, address: string, dev
   <div>
     <nav aria-label="Kind of device">${tabs.join('')}</nav>
     <ol>
-      <li><h2>Download the certificate</h2><p>${download}</p><a class="button main" href="${CERTIFICATE_PATH}">Download</a></li>
+      <li><h2>Download the certificate</h2><p>${download}</p><a class="button main" href="${CERTIFICATE_PATH}?device=${device}">Download</a></li>
       ${middle.join('')}
       <li>
         <h2>Open Visitor Sign</h2>

@@ -18,7 +18,7 @@ export const DEVICES = {
   },
   android: {
     label: 'Android',
-    download: 'If Android says that it must be installed in Settings, close that message.',
+    download: 'It goes to Downloads. If the browser asks, keep the file, and leave it unopened.',
     steps: [
       [
         'Find the setting',

@@ -16,7 +16,7 @@ header p { color: #D8DDD8; max-width: 34em; margin: auto }
 header .caps { color: #C9A96E; font-size: 12px; letter-spacing: 1.5px; text-transform: uppercase }
 main { display: grid; gap: 32px 56px; max-width: 1040px; margin: auto; padding: 24px 24px 48px }
 @media (min-width: 800px) { main { grid-template-columns: 1fr 250px } aside { padding-top: 12px } }
-nav { display: flex; flex-wrap: wrap; gap: 0 20px; border-bottom: 1px solid var(--hairline) }
+nav { display: flex; flex-wrap: wrap; gap: 0 clamp(10px, 2.6vw, 20px); border-bottom: 1px solid var(--hairline) }
 nav a { color: var(--muted); font-size: 15px; min-width: 32px; padding: 12px 0; text-decoration: none; border-bottom: 2px solid transparent }
 nav a[aria-current] { color: var(--ink); font-weight: 600; border-color: var(--brass) }
 ol { counter-reset: step; list-style: none; padding: 0 }

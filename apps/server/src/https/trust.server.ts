@@ -18,20 +18,22 @@ export function trustServer(authority: Authority, addressFor: (host?: string) =>
       response.writeHead(status, { ...HEADERS, 'content-type': type }).end(body);
     const address = addressFor(headers.host);
     const asked = method === 'GET' || method === 'HEAD' ? URL.parse(url, `http://${address}`) : null;
-    // iOS offers to install a file of this type as a profile.
-    if (asked?.pathname === CERTIFICATE_PATH)
-      send(200, 'application/x-x509-ca-cert', authority.certificate.raw);
-    else if (asked?.pathname === '/')
+    const device = asked ? deviceOf(asked.searchParams, headers['user-agent']) : undefined;
+    if (asked?.pathname === CERTIFICATE_PATH) {
+      // iOS offers to install the first type. Android takes an authority only from a saved file.
       send(
         200,
-        'text/html; charset=utf-8',
-        trustPage(authority, address, deviceOf(asked.searchParams, headers['user-agent'])),
+        device === 'ios' ? 'application/x-x509-ca-cert' : 'application/octet-stream',
+        authority.certificate.raw,
       );
-    else
+    } else if (device && asked?.pathname === '/') {
+      send(200, 'text/html; charset=utf-8', trustPage(authority, address, device));
+    } else {
       send(
         404,
         'text/plain',
         `Visitor Sign is at https://${address}\nTo trust it first, open http://${address}\n`,
       );
+    }
   });
 }
