@@ -3,6 +3,7 @@ import { defineConfig } from '@playwright/test';
 
 export default defineConfig({
   testMatch: '**/*.spec.ts',
+  globalSetup: './support/build-server.ts',
   outputDir: '../test-results',
   // Each test has its own server, data folder and browser contexts.
   fullyParallel: true,

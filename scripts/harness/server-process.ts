@@ -4,7 +4,7 @@ import { globSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { freePort } from '../lib/free-port.ts';
-import { serverEntry } from '../lib/paths.ts';
+import { buildServer, serverCommand } from '../package/server-build.ts';
 import { waitFor } from './wait.ts';
 
 /** The environment without the developer's own settings, which could name a real database or mail relay. */
@@ -12,6 +12,8 @@ export function isolatedEnv(): NodeJS.ProcessEnv {
   const isSetting = /^(VISITOR_SIGN_.*|DATABASE_URL|SMTP_URL|HOST|PORT)$/;
   return Object.fromEntries(Object.entries(process.env).filter(([name]) => !isSetting.test(name)));
 }
+
+let built: Promise<void> | undefined;
 
 /** The real server in a process of its own. It keeps its port and data folder across restarts. */
 export class ServerProcess implements AsyncDisposable {
@@ -35,8 +37,10 @@ export class ServerProcess implements AsyncDisposable {
     };
   }
 
-  /** `command` is what Node is given. */
-  static async launch(env: NodeJS.ProcessEnv = {}, command = [serverEntry, 'serve']) {
+  /** Runs the bundle, as users do, unless `command` gives Node something else. */
+  static async launch(env: NodeJS.ProcessEnv = {}, command = [serverCommand]) {
+    built ??= buildServer();
+    await built;
     const server = new ServerProcess(await freePort(), env, command);
     try {
       await server.start();
