@@ -1,10 +1,11 @@
+import { globSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
-import { basename, join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 import { build, type Metafile, type Plugin } from 'esbuild';
 import { appDir } from './paths.ts';
 
-const ENTRY = 'src/slim/main.web.tsx';
-const ROUTE_FILE = /^src\/app\/([a-z-]+)\/\[token\]\.tsx$/;
+const EARLY = 'src/slim/early.web.ts';
+const MAIN = 'main';
 const FOLDER = '_slim';
 
 /** The app's modules do nothing by being imported, so whatever a page does not use of a feature is left out. */
@@ -22,13 +23,18 @@ const pureModules: Plugin = {
   },
 };
 
-function bundle(folder: string) {
+function bundle(folder: string, route: string) {
   return build({
     absWorkingDir: appDir,
-    entryPoints: [ENTRY],
+    entryPoints: [EARLY],
+    stdin: {
+      contents: `import Page from '@/app/${route}'; import { show } from '@/slim/main.web'; show(Page);`,
+      resolveDir: appDir,
+      sourcefile: MAIN,
+    },
     outdir: join(folder, FOLDER),
     publicPath: `/${FOLDER}`,
-    entryNames: 'main-[hash]',
+    entryNames: '[hash]',
     chunkNames: '[hash]',
     bundle: true,
     splitting: true,
@@ -59,32 +65,34 @@ function withImports(outputs: Metafile['outputs'], file: string): string[] {
   return [file, ...imports.flatMap(({ path }) => withImports(outputs, path))];
 }
 
+async function buildPage(folder: string, route: string, template: string): Promise<void> {
+  const { outputs } = (await bundle(folder, route)).metafile;
+  const entries = [EARLY, MAIN].flatMap((entry) =>
+    Object.keys(outputs).filter((file) => outputs[file]?.entryPoint === entry),
+  );
+  const scripts = new Set(entries.flatMap((entry) => withImports(outputs, entry)));
+  const address = (file: string) => `/${FOLDER}/${basename(file)}`;
+  const [early = '', main = ''] = entries.map(address);
+  const tags = [
+    '<meta name="robots" content="noindex" />',
+    `<script type="module" src="${main}"></script>`,
+    `<script type="module" src="${early}" async></script>`,
+    ...[...scripts].map((script) => `<link rel="modulepreload" href="${address(script)}" />`),
+  ];
+  const page = template.replace('</head>', `${tags.join('')}$&`);
+  await writeFile(join(folder, 'slim', `${dirname(route)}.html`), page);
+}
+
 /**
- * Adds the pages for visitors' phones to a web build. Metro keeps unused code and the router doubles the
- * load time, so these are bundled apart. Each page names all of its scripts, which then load side by side.
+ * Adds the pages for visitors' phones, the routes `/{prefix}/{token}`, to a web build. Metro keeps unused code
+ * and the router doubles the load time, so each is bundled by itself, into few files. A page names all of its
+ * scripts, which then load side by side.
  */
 export async function buildSlimPages(folder: string): Promise<void> {
-  const { outputs } = (await bundle(folder)).metafile;
-  const entries = Object.entries(outputs).map(([file, { entryPoint = '' }]) => ({ file, entryPoint }));
-  const main = entries.find(({ entryPoint }) => entryPoint === ENTRY)?.file ?? '';
-  const address = (file: string) => `/${FOLDER}/${basename(file)}`;
   const appPage = await readFile(join(appDir, 'public', 'index.html'), 'utf8');
   // Nothing here measures a notch, so the browser is left to keep the page clear of it.
   const template = appPage.replace('viewport-fit=cover, ', '');
   await mkdir(join(folder, 'slim'), { recursive: true });
-
-  for (const { file, entryPoint } of entries) {
-    const [, prefix] = ROUTE_FILE.exec(entryPoint) ?? [];
-    if (!prefix) continue;
-    const scripts = new Set([main, file].flatMap((script) => withImports(outputs, script)));
-    const tags = [
-      '<meta name="robots" content="noindex" />',
-      ...[...scripts].map((script) => `<link rel="modulepreload" href="${address(script)}" />`),
-      `<script type="module" src="${address(main)}"></script>`,
-    ];
-    await writeFile(
-      join(folder, 'slim', `${prefix}.html`),
-      template.replace('</head>', `${tags.join('')}$&`),
-    );
-  }
+  for (const route of globSync('*/[[]token].tsx', { cwd: join(appDir, 'src', 'app') }))
+    await buildPage(folder, route, template);
 }

@@ -2,8 +2,6 @@ import type { ComponentType } from 'react';
 import { createRoot } from 'react-dom/client';
 import { UiRoot } from '@/ui';
 import { Crashed } from './crashed.web';
-import { pages } from './pages';
-import { prefix } from './router.web';
 
 let shown: ComponentType | undefined;
 
@@ -14,7 +12,8 @@ const root = createRoot(document.getElementById('root') ?? document.body, {
   },
 });
 
-function show(Page: ComponentType) {
+/** The build calls this with a route's screen. */
+export function show(Page: ComponentType) {
   shown = Page;
   root.render(
     <UiRoot density="visitor">
@@ -22,8 +21,3 @@ function show(Page: ComponentType) {
     </UiRoot>,
   );
 }
-
-pages[prefix]?.().then(
-  (page) => show(page.default),
-  () => show(Crashed),
-);

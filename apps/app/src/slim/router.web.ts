@@ -1,8 +1,6 @@
 // Stands in for expo-router in the slim build, whose pages never navigate.
 
-const [, first = '', token = ''] = location.pathname.split('/');
+const [, , token = ''] = location.pathname.split('/');
 const params = { ...Object.fromEntries(new URLSearchParams(location.search)), token };
-
-export const prefix = first;
 
 export const useLocalSearchParams = () => params;
