@@ -5,11 +5,6 @@ import type { KeyboardFrameProps } from './keyboard-frame';
 const Framed = createContext(false);
 const styles = StyleSheet.create({ frame: { flex: 1, pointerEvents: 'box-none' } });
 
-function subscribe(onChange: () => void) {
-  window.visualViewport?.addEventListener('resize', onChange);
-  return () => window.visualViewport?.removeEventListener('resize', onChange);
-}
-
 /** Safari lays its keyboard over the page. Other browsers shrink the page, which leaves this at 0. */
 function coveredHeight(): number {
   const viewport = window.visualViewport;
@@ -17,9 +12,24 @@ function coveredHeight(): number {
   return Math.max(0, Math.floor(document.documentElement.clientHeight - viewport.height));
 }
 
+/** Measuring forces a layout, so it is done when the viewport changes and never while drawing. */
+let measured = 0;
+let listening = false;
+
+function subscribe(onChange: () => void) {
+  const viewport = window.visualViewport;
+  if (!listening)
+    viewport?.addEventListener('resize', () => {
+      measured = coveredHeight();
+    });
+  listening = true;
+  viewport?.addEventListener('resize', onChange);
+  return () => viewport?.removeEventListener('resize', onChange);
+}
+
 export function KeyboardFrame({ layer, children }: KeyboardFrameProps) {
   const inner = useContext(Framed) && !layer;
-  const covered = useSyncExternalStore(subscribe, () => (inner ? 0 : coveredHeight()));
+  const covered = useSyncExternalStore(subscribe, () => (inner ? 0 : measured));
   useEffect(() => {
     if (covered === 0) return;
     window.scrollTo(0, 0);

@@ -1,4 +1,4 @@
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { type Space, space } from './theme';
 
 const placements = {
@@ -10,7 +10,7 @@ const placements = {
   between: 'space-between',
 } as const;
 
-export type StackProps = ViewProps & {
+type Layout = {
   gap?: Space;
   pad?: Space;
   padX?: Space;
@@ -21,6 +21,31 @@ export type StackProps = ViewProps & {
   grow?: boolean;
   wrap?: boolean;
 };
+
+export type StackProps = ViewProps & Layout;
+
+const { row } = StyleSheet.create({ row: { flexDirection: 'row' } });
+const layouts = new Map<string, ViewStyle>();
+
+/** A browser takes a created style as ready classes, and works any other out again for every view. */
+function layoutStyle({ gap, padX, padY, align, justify, grow, wrap }: Layout): ViewStyle {
+  const key = `${gap} ${padX} ${padY} ${align} ${justify} ${grow} ${wrap}`;
+  const known = layouts.get(key);
+  if (known) return known;
+  const { layout } = StyleSheet.create({
+    layout: {
+      ...(gap && { gap: space[gap] }),
+      ...(padX && { paddingHorizontal: space[padX] }),
+      ...(padY && { paddingVertical: space[padY] }),
+      ...(align && { alignItems: placements[align] }),
+      ...(justify && { justifyContent: placements[justify] }),
+      ...(grow && { flex: 1 }),
+      ...(wrap && { flexWrap: 'wrap' }),
+    },
+  });
+  layouts.set(key, layout);
+  return layout;
+}
 
 export function Stack({
   gap,
@@ -34,18 +59,9 @@ export function Stack({
   style,
   ...rest
 }: StackProps) {
-  const layout = {
-    gap: gap && space[gap],
-    paddingHorizontal: padX && space[padX],
-    paddingVertical: padY && space[padY],
-    alignItems: align && placements[align],
-    justifyContent: justify && placements[justify],
-    flex: grow ? 1 : undefined,
-    flexWrap: wrap ? ('wrap' as const) : undefined,
-  };
-  return <View {...rest} style={[layout, style]} />;
+  return <View {...rest} style={[layoutStyle({ gap, padX, padY, align, justify, grow, wrap }), style]} />;
 }
 
 export function Row({ align = 'center', style, ...rest }: StackProps) {
-  return <Stack {...rest} align={align} style={[{ flexDirection: 'row' }, style]} />;
+  return <Stack {...rest} align={align} style={[row, style]} />;
 }

@@ -2,8 +2,8 @@ import { useEffect, useRef } from 'react';
 import { type HostInstance, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useLanguage } from '@/i18n';
 import { announce, moveFocusTo, textSide, webOnly } from '@/platform/access';
-import { type TextVariant, type Tone, toneColor } from './theme';
-import { makeStyles, useTheme } from './theme-provider';
+import { type TextVariant, TONES, type Tone, toneColor } from './theme';
+import { makeStyles } from './theme-provider';
 
 export type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -23,7 +23,14 @@ const useStyles = makeStyles(({ type }) => ({
   tabular: { fontVariant: ['tabular-nums'] },
   // Tracking tears joined letters apart, and small sizes blur dense ones.
   caseless: { ...type.label, letterSpacing: 0 },
+  left: { textAlign: 'left', flexShrink: 1 },
+  center: { textAlign: 'center', flexShrink: 1 },
+  right: { textAlign: 'right', flexShrink: 1 },
 }));
+
+const useTones = makeStyles(({ colors }) =>
+  Object.fromEntries(TONES.map((tone) => [tone, { color: toneColor(colors, tone) }])),
+);
 
 export function Text({
   variant = 'body',
@@ -36,14 +43,13 @@ export function Text({
   ...rest
 }: TextProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const tones = useTones();
   const { language, direction } = useLanguage();
   const spoken = live && typeof rest.children === 'string' ? rest.children : '';
   useEffect(() => {
     if (spoken) announce(spoken);
   }, [spoken]);
   const caseless = variant === 'caps' && (language === 'ar' || language === 'zh');
-  const color = toneColor(colors, tone ?? (variant === 'hint' || variant === 'caps' ? 'muted' : 'ink'));
   return (
     <NativeText
       numberOfLines={lines}
@@ -53,7 +59,8 @@ export function Text({
         styles[variant],
         caseless && styles.caseless,
         tabular && styles.tabular,
-        { color, textAlign: align === 'center' ? align : textSide(align, direction), flexShrink: 1 },
+        tones[tone ?? (variant === 'hint' || variant === 'caps' ? 'muted' : 'ink')],
+        styles[align === 'center' ? align : textSide(align, direction)],
         style,
       ]}
     />

@@ -7,7 +7,8 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48, 
 export type Space = keyof typeof space;
 export type Density = 'visitor' | 'console';
 export type TextVariant = 'greeting' | 'title' | 'section' | 'body' | 'strong' | 'hint' | 'label' | 'caps';
-export type Tone = 'ink' | 'muted' | 'brand' | 'onBrand' | 'brass' | 'good' | 'caution' | 'danger';
+export const TONES = ['ink', 'muted', 'brand', 'onBrand', 'brass', 'good', 'caution', 'danger'] as const;
+export type Tone = (typeof TONES)[number];
 
 /** Narrower than this is a phone. */
 export const COMPACT_WIDTH = 700;

@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { spaceKey } from '@/platform/access';
-import { useTheme } from './theme-provider';
+import { makeStyles, useTheme } from './theme-provider';
 
 export type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
   onPress: () => void;
@@ -19,9 +19,15 @@ export type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPres
   ref?: Ref<HostInstance>;
 };
 
+const useStyles = makeStyles(({ colors, target }) => ({
+  base: { minHeight: target, outlineColor: colors.ink },
+  disabled: { opacity: 0.45 },
+}));
+
 /** The base of all that can be pressed: a role, a full-size target, a focus ring and instant feedback. */
 export function Touchable({ role = 'button', onPress, fill, style, disabled, ...rest }: TouchableProps) {
-  const { colors, target } = useTheme();
+  const { colors } = useTheme();
+  const styles = useStyles();
   const background = ({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => {
     if (disabled || !(pressed || hovered)) return fill;
     if (fill) return pressedShade(fill, pressed ? 0.18 : 0.08);
@@ -36,8 +42,12 @@ export function Touchable({ role = 'button', onPress, fill, style, disabled, ...
       {...rest}
       style={(state) => {
         const backgroundColor = background(state);
-        const base = { minHeight: target, outlineColor: colors.ink, opacity: disabled ? 0.45 : 1 };
-        return [base, style, backgroundColor ? { backgroundColor } : null];
+        return [
+          styles.base,
+          disabled && styles.disabled,
+          style,
+          backgroundColor ? { backgroundColor } : null,
+        ];
       }}
     />
   );

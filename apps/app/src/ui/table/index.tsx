@@ -1,9 +1,10 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { webOnly } from '@/platform/access';
+import { useLatest } from '@/platform/use-latest';
 import { type Column, type Sort, sortItems } from './columns';
 import { Head } from './head';
-import { ListRow, TableRow } from './rows';
+import { Line } from './rows';
 import { ROW_HEIGHT, useTableStyles } from './styles';
 
 export type { Column, Sort };
@@ -45,13 +46,17 @@ export function Table<Item>({
   const [ownSort, setOwnSort] = useState(props.sort);
   const sort = props.onSort ? props.sort : ownSort;
   const sorted = useMemo(() => sortItems(rows, columns, sort), [rows, columns, sort]);
-  if (rows.length === 0 && props.empty) return props.empty;
-
   const width = measured ?? window.width;
   const asList = width < LIST_BELOW;
-  const shown = asList ? columns : columns.filter((column) => width >= (column.hideBelow ?? 0));
+  // Keyed by what is left out, so that measuring the width redraws no row unless it changes the columns.
+  const least = Math.min(
+    ...columns.map(({ hideBelow = 0 }) => (asList || width >= hideBelow ? Infinity : hideBelow)),
+  );
+  const shown = useMemo(() => columns.filter(({ hideBelow = 0 }) => hideBelow < least), [columns, least]);
+  const open = useLatest(onRowPress);
+  if (rows.length === 0 && props.empty) return props.empty;
+
   const height = Math.ceil(ROW_HEIGHT * Math.max(1, window.fontScale));
-  const Line = asList ? ListRow : TableRow;
   const body = (
     <FlatList
       data={sorted}
@@ -68,10 +73,10 @@ export function Table<Item>({
       style={asList ? styles.list : styles.body}
       renderItem={({ item, index }) => (
         <Line
-          {...{ item, index, height }}
+          {...{ item, index, height, asList }}
           columns={shown}
           selected={rowKey(item) === selectedKey}
-          onPress={onRowPress && (() => onRowPress(item))}
+          onOpen={onRowPress && open}
         />
       )}
     />

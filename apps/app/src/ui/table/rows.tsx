@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { webOnly } from '@/platform/access';
 import { Row } from '../stack';
@@ -17,6 +17,11 @@ type RowProps<Item> = {
   onPress: (() => void) | undefined;
 };
 
+type LineProps<Item> = Omit<RowProps<Item>, 'onPress'> & {
+  asList: boolean;
+  onOpen: ((item: Item) => void) | undefined;
+};
+
 function content(value: ReactNode, variant: TextVariant): ReactNode {
   if (typeof value !== 'string' && typeof value !== 'number') return value;
   return value === '' ? null : (
@@ -26,7 +31,7 @@ function content(value: ReactNode, variant: TextVariant): ReactNode {
   );
 }
 
-export function TableRow<Item>({ item, index, columns, selected, height, onPress }: RowProps<Item>) {
+function TableRow<Item>({ item, index, columns, selected, height, onPress }: RowProps<Item>) {
   const styles = useTableStyles();
   const contents = columns.map((column, position) => {
     const value = content(column.render(item), position === 0 ? 'strong' : 'body');
@@ -67,7 +72,7 @@ export function TableRow<Item>({ item, index, columns, selected, height, onPress
   );
 }
 
-export function ListRow<Item>({ item, columns, selected, onPress }: RowProps<Item>) {
+function ListRow<Item>({ item, columns, selected, onPress }: RowProps<Item>) {
   const styles = useTableStyles();
   const [title, ...others] = columns;
   const placed = (place: 'detail' | 'end') =>
@@ -101,3 +106,11 @@ export function ListRow<Item>({ item, columns, selected, onPress }: RowProps<Ite
     </View>
   );
 }
+
+function AnyLine<Item>({ asList, onOpen, ...row }: LineProps<Item>) {
+  const Shape = asList ? ListRow : TableRow;
+  return <Shape {...row} onPress={onOpen && (() => onOpen(row.item))} />;
+}
+
+/** Memoised, since the list redraws all of its rows whenever scrolling adds one. `memo` forgets the generic. */
+export const Line = memo(AnyLine) as typeof AnyLine;

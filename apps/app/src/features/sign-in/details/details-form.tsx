@@ -78,7 +78,7 @@ export function DetailsForm({
   const { language } = useLanguage();
   const styles = useStyles();
   const [focus] = useState(props.focus);
-  // The questions follow a frame later, so that a long form opens as fast as a short one.
+  // The host and the questions follow a frame later, so that a long form opens as fast as a short one.
   const whole = useDeferredValue(true, false);
   const { form, masks, control, setFocus, searching, setSearching } = details;
   const asked = PERSON.filter(({ key }) => (key === 'name' ? asksName : form.type[key] !== 'off'));
@@ -110,7 +110,7 @@ export function DetailsForm({
           </View>
         ))}
       </View>
-      {form.type.host !== 'off' && (
+      {form.type.host !== 'off' && (whole || focus === 'host') && (
         <HostInput
           {...{ control, searching, setSearching }}
           required={form.type.host === 'required'}

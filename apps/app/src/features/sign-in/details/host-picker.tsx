@@ -117,8 +117,9 @@ export function HostPicker(props: HostPickerProps) {
         onChange={type}
         onSubmit={first && hosts.length === 1 ? () => pick(first) : undefined}
       />
-      {hosts.map((host) => (
-        <Match key={host.id} host={host} onPick={pickMatch} />
+      {/* Keyed by place, since changing a row's words is much quicker than making a row. */}
+      {hosts.map((host, place) => (
+        <Match key={place} host={host} onPick={pickMatch} />
       ))}
       {status === 'failed' && (
         <Stack padY="sm">
