@@ -63,3 +63,14 @@ test('longer names never crowd out the very name that was typed', () => {
 test('a short name is the first name and an initial', () => {
   assert.deepEqual(['Ana Maria costa', 'Sukarti', '王'].map(shortName), ['Ana C.', 'Sukarti', '王']);
 });
+
+test('a search that stops at a limit gives the first of all its matches', () => {
+  const text = fc.string({ unit: fc.constantFrom('a', 'b', ' '), minLength: 1, maxLength: 6 });
+  fc.assert(
+    fc.property(fc.array(text, { size: 'medium' }), text, fc.nat(5), (names, query, limit) => {
+      const search = indexByName(names.map((name) => ({ name })));
+      assert.deepEqual(search(query, limit), search(query, names.length).slice(0, limit));
+    }),
+    { seed: 1 },
+  );
+});

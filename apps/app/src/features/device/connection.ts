@@ -22,6 +22,9 @@ import { refresher } from './refresher';
 const GATHER_MS = 50;
 const REPLIES_KEPT = 100;
 
+const sameStaff = (a: StaffMember[], b: StaffMember[]) =>
+  a.length === b.length && JSON.stringify(a) === JSON.stringify(b);
+
 /** Keeps the tablet's cache fresh and its queue flowing, until the function that it gives is called. */
 export function connect(token: string, onRevoked: () => void): () => void {
   const controller = new AbortController();
@@ -85,17 +88,30 @@ export function connect(token: string, onRevoked: () => void): () => void {
     });
   }
 
+  /** The list can be megabytes, so the first Welcome shares the latest request for it. */
+  let staffAsked: Promise<void> | undefined;
+
+  async function loadStaff() {
+    const { items } = await get<{ items: StaffMember[] }>('staff');
+    // Most answers are the list that is held, which need not be indexed and stored again.
+    if (!sameStaff(items, useDevice.getState().staff)) await hold({ staff: items });
+  }
+
   const loads = {
     async config() {
       const config = await get<KioskConfig>('config');
       // The first Welcome waits for these, or its first visitor would find no host and pass no watchlist.
-      if (!useDevice.getState().config) await Promise.all([loads.staff(), loads.watchlist()]);
+      if (!useDevice.getState().config)
+        await Promise.all([staffAsked?.catch(loads.staff), loads.watchlist()]);
       if (signal.aborted) return;
       startSending(config);
       await hold({ config });
       void keepMedia();
     },
-    staff: async () => hold({ staff: (await get<{ items: StaffMember[] }>('staff')).items }),
+    staff() {
+      staffAsked = loadStaff();
+      return staffAsked;
+    },
     watchlist: async () => hold({ watchlist: (await get<KioskWatchlist>('watchlist')).hashes }),
     invitations: async () =>
       hold({ invitations: (await get<{ items: DoorInvitation[] }>('invitations')).items }),
