@@ -1,0 +1,55 @@
+import type { KioskConfig } from '@visitor-sign/core/kiosks';
+import { startTransition, useEffect, useState } from 'react';
+import { useDevice } from '@/features/device';
+import { blankSteps } from '@/features/sign-in';
+import { Offstage } from '@/platform/offstage';
+import { DoneScreen } from './done/done-screen';
+
+const SCENE_MS = 200;
+/** A browser optimises code only once it has run a few times. */
+const ROUNDS = 3;
+
+const nothing = () => {};
+
+/** Outlives Welcome, so that a visitor only interrupts the rehearsal. */
+let played = 0;
+
+function scenesOf(config: KioskConfig) {
+  const [form] = config.forms;
+  return [
+    ...(form ? blankSteps(form, config.building.country) : []),
+    <DoneScreen
+      key="done"
+      config={config}
+      ending={{ kind: 'announced' }}
+      onDone={nothing}
+      onHome={nothing}
+    />,
+  ];
+}
+
+/** While Welcome waits, does once what the first visitor would otherwise wait for. It sends and stores nothing. */
+export function Rehearsal({ config }: { config: KioskConfig }) {
+  const [scenes] = useState(() => scenesOf(config));
+  const [at, setAt] = useState<number | null>(null);
+  const searchStaff = useDevice((device) => device.searchStaff);
+
+  useEffect(() => {
+    const next = played < scenes.length * ROUNDS ? played : null;
+    if (next === at) return;
+    const timer = setTimeout(() => {
+      if (next !== null) played++;
+      // A transition gives way to a tap.
+      startTransition(() => setAt(next));
+    }, SCENE_MS);
+    return () => clearTimeout(timer);
+  }, [at, scenes]);
+
+  // The first search of a list builds its index.
+  useEffect(() => {
+    const timer = setTimeout(() => searchStaff('an', 1), SCENE_MS);
+    return () => clearTimeout(timer);
+  }, [searchStaff]);
+
+  return at === null ? null : <Offstage key={at}>{scenes[at % scenes.length]}</Offstage>;
+}
