@@ -1,5 +1,5 @@
 import type { KioskConfig } from '@visitor-sign/core/kiosks';
-import { startTransition, useEffect, useState } from 'react';
+import { Fragment, startTransition, useEffect, useState } from 'react';
 import { useDevice } from '@/features/device';
 import { blankSteps } from '@/features/sign-in';
 import { Offstage } from '@/platform/offstage';
@@ -28,11 +28,9 @@ function scenesOf(config: KioskConfig) {
   ];
 }
 
-/** While Welcome waits, does once what the first visitor would otherwise wait for. It sends and stores nothing. */
-export function Rehearsal({ config }: { config: KioskConfig }) {
+function Scenes({ config }: { config: KioskConfig }) {
   const [scenes] = useState(() => scenesOf(config));
   const [at, setAt] = useState<number | null>(null);
-  const searchStaff = useDevice((device) => device.searchStaff);
 
   useEffect(() => {
     const next = played < scenes.length * ROUNDS ? played : null;
@@ -45,11 +43,21 @@ export function Rehearsal({ config }: { config: KioskConfig }) {
     return () => clearTimeout(timer);
   }, [at, scenes]);
 
+  return at === null ? null : <Fragment key={at}>{scenes[at % scenes.length]}</Fragment>;
+}
+
+/** While Welcome waits, does once what the first visitor would otherwise wait for. It sends and stores nothing. */
+export function Rehearsal({ config }: { config: KioskConfig }) {
+  const searchStaff = useDevice((device) => device.searchStaff);
   // The first search of a list builds its index.
   useEffect(() => {
     const timer = setTimeout(() => searchStaff('an', 1), SCENE_MS);
     return () => clearTimeout(timer);
   }, [searchStaff]);
 
-  return at === null ? null : <Offstage key={at}>{scenes[at % scenes.length]}</Offstage>;
+  return (
+    <Offstage>
+      <Scenes config={config} />
+    </Offstage>
+  );
 }
