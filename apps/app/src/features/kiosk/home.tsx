@@ -6,6 +6,7 @@ import { type Language, useLanguage } from '@/i18n';
 import { toast } from '@/platform/toast';
 import { DoubleTapShield } from './double-tap-shield';
 import { TurningPhoneCode } from './phone-code';
+import { Rehearsal } from './rehearsal';
 import type { Ending, Scene } from './scenes';
 import { SyncStatus } from './sync-status';
 import { useTick } from './timers';
@@ -50,6 +51,7 @@ export function Home({ config, onOpen, onDone, onLanguage }: HomeProps) {
         status={<SyncStatus />}
         phoneCode={building.phoneSignIn && <TurningPhoneCode config={config} />}
       />
+      <Rehearsal config={config} />
       {/* The languages lie where Done's button was. */}
       <DoubleTapShield over="footer" />
     </>

@@ -1,4 +1,5 @@
 export type { Host, SignInResult } from '@visitor-sign/core/flow';
+export { blankSteps } from './blank-steps';
 export { DetailsForm } from './details/details-form';
 export { HostPicker } from './details/host-picker';
 export { useDetailsForm } from './details/use-details-form';
