@@ -35,8 +35,7 @@ export interface RunningServer {
 
 async function listen(app: FastifyInstance, { host, port }: Settings, scheme: string): Promise<string> {
   await app.ready();
-  // After a restart every kiosk connects at once, and Node's own queue holds 511. The system may cap this.
-  await app.listen({ host, port, backlog: 16_384 }).catch((error: NodeJS.ErrnoException) => {
+  await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
     throw new StartupError(
       error.code === 'EADDRINUSE'
         ? `Port ${port} is already in use. Stop what is using it, or set PORT to another one.`

@@ -5,15 +5,18 @@ import type { FastifyInstance } from 'fastify';
 import type { WebSocket } from 'ws';
 import * as z from 'zod';
 import type { Audience, Notice } from '../../bus.ts';
-import type { Context } from '../../context.ts';
+import { type Context, perServer } from '../../context.ts';
 import { HttpError } from '../../http/errors.ts';
 import { type Caller, identify } from '../access/index.ts';
+import { createTurnstile } from './turnstile.ts';
 
 const HELLO_WITHIN_MS = 10_000;
 const PING_EVERY_MS = 20_000;
 /** A client that falls this far behind is dropped, and loads a new snapshot when it is back. */
 const MAX_BUFFERED_BYTES = 8 * 1024 * 1024;
 const CLOSE_TRY_AGAIN = 1013;
+
+const turnstileOf = perServer(() => createTurnstile());
 
 const hello = z.object({ token: z.string() });
 
@@ -77,7 +80,12 @@ async function follow(
     unsubscribe();
     clearInterval(pings);
   });
-  send({ type: 'ready' });
+  const ready = () => send({ type: 'ready' });
+  const leaveLine = caller.kind === 'kiosk' ? turnstileOf(ctx)(ready) : void ready();
+  if (!leaveLine) return;
+  // It hears events meanwhile, an alarm among them, and this tells it that the line is alive.
+  send({ type: 'ping' });
+  socket.once('close', leaveLine);
 }
 
 /** With other rights a client's snapshot is wrong, and connecting again makes it load a new one. */
