@@ -51,7 +51,11 @@ export type EmergencyQuery = z.output<typeof emergencyQuery>;
 /** Without `replaces` it overrules every mark that the server has. */
 export const markInput = markContent.partial({ replaces: true }).extend({ state: safety });
 
-export const endInput = z.object({ confirmMissing: z.boolean().default(false) }).nullish();
+const ending = z.object({ confirmMissing: z.boolean().default(false) });
+export const endInput = ending.nullish();
+
+/** Any `endedAt` ends it now. A record of a roll call is not backdated. */
+export const emergencyPatch = ending.extend({ endedAt: instant });
 
 /** What someone's personal link, or their open pass, tells them. */
 export const safetyNotice = alarm.extend({

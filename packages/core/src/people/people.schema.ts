@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { id, instant, pageQuery, recordMeta, requiredText, text } from '../common/index.ts';
-import { personDetails } from '../forms/index.ts';
+import { answers, personDetails } from '../forms/index.ts';
 import { watchEntry } from '../watchlist/index.ts';
 
 export const personInput = personDetails.extend({ name: requiredText(200) });
@@ -9,6 +9,8 @@ export const person = personDetails.extend({
   ...recordMeta,
   /** Whether a kiosk may recognise them and fill in their form. */
   remembered: z.boolean(),
+  /** What a kiosk fills in. Empty for someone limited to some buildings, since these come from all of them. */
+  savedAnswers: answers,
   /** Set while an erasure waits for them to leave. */
   erasureAskedAt: instant.nullable(),
 });

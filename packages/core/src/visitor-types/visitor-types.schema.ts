@@ -37,7 +37,7 @@ export const visitorTypeInput = z.object({
   gateSlip: z.enum(['none', 'signIn', 'signOut', 'both']).default('none'),
   ...labelSettings.shape,
   vaccCheck: z.boolean().default(false),
-  vaccToleranceDays: z.int().min(1).max(36_500).default(180),
+  vaccToleranceDays: z.int().min(0).max(36_500).default(180),
   /** Whether a pass must be signed by a key of a trust list. Without a choice it must, once a list is loaded. */
   vaccTrust: z.enum(['list', 'date']).nullable().default(null),
   /** What a visitor reads under "Denied". */

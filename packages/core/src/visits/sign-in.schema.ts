@@ -54,7 +54,7 @@ export const arrival = z.object({
   remember: z.boolean().default(true),
   /** From the returning check: whose masked details and answers to keep where none are given. */
   returning: z.object({ token: z.string().max(500), keptFieldIds: idList(100) }).nullish(),
-  /** From a kiosk or the desk: the server adds what this invitation holds. */
+  /** The server adds what this invitation holds. A phone gives the code of its link, since an id is no proof. */
   invitationId: id.nullish(),
   /** People who arrive together share an id. Their host is told once, when the last has signed in. */
   group: z.object({ id, last: z.boolean() }).nullish(),
@@ -66,7 +66,15 @@ export const arrival = z.object({
 export type Arrival = z.output<typeof arrival>;
 export type ArrivalInput = z.input<typeof arrival>;
 
-export const visitInput = arrival.extend({ id: id.optional(), entryPointId: id, inAt: instant.optional() });
+export const visitInput = arrival.extend({
+  id: id.optional(),
+  entryPointId: id,
+  inAt: instant.optional(),
+  /** Someone who is on record, in place of `person`. */
+  personId: id.nullish(),
+  /** The record's own name for `outcome`. */
+  status: arrival.shape.outcome.unwrap().optional(),
+});
 export type VisitInput = z.output<typeof visitInput>;
 
 export const returningQuery = z.object({ contact: text(254), visitorTypeId: id });

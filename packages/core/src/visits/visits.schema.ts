@@ -99,5 +99,7 @@ export const visitPatch = z.object({
   hostUserId: id.nullable().optional(),
   answers: answers.optional(),
   needsReview: z.literal(false).optional(),
+  /** Marks them on the running roll call. `none` changes nothing. */
+  safetyStatus: visit.shape.safetyStatus.optional(),
 });
 export type VisitPatch = z.output<typeof visitPatch>;

@@ -55,6 +55,14 @@ export const accountRoutes = [
     }),
   }),
   route({
+    method: 'GET',
+    path: '/accounts/:accountId',
+    summary: 'Read the account',
+    access: staff('employee'),
+    response: account,
+    handle: async ({ ctx, caller }) => (await configurationOf(ctx, caller)).publicAccount(),
+  }),
+  route({
     method: 'PATCH',
     path: '/accounts/:accountId',
     summary: 'Rename the account',

@@ -5,6 +5,7 @@ import {
   emergency,
   emergencyDetail,
   emergencyInput,
+  emergencyPatch,
   emergencyQuery,
   endInput,
   markInput,
@@ -52,6 +53,16 @@ export const emergencyRoutes = [
     access,
     response: emergencyDetail,
     handle: ({ ctx, caller, params }) => service.describeEmergency(ctx, caller, params.id),
+  }),
+  route({
+    method: 'PATCH',
+    path: '/accounts/:accountId/emergencies/:id',
+    summary: 'End an emergency now, by giving it an `endedAt`',
+    access,
+    body: emergencyPatch,
+    response: emergency,
+    handle: ({ ctx, caller, params, body }) =>
+      service.endEmergency(ctx, caller, params.id, body.confirmMissing),
   }),
   route({
     method: 'GET',

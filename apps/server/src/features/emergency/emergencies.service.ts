@@ -16,7 +16,8 @@ import { newId } from '../../db/tables.ts';
 import { conflict, notFound } from '../../http/errors.ts';
 import { buildingLimit, requireBuilding, type StaffCaller } from '../access/index.ts';
 import { buildings, configurationOf } from '../configuration/index.ts';
-import { type EmergencyRow, findByEntry, pageEmergencies } from './emergencies.repository.ts';
+import type { StoredVisit } from '../visits/index.ts';
+import { type EmergencyRow, findByEntry, findRunning, pageEmergencies } from './emergencies.repository.ts';
 import { rollCallOf } from './lists.service.ts';
 import { countStates, findPerson } from './people.repository.ts';
 import { standingOf } from './people.service.ts';
@@ -104,6 +105,18 @@ export async function markPerson(
   if (!row) throw notFound('person on this roll call');
   const seen = replaces ?? idsOf((await standingOf(ctx.db.read, row)).heads);
   return act(ctx, caller, buildingId, { kind: 'rollCallMark', emergencyId, personId, state, replaces: seen });
+}
+
+/** A visit's `safetyStatus` follows the roll call, so setting it makes a mark. */
+export async function markVisit(
+  ctx: Context,
+  caller: StaffCaller,
+  visit: StoredVisit,
+  state: 'safe' | 'missing',
+) {
+  const running = await findRunning(ctx.db.read, visit.buildingId);
+  if (!running) throw conflict('wrong_status', 'No emergency is running in this building');
+  await markPerson(ctx, caller, running.id, { personId: visit.id, state });
 }
 
 export async function addPerson(

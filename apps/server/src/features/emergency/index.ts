@@ -2,6 +2,7 @@ import type { Feature } from '../../context.ts';
 import { noticeForPass, readSms } from './answers.service.ts';
 import { listRunning } from './emergencies.repository.ts';
 import { emergencyRoutes } from './emergencies.routes.ts';
+import { markVisit } from './emergencies.service.ts';
 import { composers } from './emergency.composers.ts';
 import { followUp } from './follow-up.job.ts';
 import { followVisit } from './people.service.ts';
@@ -14,6 +15,7 @@ export const emergencyFeature: Feature = {
   jobs: [followUp],
   composers,
   onVisit: followVisit,
+  markSafety: markVisit,
   onSms: readSms,
   onPass: noticeForPass,
   autoSignOutPauses: async (sql) =>

@@ -5,7 +5,7 @@ import { route } from '../../http/route.ts';
 import { buildingLimit, staff } from '../access/index.ts';
 import { configurationOf } from '../configuration/index.ts';
 import { countUnsent, pageNotifications } from './notifications.repository.ts';
-import { confirmPush, retryNotification } from './notifications.service.ts';
+import { confirmPush, readNotification, retryNotification } from './notifications.service.ts';
 import { channelSettings } from './settings.model.ts';
 
 export const notificationRoutes = [
@@ -18,6 +18,14 @@ export const notificationRoutes = [
     response: pageOf(notification),
     handle: ({ ctx, caller, query }) =>
       pageNotifications(ctx.db.read, caller.accountId, buildingLimit(caller), query),
+  }),
+  route({
+    method: 'GET',
+    path: '/accounts/:accountId/notifications/:id',
+    summary: 'Read one message',
+    access: staff('reception'),
+    response: notification,
+    handle: ({ ctx, caller, params }) => readNotification(ctx, caller, params.id),
   }),
   route({
     method: 'POST',

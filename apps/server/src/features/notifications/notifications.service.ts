@@ -6,6 +6,12 @@ import { announceChange } from './announce.service.ts';
 import * as repository from './notifications.repository.ts';
 import { wakeLanes } from './queue.service.ts';
 
+export async function readNotification(ctx: Context, caller: StaffCaller, id: string): Promise<Notification> {
+  const row = await repository.findNotification(ctx.db.read, caller.accountId, buildingLimit(caller), id);
+  if (!row) throw notFound('notification');
+  return repository.toNotification(row);
+}
+
 /** Gives a failed message its three attempts again. */
 export function retryNotification(ctx: Context, caller: Caller, id: string): Promise<Notification> {
   const buildingIds = caller.kind === 'kiosk' ? [caller.buildingId] : buildingLimit(caller);

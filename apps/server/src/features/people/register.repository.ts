@@ -12,11 +12,12 @@ const MAX_LOOKALIKES = 10;
 /** Empty `buildingIds` stands for every building. */
 export type Scope = { accountId: string; buildingIds: readonly string[] };
 
-function toRecord(row: Selectable<Tables['people']>): PersonRecord {
+function toRecord(scope: Scope, row: Selectable<Tables['people']>): PersonRecord {
   const { id, accountId, name, email, phone, company, erasureAskedAt } = row;
   return {
     ...{ id, accountId, name, email, phone, company },
     remembered: row.remembered === 1,
+    savedAnswers: scope.buildingIds.length === 0 ? JSON.parse(row.savedAnswers) : {},
     erasureAskedAt: erasureAskedAt === null ? null : toIso(erasureAskedAt),
     createdAt: toIso(row.createdAt),
   };
@@ -38,12 +39,14 @@ const withoutTrunkZero = (typed: string) => typed.replace(/^\(?0+(?=[\d\s()-]+$)
 export function pagePeople(sql: Sql, scope: Scope, query: PersonQuery) {
   const all = within(sql, scope);
   const found = query.q ? all.where(matchesSearch(withoutTrunkZero(query.q))) : all;
-  return fetchPage(found, { by: { detailsAt: 'number', id: 'string' }, direction: 'desc' }, query, toRecord);
+  return fetchPage(found, { by: { detailsAt: 'number', id: 'string' }, direction: 'desc' }, query, (row) =>
+    toRecord(scope, row),
+  );
 }
 
 export async function findRecord(sql: Sql, scope: Scope, id: string): Promise<PersonRecord | undefined> {
   const row = await within(sql, scope).where('id', '=', id).executeTakeFirst();
-  return row && toRecord(row);
+  return row && toRecord(scope, row);
 }
 
 export async function listLookalikes(sql: Sql, scope: Scope, person: PersonRecord): Promise<PersonRecord[]> {
@@ -55,7 +58,7 @@ export async function listLookalikes(sql: Sql, scope: Scope, person: PersonRecor
   const rows = await sameName.execute();
   for (const contact of ['email', 'phone'] as const)
     if (person[contact]) rows.push(...(await others.where(contact, '=', person[contact]).execute()));
-  return [...new Map(rows.map((row) => [row.id, toRecord(row)])).values()].slice(0, MAX_LOOKALIKES);
+  return [...new Map(rows.map((row) => [row.id, toRecord(scope, row)])).values()].slice(0, MAX_LOOKALIKES);
 }
 
 export async function listFormerDetails(sql: Sql, id: string): Promise<PersonDetails[]> {

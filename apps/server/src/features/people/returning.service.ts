@@ -28,7 +28,7 @@ export function reusableAnswers(person: Person, form: Form): Answers {
 }
 
 /** It has no expiry, since it may wait in an offline tablet's queue. */
-export const returningToken = (ctx: Context, { id }: Person): string =>
+export const returningToken = (ctx: Context, { id }: Pick<Person, 'id'>): string =>
   ctx.tokens.sign('returning', { sub: id });
 
 function toMatch(ctx: Context, person: Person, form: Form, typed: 'email' | 'phone'): ReturningMatch {

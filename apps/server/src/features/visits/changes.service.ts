@@ -22,6 +22,18 @@ import { saveVisits, type VisitWrite } from './stays.service.ts';
 import { type StoredVisit, toVisit } from './visits.model.ts';
 import { hasVisits, listAliases } from './visits.repository.ts';
 
+declare module '../../context.ts' {
+  interface Feature {
+    /** Marks a visit on its building's roll call. Called outside any write. */
+    markSafety?(
+      ctx: Context,
+      caller: StaffCaller,
+      visit: StoredVisit,
+      state: 'safe' | 'missing',
+    ): Promise<void>;
+  }
+}
+
 /** What one change from the desk does to a visit and its aliases. */
 interface Plan {
   /** Applies to the visit and to each alias. */
@@ -165,6 +177,13 @@ export async function changeVisit(
   patch: VisitPatch,
 ): Promise<Visit> {
   const config = await configurationOf(ctx, caller);
+  const { safetyStatus } = patch;
+  if (safetyStatus && safetyStatus !== 'none') {
+    const visit = await readVisit(ctx.db.read, caller, id);
+    // The same status again is no new mark, which would overrule a "needs help".
+    if (visit.safetyStatus !== safetyStatus)
+      for (const { markSafety } of ctx.features) await markSafety?.(ctx, caller, visit, safetyStatus);
+  }
   return ctx.db.write(async (tx) => {
     const visit = await readVisit(tx.sql, caller, id);
     return toVisit(config, await applyPatch({ ctx, tx, config }, caller, visit, patch));

@@ -13,7 +13,7 @@ const strings = defineEnglish({
   checkHint: 'The pass is read on the kiosk or phone. Nothing from it is sent or stored.',
   tolerance: 'Tolerance in days',
   toleranceHint: 'How long ago the last dose may be, in this building’s days.',
-  toleranceRange: 'Must be a whole number from 1 to 36,500',
+  toleranceRange: 'Must be a whole number from 0 to 36,500',
   trust: 'Which passes to accept',
   trustMissing: 'Choose a trust list or the date alone',
   list: 'Signed by an issuer on a trust list',
