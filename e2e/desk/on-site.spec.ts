@@ -180,6 +180,13 @@ test('at the desk an answer can hold a visitor, and a check-only answer never le
   await desk.getByRole('dialog').getByRole('button', { name: 'Deny' }).click();
   await expect(desk.getByText('Nobody is on site')).toBeVisible();
   expect(await site.api.list('visits?status=denied')).toHaveLength(2);
+
+  await site.api.post('watch-entries', { name: 'Sam Reed', kind: 'blocked' });
+  await answer('sam reed', 'Fever');
+  await button(desk, 'Record as turned away').click();
+  await expect(alert).toContainText('Blocked on the watchlist: Sam Reed');
+  expect(await site.api.list('visits?status=held')).toMatchObject([{ name: 'sam reed' }]);
+  expect(JSON.stringify(await site.api.list('visits'))).not.toContain('Fever');
 });
 
 test('an employee sees only the visitors that they host, and their own PIN and pass', async ({

@@ -1,4 +1,5 @@
 import type { Notification } from '@visitor-sign/core/notifications';
+import { photograph } from '../phone/phone.ts';
 import { expect, signInVisitor, test } from '../support/index.ts';
 import { configure, visitorAt, visitsOf } from './visitor.ts';
 
@@ -30,7 +31,12 @@ test('each of a group signs for themselves, and the host gets one alert', async 
   await visitor.box('Full name').fill('王');
   await signAs('王');
   await visitor.tap('Sign in');
+  await visitor.tap('王');
+  await visitor.inspect('You’re all signed in', 'group-done');
   const [first, second] = await visitsOf(site, 2);
+  expect(await photograph(kiosk, 'Sign-out code for 王')).toBe(`vs:visit:${second?.id}`);
+  await visitor.tap('Sukarti');
+  expect(await photograph(kiosk, 'Sign-out code for Sukarti')).toBe(`vs:visit:${first?.id}`);
   expect(second).toMatchObject({ person: { name: '王', company: 'Acme' }, hostName: 'Hana Lee', flags: [] });
   expect([typeof first?.groupId, second?.groupId]).toEqual(['string', first?.groupId]);
 
@@ -38,6 +44,25 @@ test('each of a group signs for themselves, and the host gets one alert', async 
   expect(text).toMatch(/Sukarti[\s\S]*王/);
   const alerts = await site.api.list<Notification>('notifications');
   expect(alerts.map(({ channel }) => channel).sort()).toEqual(['email', 'sms']);
+});
+
+test('a returning visitor with a host and a photo taps four times', async ({ site, openKiosk }) => {
+  await configure(site, [], { host: 'required', photo: 'required' });
+  const person = { name: 'Ana Costa', email: 'ana@example.com' };
+  const earlier = await signInVisitor(site, person.name, { person, hostUserId: site.host.id });
+  await site.api.patch(`visits/${earlier.id}`, { status: 'signedOut' });
+  const kiosk = await openKiosk();
+  const visitor = visitorAt(kiosk);
+
+  await visitor.tap('Guest');
+  await visitor.box('E-mail or phone').fill(person.email);
+  await visitor.tap('Yes, that’s me');
+  await expect(kiosk.getByText('Picking your host takes you to the next step.')).toBeVisible();
+  await visitor.inspect('Welcome back', 'host-goes-on');
+  await visitor.pickHost('hana', 'Hana Lee');
+  await expect(visitor.button('Retake')).toBeVisible();
+  await visitor.tap('Sign in');
+  expect((await visitsOf(site, 2))[1]).toMatchObject({ hostName: 'Hana Lee', photoUrl: expect.any(String) });
 });
 
 test('a second person on one address gets nothing of the first', async ({ site, openKiosk }) => {

@@ -1,4 +1,4 @@
-import type { Form } from '../forms/index.ts';
+import { type Form, triggeredRule } from '../forms/index.ts';
 import type { Arrival } from '../visits/index.ts';
 import type { Draft } from './draft.ts';
 import { reduceFlow, startFlow } from './machine.ts';
@@ -18,6 +18,9 @@ export function arrivalAtDesk(
     context,
   );
   if (phase.kind !== 'saving') return null;
-  // The desk holds no watchlist, which comes before any answer, so the server judges whoever has a name.
-  return phase.arrival.person ? { ...phase.arrival, outcome: 'signedIn' } : phase.arrival;
+  const { arrival } = phase;
+  // The server judges whoever has a name, since its watchlist comes before any answer. It cannot see a
+  // check-only answer, so someone with one is never sent as admitted.
+  const judgedHere = triggeredRule(form.fields, draft.answers)?.field.checkOnly;
+  return arrival.person && !judgedHere ? { ...arrival, outcome: 'signedIn' } : arrival;
 }

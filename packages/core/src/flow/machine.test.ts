@@ -9,7 +9,10 @@ import {
 } from '../testing/sample-forms.ts';
 import { arrival } from '../visits/index.ts';
 import {
+  arrivalAtDesk,
   currentStep,
+  EMPTY_DRAFT,
+  goesOnWithHost,
   isAnswered,
   matchLabel,
   openGroupId,
@@ -332,8 +335,12 @@ describe('a group', () => {
       answers: {},
     });
     assert.deepEqual(flow.type({ name: 'Ben' }).send('next').sent().group, { id: 'id1', last: true });
-    const { visitId, people } = flow.send('saved').state.phase.result;
-    assert.deepEqual([visitId, people, openGroupId(flow.state)], ['id2', 2, null]);
+    const { visitId, admitted } = flow.send('saved').state.phase.result;
+    assert.deepEqual([visitId, openGroupId(flow.state)], ['id2', null]);
+    assert.deepEqual(admitted, [
+      { visitId: 'id1', name: 'Ana' },
+      { visitId: 'id2', name: 'Ben' },
+    ]);
   });
 
   test('that stops early ends on its last sign-in, and is left to be closed', () => {
@@ -357,4 +364,34 @@ describe('a group', () => {
     assert.equal(flow.send('saved').state.phase.kind, 'told');
     assert.equal(flow.send('next').state.phase.kind, 'asking');
   });
+});
+
+test('picking the host stands for Next only when a returning visitor has nothing else to give', () => {
+  const goesOn = (options, match = {}) => goesOnWithHost(recognised(sampleForm(options), match).state);
+  const [photo, fields] = ['required', [sampleField('car')]];
+  assert.equal(goesOn({ photo }), true);
+  assert.equal(goesOn({ photo, host: 'required', fields }, { maskedFieldIds: ['car'] }), true);
+  assert.equal(goesOn({ photo, fields }), false, 'a question is blank');
+  assert.equal(goesOn({}), false, 'it would sign them in');
+  assert.equal(goesOnWithHost(drive(sampleForm({ photo })).type({ name: 'Ana' }).state), false);
+});
+
+test('at the desk the watchlist comes before a check-only answer, which is still not sent', () => {
+  const draft = {
+    ...EMPTY_DRAFT,
+    person: { ...EMPTY_DRAFT.person, name: 'Sam Reed' },
+    answers: { fever: 'Yes' },
+  };
+  const sent = (blocked) => {
+    const context = { language: 'en', newId: () => 'id', isBlocked: () => blocked };
+    const { outcome, person, answers } = arrivalAtDesk(
+      sampleForm({ fields: screeningFields }),
+      'GB',
+      draft,
+      context,
+    );
+    return [outcome, person?.name, answers];
+  };
+  assert.deepEqual(sent(true), ['held', 'Sam Reed', {}]);
+  assert.deepEqual(sent(false), ['denied', undefined, {}]);
 });

@@ -23,8 +23,8 @@ export function readContact(
   return value ? { kind, value } : null;
 }
 
-/** How to ask "Are you…?": by a short name, unless two people on one contact share it. */
-export function matchLabel(match: ReturningMatch, all: readonly ReturningMatch[]): string {
+/** How to offer one of several people, as in "Are you…?": by a short name, unless two of them share it. */
+export function matchLabel(match: { name: string }, all: readonly { name: string }[]): string {
   const short = shortName(match.name);
   return all.some((other) => other !== match && shortName(other.name) === short) ? match.name : short;
 }

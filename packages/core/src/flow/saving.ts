@@ -24,7 +24,7 @@ export function startSaving(state: FlowState, form: Form, another: boolean, cont
         name: arrival.person?.name ?? null,
         hostName: (arrival.hostUserId && visitor.draft.host?.name) || null,
         message,
-        people: group?.previous.people ?? 0,
+        admitted: group?.previous.admitted ?? [],
       },
     },
   };
@@ -56,11 +56,12 @@ export function finishSaving(
   { arrival, another, result: judged }: Extract<Phase, { kind: 'saving' }>,
   outcome: Outcome = judged.outcome,
 ): FlowState {
+  const { visitId, name, admitted } = judged;
   const result = {
     ...judged,
     outcome,
     message: outcome === judged.outcome ? judged.message : null,
-    people: judged.people + (outcome === 'signedIn' ? 1 : 0),
+    admitted: outcome === 'signedIn' && name ? [...admitted, { visitId, name }] : admitted,
   };
   const { person, host } = tidyDraft(form, state.visitor.draft);
   const group: Group = {

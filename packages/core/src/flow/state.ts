@@ -56,8 +56,13 @@ export interface SignInResult {
   message: string | null;
   /** Takes the place of the usual heading, after a vaccination check. */
   title?: string | undefined;
-  /** How many have been signed in, counting the earlier members of a group. */
-  people: number;
+  /** Who has been signed in, with the earlier members of a group. */
+  admitted: Admitted[];
+}
+
+export interface Admitted {
+  visitId: string;
+  name: string;
 }
 
 export interface Group {

@@ -1,5 +1,5 @@
 import type { Agreement } from '../agreements/index.ts';
-import { type Form, unsignedAgreements } from '../forms/index.ts';
+import { answerPath, answerValues, type Form, unsignedAgreements } from '../forms/index.ts';
 import { checkDraft } from './draft.ts';
 import { contactKinds, keptMatch, maskedDetails } from './returning.ts';
 import type { FlowSetup, FlowState } from './state.ts';
@@ -78,4 +78,22 @@ export function isAnswered(state: FlowState): boolean {
     case 'photo':
       return visitor.photo !== null || form.type.photo !== 'required';
   }
+}
+
+/**
+ * Whether picking the host is all that a returning visitor has left to do on the details, so that it can
+ * stand for Next. Never where a question is blank, or where it would sign them in unasked.
+ */
+export function goesOnWithHost(state: FlowState): boolean {
+  const { form, visitor, setup } = state;
+  const { draft } = visitor;
+  const match = keptMatch(visitor);
+  if (!form || !match || setup.channel !== 'kiosk' || form.type.host === 'off' || draft.host) return false;
+  if (currentStep(state).kind !== 'details' || isLastStep(state)) return false;
+  const settled = Object.keys(maskedDetails(form, match));
+  return (
+    form.fields.every(
+      ({ id }) => settled.includes(answerPath(id)) || answerValues(draft.answers[id]).length > 0,
+    ) && checkDraft(form, draft, setup.country, settled).every(({ path }) => path === 'hostUserId')
+  );
 }

@@ -18,3 +18,9 @@ export const watchHash = (hashKey: string, watchKey: string): string => keyedHas
 export function isBlocked(hashKey: string, hashes: ReadonlySet<string>, visitor: Identity): boolean {
   return hashes.size > 0 && watchKeys(visitor).some((key) => hashes.has(watchHash(hashKey, key)));
 }
+
+/** For a console, which may read the entries themselves. */
+export function isBlockedBy(entries: readonly (Identity & { kind: string })[], visitor: Identity): boolean {
+  const keys = new Set(watchKeys(visitor));
+  return entries.some((entry) => entry.kind === 'blocked' && watchKeys(entry).some((key) => keys.has(key)));
+}

@@ -57,6 +57,7 @@ export function LeftToAsk({ invitation, place: { door, form }, onClose }: Props 
       door={door}
       initial={{ ...EMPTY_DRAFT, person: { ...EMPTY_DRAFT.person, name: prepared.name ?? '' } }}
       besides={{ invitationId: invitation.id, remember: prepared.remember, language: invitation.language }}
+      invitedEmail={invitation.personEmail}
       choices={() => null}
       onClose={onClose}
     />

@@ -40,10 +40,11 @@ function Message({
   title,
   detail,
   unheard,
-  codeOf,
+  codesOf,
   phone,
   reply,
-}: Wording & { phone: string | null; reply?: HostReply }) {
+  onKeep,
+}: Wording & { phone: string | null; reply?: HostReply; onKeep: () => void }) {
   const t = useStrings(strings);
   const styles = useStyles();
   return (
@@ -73,7 +74,7 @@ function Message({
           </Row>
         )}
       </Stack>
-      {codeOf ? <SignOutCode visitId={codeOf} /> : null}
+      {codesOf && <SignOutCode people={codesOf} onChoose={onKeep} />}
     </>
   );
 }
@@ -115,7 +116,12 @@ export function DoneScreen({ config, ending, onHome }: SceneProps & { ending: En
       onResponderRelease={onHome}
     >
       <Screen tone="field" centered backdrop={<DoorPlate />} footer={footer}>
-        <Message {...wording} reply={reply} phone={config.building.receptionPhone} />
+        <Message
+          {...wording}
+          reply={reply}
+          phone={config.building.receptionPhone}
+          onKeep={() => setKept(true)}
+        />
       </Screen>
       <DoubleTapShield />
     </Stack>

@@ -1,14 +1,16 @@
+import { type Admitted, matchLabel } from '@visitor-sign/core/flow';
 import { writeCode } from '@visitor-sign/core/visits';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useStrings } from '@/i18n';
-import { makeStyles, QrCode, Row, Stack, Text } from '@/ui';
+import { Button, makeStyles, QrCode, Row, Stack, Text } from '@/ui';
 import { useShown } from '../timers';
 import { strings } from './strings';
 
 const SIDE = 132;
 
 const useStyles = makeStyles(({ colors, column }) => ({
-  row: {
+  frame: {
     alignSelf: 'center',
     width: '100%',
     maxWidth: column * 0.75,
@@ -19,19 +21,42 @@ const useStyles = makeStyles(({ colors, column }) => ({
   code: { width: SIDE, height: SIDE },
 }));
 
-export function SignOutCode({ visitId }: { visitId: string }) {
+/** A group's codes show one at a time. From a photo of several, the camera could sign out someone who is still inside. */
+export function SignOutCode({ people, onChoose }: { people: Admitted[]; onChoose: () => void }) {
   const t = useStrings(strings);
   const styles = useStyles();
-  const value = useShown() && writeCode({ kind: 'visit', value: visitId });
+  const [chosen, setChosen] = useState(people[0]);
+  const value = useShown() && chosen && writeCode({ kind: 'visit', value: chosen.visitId });
+  const several = people.length > 1;
+  const title = several && chosen ? t('codeOf', { name: matchLabel(chosen, people) }) : t('code');
   return (
-    <Row gap="xl" padY="lg" style={styles.row}>
-      <View style={styles.code}>{value ? <QrCode value={value} size={SIDE} label={t('code')} /> : null}</View>
-      <Stack grow gap="sm">
-        <Text variant="caps" tone="brass">
-          {t('code')}
-        </Text>
-        <Text variant="hint">{t('codeHint')}</Text>
-      </Stack>
-    </Row>
+    <Stack gap="lg" padY="lg" style={styles.frame}>
+      <Row gap="xl">
+        <View style={styles.code}>{value ? <QrCode value={value} size={SIDE} label={title} /> : null}</View>
+        <Stack grow gap="sm">
+          <Text variant="caps" tone="brass" live={several}>
+            {title}
+          </Text>
+          <Text variant="hint">{t(several ? 'codesHint' : 'codeHint')}</Text>
+        </Stack>
+      </Row>
+      {several && (
+        <Row gap="sm" wrap justify="center">
+          {people.map((person) => (
+            <Button
+              key={person.visitId}
+              small
+              variant="secondary"
+              icon={person === chosen ? 'check' : undefined}
+              label={matchLabel(person, people)}
+              onPress={() => {
+                setChosen(person);
+                onChoose();
+              }}
+            />
+          ))}
+        </Row>
+      )}
+    </Stack>
   );
 }

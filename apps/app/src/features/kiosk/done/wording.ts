@@ -1,3 +1,4 @@
+import type { Admitted } from '@visitor-sign/core/flow';
 import type { VisitStatus } from '@visitor-sign/core/visits';
 import type { Translate } from '@/i18n';
 import type { IconName } from '@/ui';
@@ -12,8 +13,8 @@ export interface Wording {
   unheard?: boolean;
   /** The screen stays until reception answers. */
   waits?: boolean;
-  /** The visit whose sign-out code to show. */
-  codeOf?: string;
+  /** Whose sign-out codes to show. */
+  codesOf?: Admitted[];
 }
 
 type T = Translate<typeof strings.en>;
@@ -35,19 +36,23 @@ export function wordingOf(t: T, ending: Ending, status: VisitStatus | undefined,
         detail: t('goodDay'),
       };
   }
-  const { outcome, name, hostName, people, visitId } = ending;
+  const { outcome, name, hostName, admitted, visitId } = ending;
   const now = status ?? outcome;
   const message = now === outcome ? ending.message : null;
   if (now === 'held') return { icon: 'desk', title: t('wait'), detail: message, waits: true, unheard };
   if (now === 'signedOut') return wordingOf(t, { kind: 'signedOut' }, now, unheard);
   if (now === 'denied')
     return { icon: 'info', title: ending.title ?? t('denied'), detail: message ?? t('findStaff') };
-  const title =
-    people > 1 ? t('allSignedIn') : name ? t('signedInAs', { name: firstName(name) }) : t('signedIn');
+  const several = admitted.length > 1;
+  const title = several
+    ? t('allSignedIn')
+    : name
+      ? t('signedInAs', { name: firstName(name) })
+      : t('signedIn');
   return {
     icon: 'check',
     title,
     ...told(hostName ? t('hostTold', { host: hostName }) : t('someoneTold')),
-    codeOf: people > 1 ? undefined : visitId,
+    codesOf: several ? admitted : [{ visitId, name: name ?? '' }],
   };
 }

@@ -60,7 +60,7 @@ function WhatIsLeft({ form, ...props }: GuestSignInProps & { form: Form }) {
       hostName,
       message,
     };
-    write(() => ports.submit({ id: visitId, arrival }), { kind: 'visit', ...result, people: 1 });
+    write(() => ports.submit({ id: visitId, arrival }), { kind: 'visit', ...result, admitted: [] });
   }
   const onArrival = useEffectEvent(() => asks || signIn());
   useEffect(() => void onArrival(), []);

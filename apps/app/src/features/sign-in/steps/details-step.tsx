@@ -1,6 +1,6 @@
-import { contactKinds, keptMatch, maskedDetails } from '@visitor-sign/core/flow';
+import { contactKinds, goesOnWithHost, keptMatch, maskedDetails } from '@visitor-sign/core/flow';
 import type { Form } from '@visitor-sign/core/forms';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { PrivacyLink } from '@/features/privacy-notice';
 import { useStrings } from '@/i18n';
 import { Checkbox } from '@/ui';
@@ -17,13 +17,20 @@ export function DetailsStep({ flow, form }: { flow: Flow; form: Form }) {
   const { visitor, setup } = state;
   const match = keptMatch(visitor);
   const masks = useMemo(() => maskedDetails(form, match), [form, match]);
+  // Only where it was said as the step opened, so that nothing moves while the visitor types.
+  const [announced] = useState(() => goesOnWithHost(state));
+  const goesOn = announced && goesOnWithHost(state);
   const details = useDetailsForm({
     form,
     country: setup.country,
     initial: visitor.draft,
     masks,
-    // The machine answers a change of name by taking the prefilled answers out, or putting them back.
-    onChange: (draft) => send({ kind: 'edit', draft }).visitor.draft,
+    onChange(draft) {
+      const edited = send({ kind: 'edit', draft });
+      if (goesOn && draft.host && edited.at === state.at) send({ kind: 'next' });
+      // The machine answers a change of name by taking the prefilled answers out, or putting them back.
+      return edited.visitor.draft;
+    },
   });
   const atDesk = setup.channel === 'desk';
   const focus = visitor.draft.person.name ? 'host' : 'person.name';
@@ -31,6 +38,7 @@ export function DetailsStep({ flow, form }: { flow: Flow; form: Form }) {
     <StepFrame
       flow={flow}
       title={t(atDesk ? 'visitorDetails' : match ? 'welcomeBack' : 'detailsTitle')}
+      intro={announced ? t('hostGoesOn') : undefined}
       footer={
         <StepFooter
           flow={flow}

@@ -1,10 +1,13 @@
+import { useMutation } from '@tanstack/react-query';
 import type { EntryPoint } from '@visitor-sign/core/buildings';
 import { arrivalAtDesk, type Draft } from '@visitor-sign/core/flow';
 import { type Form, triggeredRule } from '@visitor-sign/core/forms';
 import type { ArrivalInput } from '@visitor-sign/core/visits';
+import { isBlockedBy, type WatchEntry } from '@visitor-sign/core/watchlist';
 import { type ReactNode, useEffect, useState } from 'react';
 import { ApiError } from '@/api';
-import { errorMessage } from '@/features/console';
+import { errorMessage, fetchList } from '@/features/console';
+import { useSession } from '@/features/session';
 import { DetailsForm, useDetailsForm } from '@/features/sign-in';
 import { PassReminder } from '@/features/vaccination';
 import { useStrings } from '@/i18n';
@@ -24,12 +27,23 @@ interface DeskFormProps {
   initial: Draft | undefined;
   /** Sent along, unless the visit is an anonymous denial. */
   besides?: ArrivalInput;
+  /** Known from an invitation, whose form does not ask for it. */
+  invitedEmail?: string;
   choices(read: () => Draft): ReactNode;
   onClose(): void;
 }
 
-export function DeskForm({ door, initial, besides, choices, onClose, ...given }: DeskFormProps) {
+export function DeskForm({
+  door,
+  initial,
+  besides,
+  invitedEmail,
+  choices,
+  onClose,
+  ...given
+}: DeskFormProps) {
   const t = useStrings(strings);
+  const { api, accountPath } = useSession();
   // An admin's change never lands in the middle of a form.
   const [form] = useState(given.form);
   const country = useBuilding(door.buildingId)?.country ?? null;
@@ -47,8 +61,22 @@ export function DeskForm({ door, initial, besides, choices, onClose, ...given }:
   const anonymous = triggered?.field.checkOnly;
   const { signature, photo } = form.type;
 
-  function submit(closing?: string) {
-    const arrival = arrivalAtDesk(form, country, details.read(), { language: 'en', newId: randomId });
+  // The server hears no name with an anonymous denial, so the watchlist is checked here.
+  const watchlist = useMutation({
+    mutationFn: () => fetchList<WatchEntry>(api, `${accountPath}/watch-entries`, {}),
+  });
+  const submit = (closing?: string) =>
+    anonymous
+      ? watchlist.mutate(undefined, { onSuccess: (entries) => send(entries, closing) })
+      : send([], closing);
+  const failure = (anonymous && watchlist.error) || (!openVisitId && attempt.error);
+
+  function send(entries: WatchEntry[], closing?: string) {
+    const arrival = arrivalAtDesk(form, country, details.read(), {
+      language: 'en',
+      newId: randomId,
+      isBlocked: (person) => isBlockedBy(entries, { ...person, email: person.email ?? invitedEmail ?? null }),
+    });
     if (!arrival) return;
     attempt.mutate(
       { arrival: { ...arrival, ...(arrival.person && besides), entryPointId: door.id }, closing },
@@ -62,10 +90,10 @@ export function DeskForm({ door, initial, besides, choices, onClose, ...given }:
       title={t('signInTitle')}
       dirty={details.dirty || Boolean(initial?.person.name)}
       missing={details.missing}
-      error={attempt.error && !openVisitId ? errorMessage(attempt.error) : null}
+      error={failure ? errorMessage(failure) : null}
       submit={{
         label: t(triggered?.rule.action === 'deny' ? 'recordDenial' : 'signIn'),
-        busy: attempt.isPending,
+        busy: attempt.isPending || watchlist.isPending,
         onPress: () => submit(),
       }}
       onClose={onClose}

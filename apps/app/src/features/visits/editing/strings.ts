@@ -17,7 +17,8 @@ export const strings = defineEnglish({
   skipsSteps:
     'At the kiosk this type also takes an agreement, signature or photo. The visit will say that they are missing.',
   turnsAway: 'This answer turns a visitor away',
-  turnsAwayHelp: 'Only the fact that someone was turned away is recorded, with no name or answer.',
+  turnsAwayHelp:
+    'Only the fact that someone was turned away is recorded, with no name or answer. Someone who is blocked on the watchlist is held instead.',
   recordDenial: 'Record as turned away',
   signOutFirst: 'Sign out first?',
   alreadyIn: 'This person is already signed in at this building. Their earlier visit will be closed now.',
