@@ -23,9 +23,11 @@ export async function inviteAna(site, more = {}) {
   const invitation = await site.api.post('pre-auths', body);
   const letters = await lettersTo(site, body.personEmail);
   const { mail } = letters.find(({ event }) => event.uid.startsWith(invitation.id));
-  const visitor = clientOf(site.server, /\/i\/([\w-]+)/.exec(mail.text)[1]);
+  const link = /\/i\/([\w-]+)/.exec(mail.text)[1];
+  const visitor = clientOf(site.server, link);
   return {
     invitation,
+    link,
     visitor,
     code: (await visitor.get('/invitation')).open.code.split(':')[2],
     status: async (api = site.api) => (await api.get(`pre-auths/${invitation.id}`)).status,

@@ -50,10 +50,15 @@ export function asksDetails({ type, fields }: Form, { name }: Prepared): boolean
 }
 
 /** The flow of an invited visitor at the door, which has no steps if nothing is left. */
-export function startInvited(form: Form, prepared: Prepared, country: FlowSetup['country']): FlowState {
+export function startInvited(
+  form: Form,
+  prepared: Prepared,
+  country: FlowSetup['country'],
+  channel: FlowSetup['channel'] = 'kiosk',
+): FlowState {
   const left = formLeft(form, prepared);
   const invited = { asksDetails: asksDetails(left, prepared), asksName: !prepared.vouched, ahead: false };
-  const state = startFlow({ forms: [left], country, channel: 'kiosk', recognises: false, invited });
+  const state = startFlow({ forms: [left], country, channel, recognises: false, invited });
   const draft = { ...EMPTY_DRAFT, person: { ...EMPTY_DRAFT.person, name: prepared.name ?? '' } };
   return { ...state, visitor: { ...state.visitor, draft, remember: prepared.remember } };
 }

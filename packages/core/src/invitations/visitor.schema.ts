@@ -45,6 +45,12 @@ export type Guest = NonNullable<DoorInvitation['guest']>;
 export const doorQuery = z.union([z.object({ code: text(64) }), z.object({ email: text(254) })]);
 export type DoorQuery = z.output<typeof doorQuery>;
 
+export const linksOfPhone = z.object({ links: z.array(id).max(20) });
+
+/** What a phone at the door gets for the link of an invitation that was filled in beforehand. */
+export const expectedGuest = z.object({ link: id, visitorTypeId: id, hostName: z.string(), prepared });
+export type ExpectedGuest = z.output<typeof expectedGuest>;
+
 export const registrationInput = arrival
   .pick({
     answers: true,

@@ -5,7 +5,8 @@ import type { Context } from '../../context.ts';
 import { type Configuration, formAsSeen } from '../configuration/index.ts';
 import type { SignIn, VisitChange, VisitWrite } from '../visits/index.ts';
 import { findAttachments, findInvitation, updateInvitation } from './invitations.repository.ts';
-import { knownOf } from './known.service.ts';
+import { knownByLink, knownOf } from './known.service.ts';
+import { registeredByLink } from './phone.service.ts';
 import { publishChange } from './telling.service.ts';
 
 const NOT_USABLE = {
@@ -20,19 +21,20 @@ export async function fillFromInvitation(
   config: Configuration,
   signIn: SignIn,
 ): Promise<SignIn> {
-  const { invitationId, ...arrival } = signIn.arrival;
-  if (!invitationId) return signIn;
-  // An id is no proof, so it counts only from a kiosk or the desk.
-  if (!arrival.person || signIn.channel === 'phone') return { ...signIn, arrival };
+  const { invitationId: named, ...arrival } = signIn.arrival;
+  if (!named) return signIn;
+  if (!arrival.person) return { ...signIn, arrival };
   const sql = ctx.db.read;
-  const invitation = await findInvitation(sql, invitationId);
+  // An id is no proof, so it counts only from a kiosk or the desk.
+  const invitation = await (signIn.remote ? registeredByLink(ctx, named) : findInvitation(sql, named));
   if (
     invitation?.accountId !== config.account.id ||
     (!signIn.kioskId && invitation.buildingId !== signIn.entryPoint.buildingId)
   )
     return { ...signIn, arrival, faults: { invitationId: 'No invitation to this building has this id' } };
 
-  const known = await knownOf(sql, invitation, await formAsSeen(sql, config, arrival));
+  const form = await formAsSeen(sql, config, arrival);
+  const known = signIn.remote ? knownByLink(invitation, form) : await knownOf(sql, invitation, form);
   const { name, phone, company } = arrival.person;
   const own = sameName(name, known.prepared.name ?? '') ? known : undefined;
   const attachments = own ? await findAttachments(sql, invitation.id) : {};
@@ -47,7 +49,7 @@ export async function fillFromInvitation(
     ...(fault && { faults: { invitationId: fault } }),
     arrival: {
       ...arrival,
-      invitationId,
+      invitationId: invitation.id,
       person: {
         name,
         email: invitation.personEmail,

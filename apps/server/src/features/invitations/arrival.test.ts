@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
 import { inviteAna } from '../../testing/invitations.ts';
+import { scan } from '../../testing/phone.ts';
 import { clientOf, eventually } from '../../testing/server.ts';
 import { addSite, testSite } from '../../testing/site.ts';
 
@@ -60,6 +61,47 @@ test('the tablet holds little, and the server fills in the rest on each day of t
     assert.equal((await sharp(await site.api.get(visit.photoUrl)).metadata()).width, 40);
     assert.equal(await ana.status(), 'arrived');
   }
+});
+
+test('a phone that holds the link uses the registration, and one that does not learns nothing', async (t) => {
+  const { site, ana, car, nda } = await registered(t);
+  const phone = await scan(site);
+  const find = async (...links) => (await phone.post('/phone/invitations', { links })).items;
+  for (const guess of [ana.invitation.id, ana.code]) {
+    assert.deepEqual(await find(guess), []);
+    await phone.refused(400, 'POST', '/phone/visits', phone.body('Ana Costa', { invitationId: guess }));
+  }
+  assert.deepEqual(
+    (await find(ana.link)).map(({ hostName, prepared }) => [hostName, prepared.name, prepared.hasPhoto]),
+    [['Hana Lee', 'Ana Costa', true]],
+  );
+
+  const { pass } = await phone.signIn('Ana Costa', { invitationId: ana.link });
+  const visit = await site.api.get(`visits/${pass.visitId}`);
+  assert.deepEqual(
+    [visit.channel, visit.person.email, visit.hostName, visit.answers, visit.agreementVersions, visit.flags],
+    ['phone', 'ana@example.org', 'Hana Lee', { [car.id]: 'AB12 CDE' }, { [nda.id]: 1 }, []],
+  );
+  assert.ok(visit.photoUrl && visit.signatureUrl);
+  assert.equal(await ana.status(), 'arrived');
+
+  await site.api.delete(`pre-auths/${ana.invitation.id}`);
+  assert.deepEqual(await find(ana.link), []);
+  await phone.refused(400, 'POST', '/phone/visits', phone.body('Ana Costa', { invitationId: ana.link }));
+});
+
+test("a link's holder draws on nothing of an earlier visit", async (t) => {
+  const site = await testSite(t);
+  const ana = await inviteAna(site);
+  await ana.visitor.put('/invitation/registration', { person: { name: 'Ana Costa' } });
+  const [car] = await site.addFields({ label: 'Car' });
+  const person = { name: 'Ana Costa', email: 'ana@example.org', phone: '07700 900456' };
+  const earlier = await site.signIn(person, { answers: { [car.id]: 'AB12 CDE' } });
+  await site.api.patch(`visits/${earlier.id}`, { status: 'signedOut' });
+
+  const phone = await scan(site);
+  const { memory } = await phone.signIn('Ana Costa', { invitationId: ana.link });
+  assert.doesNotMatch(JSON.stringify(await phone.post('/phone/returning', { memory })), /AB12|900456/);
 });
 
 test('two kiosks that have not heard of each other make one visit', async (t) => {

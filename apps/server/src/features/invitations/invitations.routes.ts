@@ -4,19 +4,23 @@ import {
   batchResult,
   doorInvitation,
   doorQuery,
+  expectedGuest,
   invitation,
   invitationInput,
   invitationPage,
   invitationQuery,
   invitingPlace,
+  linksOfPhone,
   registrationInput,
 } from '@visitor-sign/core/invitations';
 import { MAX_PHOTO_BASE64 } from '@visitor-sign/core/visits';
 import { changes, listOf, route } from '../../http/route.ts';
 import { pairedKiosk, staff } from '../access/index.ts';
+import { scannedPhone } from '../phone/index.ts';
 import { acknowledgeMatch, cancelInvitation, changeInvitation, resendInvitation } from './changes.service.ts';
 import { cachedInvitations, lookUpInvitations } from './door.service.ts';
 import { inviteOne, invitePeople } from './inviting.service.ts';
+import { expectedByLinks } from './phone.service.ts';
 import { invitingPlaces, listInvitations, presentOne, requireInvitation } from './reading.service.ts';
 import { linkHolder, pageOfInvited, register } from './registration.service.ts';
 
@@ -118,6 +122,17 @@ export const invitationRoutes = [
     body: doorQuery,
     response: listOf(doorInvitation),
     handle: async ({ ctx, caller, body }) => ({ items: await lookUpInvitations(ctx, caller, body) }),
+  }),
+  route({
+    method: 'POST',
+    path: '/phone/invitations',
+    summary: 'Find which of the invitation links that a phone has opened are filled in, and good here today',
+    access: scannedPhone,
+    body: linksOfPhone,
+    response: listOf(expectedGuest),
+    handle: async ({ ctx, caller: { config, building }, body }) => ({
+      items: await expectedByLinks(ctx, config, building.id, body.links),
+    }),
   }),
   route({
     method: 'GET',

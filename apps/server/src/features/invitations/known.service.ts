@@ -39,8 +39,15 @@ export async function knownOf(
   invitation: StoredInvitation,
   form: Form | undefined,
 ): Promise<Known> {
+  return knownFrom(invitation, await returningOf(sql, invitation), form);
+}
+
+/** A link can be forwarded, so its holder draws on no earlier visit. */
+export const knownByLink = (invitation: StoredInvitation, form: Form | undefined): Known =>
+  knownFrom(invitation, undefined, form);
+
+function knownFrom(invitation: StoredInvitation, person: Person | undefined, form: Form | undefined): Known {
   const { registration } = invitation;
-  const person = await returningOf(sql, invitation);
   const phone = registration?.phone ?? person?.phone ?? null;
   const company = registration?.company ?? invitation.company ?? person?.company ?? null;
   const answers = form ? answersOf(invitation, person, form) : {};
