@@ -8,7 +8,11 @@ test('check 2: Next stays disabled while a required dropdown is skipped', async 
   const visitor = visitorAt(kiosk);
 
   await visitor.startAs('Ana Costa');
+  await visitor.box('Company').fill('Acme');
+  await visitor.pickHost('hana', 'Hana Lee');
+  await expect(visitor.button('Next')).toBeDisabled();
   await expect(kiosk.getByText('Still needed: Purpose')).toBeVisible();
+  await visitor.button('Next').tap({ force: true });
   await expect(visitor.button('Next')).toBeDisabled();
 
   await visitor.choose('Purpose', 'Tour');

@@ -13,7 +13,8 @@ test('check 3: the host gets an e-mail and an SMS with the answers and the entry
     { label: 'Reason', required: true },
     { label: 'Lunch', kind: 'radio', options: ['Soup', 'Salad'] },
   ]);
-  const visitor = visitorAt(await openKiosk());
+  const gate = await site.api.post('entry-points', { buildingId: site.building.id, name: 'Quay Gate' });
+  const visitor = visitorAt(await openKiosk({ entryPointId: gate.id }));
 
   await visitor.startAs('Inés Muñoz');
   await visitor.pickHost('hana', 'Hana Lee');
@@ -25,7 +26,8 @@ test('check 3: the host gets an e-mail and an SMS with the answers and the entry
   const email = await mail.waitFor({ to: host.email });
   const sms = await server.waitForSms(host.phone);
   for (const text of [email.text, sms]) {
-    for (const part of ['Inés Muñoz', 'North Door', 'Quarterly audit', 'Salad']) expect(text).toContain(part);
+    for (const part of ['Inés Muñoz', 'Quay Gate', 'Quarterly audit', 'Salad']) expect(text).toContain(part);
+    expect(text).not.toMatch(/North Door|Soup/);
   }
 
   // The console was open before she came, and is never reloaded.

@@ -1,18 +1,24 @@
 import { configure, visitorAt, visitsOf } from '../sign-in/visitor.ts';
-import { expect, test } from '../support/index.ts';
+import { expect, signInVisitor, test } from '../support/index.ts';
 
 test('check 5: the same e-mail prefills the form, and four taps sign in', async ({ site, openKiosk }) => {
   const [purpose = '', plate = ''] = await configure(site, [
     { label: 'Purpose', kind: 'dropdown', options: ['Meeting', 'Tour'], required: true },
     { label: 'Number plate', required: true },
   ]);
+  const oldest = await signInVisitor(site, 'Ana Costa', {
+    person: { name: 'Ana Costa', email: 'ana@example.com', company: 'Former Ltd' },
+    answers: { [purpose]: 'Meeting', [plate]: 'ZZ99 ZZZ' },
+  });
+  await site.api.patch(`visits/${oldest.id}`, { status: 'signedOut' });
   const kiosk = await openKiosk();
   const visitor = visitorAt(kiosk);
 
+  // She changes what is prefilled, so that the next visit can tell the last one from an older one.
   await visitor.tap('Guest');
   await visitor.box('E-mail or phone').fill('ana@example.com');
-  await visitor.tap('Next');
-  await visitor.box('Full name').fill('Ana Costa');
+  await visitor.tap('Yes, that’s me');
+  await expect(visitor.box('Company')).toHaveValue('Former Ltd');
   await visitor.box('Company').fill('Acme');
   await visitor.box('Phone').fill('020 7946 0123');
   await visitor.pickHost('hana', 'Hana Lee');
@@ -24,7 +30,7 @@ test('check 5: the same e-mail prefills the form, and four taps sign in', async 
   await visitor.box('Your name').fill('Ana Costa');
   await visitor.tap(/Ana C\./);
   await visitor.leave(/You.re signed out/);
-  await expect.poll(async () => (await visitsOf(site, 1))[0]?.status).toBe('signedOut');
+  await expect.poll(async () => (await visitsOf(site, 2))[1]?.status).toBe('signedOut');
 
   // Only the keyboard is used between these four taps.
   await visitor.tap('Guest');
@@ -46,9 +52,8 @@ test('check 5: the same e-mail prefills the form, and four taps sign in', async 
   await visitor.tap('Sign in');
   await expect(visitor.heading(/You.re signed in/)).toBeVisible();
 
-  const [first, second] = await visitsOf(site, 2);
-  expect(second).toMatchObject({
-    personId: first?.personId,
+  expect((await visitsOf(site, 3))[2]).toMatchObject({
+    personId: oldest.personId,
     person: { email: 'ana@example.com', phone: '+442079460123' },
     answers: { [purpose]: 'Tour', [plate]: 'AB12 CDE' },
     hostName: 'Hana Lee',

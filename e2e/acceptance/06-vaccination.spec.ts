@@ -2,7 +2,7 @@ import { visitorAt, visitsOf } from '../sign-in/visitor.ts';
 import { expect, test } from '../support/index.ts';
 import { dosed, euPass, MESSAGE, ministry, requirePass, watchForLeaks } from '../vaccination/passes.ts';
 
-test('a dose 200 days ago is denied at a tolerance of 180, and no pass leaves a trace', async ({
+test('check 6: a dose 200 days ago is denied at a tolerance of 180, and no pass leaves a trace', async ({
   site,
   server,
   camera,

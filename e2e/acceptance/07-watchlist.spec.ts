@@ -1,6 +1,6 @@
 import { addUser, expect, expectAccessible, screenshot, test } from '../support/index.ts';
 
-test('7: a blocked name waits for reception, who is alerted and decides', async ({
+test('check 7: a blocked name waits for reception, who is alerted and decides', async ({
   site,
   mail,
   openConsole,
@@ -28,6 +28,7 @@ test('7: a blocked name waits for reception, who is alerted and decides', async 
   await expect(kiosk.getByRole('heading', { name: 'Please wait for reception' })).toBeVisible();
   await expect(kiosk.getByText(/watchlist|blocked|security/i)).toHaveCount(0);
 
+  await expect.poll(() => site.api.list('visits')).toMatchObject([{ name: 'sam reed', status: 'held' }]);
   const alert = desk.getByRole('alert', { name: 'Held visitors' });
   await expect(alert).toContainText('sam reed is waiting for reception');
   await expect(alert).toContainText('Blocked on the watchlist: Sam Reed');

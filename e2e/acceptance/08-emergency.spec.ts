@@ -6,7 +6,7 @@ import { expect, test } from '../support/index.ts';
 
 test.use({ serverEnv: { VISITOR_SIGN_INBOUND_SECRET: INBOUND_SECRET } });
 
-test('an emergency makes three visitors missing, and a reply of SAFE moves one to the safe list', async ({
+test('check 8: an emergency makes three visitors missing, and a reply of SAFE moves one to the safe list', async ({
   site,
   server,
   consolePage: desk,
@@ -26,6 +26,8 @@ test('an emergency makes three visitors missing, and a reply of SAFE moves one t
   await look(desk, 'start');
   await button(desk, 'Start emergency').click();
   await expect(heading(desk, 'Missing · 3')).toBeVisible();
+  for (const name of Object.keys(PHONES)) await expect(rowIn(desk, 'Missing', name)).toBeVisible();
+  await server.waitForSms(PHONES['Ana Costa'], /north car park/);
 
   await expect(kiosk.getByRole('img', { name: 'Exit diagram' })).toBeVisible();
   await expect(kiosk.getByText('Ana Costa')).toHaveCount(0);
@@ -33,6 +35,8 @@ test('an emergency makes three visitors missing, and a reply of SAFE moves one t
 
   await reply(server.url, PHONES['Ana Costa'], 'SAFE');
   await expect(rowIn(desk, 'Safe', 'Ana Costa')).toContainText('by text');
+  await expect(rowIn(desk, 'Missing', 'Ana Costa')).toHaveCount(0);
+  await expect(heading(desk, 'Missing · 2')).toBeVisible();
   await reply(server.url, PHONES['Ben Okoro'], 'safe but Tom is stuck on floor 2');
   await expect(rowIn(desk, 'Missing', 'Ben Okoro')).toContainText('safe but Tom is stuck on floor 2');
   await expect(rowIn(desk, 'Missing', 'Cy Dunn')).toContainText('No phone or e-mail');

@@ -2,7 +2,7 @@ import { button, dismiss, field, fillIn } from '../kiosk/door.ts';
 import { untilHeld } from '../offline/held.ts';
 import { expect, test } from '../support/index.ts';
 
-test('a visit made in airplane mode is listed, and its alerts go, when the network is back', async ({
+test('check 9: a visit made in airplane mode is listed, and its alerts go, when the network is back', async ({
   site,
   server,
   mail,

@@ -29,6 +29,8 @@ test('check 10: with the printer off the sign-in completes, and the list offers 
 
   const row = consolePage.getByRole('row', { name: /Zoë Nguyễn-Šimić/ });
   await expect(row).toContainText('Badge not printed');
+  await expect(row.getByRole('button', { name: /^Reprint badge/ })).toBeEnabled();
+  expect(await visitsOf(site, 1)).toMatchObject([{ status: 'signedIn' }]);
   await screenshot(consolePage, 'printing-on-site');
   await row.getByText('Zoë Nguyễn-Šimić').click();
   const labels = consolePage.getByRole('group', { name: 'Badge and slips' });

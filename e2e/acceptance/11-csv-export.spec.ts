@@ -3,11 +3,14 @@ import { parse } from 'csv-parse/sync';
 import { downloadBy } from '../reports/files.ts';
 import { expect, expectAccessible, screenshot, signInVisitor, test } from '../support/index.ts';
 
-test("11: a log filtered to one day exports as many CSV rows as that day's visits", async ({
+test("check 11: a log filtered to one day exports as many CSV rows as that day's visits", async ({
   site,
-  consolePage: page,
+  openConsole,
 }) => {
-  const zone = zoneOffsets(site.building.timezone);
+  // Far from the zones of the server and the browser, whose days must not count.
+  const timezone = 'America/Los_Angeles';
+  await site.api.patch(`buildings/${site.building.id}`, { timezone });
+  const zone = zoneOffsets(timezone);
   const day = addDays(localDay(zone, Date.now()), -3);
   const [start, end] = [instantOf(zone, day), instantOf(zone, addDays(day, 1))];
   const arrivals = {
@@ -19,6 +22,7 @@ test("11: a log filtered to one day exports as many CSV rows as that day's visit
   };
   for (const [name, at] of Object.entries(arrivals)) await signInVisitor(site, name, { inAt: toIso(at) });
 
+  const page = await openConsole();
   await page.getByRole('link', { name: 'Visit log' }).click();
   await expect(page.getByText(/^5 visits/)).toBeVisible();
   await page.getByRole('combobox', { name: /^Dates/ }).click();
