@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { ApiError, type Client, createClient } from '@/api';
 import { FetchedNotice } from '@/features/privacy-notice';
-import { Message, VisitorPage } from '@/features/visitor-page';
+import { invitationLinks, Message, VisitorPage } from '@/features/visitor-page';
 import { useStrings } from '@/i18n';
 import { Button, LoadingState, Screen } from '@/ui';
 import { Registration } from './registration';
@@ -68,6 +68,9 @@ export function InvitationPageScreen() {
     );
   }, [api]);
   useEffect(load, [load]);
+  useEffect(() => {
+    if (page) void (page.open ? invitationLinks.keep(token) : invitationLinks.forget(token));
+  }, [page, token]);
   // English is what an invitation gets when its host chooses nothing, so it says less than the phone does.
   const preferred = page?.language === 'en' ? undefined : page?.language;
 

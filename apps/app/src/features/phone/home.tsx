@@ -7,8 +7,10 @@ import { Greeting } from '@/features/welcome';
 import { useLanguage, useStrings } from '@/i18n';
 import { randomId } from '@/platform/ids';
 import { Button, Screen } from '@/ui';
+import { Expected } from './expected';
 import { Facts } from './facts';
 import { finish, submit } from './sitting/delivery';
+import { invitedFlow } from './sitting/invited';
 import { putDraft, putMemory, type Sitting } from './sitting/sitting';
 import { flowAt } from './steps';
 import { strings } from './strings';
@@ -59,6 +61,8 @@ export function Home({ sitting }: { sitting: Sitting }) {
   const t = useStrings(strings);
   const { door, api, store } = sitting;
   const [earlier] = useState(store.getState().memory?.earlier);
+  const [invited] = useState(() => invitedFlow(sitting));
+  if (invited) return <Expected sitting={sitting} {...invited} />;
   if (earlier) return <WelcomeBack sitting={sitting} earlier={earlier} />;
   const { logoUrl } = door.branding;
   return (

@@ -1,4 +1,4 @@
-import { type FlowState, startFlow } from '@visitor-sign/core/flow';
+import { type FlowState, startFlow, stepsOf } from '@visitor-sign/core/flow';
 import { rememberedFlow, restoreFlow, saveFlow } from '@visitor-sign/core/phone';
 import { useState } from 'react';
 import { useStore } from 'zustand';
@@ -7,6 +7,7 @@ import { Notice, Stack } from '@/ui';
 import { useExplanation } from './refused';
 import { finish, submit } from './sitting/delivery';
 import { hostSearch } from './sitting/host-search';
+import { asInvited, invitedFlow } from './sitting/invited';
 import { entryOf, putDraft, putEntry, type Sitting } from './sitting/sitting';
 
 /** Where a sign-in at this door starts from. Only the phone's owner is filled in, and never a companion. */
@@ -24,12 +25,21 @@ export function Steps({ sitting }: { sitting: Sitting }) {
   const explain = useExplanation();
   const refusal = useStore(store, (state) => state.refusal);
   const [searchHosts] = useState(() => hostSearch(api));
+  const [invited] = useState(() => {
+    const left = invitedFlow(sitting);
+    return left && stepsOf(left.start).length > 0 ? left : null;
+  });
+  function begin() {
+    const { draft } = store.getState();
+    if (!invited) return flowAt(sitting);
+    return draft ? restoreFlow(invited.start, draft) : invited.start;
+  }
   const [passFacts] = useState(() => fetchedPassFacts(() => api.get('/phone/pass-rules')));
   const ports: SignInPorts = {
     searchHosts,
     passFacts,
     explain,
-    submit: ({ id, arrival }) => submit(sitting, id, arrival),
+    submit: ({ id, arrival }) => submit(sitting, id, invited ? asInvited(arrival, invited.guest) : arrival),
     finish: (result) => finish(sitting, result),
     cancel() {
       putDraft(sitting, undefined);
@@ -57,13 +67,7 @@ export function Steps({ sitting }: { sitting: Sitting }) {
           <Notice tone="danger" message={explain(refusal)} />
         </Stack>
       ) : null}
-      <SignInFlow
-        forms={door.forms}
-        country={door.country}
-        channel="phone"
-        ports={ports}
-        begin={() => flowAt(sitting)}
-      />
+      <SignInFlow forms={door.forms} country={door.country} channel="phone" ports={ports} begin={begin} />
     </>
   );
 }

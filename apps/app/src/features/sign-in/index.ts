@@ -3,6 +3,7 @@ export { blankSteps } from './blank-steps';
 export { DetailsForm } from './details/details-form';
 export { HostPicker } from './details/host-picker';
 export { useDetailsForm } from './details/use-details-form';
+export { useIsolate } from './isolate';
 export { fetchedPassFacts } from './pass-facts';
 export type { SignInPorts } from './ports';
 export { preloadSignIn } from './preload';

@@ -91,6 +91,7 @@ const PARTICULARS = {
   'POST ~/emergencies': inBuilding,
   'POST ~/emergencies/:id/marks': ({ visit }) => ({ body: { personId: visit.id, state: 'safe' } }),
   'POST ~/emergencies/:id/people': body({ name: 'Passer By' }),
+  'PATCH ~/emergencies/:id': body({ endedAt: '2027-01-11T09:00:00Z', confirmMissing: true }),
   'POST ~/emergencies/:id/end': body({ confirmMissing: true }),
   'POST ~/roll-calls/sync': ({ server }) => ({ query: { device: 'warden' }, body: { sentAt: server.now } }),
   'GET /safety/:code': async (site) => ({ code: await records.safetyCode(site) }),
@@ -119,6 +120,7 @@ const PARTICULARS = {
   }),
   'POST /device/failed-messages/:id/retry': failedAlert,
   'POST /device/speech': body({ field: { kind: 'yesNo' }, audio: 'AAAAAAAA' }),
+  'GET ~/notifications/:id': failedAlert,
   'POST ~/notifications/:id/retry': failedAlert,
   'POST ~/people/:id/merge': async (site) => {
     await records.endEmergency(site);
@@ -133,6 +135,7 @@ const PARTICULARS = {
   'GET /privacy-notices/:id': ({ api }) => ({ id: api.accountId }),
   'GET /phone/doors/:code': ({ door }) => ({ code: door }),
   'GET /phone/hosts': () => ({ query: { q: 'hana' } }),
+  'POST /phone/invitations': body({ links: [] }),
   'POST /phone/returning': ({ pass }) => ({ body: { memory: pass.memory } }),
   'POST /phone/visits': (site) => ({
     body: { id: randomUUID(), arrival: site.arrival(someone(), site.given) },

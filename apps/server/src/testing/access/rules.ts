@@ -66,7 +66,8 @@ const STATED: [who: string[] | string, routes: string][] = [
   [['host', ...owners], 'GET,PATCH ~/users/:id/alerts'],
   [
     staff,
-    `GET ~/branding
+    `GET ~
+    GET ~/branding
     GET ~/alert-rules
     GET ~/colleagues
     GET ~/visits
@@ -137,9 +138,10 @@ const STATED: [who: string[] | string, routes: string][] = [
     GET ~/people/:id
     GET ~/people/:id/visits
     POST ~/pre-auths/:id/acknowledge
+    GET ~/notifications/:id
     POST ~/notifications/:id/retry
     POST ~/emergencies
-    GET ~/emergencies/:id
+    GET,PATCH ~/emergencies/:id
     GET ~/emergencies/:id/report.pdf
     POST ~/emergencies/:id/marks
     POST ~/emergencies/:id/people
@@ -253,7 +255,10 @@ const STATED: [who: string[] | string, routes: string][] = [
     POST /device/failed-messages/:id/retry`,
   ],
   [['kiosk', 'annexKiosk'], 'POST /device/returning/pass'],
-  [['phone', 'otherPhone'], 'GET /phone/hosts\nGET /phone/pass-rules\nPOST /phone/groups/:id/end'],
+  [
+    ['phone', 'otherPhone'],
+    'GET /phone/hosts\nPOST /phone/invitations\nGET /phone/pass-rules\nPOST /phone/groups/:id/end',
+  ],
   [['phone'], 'POST /phone/visits\nPOST /phone/returning'],
   [['pass'], 'GET /phone/pass\nPOST /phone/pass/sign-out'],
   [['invitee'], 'GET /invitation\nPUT /invitation/registration'],

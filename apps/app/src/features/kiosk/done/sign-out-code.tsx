@@ -2,6 +2,7 @@ import { type Admitted, matchLabel } from '@visitor-sign/core/flow';
 import { writeCode } from '@visitor-sign/core/visits';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useIsolate } from '@/features/sign-in';
 import { useStrings } from '@/i18n';
 import { Button, makeStyles, QrCode, Row, Stack, Text } from '@/ui';
 import { useShown } from '../timers';
@@ -25,10 +26,11 @@ const useStyles = makeStyles(({ colors, column }) => ({
 export function SignOutCode({ people, onChoose }: { people: Admitted[]; onChoose: () => void }) {
   const t = useStrings(strings);
   const styles = useStyles();
+  const isolate = useIsolate();
   const [chosen, setChosen] = useState(people[0]);
   const value = useShown() && chosen && writeCode({ kind: 'visit', value: chosen.visitId });
   const several = people.length > 1;
-  const title = several && chosen ? t('codeOf', { name: matchLabel(chosen, people) }) : t('code');
+  const title = several && chosen ? t('codeOf', { name: isolate(matchLabel(chosen, people)) }) : t('code');
   return (
     <Stack gap="lg" padY="lg" style={styles.frame}>
       <Row gap="xl">

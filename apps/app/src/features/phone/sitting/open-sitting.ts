@@ -3,6 +3,7 @@ import { createStore } from 'zustand';
 import { ApiError, createClient } from '@/api';
 import { kept } from '@/features/visitor-page';
 import { isPassing } from '../keep-trying';
+import { findInvitation } from './invited';
 import {
   clientWith,
   type Entry,
@@ -67,7 +68,8 @@ export async function recall(sitting: Sitting): Promise<void> {
   }
 }
 
-function firstView({ entries, draft, memory }: SittingState): SittingState['view'] {
+function firstView({ entries, draft, memory, expected }: SittingState): SittingState['view'] {
+  if (expected && entries.length === 0) return 'home';
   if (draft && !entries.some(({ id }) => id === draft.visitor.visitId)) return 'steps';
   if (entries.length > 0) return 'passes';
   return memory?.earlier ? 'home' : 'steps';
@@ -96,7 +98,11 @@ export async function openSitting(code: string): Promise<Sitting> {
       [{ code, at, door }, ...all.filter((other) => other.code !== code)].slice(0, SCANS_KEPT),
     );
 
-  await Promise.all([recall(sitting), ...entries.map((entry) => refreshPass(sitting, entry))]);
+  await Promise.all([
+    recall(sitting),
+    findInvitation(sitting, BRIEFLY),
+    ...entries.map((entry) => refreshPass(sitting, entry)),
+  ]);
   for (const entry of store.getState().entries)
     if (isPast(sitting, entry)) await putEntry(sitting, entry.id, undefined);
 

@@ -1,3 +1,4 @@
+import type { ExpectedGuest } from '@visitor-sign/core/invitations';
 import type { Door, EarlierVisit, Pass, SavedFlow } from '@visitor-sign/core/phone';
 import type { Arrival } from '@visitor-sign/core/visits';
 import type { StoreApi } from 'zustand';
@@ -24,6 +25,8 @@ export interface SittingState {
   draft: SavedFlow | undefined;
   /** What this phone is remembered by, and what that fills in if the server has been asked. */
   memory: { token: string; earlier?: EarlierVisit } | undefined;
+  /** The invitation that this phone has proved to be its own. */
+  expected?: ExpectedGuest | undefined;
   /** Why the server turned down a sign-in that had been waiting. */
   refusal: unknown;
 }
