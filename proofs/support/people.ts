@@ -7,7 +7,7 @@ let visitors = 0;
 
 export function newPerson() {
   visitors += 1;
-  return { name: nameOf(visitors), email: `visitor${visitors}@example.com` };
+  return { name: nameOf(visitors), email: `guest${visitors}@example.com` };
 }
 
 /** Gives each of them in turn, for ever. */
