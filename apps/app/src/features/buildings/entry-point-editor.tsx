@@ -1,8 +1,7 @@
 import { entryPointInput } from '@visitor-sign/core/buildings';
-import { RecordEditor, type Slot, useRecordForm } from '@/features/editor';
+import { NameField, RecordEditor, type Slot, useRecordForm } from '@/features/editor';
 import { PrinterSections } from '@/features/printing';
 import { useStrings } from '@/i18n';
-import { FormTextField } from '@/ui/form';
 import { strings } from './strings';
 
 export function EntryPointEditor({ slot, buildingId }: { slot: Slot<'entry-points'>; buildingId: string }) {
@@ -15,14 +14,12 @@ export function EntryPointEditor({ slot, buildingId }: { slot: Slot<'entry-point
   });
   return (
     <RecordEditor editor={editor} newTitle={t('newEntryPoint')} removal={{ message: t('entryPointRemoval') }}>
-      <FormTextField
-        control={editor.form.control}
+      <NameField
+        editor={editor}
         name="name"
         label={t('name')}
         placeholder={t('entryPointExample')}
-        required
         autoFocus
-        onSubmit={editor.submit}
       />
       <PrinterSections form={editor.form} values={editor.values} entryPointId={slot.record?.id} />
     </RecordEditor>

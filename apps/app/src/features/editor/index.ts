@@ -6,6 +6,7 @@ export { ItemRow, ItemRows } from './item-rows';
 export { ListAndEditor } from './list-and-editor';
 export { ListPage } from './list-page';
 export { MediaField } from './media-field';
+export { NameField } from './name-field';
 export { OrderButtons } from './ordering';
 export { PaneFrame } from './pane-frame';
 export { RecordEditor } from './record-editor';

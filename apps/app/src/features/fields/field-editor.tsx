@@ -1,9 +1,9 @@
 import { FIELD_KINDS, isChoice } from '@visitor-sign/core/fields';
 import { useController } from 'react-hook-form';
-import { RecordEditor, Section, type Slot, useRecordForm } from '@/features/editor';
+import { NameField, RecordEditor, Section, type Slot, useRecordForm } from '@/features/editor';
 import { useStrings } from '@/i18n';
 import { Select, Stack, Switch, Text } from '@/ui';
-import { FormSwitch, FormTextField } from '@/ui/form';
+import { FormSwitch } from '@/ui/form';
 import { FieldPreview } from './field-preview';
 import { FieldTranslations } from './field-translations';
 import {
@@ -61,14 +61,7 @@ export function FieldEditor({ slot }: { slot: Slot<'fields'> }) {
       removal={{ message: t('removal') }}
       preview={<FieldPreview values={values} />}
     >
-      <FormTextField
-        control={control}
-        name="label"
-        label={t('label')}
-        required
-        autoFocus={!slot.record}
-        onSubmit={editor.submit}
-      />
+      <NameField editor={editor} name="label" label={t('label')} />
       <Select
         label={t('kind')}
         options={FIELD_KINDS.map((value) => ({ value, label: t(value), detail: t(`${value}Detail`) }))}

@@ -23,10 +23,6 @@ export const emailValuesOf = ({ smtp }: Integrations): EmailValues => ({
   refreshToken: '',
 });
 
-/** An empty secret is left out, so that the stored one stays. */
-export const withoutBlankSecrets = (input: object) =>
-  Object.fromEntries(Object.entries(input).filter(([, value]) => value !== ''));
-
 export const PRESETS = {
   microsoft: {
     host: 'smtp.office365.com',

@@ -1,16 +1,16 @@
 import { type Integrations, smtpInput } from '@visitor-sign/core/integrations';
-import { Loaded, useAction } from '@/features/console';
-import { Columns, type DraftForm, EditorPane, Section, useDraftForm, useDraftKey } from '@/features/editor';
-import { toast } from '@/platform/toast';
+import { Loaded } from '@/features/console';
+import { Columns, type DraftForm, EditorPane, Section } from '@/features/editor';
 import { Button, Notice, Row, Text } from '@/ui';
 import { FormNumberField, FormSegmented, FormTextField } from '@/ui/form';
 import { TestSection } from './channel-test';
 import { RemoveButton } from './dialogs';
 import { t } from './email-strings';
-import { type EmailValues, emailValuesOf, PRESETS, withoutBlankSecrets } from './email-values';
+import { type EmailValues, emailValuesOf, PRESETS } from './email-values';
 import { useIntegrations } from './queries';
 import type { IntegrationSection, PaneProps } from './section';
 import { shared } from './strings';
+import { useChannelForm } from './use-channel-form';
 
 const optionsOf = (values: readonly ('starttls' | 'tls' | 'none' | 'password' | 'oauth2')[]) =>
   values.map((value) => ({ value, label: t(value) }));
@@ -68,27 +68,10 @@ function Login({ draft, smtp }: { draft: DraftForm<EmailValues>; smtp: Integrati
 }
 
 function EmailEditor({ header, stored }: Pick<PaneProps, 'header'> & { stored: Integrations }) {
-  const save = useAction('integrations', (api, accountPath, input: object) =>
-    api.put<Integrations>(`${accountPath}/integrations/smtp`, withoutBlankSecrets(input)),
-  );
-  const remove = useAction('integrations', (api, accountPath) =>
-    api.delete(`${accountPath}/integrations/smtp`),
-  );
-  const draft = useDraftForm({
-    draftKey: useDraftKey('integrations/email'),
-    schema: smtpInput,
-    stored: emailValuesOf(stored),
-    write: (input) => save.mutateAsync(input),
-    valuesOf: emailValuesOf,
-    onSaved: () => toast(shared('saved'), 'done'),
-  });
+  const { draft, remove } = useChannelForm('smtp', { schema: smtpInput, stored, valuesOf: emailValuesOf });
   const { control, reset } = draft.form;
   const removal = stored.smtp && (
-    <RemoveButton
-      title={t('remove')}
-      message={t('removeMessage')}
-      remove={() => remove.mutateAsync(undefined)}
-    />
+    <RemoveButton title={t('remove')} message={t('removeMessage')} remove={remove} />
   );
   return (
     <EditorPane draft={draft} label={t('title')} header={header} canSave={draft.dirty} secondary={removal}>

@@ -1,17 +1,16 @@
 import { type Integrations, twilioInput } from '@visitor-sign/core/integrations';
 import type * as z from 'zod';
-import { Copyable, Loaded, useAction } from '@/features/console';
-import { Columns, EditorPane, Section, useDraftForm, useDraftKey } from '@/features/editor';
+import { Copyable, Loaded } from '@/features/console';
+import { Columns, EditorPane, Section } from '@/features/editor';
 import { defineEnglish, translator } from '@/i18n';
-import { toast } from '@/platform/toast';
 import { Notice, Text } from '@/ui';
 import { FormTextField } from '@/ui/form';
 import { TestSection } from './channel-test';
 import { RemoveButton } from './dialogs';
-import { withoutBlankSecrets } from './email-values';
 import { useIntegrations } from './queries';
 import type { IntegrationSection, PaneProps } from './section';
 import { shared } from './strings';
+import { useChannelForm } from './use-channel-form';
 
 const strings = defineEnglish({
   title: 'SMS',
@@ -40,27 +39,10 @@ const valuesOf = ({ twilio }: Integrations): z.input<typeof twilioInput> => ({
 });
 
 function SmsEditor({ header, stored }: Pick<PaneProps, 'header'> & { stored: Integrations }) {
-  const save = useAction('integrations', (api, accountPath, input: object) =>
-    api.put<Integrations>(`${accountPath}/integrations/twilio`, withoutBlankSecrets(input)),
-  );
-  const remove = useAction('integrations', (api, accountPath) =>
-    api.delete(`${accountPath}/integrations/twilio`),
-  );
-  const draft = useDraftForm({
-    draftKey: useDraftKey('integrations/sms'),
-    schema: twilioInput,
-    stored: valuesOf(stored),
-    write: (input) => save.mutateAsync(input),
-    valuesOf,
-    onSaved: () => toast(shared('saved'), 'done'),
-  });
+  const { draft, remove } = useChannelForm('twilio', { schema: twilioInput, stored, valuesOf });
   const { control } = draft.form;
   const removal = stored.twilio && (
-    <RemoveButton
-      title={t('remove')}
-      message={t('removeMessage')}
-      remove={() => remove.mutateAsync(undefined)}
-    />
+    <RemoveButton title={t('remove')} message={t('removeMessage')} remove={remove} />
   );
   return (
     <EditorPane draft={draft} label={t('title')} header={header} canSave={draft.dirty} secondary={removal}>

@@ -18,8 +18,8 @@ import { Button, Row, Stack, StatusTag, Text } from '@/ui';
 import { FormCheckboxGroup, FormSwitch, FormTextField } from '@/ui/form';
 import { TestOutcome, useTest } from './channel-test';
 import { RemoveButton, SecretDialog } from './dialogs';
-import { withoutBlankSecrets } from './email-values';
 import { ListPane } from './list-pane';
+import { withoutBlankSecrets } from './secrets';
 import type { IntegrationSection, PaneProps } from './section';
 import { shared } from './strings';
 

@@ -2,10 +2,10 @@ import { type Kiosk, type KioskWithCode, kioskInput } from '@visitor-sign/core/k
 import { router } from 'expo-router';
 import { useController } from 'react-hook-form';
 import { formatAgo, formatDateTime, useNow, useUrlParams } from '@/features/console';
-import { RecordEditor, type Slot, useRecordForm } from '@/features/editor';
+import { NameField, RecordEditor, type Slot, useRecordForm } from '@/features/editor';
 import { useStrings } from '@/i18n';
 import { Notice, type Option, Segmented } from '@/ui';
-import { FormSelect, FormTextField } from '@/ui/form';
+import { FormSelect } from '@/ui/form';
 import { kioskState, lastSeenAt } from './kiosk-state';
 import { PairingCodePanel } from './pairing-code-panel';
 import { strings } from './strings';
@@ -61,15 +61,7 @@ export function KioskEditor({ slot, places, created }: KioskEditorProps) {
     >
       {record && <PairingState kiosk={record} created={created} />}
       {places?.length === 0 && <Notice tone="caution" message={t('noEntryPoints')} action={toBuildings} />}
-      <FormTextField
-        control={control}
-        name="label"
-        label={t('label')}
-        hint={t('labelHint')}
-        required
-        autoFocus={!record}
-        onSubmit={editor.submit}
-      />
+      <NameField editor={editor} name="label" label={t('label')} hint={t('labelHint')} />
       <FormSelect
         control={control}
         name="entryPointId"

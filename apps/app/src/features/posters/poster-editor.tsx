@@ -1,8 +1,8 @@
 import { posterInput } from '@visitor-sign/core/phone';
-import { RecordEditor, type Slot, useRecordForm } from '@/features/editor';
+import { NameField, RecordEditor, type Slot, useRecordForm } from '@/features/editor';
 import { useStrings } from '@/i18n';
 import { Notice, type Option } from '@/ui';
-import { FormSelect, FormTextField } from '@/ui/form';
+import { FormSelect } from '@/ui/form';
 import { PosterCode } from './poster-code';
 import { strings } from './strings';
 
@@ -25,15 +25,7 @@ export function PosterEditor({ slot, places }: { slot: Slot<'posters'>; places: 
     >
       {record && <PosterCode poster={record} />}
       {places?.length === 0 && <Notice tone="caution" message={t('noEntryPoints')} />}
-      <FormTextField
-        control={control}
-        name="label"
-        label={t('label')}
-        hint={t('labelHint')}
-        required
-        autoFocus={!record}
-        onSubmit={editor.submit}
-      />
+      <NameField editor={editor} name="label" label={t('label')} hint={t('labelHint')} />
       <FormSelect
         control={control}
         name="entryPointId"

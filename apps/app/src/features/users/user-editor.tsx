@@ -1,7 +1,7 @@
 import { ROLES } from '@visitor-sign/core/users';
 import { UserAlertsSection } from '@/features/alert-preferences';
 import { useList } from '@/features/console';
-import { Columns, RecordEditor, Section, type Slot, useRecordForm } from '@/features/editor';
+import { Columns, NameField, RecordEditor, Section, type Slot, useRecordForm } from '@/features/editor';
 import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
 import { Stack, Text } from '@/ui';
@@ -33,16 +33,7 @@ export function UserEditor({ slot }: { slot: Slot<'users'> }) {
       removal={{ action: t('deactivate'), message: t('removal'), done: t('deactivated') }}
     >
       <Columns>
-        <FormTextField
-          control={control}
-          name="name"
-          kind="name"
-          autofill={false}
-          label={t('name')}
-          required
-          autoFocus={!user}
-          onSubmit={editor.submit}
-        />
+        <NameField editor={editor} name="name" kind="name" autofill={false} label={t('name')} />
         <FormTextField
           control={control}
           name="department"

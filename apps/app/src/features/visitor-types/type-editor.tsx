@@ -1,6 +1,7 @@
 import { visitorTypeInput } from '@visitor-sign/core/visitor-types';
 import { useController } from 'react-hook-form';
 import {
+  NameField,
   RecordEditor,
   Section,
   type Slot,
@@ -9,7 +10,6 @@ import {
   useRecordForm,
 } from '@/features/editor';
 import { useStrings } from '@/i18n';
-import { FormTextField } from '@/ui/form';
 import { AutoSignOutSection } from './sections/auto-sign-out';
 import { CopySection } from './sections/copy';
 import { ExpressButtonsSection } from './sections/express-buttons';
@@ -45,15 +45,7 @@ export function TypeEditor({ slot, buildingId, order }: TypeEditorProps) {
       removal={{ message: t('removal') }}
       preview={<TypePreview values={values} />}
     >
-      <FormTextField
-        control={form.control}
-        name="name"
-        label={t('name')}
-        hint={t('nameHint')}
-        required
-        autoFocus={!type}
-        onSubmit={editor.submit}
-      />
+      <NameField editor={editor} name="name" label={t('name')} hint={t('nameHint')} />
       <Translations
         texts={[
           translatable(translations, 'name', { label: t('name'), original: values.name, maxLength: 100 }),

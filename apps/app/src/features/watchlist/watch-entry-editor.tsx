@@ -1,6 +1,6 @@
 import { watchEntryInput } from '@visitor-sign/core/watchlist';
 import { useController } from 'react-hook-form';
-import { RecordEditor, type Slot, useRecordForm } from '@/features/editor';
+import { NameField, RecordEditor, type Slot, useRecordForm } from '@/features/editor';
 import { PeoplePicker } from '@/features/users';
 import { useStrings } from '@/i18n';
 import { FormRadioGroup, FormTextField } from '@/ui/form';
@@ -20,16 +20,13 @@ export function WatchEntryEditor({ slot }: { slot: Slot<'watch-entries'> }) {
   const notify = useController({ control, name: 'notifyUserIds' });
   return (
     <RecordEditor editor={editor} newTitle={t('newTitle')} removal={{ message: t('removal') }}>
-      <FormTextField
-        control={control}
+      <NameField
+        editor={editor}
         name="name"
         kind="name"
         autofill={false}
         label={t('name')}
         hint={t('nameHint')}
-        required
-        autoFocus={!slot.record}
-        onSubmit={editor.submit}
       />
       <FormTextField
         control={control}
