@@ -3,6 +3,7 @@ export { type Action, Button, type ButtonProps, IconButton } from './button';
 export { ChoiceRow } from './choice-row';
 export { ConfirmDialog, ConfirmProvider, useConfirm } from './confirm';
 export { Dialog } from './dialog';
+export { DoubleTapShield } from './double-tap-shield';
 export { Field, FieldError, type FieldProps, type Option } from './field';
 export { Icon } from './icon';
 export type { IconName } from './icon-paths';

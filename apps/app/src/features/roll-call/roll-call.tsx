@@ -1,6 +1,17 @@
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { Button, ConfirmDialog, Divider, IconButton, Notice, Row, Stack, Text, TextField } from '@/ui';
+import {
+  Button,
+  ConfirmDialog,
+  Divider,
+  DoubleTapShield,
+  IconButton,
+  Notice,
+  Row,
+  Stack,
+  Text,
+  TextField,
+} from '@/ui';
 import { AddDialog } from './add-dialog';
 import { Band } from './band';
 import { Columns } from './columns';
@@ -93,7 +104,11 @@ export function RollCall({ aside, ...props }: RollCallProps & { aside?: ReactNod
         </Row>
         {narrow && <Row gap="sm">{switches}</Row>}
       </Stack>
-      <Columns roll={roll} narrow={narrow} />
+      <Stack grow>
+        <Columns roll={roll} narrow={narrow} />
+        {/* The rows lie where Start, Unlock or a dialog's button was, and one tap on a row marks it safe. */}
+        <DoubleTapShield key={`${ongoing.id} ${dialog} ${opened?.person.id}`} />
+      </Stack>
       {undoable && (
         <>
           <Divider />
