@@ -9,13 +9,18 @@ import { safetyStrings } from './strings';
 
 type SafetyPanelProps = { notice: SafetyNotice; api: Client; level: 1 | 2 };
 
+const marksOf = ({ code, marks }: SafetyNotice) => [code, ...marks].join();
+
 function Panel({ notice: given, api, level }: SafetyPanelProps) {
   const t = useStrings(safetyStrings);
   const { colors, radius } = useTheme();
-  const [answered, setAnswered] = useState<{ to: SafetyNotice; now: SafetyNotice }>();
+  const [answered, setAnswered] = useState<{ outdates: string[]; now: SafetyNotice }>();
   const [sending, setSending] = useState<SafetyAnswer['state']>();
   const [failed, setFailed] = useState(false);
-  const notice = answered?.to === given ? answered.now : given;
+  // A notice that was asked for before the answer may arrive after it.
+  const notice = answered?.outdates.includes(marksOf(given))
+    ? { ...given, state: answered.now.state, marks: answered.now.marks }
+    : given;
   const { state, assemblyPoint, exitDiagramUrl } = notice;
   const safe = state === 'safe' || state === 'left';
 
@@ -23,7 +28,7 @@ function Panel({ notice: given, api, level }: SafetyPanelProps) {
     setSending(said);
     const body = { state: said, replaces: notice.marks };
     const now = await api.post<SafetyNotice>(`/safety/${notice.code}`, body).catch(() => null);
-    if (now) setAnswered({ to: given, now });
+    if (now) setAnswered({ outdates: [...(answered?.outdates ?? []), marksOf(notice)], now });
     setFailed(!now);
     setSending(undefined);
   }
@@ -46,14 +51,14 @@ function Panel({ notice: given, api, level }: SafetyPanelProps) {
           </Text>
         )}
       </Stack>
-      {failed && <Notice tone="danger" message={t('notSent')} />}
-      {safe && <Notice tone="good" message={t('markedSafe')} />}
-      {state === 'needsHelp' && <Notice tone="caution" message={t('markedHelp')} />}
+      {/* Each answer takes its own button's place, so that “I’m safe” never moves under a finger that asks for help. */}
       <Stack gap="sm">
         {state === 'missing' && notice.name !== '' && (
           <Text align="center">{t('answerFor', { name: notice.name })}</Text>
         )}
-        {!safe && (
+        {safe ? (
+          <Notice tone="good" message={t('markedSafe')} />
+        ) : (
           <Button
             icon="check"
             label={t('safe')}
@@ -61,7 +66,9 @@ function Panel({ notice: given, api, level }: SafetyPanelProps) {
             onPress={() => void answer('safe')}
           />
         )}
-        {state !== 'needsHelp' && (
+        {state === 'needsHelp' ? (
+          <Notice tone="caution" message={t('markedHelp')} />
+        ) : (
           <Button
             variant="secondary"
             label={t('help')}
@@ -69,6 +76,7 @@ function Panel({ notice: given, api, level }: SafetyPanelProps) {
             onPress={() => void answer('needsHelp')}
           />
         )}
+        {failed && <Notice tone="danger" message={t('notSent')} />}
       </Stack>
       {exitDiagramUrl && <ExitDiagram uri={api.url(exitDiagramUrl)} />}
     </Stack>
