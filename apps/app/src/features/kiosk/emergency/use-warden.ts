@@ -43,7 +43,6 @@ export function useWarden(member?: StaffMember): { warden: Warden; ongoing: Ongo
       onSite: () => peopleAt(list, writes, viewer, serverNow()),
       photo,
       async act({ id = randomId(), ...action }) {
-        useUnlockedBy.setState({ member });
         const fact = { ...action, id, at: Date.now(), buildingId, byUserId: member?.id };
         await enqueue(fact, buildingId).then(wakeSender, () => sendUnqueued(deviceApi, '/device/sync', fact));
       },
