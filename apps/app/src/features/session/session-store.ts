@@ -50,5 +50,8 @@ export async function renewSession(session: Session, lastMe: Me): Promise<void> 
 export async function endSession(token: string, { expired }: { expired: boolean }): Promise<void> {
   if (useSessionStore.getState().session?.token !== token) return;
   useSessionStore.setState({ session: null, expired });
+  const stored = await readStored();
+  // Another tab has signed in, or changed the password, since this one was opened.
+  if (stored && stored.token !== token) return;
   await Promise.allSettled([secrets.remove(KEY), cache.remove(ME), cache.remove(ROLL_CALLS)]);
 }

@@ -6,7 +6,7 @@ import { renderUi, SERVER, server } from '@/testing';
 import { meAs } from '@/testing/console';
 import { Text } from '@/ui';
 import { SessionGate, useSession } from '.';
-import { useSessionStore } from './session-store';
+import { endSession, useSessionStore } from './session-store';
 
 const session = { token: 'signed', accountId: 'acc' };
 const refuse = (status: number, code: string, headers = {}) =>
@@ -67,6 +67,15 @@ test('a stored session that the server no longer takes leads back to the form, a
   await open();
   await screen.findByText(/Your session has ended/);
   expect(await secrets.get('staff-session')).toBeNull();
+});
+
+test('a tab whose session has ended leaves alone the one that another tab has stored since', async () => {
+  const renewed = JSON.stringify({ ...session, token: 'renewed' });
+  await secrets.set('staff-session', renewed);
+  useSessionStore.setState({ session });
+  await endSession(session.token, { expired: true });
+  expect(useSessionStore.getState()).toMatchObject({ session: null, expired: true });
+  expect(await secrets.get('staff-session')).toBe(renewed);
 });
 
 test('a stored session survives a server that is down', async () => {
