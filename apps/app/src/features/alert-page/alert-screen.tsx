@@ -1,5 +1,6 @@
 import type { AlertPage } from '@visitor-sign/core/host-replies';
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { type Linked, useLinked } from '@/features/link-page';
 import { brandOf } from '@/features/welcome';
 import { useStrings } from '@/i18n';
@@ -19,7 +20,7 @@ import {
   ThemeProvider,
 } from '@/ui';
 import { Answers } from './answers';
-import { ChannelSwitches } from './channel-switches';
+import { type AlertSettings, ChannelSwitches } from './channel-switches';
 import { strings } from './strings';
 
 const PORTRAIT = 120;
@@ -49,6 +50,18 @@ function Alert({ path, page, linked }: { path: string; page: AlertPage; linked: 
   const t = useStrings(strings);
   const { answer: suggested } = useLocalSearchParams<{ answer?: string }>();
   const { trouble, busy, write } = linked;
+  // Each change sends all the settings, so the next must build on one that is still on its way.
+  const [sending, setSending] = useState<AlertSettings>();
+
+  function change(settings: AlertSettings) {
+    setSending(settings);
+    write('settings', (api) =>
+      api
+        .put<AlertPage>(`${path}/preferences`, settings)
+        .finally(() => setSending((latest) => (latest === settings ? undefined : latest))),
+    );
+  }
+
   return (
     <Screen width="narrow">
       <Stack gap="md" align="center">
@@ -73,10 +86,7 @@ function Alert({ path, page, linked }: { path: string; page: AlertPage; linked: 
           {t('settings')}
         </Heading>
         <Divider />
-        <ChannelSwitches
-          alerts={page.alerts}
-          onChange={(alerts) => write('settings', (api) => api.put(`${path}/preferences`, alerts))}
-        />
+        <ChannelSwitches alerts={{ ...page.alerts, ...sending }} onChange={change} />
       </Stack>
     </Screen>
   );

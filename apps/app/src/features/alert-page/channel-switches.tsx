@@ -4,10 +4,11 @@ import { Stack, Switch } from '@/ui';
 import { strings } from './strings';
 
 type Alerts = AlertPage['alerts'];
+export type AlertSettings = Pick<Alerts, 'channels' | 'departures'>;
 
 interface ChannelSwitchesProps {
   alerts: Alerts;
-  onChange(alerts: Pick<Alerts, 'channels' | 'departures'>): void;
+  onChange(alerts: AlertSettings): void;
 }
 
 export function ChannelSwitches({
