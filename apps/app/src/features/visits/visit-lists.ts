@@ -67,6 +67,8 @@ export function useFollowVisits(): void {
           if (query?.state.data) query.setState({ data: withChanges(name, query.state.data, [visit]) });
         }
         void client.invalidateQueries({ queryKey: detailKey(visit.id) });
+        // A visit may add a person, and adds to their history. Those load again when they are next shown.
+        void client.invalidateQueries({ queryKey: ['people'], refetchType: 'none' });
       }),
     [client, events],
   );

@@ -2,10 +2,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Visit } from '@visitor-sign/core/visits';
 import { toast } from 'burnt';
 import { HttpResponse, http } from 'msw';
+import { useState } from 'react';
+import { useList } from '@/features/console';
 import { playAlert } from '@/platform/alert-sound';
 import { FakeSocket, server } from '@/testing';
 import { ACCOUNT, renderInConsole } from '@/testing/console';
 import { aVisit } from '@/testing/visits';
+import { Button, Text } from '@/ui';
 import { ArrivalAlerts, OnSiteScreen, useFollowVisits } from '.';
 
 jest.mock('@/platform/alert-sound', () => ({ playAlert: jest.fn(async () => true) }));
@@ -216,4 +219,27 @@ test('the panel explains a flag, draws the signature, and never calls a waiting 
   expect((await screen.findByLabelText('Signature of Ana Costa')).props.xml).toBe(svg);
   await screen.findByText('Waiting in the outbox');
   expect(screen.queryByText('Sent')).toBeNull();
+});
+
+test('the list of people is loaded anew once a visit may have added to it', async () => {
+  let people: unknown[] = [];
+  server.use(http.get(`${ACCOUNT}/people`, () => page(people)));
+  const People = () => <Text>{`${useList('people').data?.length} known`}</Text>;
+  function Console() {
+    const [shown, setShown] = useState(true);
+    useFollowVisits();
+    return (
+      <>
+        <Button label="Turn" onPress={() => setShown(!shown)} />
+        {shown && <People />}
+      </>
+    );
+  }
+  await renderInConsole(<Console />);
+  await screen.findByText('0 known');
+  await press('Turn');
+  people = [{ id: 'ana' }];
+  await emit(aVisit('Ana Costa'));
+  await press('Turn');
+  await screen.findByText('1 known');
 });
