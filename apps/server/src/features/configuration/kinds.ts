@@ -15,6 +15,7 @@ import {
   visitorType,
   visitorTypeInput,
 } from '@visitor-sign/core/visitor-types';
+import { LRUCache } from 'lru-cache';
 import type * as z from 'zod';
 import type { ConfigRow } from './configuration.repository.ts';
 
@@ -62,18 +63,24 @@ export const asStored = <T>(stored: T): T => stored;
 /** How far back and ahead devices can tell a building's local time. */
 const OFFSET_REACH = 3 * 365 * DAY;
 
+/** A table takes hundreds of questions to `Intl`, and every change of configuration reads each building anew. */
+const offsetTables = new LRUCache<string, Building['offsets']>({ max: 500 });
+
+function offsetsAround(timezone: string, now: number): Building['offsets'] {
+  const today = now - (now % DAY);
+  const key = `${timezone} ${today}`;
+  const table =
+    offsetTables.get(key) ?? offsetTable(zoneOffsets(timezone), today - OFFSET_REACH, today + OFFSET_REACH);
+  offsetTables.set(key, table);
+  return table;
+}
+
 export const buildings = defineKind(
   'buildings',
   'building',
   buildingInput,
   building,
-  (stored, _row, now): Building => {
-    const today = now - (now % DAY);
-    return {
-      ...stored,
-      offsets: offsetTable(zoneOffsets(stored.timezone), today - OFFSET_REACH, today + OFFSET_REACH),
-    };
-  },
+  (stored, _row, now): Building => ({ ...stored, offsets: offsetsAround(stored.timezone, now) }),
 );
 export const entryPoints = defineKind('entry-points', 'entry point', entryPointInput, entryPoint, asStored);
 export const visitorTypes = defineKind(
