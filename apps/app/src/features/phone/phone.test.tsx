@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { branding } from '@visitor-sign/core/branding';
 import { phoneSignIn } from '@visitor-sign/core/phone';
 import { HttpResponse, http } from 'msw';
+import { invitationLinks } from '@/features/visitor-page';
 import { deviceStorage, renderUi, SERVER, server } from '@/testing';
 import { sampleForm } from '../../../../../packages/core/src/testing/sample-forms';
 import { PhoneScreen } from '.';
@@ -78,4 +79,29 @@ test('a phone whose storage is full still signs in', async () => {
   acceptSignIns();
   await signInAsAna();
   expect(await screen.findByLabelText('Your pass')).toBeOnTheScreen();
+});
+
+test('an invitation that is refused at the last moment gives way to the whole form', async () => {
+  const prepared = { name: 'Ana Costa', vouched: true, settled: [], agreementVersions: {}, remember: false };
+  const guest = { link: 'link', visitorTypeId: 'guest', hostName: 'Hana Lee', prepared };
+  const sent = [];
+  server.use(
+    http.get(`${SERVER}/phone/doors/code`, () => HttpResponse.json(door)),
+    http.post(`${SERVER}/phone/invitations`, () => HttpResponse.json({ items: [guest] })),
+    http.post(`${SERVER}/phone/visits`, async ({ request }) => {
+      sent.push(phoneSignIn.parse(await request.json()).arrival.invitationId);
+      return HttpResponse.json({ code: 'invalid', message: 'This invitation is cancelled' }, { status: 400 });
+    }),
+  );
+  await invitationLinks.keep('link');
+  await renderUi(<PhoneScreen />);
+  await screen.findByText('Welcome, Ana Costa');
+  await fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await screen.findByText(/^You’re not signed in/);
+
+  await fireEvent.changeText(screen.getByLabelText(/^Full name/), 'Ana Costa');
+  const accepted = acceptSignIns();
+  await fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await screen.findByText('You’re signed in');
+  expect([sent, accepted[0].arrival.invitationId]).toEqual([['link'], undefined]);
 });
