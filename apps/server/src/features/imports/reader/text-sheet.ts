@@ -5,14 +5,20 @@ import {
   type Sheet,
   UnreadableFile,
 } from '@visitor-sign/core/imports';
+import { analyse } from 'chardet';
 import { CsvError, type Options, parse } from 'csv-parse/sync';
-import jschardet from 'jschardet';
 
-/** These can be told apart for certain. Among more, a short list of names is often mistaken. */
-const USUAL_ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'windows-1252'];
+/** These can be told for certain. Among the others, a short list of names is often mistaken. */
+const UNICODE = ['UTF-8', 'UTF-16LE', 'UTF-16BE'];
+/** What one stray zero byte scores as UTF-16. */
+const CHANCE = 20;
 const SEPARATORS = [',', ';', '\t', '|'];
 /** Excel's way for a file to name its own separator. */
 const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*(\r\n|\r|\n)/i;
+
+const encodingOf = (bytes: Uint8Array) =>
+  analyse(bytes).find(({ name, confidence }) => UNICODE.includes(name) && confidence > CHANCE)?.name ??
+  'windows-1252';
 
 const optionsFor = (delimiter: string): Options => ({
   delimiter,
@@ -38,11 +44,7 @@ function separatorOf(text: string, wanted: readonly Column[]): string {
 }
 
 export function readTextSheet(bytes: Uint8Array, wanted: readonly Column[], encoding?: string): Sheet {
-  const whole = new TextDecoder(
-    encoding ??
-      jschardet.detect(Buffer.from(bytes), { detectEncodings: USUAL_ENCODINGS }).encoding ??
-      undefined,
-  ).decode(bytes);
+  const whole = new TextDecoder(encoding ?? encodingOf(bytes)).decode(bytes);
   const named = SEPARATOR_LINE.exec(whole);
   const text = whole.slice(named?.[0].length);
   try {
