@@ -1,7 +1,8 @@
 import { buildingInput } from '@visitor-sign/core/buildings';
+import { tidyTime } from '@visitor-sign/core/time';
 import { useController } from 'react-hook-form';
 import * as z from 'zod';
-import { Columns, RecordEditor, Section, type Slot, tidyTime, useRecordForm } from '@/features/editor';
+import { Columns, NameField, RecordEditor, Section, type Slot, useRecordForm } from '@/features/editor';
 import { EmergencySection } from '@/features/emergency';
 import { useStrings } from '@/i18n';
 import { FormSwitch, FormTextField } from '@/ui/form';
@@ -59,14 +60,7 @@ export function BuildingEditor({ slot }: { slot: Slot<'buildings'> }) {
 
   return (
     <RecordEditor editor={editor} newTitle={t('newTitle')} removal={{ message: t('removal') }}>
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('name')}
-        required
-        autoFocus={!slot.record}
-        onSubmit={editor.submit}
-      />
+      <NameField editor={editor} name="name" label={t('name')} />
       <Columns>
         <TimeZonePicker
           label={t('timeZone')}

@@ -1,6 +1,6 @@
 import type { OpeningSpan } from '@visitor-sign/core/buildings';
+import { tidyTime } from '@visitor-sign/core/time';
 import { View } from 'react-native';
-import { tidyTime } from '@/features/editor';
 import { useStrings } from '@/i18n';
 import { Checkbox, FieldError, IconButton, makeStyles, Row, Stack, Text, TextField } from '@/ui';
 import { strings } from './strings';
@@ -31,7 +31,7 @@ function Day({ day, value, onChange, errorAt }: OpeningHoursProps & { day: (type
         <TextField
           label={label}
           hideLabel
-          maxLength={5}
+          maxLength={8}
           autofill={false}
           value={text}
           onChange={set}

@@ -11,7 +11,7 @@ const UNLISTED: Record<string, string> = { AC: 'Ascension Island', TA: 'Tristan 
 
 const byLabel = (a: Option, b: Option) => (a.label < b.label ? -1 : 1);
 
-export const countryName = (code: string): string => getCountry(code)?.name ?? UNLISTED[code] ?? code;
+const countryName = (code: string): string => getCountry(code)?.name ?? UNLISTED[code] ?? code;
 
 export function countryOfZone(zone: string): string | null {
   const [country] = getTimezone(zone)?.countries ?? [];

@@ -1,5 +1,4 @@
 import { changedProperties, fingerprint } from './changes';
-import { tidyTime } from './tidy-time';
 
 test('text that was typed and deleted again is no change', () => {
   expect(fingerprint({ note: '', translations: { es: { name: '' } }, name: 'A' })).toBe(
@@ -21,16 +20,4 @@ test('only what changed is sent, and null removes what was left out', () => {
     role: 'owner',
     password: null,
   });
-});
-
-test.each([
-  ['9', '09:00'],
-  ['18', '18:00'],
-  ['930', '09:30'],
-  ['1830', '18:30'],
-  [' 9.30 ', '09:30'],
-  ['24:00', '00:00'],
-  ['noon', 'noon'],
-])('the time %j reads as %j', (typed, time) => {
-  expect(tidyTime(typed)).toBe(time);
 });

@@ -5,7 +5,7 @@ export { DeskForm } from './editing/desk-form';
 export { FormDialog } from './editing/form-dialog';
 export { useHostSearch } from './editing/host-search';
 export { useDeskSignIn } from './editing/use-desk-sign-in';
-export { readTimeOfDay, toWallTime } from './editing/wall-time';
+export { toWallTime } from './editing/wall-time';
 export { SearchField } from './on-site/filter-bar';
 export { OnSiteScreen } from './on-site/on-site-screen';
 export { Stacked, Who } from './on-site/use-columns';

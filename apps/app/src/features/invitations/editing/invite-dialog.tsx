@@ -164,7 +164,7 @@ function InviteForm({
               label={t('time')}
               optional
               placeholder={t('timeExample')}
-              maxLength={5}
+              maxLength={8}
               error={values.time.length > 2 ? timeError : undefined}
             />
             <FormSelect

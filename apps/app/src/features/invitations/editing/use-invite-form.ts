@@ -1,9 +1,9 @@
 import { timeOfDay } from '@visitor-sign/core/common';
 import { type BatchResult, type Invitation, MAX_INVITEES } from '@visitor-sign/core/invitations';
+import { tidyTime } from '@visitor-sign/core/time';
 import { useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useAction } from '@/features/console';
-import { tidyTime } from '@/features/editor';
 import { useStrings } from '@/i18n';
 import { strings } from './strings';
 import { inviteesOf, type Values } from './values';

@@ -1,10 +1,10 @@
 import type { Building } from '@visitor-sign/core/buildings';
 import { lengthOf, type Period } from '@visitor-sign/core/log';
-import { instantOf, toIso } from '@visitor-sign/core/time';
+import { instantOf, readTimeOfDay, toIso } from '@visitor-sign/core/time';
 import { type ReactNode, useState } from 'react';
 import { Calendar } from '@/features/calendar';
 import { offsetsOf } from '@/features/console';
-import { readTimeOfDay, toWallTime } from '@/features/visits';
+import { toWallTime } from '@/features/visits';
 import { useStrings } from '@/i18n';
 import { Button, Dialog, Row, Stack, Text, TextField } from '@/ui';
 import { isDay } from './describe';

@@ -1,5 +1,6 @@
+import { tidyTime } from '@visitor-sign/core/time';
 import { visitorTypeInput } from '@visitor-sign/core/visitor-types';
-import { Columns, Section, tidyTime } from '@/features/editor';
+import { Columns, Section } from '@/features/editor';
 import { useStrings } from '@/i18n';
 import { FormNumberField, FormSelect, FormTextField } from '@/ui/form';
 import { strings } from '../strings';
@@ -28,7 +29,7 @@ export function AutoSignOutSection({ form, values }: SectionProps) {
             control={control}
             name="autoSignOutTime"
             label={t('signOutTime')}
-            maxLength={5}
+            maxLength={8}
             onBlur={tidy}
           />
         )}

@@ -1,4 +1,12 @@
-import { addDays, instantOf, localDay, localTime, type OffsetAt, toIso } from '@visitor-sign/core/time';
+import {
+  addDays,
+  instantOf,
+  localDay,
+  localTime,
+  type OffsetAt,
+  readTimeOfDay,
+  toIso,
+} from '@visitor-sign/core/time';
 
 const DAYS_AROUND = 14;
 
@@ -11,15 +19,6 @@ export interface WallTime {
 export function toWallTime(iso: string, offsets: OffsetAt): WallTime {
   const instant = Date.parse(iso);
   return { day: localDay(offsets, instant), time: localTime(offsets, instant).format('HH:mm') };
-}
-
-/** Reads `17:30`, `17.30`, `1730`, `9` and `5:30 pm`, and gives `HH:mm`. */
-export function readTimeOfDay(typed: string): string | null {
-  const [, hours, minutes = '00', half] =
-    /^(\d{1,2})(?:[:.h ]?(\d\d))?\s*(?:([ap])m?)?$/i.exec(typed.trim()) ?? [];
-  if (hours === undefined || Number(minutes) > 59 || Number(hours) > (half ? 12 : 23)) return null;
-  const hour = half ? (Number(hours) % 12) + (half.toLowerCase() === 'p' ? 12 : 0) : Number(hours);
-  return `${String(hour).padStart(2, '0')}:${minutes}`;
 }
 
 /**
