@@ -1,6 +1,9 @@
 import { isOpen, type OpeningSpan } from '../buildings/index.ts';
 import { MINUTE, type OffsetAt } from '../time/index.ts';
 
+/** Whether a kiosk shows as offline. It syncs every minute, so this is three missed in a row. */
+export const isSilent = (lastSeenAt: number, now: number): boolean => now - lastSeenAt > 3 * MINUTE;
+
 /** Long enough for a restart or a router's hiccup to pass unremarked. */
 export const QUIET_AFTER = 15 * MINUTE;
 

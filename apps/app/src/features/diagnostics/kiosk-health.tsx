@@ -1,11 +1,11 @@
 import type { Kiosk } from '@visitor-sign/core/kiosks';
 import { formatAgo, formatDuration, Loaded, line, RuledRow, Section, useList } from '@/features/console';
+import { useKioskHealth } from '@/features/kiosks';
 import { useStrings } from '@/i18n';
 import { Row, Stack, StatusTag, Text } from '@/ui';
 import { kioskProblems } from './kiosk-problems';
 import { useServerInfo } from './network';
 import { strings } from './strings';
-import { useKioskHealth } from './use-kiosk-health';
 
 export function KioskHealth() {
   const t = useStrings(strings);

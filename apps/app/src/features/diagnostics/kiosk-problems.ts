@@ -1,9 +1,5 @@
 import { isClockWrong } from '@visitor-sign/core/diagnostics';
-import type { Kiosk } from '@visitor-sign/core/kiosks';
-import { MINUTE } from '@visitor-sign/core/time';
-
-/** A kiosk syncs every minute, so this is three missed in a row. */
-const SILENT_AFTER = 3 * MINUTE;
+import { isSilent, type Kiosk } from '@visitor-sign/core/kiosks';
 
 export type KioskProblem =
   | 'silent'
@@ -23,7 +19,7 @@ export function kioskProblems(
 ): KioskProblem[] {
   const heard = lastSeenAt ?? pairedAt;
   const checks: [KioskProblem, boolean][] = [
-    ['silent', heard !== null && now - Date.parse(heard) > SILENT_AFTER],
+    ['silent', heard !== null && isSilent(Date.parse(heard), now)],
     ['backlog', Boolean(device.queueLength)],
     ['parked', Boolean(device.parked)],
     ['skewed', isClockWrong(clockSkewMs ?? 0)],

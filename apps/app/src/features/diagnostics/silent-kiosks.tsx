@@ -1,8 +1,8 @@
+import { useKioskHealth } from '@/features/kiosks';
 import { useStrings } from '@/i18n';
 import { Notice } from '@/ui';
 import { kioskProblems } from './kiosk-problems';
 import { strings } from './strings';
-import { useKioskHealth } from './use-kiosk-health';
 
 /** A list can be live and still lack whoever signed in at a tablet that is cut off. */
 export function SilentKiosks({ buildingId }: { buildingId: string | undefined }) {

@@ -1,6 +1,5 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { type Kiosk, type KioskWithCode, kioskWithCode } from '@visitor-sign/core/kiosks';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { formatAgo, useNow } from '@/features/console';
 import { ListAndEditor, ListPage } from '@/features/editor';
 import { useStrings } from '@/i18n';
@@ -9,27 +8,15 @@ import { kioskState, lastSeenAt, STATE_TONES } from './kiosk-state';
 import { KioskPhoneWarning } from './phone-warning';
 import { PinWarning } from './pin-warning';
 import { strings } from './strings';
+import { useKioskHealth } from './use-kiosk-health';
 import { usePlaces } from './use-places';
-
-const POLL_MS = 30_000;
-
-/** A kiosk's heartbeat is no change that the server announces, so "last seen" has to be asked for. */
-function useFreshKiosks(): void {
-  const client = useQueryClient();
-  useEffect(() => {
-    const reload = () => void client.invalidateQueries({ queryKey: ['kiosks'] });
-    const timer = setInterval(reload, POLL_MS);
-    reload();
-    return () => clearInterval(timer);
-  }, [client]);
-}
 
 function Kiosks() {
   const t = useStrings(strings);
   const now = useNow();
   const places = usePlaces();
   const [created, setCreated] = useState<KioskWithCode>();
-  useFreshKiosks();
+  useKioskHealth();
   const seen = (kiosk: Kiosk) => {
     const at = lastSeenAt(kiosk);
     return at ? formatAgo(at, now) : '';

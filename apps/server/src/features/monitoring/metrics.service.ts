@@ -1,5 +1,4 @@
-import type { DeviceReport } from '@visitor-sign/core/kiosks';
-import { MINUTE } from '@visitor-sign/core/time';
+import { type DeviceReport, isSilent } from '@visitor-sign/core/kiosks';
 import { Counter, collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import manifest from '../../../package.json' with { type: 'json' };
 import { freeBytes } from '../../backup/disk.ts';
@@ -8,7 +7,6 @@ import { backupStateOf } from '../backups/index.ts';
 import { unlessDatabaseDown } from './health.service.ts';
 import { readCounts } from './monitoring.repository.ts';
 
-const SILENT_AFTER = 3 * MINUTE;
 const BUCKETS = [0.005, 0.025, 0.1, 0.25, 1, 5];
 /** Gauges that are named like counters, which Prometheus's own checker refuses. */
 const MISNAMED = ['handles', 'requests', 'resources'].map((what) => `nodejs_active_${what}_total`);
@@ -51,7 +49,7 @@ async function readState(ctx: Context, sockets: number): Promise<Registry> {
     (now - Math.min(now, ...dueTimes)) / 1000,
   );
 
-  const silent = kiosks.filter(({ lastSeenAt }) => now - (lastSeenAt ?? 0) > SILENT_AFTER).length;
+  const silent = kiosks.filter(({ lastSeenAt }) => isSilent(lastSeenAt ?? 0, now)).length;
   const paired = gauge('kiosks', 'Paired kiosks, by whether they were heard from in three minutes', [
     'state',
   ]);
