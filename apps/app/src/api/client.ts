@@ -15,8 +15,6 @@ export type ClientOptions = {
   address?: string;
   /** The server refused the token that is still the current one. */
   onUnauthorized?: () => void;
-  /** Sees every answer, with the time at which its request left: enough to measure the clock's skew. */
-  onResponse?: (response: Response, sentAt: number) => void;
 };
 
 export type Client = ReturnType<typeof createClient>;
@@ -59,10 +57,8 @@ export function createClient(client: ClientOptions = {}) {
     if (signal?.aborted) abort();
     signal?.addEventListener('abort', abort);
     try {
-      const sentAt = Date.now();
       const init = { method, headers, body: content?.body, signal: controller.signal };
       const response = await fetch(url(path, query), init);
-      client.onResponse?.(response, sentAt);
       if (response.ok) return await read(response);
       const error = await refusal(response);
       const tokenRefused = error.kind === 'refused' && error.status === 401;
@@ -87,6 +83,8 @@ export function createClient(client: ClientOptions = {}) {
 
   return {
     url,
+    /** A picture or video that a record names: an upload by its path, or else another site's address. */
+    mediaUri: (named: string) => (named.startsWith('/') ? url(named) : named),
     get: <T>(path: string, options?: RequestOptions) => request<T>('GET', path, undefined, options),
     post: withJson('POST'),
     put: withJson('PUT'),

@@ -54,3 +54,7 @@ export async function refusal(response: Response): Promise<ApiError> {
   // Not in the server's own words, so a proxy or a captive portal answered in its place.
   return unreachable('unreachable', status);
 }
+
+/** Whether the same request may well work later. */
+export const isPassing = (error: unknown): boolean =>
+  error instanceof ApiError && (error.kind === 'unreachable' || error.status === 429 || error.status >= 500);

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { type LiveStatus, openLive } from './live';
 
 type Handlers<Event> = {
@@ -11,21 +11,15 @@ type Handlers<Event> = {
 /** Keeps the live socket open while the component is mounted and has a token. */
 export function useLive<Event>(token: string | null | undefined, handlers: Handlers<Event>): LiveStatus {
   const [status, setStatus] = useState<LiveStatus>('connecting');
-  const latest = useRef(handlers);
-  useEffect(() => {
-    latest.current = handlers;
+  const onEvent = useEffectEvent(handlers.onEvent);
+  const onStatus = useEffectEvent((next: LiveStatus) => {
+    setStatus(next);
+    if (next === 'live') handlers.onReady?.();
+    if (next === 'refused') handlers.onRefused?.();
   });
   useEffect(() => {
     if (!token) return;
-    return openLive<Event>({
-      token,
-      onEvent: (event) => latest.current.onEvent(event),
-      onStatus: (next) => {
-        setStatus(next);
-        if (next === 'live') latest.current.onReady?.();
-        if (next === 'refused') latest.current.onRefused?.();
-      },
-    }).close;
+    return openLive<Event>({ token, onEvent, onStatus }).close;
   }, [token]);
   return status;
 }

@@ -1,3 +1,3 @@
 export { LanguageProvider, useLanguage, useStrings } from './language-provider';
-export { type Direction, directionOf, type Language, languageNames, languages } from './languages';
-export { defineEnglish, defineStrings, type Strings, type Translate, translator } from './strings';
+export { type Language, languageNames, languages } from './languages';
+export { defineEnglish, defineStrings, type Translate, translator } from './strings';

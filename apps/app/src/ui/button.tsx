@@ -8,7 +8,7 @@ import type { Tone } from './theme';
 import { makeStyles, useTheme } from './theme-provider';
 import { Touchable } from './touchable';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'quiet' | 'danger';
+type ButtonVariant = 'primary' | 'secondary' | 'quiet' | 'danger';
 
 export type ButtonProps = {
   label: string;

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useStrings } from '@/i18n';
 import { type Action, Button } from './button';
-import { Icon } from './icon';
 import type { IconName } from './icon-paths';
+import { Medallion } from './medallion';
 import { Stack } from './stack';
 import { strings } from './strings';
 import { Text } from './text';
 import { makeStyles, useTheme } from './theme-provider';
 
-const useStyles = makeStyles(({ colors, space, type }) => ({
+const useStyles = makeStyles(({ space, type }) => ({
   state: {
     flexGrow: 1,
     alignItems: 'center',
@@ -18,7 +18,6 @@ const useStyles = makeStyles(({ colors, space, type }) => ({
     paddingVertical: space.xxxl,
     paddingHorizontal: space.lg,
   },
-  medallion: { padding: space.lg, borderRadius: space.huge, borderWidth: 1, borderColor: colors.brass },
   words: { maxWidth: type.body.fontSize * 28 },
 }));
 
@@ -34,9 +33,7 @@ export function EmptyState({ icon = 'desk', title, message, action, children }: 
   const styles = useStyles();
   return (
     <View style={styles.state}>
-      <View style={styles.medallion}>
-        <Icon name={icon} tone="brand" size={28} />
-      </View>
+      <Medallion name={icon} tone="brand" size={28} />
       <Stack gap="xs" style={styles.words}>
         <Text variant="section" align="center">
           {title}

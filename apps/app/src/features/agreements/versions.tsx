@@ -18,7 +18,7 @@ function VersionDialog({ version, onClose }: { version: Agreement; onClose(): vo
     (each) => each === 'en' || Object.values(version.translations[each] ?? {}).some(Boolean),
   );
   const { videoUrl, diagramUrl } = version;
-  const openVideo = (url: string) => void Linking.openURL(url.startsWith('/') ? api.url(url) : url);
+  const openVideo = (url: string) => void Linking.openURL(api.mediaUri(url));
   return (
     <Dialog open wide title={t('versionNumber', { number: version.version })} onClose={onClose}>
       {written.length > 1 && (

@@ -4,7 +4,7 @@ export { applyServerError, errorMessage, showError } from './errors';
 export { FormDialog } from './form-dialog';
 export { FormError } from './form-error';
 export { line } from './line';
-export { LiveProvider, useLiveStatus, useVisitEvents, type VisitEvents } from './live-provider';
+export { LiveProvider, useLiveStatus, useVisitEvents } from './live-provider';
 export { Loaded } from './loaded';
 export { PageNotice } from './page-notice';
 export { fetchList, useAccountQuery, useAction, useList, useOne, useRemove, useSave } from './queries';

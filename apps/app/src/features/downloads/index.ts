@@ -1,2 +1,2 @@
 export { DownloadStatus } from './download-status';
-export { type Download, useDownload } from './use-download';
+export { useDownload } from './use-download';

@@ -4,7 +4,7 @@ import type { Query } from '@/api';
 import { useSession } from '@/features/session';
 import { saveFile } from '@/platform/save-file';
 
-export interface FileRequest {
+interface FileRequest {
   /** Under the account's path. */
   path: string;
   query?: Query;

@@ -2,7 +2,7 @@ import { foldName, nameWords } from '@visitor-sign/core/names';
 import { View } from 'react-native';
 import { useUrlParams } from '@/features/console';
 import { StatusTag, type StatusTagProps } from '@/ui';
-import { type Column, type Sort, Table } from '@/ui/table';
+import { type Column, readSort, Table, writeSort } from '@/ui/table';
 import { space } from '@/ui/theme';
 
 /** The first of a list's columns names the record. */
@@ -48,24 +48,17 @@ interface RecordTableProps<Item> {
   onEndReached(): void;
 }
 
-/** The URL's `sort` is a column's key, with a minus before it for the reverse order. */
 export function RecordTable<Item extends { id: string }>(props: RecordTableProps<Item>) {
   const { label, items, columns, order, selectedId, onOpen, onEndReached } = props;
   const [{ sort = order }, setParams] = useUrlParams<'sort'>();
-  const onSort = ({ key, direction }: Sort) =>
-    setParams({ sort: direction === 'ascending' ? key : `-${key}` });
   return (
     <Table
       label={label}
       rows={items}
       rowKey={(item) => item.id}
       columns={columns.map((column) => tableColumn(column, order !== undefined))}
-      sort={
-        sort
-          ? { key: sort.replace(/^-/, ''), direction: sort.startsWith('-') ? 'descending' : 'ascending' }
-          : undefined
-      }
-      onSort={onSort}
+      sort={sort ? readSort(sort) : undefined}
+      onSort={(next) => setParams({ sort: writeSort(next) })}
       selectedKey={selectedId}
       onRowPress={(item) => onOpen(item.id)}
       onEndReached={onEndReached}

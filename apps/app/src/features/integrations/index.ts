@@ -1,2 +1,2 @@
 export { IntegrationsScreen } from './integrations-screen';
-export type { IntegrationSection, PaneProps } from './section';
+export type { IntegrationSection } from './section';

@@ -32,7 +32,7 @@ export function Registration({ api, form, country, draft, onSaved, onClose }: Re
     },
     finish: onClose,
     cancel: onClose,
-    mediaUri: (url) => (url.startsWith('/') ? api.url(url) : url),
+    mediaUri: api.mediaUri,
     explain: (error) =>
       t(error instanceof ApiError && (error.status === 400 || error.status === 409) ? 'refused' : 'notSent'),
   };

@@ -4,7 +4,7 @@ import { mediaUri, recordSignIn, serverNow, useDevice } from '@/features/device'
 import { Welcome, type WelcomeAction } from '@/features/welcome';
 import { type Language, useLanguage } from '@/i18n';
 import { toast } from '@/platform/toast';
-import { DoubleTapShield } from './double-tap-shield';
+import { DoubleTapShield } from '@/ui';
 import { TurningPhoneCode } from './phone-code';
 import { Rehearsal } from './rehearsal';
 import type { Ending, Scene } from './scenes';

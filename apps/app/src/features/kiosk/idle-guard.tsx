@@ -1,9 +1,9 @@
 import { createContext, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { useStrings } from '@/i18n';
 import { useUntouchedInput } from '@/platform/kiosk-mode';
+import { useCountdown } from '@/platform/use-countdown';
 import { Button, Dialog, Stack, Text } from '@/ui';
 import { strings } from './strings';
-import { useCountdown } from './timers';
 
 const WARNING_SECONDS = 20;
 

@@ -5,10 +5,6 @@ import { onWake } from '@/platform/wake';
 /** Someone is standing at a door, so the waits stay short. */
 const MOST_DOUBLINGS = 4;
 
-/** Whether the same request may well work later. */
-export const isPassing = (error: unknown): boolean =>
-  error instanceof ApiError && (error.kind === 'unreachable' || error.status === 429 || error.status >= 500);
-
 /** Waits after a failure, but not past the moment when the phone is back online or in the hand. */
 export function pause(failures: number, error: unknown, signal: AbortSignal): Promise<void> {
   const asked = error instanceof ApiError ? error.retryAfterMs : undefined;

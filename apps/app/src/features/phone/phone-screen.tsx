@@ -1,11 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { isPassing } from '@/api';
 import { FetchedNotice } from '@/features/privacy-notice';
 import { VisitorPage } from '@/features/visitor-page';
 import { LoadingState, Screen } from '@/ui';
 import { Home } from './home';
-import { isPassing, pause } from './keep-trying';
+import { pause } from './keep-trying';
 import { Passes } from './pass/passes';
 import { Refused } from './refused';
 import { openSitting } from './sitting/open-sitting';

@@ -1,12 +1,11 @@
-import { ApiError } from '@/api';
+import { ApiError, isPassing } from '@/api';
 import { Message } from '@/features/visitor-page';
 import { useStrings } from '@/i18n';
 import { Button } from '@/ui';
-import { isPassing } from './keep-trying';
 import { strings } from './strings';
 
 /** What went wrong, as the key of its title. The key with `Detail` after it says what to do. */
-export function troubleOf(error: unknown) {
+function troubleOf(error: unknown) {
   if (!(error instanceof ApiError)) return 'unreachable';
   if (error.status === 429) return 'busy';
   if (isPassing(error)) return 'unreachable';

@@ -58,7 +58,7 @@ export function Steps({ sitting }: { sitting: Sitting }) {
     },
     // Without this the host is still told, a few minutes later.
     endGroup: (id) => void api.post(`/phone/groups/${id}/end`).catch(() => {}),
-    mediaUri: (url) => (url.startsWith('/') ? api.url(url) : url),
+    mediaUri: api.mediaUri,
   };
   return (
     <>

@@ -1,11 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
-import { ApiError } from '@/api';
+import { isPassing } from '@/api';
 
 const RECOVER_MS = 5000;
-
-/** Whether asking again may give another answer. */
-const isPassing = (error: unknown) =>
-  error instanceof ApiError && (error.kind === 'unreachable' || error.status === 429 || error.status >= 500);
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({

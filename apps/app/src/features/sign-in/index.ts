@@ -1,4 +1,4 @@
-export type { Host, SignInResult } from '@visitor-sign/core/flow';
+export type { SignInResult } from '@visitor-sign/core/flow';
 export { blankSteps } from './blank-steps';
 export { DetailsForm } from './details/details-form';
 export { HostPicker } from './details/host-picker';

@@ -48,7 +48,7 @@ export function TypePreview({ values }: { values: TypeValues }) {
             country={building?.country ?? null}
             searchHosts={(q, limit) => fetchList<User>(api, `${accountPath}/users`, { q, limit, buildingId })}
             {...{ passFacts, PassSamples }}
-            mediaUri={(url) => (url.startsWith('/') ? api.url(url) : url)}
+            mediaUri={api.mediaUri}
           />
         </VisitorFrame>
       )}

@@ -2,14 +2,14 @@ import type { Visit, VisitPatch } from '@visitor-sign/core/visits';
 import { useState } from 'react';
 import { showError } from '@/features/console';
 import { toast } from '@/platform/toast';
-import { Button, type ButtonProps, useConfirm } from '@/ui';
+import { Button, type ButtonProps, type Question, useConfirm } from '@/ui';
 import { useVisitWrites } from './visit-actions';
 
 type ChangeButtonProps = Omit<ButtonProps, 'onPress' | 'busy'> & {
   visit: Visit;
   patch: VisitPatch;
   /** Asked first. */
-  question?: Parameters<ReturnType<typeof useConfirm>>[0];
+  question?: Question;
   /** Shown once the server has made the change. */
   done?: string;
   onDone?(): void;

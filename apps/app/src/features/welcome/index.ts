@@ -2,5 +2,5 @@ export { brandOf } from './brand';
 export { DoorPlate } from './door-plate';
 export { Greeting } from './greeting';
 export { PhoneCode } from './phone-code';
-export type { WelcomeAction, WelcomeProps } from './props';
+export type { WelcomeAction } from './props';
 export { Welcome } from './welcome';

@@ -21,6 +21,14 @@ export type Column<Item> = {
 
 export type Sort = { key: string; direction: 'ascending' | 'descending' };
 
+/** In an address a sort is its column's key, after a minus sign if it descends. */
+export const readSort = (text: string): Sort => ({
+  key: text.replace(/^-/, ''),
+  direction: text.startsWith('-') ? 'descending' : 'ascending',
+});
+
+export const writeSort = ({ key, direction }: Sort): string => (direction === 'descending' ? `-${key}` : key);
+
 export function nextSort(current: Sort | undefined, key: string): Sort {
   return {
     key,

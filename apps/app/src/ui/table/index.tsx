@@ -7,6 +7,7 @@ import { Head } from './head';
 import { Line } from './rows';
 import { ROW_HEIGHT, useTableStyles } from './styles';
 
+export { readSort, writeSort } from './columns';
 export type { Column, Sort };
 
 export type TableProps<Item> = {

@@ -3,8 +3,8 @@ import {
   type Action,
   Button,
   Heading,
-  Icon,
   type IconName,
+  Medallion,
   makeStyles,
   Ornament,
   Row,
@@ -23,8 +23,7 @@ type StatementProps = {
   onBack: () => void;
 };
 
-const useStyles = makeStyles(({ colors, space }) => ({
-  medallion: { padding: space.lg, borderRadius: space.huge, borderWidth: 1, borderColor: colors.brass },
+const useStyles = makeStyles(() => ({
   action: { flexGrow: 1, flexBasis: 240 },
 }));
 
@@ -46,9 +45,7 @@ export function Statement({ icon, title, detail, main, other, onBack }: Statemen
   return (
     <Screen centered header={header} footer={footer}>
       <Stack gap="lg" align="center">
-        <Stack style={styles.medallion}>
-          <Icon name={icon} tone="brand" />
-        </Stack>
+        <Medallion name={icon} tone="brand" />
         <Heading align="center" focusOnMount>
           {title}
         </Heading>

@@ -1,7 +1,8 @@
 import type { Pass } from '@visitor-sign/core/phone';
 import { useEffect, useState } from 'react';
+import { isPassing } from '@/api';
 import { onWake } from '@/platform/wake';
-import { isPassing, pause } from '../keep-trying';
+import { pause } from '../keep-trying';
 import { clientWith, entryOf, putPass, type Sitting } from '../sitting/sitting';
 
 /** Longer than the server holds a request when nothing changes. */

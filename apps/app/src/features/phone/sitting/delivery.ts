@@ -1,8 +1,8 @@
 import type { Outcome, SignInResult } from '@visitor-sign/core/flow';
 import type { IssuedPass } from '@visitor-sign/core/phone';
 import type { Arrival } from '@visitor-sign/core/visits';
-import { ApiError } from '@/api';
-import { isPassing, pause } from '../keep-trying';
+import { ApiError, isPassing } from '@/api';
+import { pause } from '../keep-trying';
 import { entryOf, putDraft, putEntry, putMemory, type Sitting } from './sitting';
 
 /** How long the button spins before the page owns up that the sign-in is not delivered yet. */

@@ -1,8 +1,7 @@
 import { type Door, type EarlierVisit, type Pass, STARTED_LIFETIME_MS } from '@visitor-sign/core/phone';
 import { createStore } from 'zustand';
-import { ApiError, createClient } from '@/api';
+import { ApiError, createClient, isPassing } from '@/api';
 import { kept } from '@/features/visitor-page';
-import { isPassing } from '../keep-trying';
 import { findInvitation } from './invited';
 import {
   clientWith,
@@ -41,7 +40,7 @@ async function scan(code: string) {
   }
 }
 
-export async function refreshPass(sitting: Sitting, { id, issued }: Entry): Promise<void> {
+async function refreshPass(sitting: Sitting, { id, issued }: Entry): Promise<void> {
   if (!issued) return;
   try {
     await putPass(sitting, id, await clientWith(issued.token).get<Pass>('/phone/pass', BRIEFLY));

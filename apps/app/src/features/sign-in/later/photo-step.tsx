@@ -2,12 +2,12 @@ import { useRef, useState } from 'react';
 import { Image, useWindowDimensions, View } from 'react-native';
 import { useStrings } from '@/i18n';
 import { Camera, type CameraHandle, type CameraState } from '@/platform/camera';
+import { useCountdown } from '@/platform/use-countdown';
 import { Button, EmptyState, makeStyles, Notice, Row, Stack, Text, useTheme } from '@/ui';
 import { Buttons, StepFooter } from '../step-footer';
 import { StepFrame } from '../step-frame';
 import type { Flow } from '../use-flow';
 import { strings } from './strings';
-import { useCountdown } from './use-countdown';
 
 const COUNTDOWN_SECONDS = 3;
 
@@ -37,7 +37,7 @@ export function PhotoStep({ flow, required }: { flow: Flow; required: boolean })
     if (taken && camera.current) flow.send({ kind: 'photo', photo: taken });
   };
   const counting = wanted && !photo && cameraState === 'ready';
-  const left = useCountdown(COUNTDOWN_SECONDS, counting, () => void capture());
+  const left = useCountdown(COUNTDOWN_SECONDS, () => void capture(), counting);
   const restart = (shoot: boolean) => {
     flow.send({ kind: 'photo', photo: null });
     setCameraState('starting');

@@ -2,7 +2,7 @@ import type { Visit } from '@visitor-sign/core/visits';
 import { useDeferredValue, useMemo } from 'react';
 import { useUrlParams } from '@/features/console';
 import { useSession } from '@/features/session';
-import type { Sort } from '@/ui/table';
+import { readSort, type Sort, writeSort } from '@/ui/table';
 import { filterVisits } from '../visit-filters';
 import { useVisitList } from '../visit-lists';
 
@@ -14,12 +14,6 @@ const GROUPS = {
 };
 export const TABS = ['everyone', 'visitors', 'employees', 'held', 'left'] as const;
 export type Tab = (typeof TABS)[number];
-
-/** In the address a sort is its column, after a minus sign if it descends. */
-const readSort = (text: string): Sort => ({
-  key: text.replace(/^-/, ''),
-  direction: text.startsWith('-') ? 'descending' : 'ascending',
-});
 
 export type ListView = ReturnType<typeof useListView>;
 
@@ -63,6 +57,6 @@ export function useListView() {
     headcount: hostId ? undefined : onSite.data && filterVisits(onSite.data, { building }).length,
     narrowed: Boolean(building || entry || q) || (tab !== 'everyone' && tab !== 'left'),
     sort: useMemo(() => readSort(sortText), [sortText]),
-    setSort: ({ key, direction }: Sort) => setParams({ sort: direction === 'descending' ? `-${key}` : key }),
+    setSort: (sort: Sort) => setParams({ sort: writeSort(sort) }),
   };
 }
