@@ -1,20 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useLatest } from '@/platform/use-latest';
-
-/** Counts down from mounting, and calls `onEnd` at zero. */
-export function useCountdown(seconds: number, onEnd: () => void): number {
-  const [left, setLeft] = useState(seconds);
-  const end = useLatest(onEnd);
-  useEffect(() => {
-    const ticks = setInterval(() => setLeft((count) => Math.max(1, count - 1)), 1000);
-    const timer = setTimeout(end, seconds * 1000);
-    return () => {
-      clearInterval(ticks);
-      clearTimeout(timer);
-    };
-  }, [seconds, end]);
-  return left;
-}
 
 /** Draws the component again this often, for what depends on the time. */
 export function useTick(ms: number | null): void {

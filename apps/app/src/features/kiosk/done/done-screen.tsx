@@ -8,18 +8,27 @@ import { useQueue } from '@/features/queue';
 import { DoorPlate } from '@/features/welcome';
 import { useStrings } from '@/i18n';
 import { webOnly } from '@/platform/access';
-import { Button, Heading, Icon, makeStyles, Ornament, Row, Screen, Stack, Text } from '@/ui';
-import { DoubleTapShield } from '../double-tap-shield';
+import { useCountdown } from '@/platform/use-countdown';
+import {
+  Button,
+  DoubleTapShield,
+  Heading,
+  Medallion,
+  makeStyles,
+  Ornament,
+  Row,
+  Screen,
+  Stack,
+  Text,
+} from '@/ui';
 import type { Ending, SceneProps } from '../scenes';
-import { useCountdown } from '../timers';
 import { SignOutCode } from './sign-out-code';
 import { strings } from './strings';
 import { type Wording, wordingOf } from './wording';
 
 const RETURN_SECONDS = 10;
 
-const useStyles = makeStyles(({ colors, space, type }) => ({
-  medallion: { padding: space.lg, borderRadius: space.huge, borderWidth: 1, borderColor: colors.brass },
+const useStyles = makeStyles(({ space, type }) => ({
   detail: { paddingTop: space.sm },
   action: { flexGrow: 1, flexBasis: 240 },
   count: { minHeight: type.hint.lineHeight },
@@ -50,9 +59,7 @@ function Message({
   return (
     <>
       <Stack gap="lg" padX="sm" align="center">
-        <View style={styles.medallion}>
-          <Icon name={icon} tone="brass" />
-        </View>
+        <Medallion name={icon} tone="brass" />
         <Heading key={title} align="center" focusOnMount>
           {title}
         </Heading>

@@ -19,7 +19,7 @@ export interface Wording {
 
 type T = Translate<typeof strings.en>;
 
-export const firstName = (name: string): string => name.trim().split(/\s+/)[0] ?? name;
+const firstName = (name: string): string => name.trim().split(/\s+/)[0] ?? name;
 
 /** `status` is the visit's latest, which the server or reception may have changed since the tablet spoke. */
 export function wordingOf(t: T, ending: Ending, status: VisitStatus | undefined, unheard: boolean): Wording {

@@ -85,7 +85,7 @@ function Settings({ form, values }: SectionProps) {
           texts={[translatable(translations, 'vaccMessage', { ...message, original: vaccMessage })]}
         />
       ) : null}
-      {days && <SampleCodes buildingId={buildingId} toleranceDays={days} />}
+      {days !== undefined && <SampleCodes buildingId={buildingId} toleranceDays={days} />}
     </>
   );
 }
