@@ -14,6 +14,6 @@ export { Columns, Section } from './section';
 export { type Slot, useDialogSlot } from './slot';
 export { Translations, type TranslationsOf, translatable } from './translations';
 export { type DraftForm, useDraftForm } from './use-draft-form';
-export { useSettledText } from './use-pages';
 export { useRecordForm } from './use-record-form';
+export { useSettledText } from './use-settled-text';
 export { useUsedBy } from './use-used-by';

@@ -1,22 +1,11 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import type { Page } from '@visitor-sign/core/common';
-import { useEffect, useState } from 'react';
 import type { Query } from '@/api';
 import type { Resource, Resources } from '@/features/console';
 import { useSession } from '@/features/session';
+import { useSettledText } from './use-settled-text';
 
 const PAGE_SIZE = 50;
-const TYPING_PAUSE_MS = 150;
-
-/** The text once typing has paused, so that a word costs one request. */
-export function useSettledText(text: string): string {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return settled;
-}
 
 /** A list too long to load whole: the server searches it, and hands it over a page at a time. */
 export function usePages<R extends Resource>(

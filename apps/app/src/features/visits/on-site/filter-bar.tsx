@@ -1,15 +1,15 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { line, useList } from '@/features/console';
 import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
-import { IconButton, makeStyles, Row, Select, Tabs, TextField, useTheme } from '@/ui';
+import { IconButton, makeStyles, Row, Select, Tabs, useTheme } from '@/ui';
 import { useBuildings } from '../buildings';
+import { SearchField } from './search-field';
 import { strings } from './strings';
 import { type ListView, TABS } from './use-list-view';
 
 const ALL = 'all';
-const TYPING_PAUSE_MS = 120;
 
 export function FilterBar({ view }: { view: ListView }) {
   const t = useStrings(strings);
@@ -84,30 +84,6 @@ export function FilterBar({ view }: { view: ListView }) {
       </Row>
     </>
   );
-}
-
-type SearchProps = { label: string; hint: string; value: string; onChange(text: string): void };
-
-/** Holds its own text, since the address follows a moment later and would move the cursor. */
-export function SearchField({ label, hint, value, onChange }: SearchProps) {
-  const [text, setText] = useState(value);
-  const sent = useRef(value);
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  useEffect(() => {
-    if (value !== sent.current) setText(value);
-    sent.current = value;
-  }, [value]);
-  useEffect(() => () => clearTimeout(timer.current), []);
-
-  function type(next: string) {
-    setText(next);
-    clearTimeout(timer.current);
-    timer.current = setTimeout(() => {
-      sent.current = next;
-      onChange(next);
-    }, TYPING_PAUSE_MS);
-  }
-  return <TextField kind="search" hideLabel label={label} placeholder={hint} value={text} onChange={type} />;
 }
 
 const useStyles = makeStyles(({ compact }) => ({

@@ -1,75 +1,16 @@
-import type { PrintJob } from '@visitor-sign/core/printing';
 import type { Visit } from '@visitor-sign/core/visits';
 import { useMemo } from 'react';
 import { formatAgo, formatRecent, line, useNow } from '@/features/console';
-import { NotPrintedTag, ReprintButton, useUnprinted } from '@/features/printing';
+import { ReprintButton, useUnprinted } from '@/features/printing';
 import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
-import { Row, Stack, Text, useTheme } from '@/ui';
+import { Row, useTheme } from '@/ui';
 import type { Column } from '@/ui/table';
 import { useBuildings } from '../buildings';
 import { hostOf, nameOf, typeOf } from '../describe';
-import { Portrait } from '../portrait';
 import { SignOutButton, StillHereButton } from '../visit-buttons';
-import { RemarkOn } from '../visit-tags';
+import { Stacked, Who } from './cells';
 import { strings } from './strings';
-
-export function Who({
-  visit,
-  below,
-  missing,
-  remark = true,
-}: {
-  visit: Visit;
-  below: string;
-  missing?: PrintJob;
-  remark?: boolean;
-}) {
-  const tag = remark && <RemarkOn visit={visit} />;
-  // On a phone, a remark beside the name would cut the name short.
-  const { compact } = useTheme();
-  return (
-    <Row gap="md">
-      <Portrait visit={visit} size={36} />
-      <Stack grow>
-        <Row gap="md">
-          <Text variant="strong" lines={1}>
-            {nameOf(visit)}
-          </Text>
-          {(!compact || missing) && tag}
-        </Row>
-        {missing && <NotPrintedTag job={missing} />}
-        {!missing && (
-          <Row gap="sm">
-            {compact && tag}
-            {below !== '' && (
-              <Stack grow>
-                <Text variant="hint" lines={1} tabular>
-                  {below}
-                </Text>
-              </Stack>
-            )}
-          </Row>
-        )}
-      </Stack>
-    </Row>
-  );
-}
-
-export function Stacked({ above, below }: { above: string; below: string | undefined }) {
-  return (
-    <>
-      <Text lines={1} tabular>
-        {above}
-      </Text>
-      {below && (
-        <Text variant="hint" lines={1}>
-          {below}
-        </Text>
-      )}
-    </>
-  );
-}
 
 export function useColumns(left: boolean, onSignedOut: (visit: Visit) => void): Column<Visit>[] {
   const t = useStrings(strings);
