@@ -9,6 +9,8 @@ import type { Sql } from './tables.ts';
 
 export function connectSqlite(file: string, { readonly }: { readonly: boolean }): Sql {
   const connection = new BetterSqlite(file, { readonly });
+  // The system caches the file as well. The driver's 16 MB for each connection would fill as the database grows.
+  connection.pragma('cache_size = -4000');
   if (!readonly) {
     connection.pragma('journal_mode = WAL');
     // The driver's default for a WAL file is NORMAL, which can lose commits in a power cut.
