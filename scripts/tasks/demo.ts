@@ -6,7 +6,7 @@ import { logins, PASSWORD, PIN } from '../demo/seeds/users.ts';
 import { BLOCKED_VISITOR } from '../demo/seeds/watchlist.ts';
 import { startDemo } from '../demo/start.ts';
 import { kioskLink } from '../harness/site.ts';
-import { freePort } from '../lib/free-port.ts';
+import { isPortFree } from '../lib/free-port.ts';
 import { root } from '../lib/paths.ts';
 import { withProgress } from '../lib/progress.ts';
 import { TaskError } from '../lib/run.ts';
@@ -18,9 +18,9 @@ const DEMO_PORT = 4381;
 export async function run() {
   // Checked first, since the folder may belong to a demo that is still running.
   const wanted = process.env.PORT ?? DEMO_PORT;
-  const port = await freePort(Number(wanted)).catch(() => {
+  const port = Number(wanted);
+  if (!(await isPortFree(port)))
     throw new TaskError(`Cannot use port ${wanted}. Stop what is using it, or set PORT to another.`);
-  });
   await buildWebApp();
   await setUpSpeechModel();
   const dataDir = join(root, '.demo');

@@ -2,10 +2,10 @@ import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Attribute, Change, Client } from 'ldapts';
+import { freePort } from '../../../../scripts/lib/free-port.ts';
 import { eventually } from './server.ts';
 
 const SUFFIX = 'dc=example,dc=test';
@@ -64,14 +64,6 @@ const entries = (people) =>
     ...Array.from({ length: people }, (_, index) => person(index + 1)),
   ].join('\n\n');
 
-async function freePorts(count) {
-  const servers = Array.from({ length: count }, () => createServer().listen(0, '127.0.0.1'));
-  await Promise.all(servers.map((server) => once(server, 'listening')));
-  const ports = servers.map((server: any) => server.address().port);
-  await Promise.all(servers.map((server) => server[Symbol.asyncDispose]()));
-  return ports;
-}
-
 /** A real OpenLDAP on free ports. The account `limited` is cut off after 600 people. */
 export async function startSlapd(people) {
   const folder = await mkdtemp(join(tmpdir(), 'slapd-'));
@@ -85,7 +77,7 @@ export async function startSlapd(people) {
   );
   run('/usr/sbin/slapadd', '-q -f slapd.conf -l people.ldif');
 
-  const [port, securePort] = await freePorts(2);
+  const [port, securePort] = [await freePort(), await freePort()];
   const url = `ldap://127.0.0.1:${port}`;
   const listeners = `${url} ldaps://127.0.0.1:${securePort}`;
   const slapd = spawn('/usr/sbin/slapd', ['-f', 'slapd.conf', '-h', listeners, '-d', '0'], {
