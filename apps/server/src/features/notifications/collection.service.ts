@@ -2,10 +2,11 @@ import { rm } from 'node:fs/promises';
 import { movedTo } from '../../adapters/sms-outbox.ts';
 import { type Context, perServer } from '../../context.ts';
 import type { Job } from '../../jobs/scheduler.ts';
+import { listAccountIds } from '../access/index.ts';
 import { announceChange } from './announce.service.ts';
 import { afterFailure, RECALL_JOB, recordProgress } from './attempts.service.ts';
 import { type NotificationRow, updateNotifications } from './notifications.repository.ts';
-import { listAccountIds, listRecalled, listWaiting } from './queue.repository.ts';
+import { listRecalled, listWaiting } from './queue.repository.ts';
 
 /** An outbox that nothing collects can grow long, so each run looks at the next stretch of it. */
 const STRETCH = 500;

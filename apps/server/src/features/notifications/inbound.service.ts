@@ -6,10 +6,10 @@ import { twilioSignature } from '../../adapters/twilio.ts';
 import type { Context } from '../../context.ts';
 import { HttpError, parse } from '../../http/errors.ts';
 import type { Job } from '../../jobs/scheduler.ts';
+import { listAccountIds } from '../access/index.ts';
 import { configurationOf } from '../configuration/index.ts';
 import { deleteReceipts, hasReceipt, insertReceipt } from './inbound.repository.ts';
 import type { ReceivedSms } from './message.model.ts';
-import { listAccountIds } from './queue.repository.ts';
 import { twilioInboundUrl, twilioOf } from './settings.model.ts';
 import { sameSecret } from './short-links.ts';
 

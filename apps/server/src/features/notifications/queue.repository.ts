@@ -105,10 +105,6 @@ export const saveProgress = prepared(
       .returning('id'),
 );
 
-export async function listAccountIds(sql: Sql): Promise<string[]> {
-  return (await sql.selectFrom('accounts').select('id').execute()).map(({ id }) => id);
-}
-
 export function listWaiting(sql: Sql, accountId: string, after: string, limit: number) {
   return sql
     .selectFrom('notifications')
