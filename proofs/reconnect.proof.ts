@@ -112,7 +112,7 @@ export async function measure(): Promise<Figure[]> {
     { name: 'Kiosks, all from one address', value: KIOSKS, unit: '' },
     { name: 'From the restart to the last socket', value: await connected, unit: 's' },
     { name: 'To the last kiosk up to date', value: await upToDate, unit: 's' },
-    { name: 'Requests answered', value: count((status) => status === 200), unit: '' },
+    { name: 'Requests answered', value: count((status) => status === 200 || status === 204), unit: '' },
     { name: 'Requests with no answer, made again', value: count((status) => status === 0), unit: '' },
     { name: 'Visits made meanwhile, none lost', value: offline.length, unit: '' },
     { name: 'On-site list meanwhile, at most', value: Math.max(...atDesk), unit: 'ms' },

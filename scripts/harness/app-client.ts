@@ -10,8 +10,10 @@ type OpenLive = (options: {
   token: string;
   onEvent(event: LiveEvent): void;
   onStatus(status: 'connecting' | 'live' | 'stale' | 'refused'): void;
+  onHeard?(): void;
 }) => { close(): void };
 type Refresher = (load: () => Promise<void>, signal: AbortSignal) => () => void;
+type Poll = (refresh: () => void, serverAnswers: () => boolean, signal: AbortSignal) => () => void;
 
 const source = pathToFileURL(join(appDir, 'src/')).href;
 
@@ -25,4 +27,7 @@ const hooks = registerHooks({
 });
 export const { openLive }: { openLive: OpenLive } = await import(`${source}api/live.ts`);
 export const { refresher }: { refresher: Refresher } = await import(`${source}features/device/refresher.ts`);
+export const { pollWithoutSocket }: { pollWithoutSocket: Poll } = await import(
+  `${source}features/device/poll.ts`
+);
 hooks.deregister();

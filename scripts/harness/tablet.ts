@@ -2,16 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { Agent, type IncomingMessage, request } from 'node:http';
 import { finished } from 'node:stream/promises';
 import type { LiveEvent } from '@visitor-sign/core/live';
-import { createQueue, HEARTBEAT, type NewFact, type Sender, startSender } from '@visitor-sign/core/queue';
+import { createQueue, type NewFact, type Sender, startSender } from '@visitor-sign/core/queue';
+import { MINUTE } from '@visitor-sign/core/time';
 import { memoryQueueStorage } from '../../packages/core/src/testing/memory-queue-storage.ts';
 import type { Api } from './api.ts';
-import { openLive, refresher } from './app-client.ts';
+import { openLive, pollWithoutSocket, refresher } from './app-client.ts';
 import { setServerAddress } from './server-address.ts';
 import type { Site } from './site.ts';
 
 const CACHES = ['config', 'staff', 'watchlist', 'invitations', 'presence', 'roll-calls'];
 /** As long as the app waits for an answer. */
 const PATIENCE_MS = 15_000;
+/** The app fetches these even while its socket is up. */
+const ROLL_CALLS_EVERY = 2 * MINUTE;
 
 type Content<Fact = NewFact> = Fact extends unknown ? Omit<Fact, 'id' | 'at'> : never;
 
@@ -107,7 +110,8 @@ export class Tablet implements Disposable {
       call.end(JSON.stringify(body));
       const response = await promise;
       const chunks: Buffer[] = [];
-      await finished(response.on('data', (chunk) => body && chunks.push(chunk)));
+      // Of a list, only the start is kept, where the staff's version is.
+      await finished(response.on('data', (chunk) => (body || chunks.length === 0) && chunks.push(chunk)));
       status = response.statusCode ?? 0;
       return { status, text: String(Buffer.concat(chunks)), headers: response.headers };
     } finally {
@@ -117,10 +121,12 @@ export class Tablet implements Disposable {
 
   #follow() {
     const { signal } = this.#over;
+    let staffVersion = '';
     const load = (part: string) => async () => {
       const wasLive = this.#live;
-      const { status } = await this.#call(part);
-      if (status !== 200) throw new Error(`${part} answered ${status}`);
+      const { status, text } = await this.#call(part === 'staff' ? `staff?held=${staffVersion}` : part);
+      if (status !== 200 && status !== 204) throw new Error(`${part} answered ${status}`);
+      if (part === 'staff') staffVersion = /^{"version":"(.*?)"/.exec(text)?.[1] ?? staffVersion;
       if (wasLive) this.#stale.delete(part);
     };
     const refreshers = new Map(CACHES.map((part) => [part, refresher(load(part), signal)]));
@@ -130,6 +136,7 @@ export class Tablet implements Disposable {
     setServerAddress(this.#api.origin);
     const socket = openLive({
       token: this.#api.session?.token ?? '',
+      onHeard: pollWithoutSocket(refreshAll, () => this.#online, signal),
       onEvent: (event) => {
         if (event.type === 'changed') refreshers.get(event.resource)?.();
         this.onEvent?.(event);
@@ -141,9 +148,9 @@ export class Tablet implements Disposable {
         this.#sender.wake();
       },
     });
-    const poll = setInterval(() => this.#live || refreshAll(), HEARTBEAT);
+    const renewal = setInterval(() => refreshers.get('roll-calls')?.(), ROLL_CALLS_EVERY);
     signal.addEventListener('abort', () => {
-      clearInterval(poll);
+      clearInterval(renewal);
       socket.close();
     });
     refreshAll();

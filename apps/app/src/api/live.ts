@@ -8,6 +8,8 @@ export type LiveOptions<Event> = {
   token: string;
   onEvent: (event: Event) => void;
   onStatus: (status: LiveStatus) => void;
+  /** Called for every message, pings included, which also come while a kiosk waits its turn to be `live`. */
+  onHeard?: () => void;
 };
 
 const HANDSHAKE_MS = 10_000;
@@ -25,7 +27,9 @@ function parse(data: unknown) {
 }
 
 /** Follows the server's events until it is closed or the credential is refused. */
-export function openLive<Event>({ token, onEvent, onStatus }: LiveOptions<Event>): { close: () => void } {
+export function openLive<Event>({ token, onEvent, onStatus, onHeard }: LiveOptions<Event>): {
+  close: () => void;
+} {
   let socket: WebSocket | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let status: LiveStatus | undefined;
@@ -59,6 +63,7 @@ export function openLive<Event>({ token, onEvent, onStatus }: LiveOptions<Event>
 
   function receive({ data }: MessageEvent) {
     after(SILENCE_MS, retry);
+    onHeard?.();
     const message = parse(data);
     if (message?.type === 'ready') {
       failures = 0;

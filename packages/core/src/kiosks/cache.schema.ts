@@ -45,6 +45,15 @@ export const staffMember = z.object({
 });
 export type StaffMember = z.output<typeof staffMember>;
 
+export const staffList = z.object({
+  /** Sent back as `held`, it spares the list for as long as that is unchanged. */
+  version: z.string(),
+  items: z.array(staffMember),
+});
+export type StaffList = z.output<typeof staffList>;
+
+export const staffQuery = z.object({ held: z.string().max(64).optional() });
+
 /** Someone who is, or just was, in the kiosk's building. */
 export const presence = z.object({
   visitId: id,

@@ -1,9 +1,9 @@
 import type { BuildingList } from '@visitor-sign/core/emergency';
 import type { DoorInvitation } from '@visitor-sign/core/invitations';
-import type { KioskConfig, Presence, StaffMember } from '@visitor-sign/core/kiosks';
+import type { KioskConfig, Presence, StaffList, StaffMember } from '@visitor-sign/core/kiosks';
 import type { LiveEvent } from '@visitor-sign/core/live';
 import { createFollower, lapsed } from '@visitor-sign/core/presence';
-import { HEARTBEAT, type Link, type QueueEntry } from '@visitor-sign/core/queue';
+import type { Link, QueueEntry } from '@visitor-sign/core/queue';
 import { HOUR } from '@visitor-sign/core/time';
 import type { KioskWatchlist } from '@visitor-sign/core/watchlist';
 import { createClient, openLive } from '@/api';
@@ -16,6 +16,7 @@ import appConfig from '../../../app.json';
 import { hold, useDevice } from './device-store';
 import { keepLists } from './list-keeper';
 import { keepMedia } from './media';
+import { pollWithoutSocket } from './poll';
 import { refresher } from './refresher';
 
 /** Presence events come in bursts, and each change copies and saves the whole list. */
@@ -32,7 +33,6 @@ export function connect(token: string, onRevoked: () => void): () => void {
   const api = createClient({ token: () => token, onUnauthorized: () => signal.aborted || onRevoked() });
   const get = <T>(part: string) => api.get<T>(`/device/${part}`, { signal });
   let stopSending: (() => void) | undefined;
-  let following = false;
   let events: Presence[] = [];
   let gathering: ReturnType<typeof setTimeout> | undefined;
 
@@ -91,10 +91,16 @@ export function connect(token: string, onRevoked: () => void): () => void {
   /** The list can be megabytes, so the first Welcome shares the latest request for it. */
   let staffAsked: Promise<void> | undefined;
 
+  /** Never stored, since a full disk could keep the version and lose the list. */
+  let staffVersion: string | undefined;
+
   async function loadStaff() {
-    const { items } = await get<{ items: StaffMember[] }>('staff');
-    // Most answers are the list that is held, which need not be indexed and stored again.
-    if (!sameStaff(items, useDevice.getState().staff)) await hold({ staff: items });
+    const query = { held: staffVersion };
+    const list = await api.get<StaffList | undefined>('/device/staff', { signal, query });
+    if (!list) return;
+    // The first answer is mostly the list that is held, which need not be indexed and stored again.
+    if (!sameStaff(list.items, useDevice.getState().staff)) await hold({ staff: list.items });
+    staffVersion = list.version;
   }
 
   const loads = {
@@ -133,6 +139,7 @@ export function connect(token: string, onRevoked: () => void): () => void {
 
   const live = openLive<LiveEvent>({
     token,
+    onHeard: pollWithoutSocket(refreshAll, () => !useDevice.getState().offline, signal),
     onEvent(event) {
       if (event.type === 'changed') refreshers.get(event.resource)?.();
       // What is left to ask of an invited visitor depends on the forms.
@@ -146,18 +153,15 @@ export function connect(token: string, onRevoked: () => void): () => void {
       gathering ??= setTimeout(hearEvents, GATHER_MS);
     },
     onStatus(status) {
-      following = status === 'live';
       if (status === 'refused') return onRevoked();
-      if (following) refreshAll();
+      if (status === 'live') refreshAll();
       // A server that has been updated has also been restarted.
-      if (following) checkForUpdate();
+      if (status === 'live') checkForUpdate();
       // The sender's attempt also tells whether the server is gone, or only the socket.
       wakeSender();
     },
   });
   const stopWaking = onWake(wakeSender);
-  // Some proxies let no socket through.
-  const poll = setInterval(() => following || refreshAll(), HEARTBEAT);
 
   const { config } = useDevice.getState();
   if (config) {
@@ -168,7 +172,6 @@ export function connect(token: string, onRevoked: () => void): () => void {
 
   return () => {
     controller.abort();
-    clearInterval(poll);
     clearInterval(weekAhead);
     clearTimeout(gathering);
     stopWaking();

@@ -1,4 +1,11 @@
-import { contactHash, type KioskConfig, type Presence, type StaffMember } from '@visitor-sign/core/kiosks';
+import { hash } from 'node:crypto';
+import {
+  contactHash,
+  type KioskConfig,
+  type Presence,
+  type StaffList,
+  type StaffMember,
+} from '@visitor-sign/core/kiosks';
 import { toIso } from '@visitor-sign/core/time';
 import { hasRole } from '@visitor-sign/core/users';
 import { MAY_STILL_BE_INSIDE } from '@visitor-sign/core/visits';
@@ -51,7 +58,7 @@ export async function kioskConfigOf(ctx: Context, caller: KioskCaller): Promise<
   };
 }
 
-export async function staffOf(ctx: Context, { accountId, buildingId }: KioskCaller): Promise<StaffMember[]> {
+async function staffOf(ctx: Context, { accountId, buildingId }: KioskCaller): Promise<StaffMember[]> {
   return (await listBuildingStaff(ctx.db.read, accountId, buildingId)).map((user) => ({
     id: user.id,
     name: user.name,
@@ -60,6 +67,17 @@ export async function staffOf(ctx: Context, { accountId, buildingId }: KioskCall
     passHash: user.passHash ?? undefined,
     canUnlock: hasRole(user, 'reception') || undefined,
   }));
+}
+
+/** The list can be megabytes, and a kiosk asks for it each time that its socket opens. */
+export async function staffUnlessHeld(
+  ctx: Context,
+  caller: KioskCaller,
+  held?: string,
+): Promise<StaffList | undefined> {
+  const items = await staffOf(ctx, caller);
+  const version = hash('sha256', JSON.stringify(items), 'base64url');
+  return version === held ? undefined : { version, items };
 }
 
 export function toPresence({ account }: Configuration, visit: StoredVisit): Presence {

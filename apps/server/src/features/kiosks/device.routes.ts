@@ -2,13 +2,14 @@ import {
   kioskConfig,
   MAX_SYNC_BYTES,
   presence,
-  staffMember,
+  staffList,
+  staffQuery,
   syncRequest,
   syncResponse,
 } from '@visitor-sign/core/kiosks';
 import { type Guard, listOf, route } from '../../http/route.ts';
 import { pairedKiosk, staff } from '../access/index.ts';
-import { kioskConfigOf, presenceOf, staffOf } from './cache.service.ts';
+import { kioskConfigOf, presenceOf, staffUnlessHeld } from './cache.service.ts';
 import { revokeKiosk } from './kiosks.service.ts';
 import { recoverFacts, syncKiosk } from './sync.service.ts';
 
@@ -30,10 +31,11 @@ export const deviceRoutes = [
   route({
     method: 'GET',
     path: '/device/staff',
-    summary: "Fetch the building's hosts and employees",
+    summary: "Fetch the building's hosts and employees. If they are the version that is held, this is a 204.",
     access: pairedKiosk,
-    response: listOf(staffMember),
-    handle: async ({ ctx, caller }) => ({ items: await staffOf(ctx, caller) }),
+    query: staffQuery,
+    response: staffList.optional(),
+    handle: ({ ctx, caller, query }) => staffUnlessHeld(ctx, caller, query.held),
   }),
   route({
     method: 'GET',

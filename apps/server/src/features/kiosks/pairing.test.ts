@@ -26,6 +26,15 @@ test('a code pairs once, however it is typed, and only once someone has a staff 
   assert.equal(keyholder.pinHash, pinHash(config.hashKey, keyholder.id, '4821'));
 });
 
+test('the staff list is sent again only once it has changed', async (t) => {
+  const { api, host, pairKiosk } = await testSite(t);
+  const kiosk = await pairKiosk();
+  const again = `/device/staff?held=${(await kiosk.get('/device/staff')).version}`;
+  assert.equal((await kiosk.send('GET', again)).status, 204);
+  await api.patch(`users/${host.id}`, { name: 'Hana Park' });
+  assert.equal((await kiosk.list(again))[0].name, 'Hana Park');
+});
+
 test('a code expires, and a new one can be had', async (t) => {
   const { api, server, entryPoint } = await testSite(t);
   const { id, pairingCode } = await api.post('kiosks', { entryPointId: entryPoint.id });
