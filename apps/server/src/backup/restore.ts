@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { chmod, lstat, mkdir, mkdtemp, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { prepareDataFolder } from '../data-folder.ts';
 import { type DatabaseAddress, sqliteFile } from '../db/reader.ts';
 import { StartupError } from '../settings.ts';
 import { type Aftermath, settleRestored } from './aftermath.ts';
@@ -8,6 +9,8 @@ import { verifyArchive } from './archive.ts';
 import { createBackup } from './create.ts';
 import { syncFolder, unlessMissing } from './disk.ts';
 import { timeName } from './folder.ts';
+import { restoreNoteOf } from './restore-note.ts';
+import { readRevocations } from './revocations.ts';
 import { openTarget, sqliteHoldsData, type Target } from './target.ts';
 import { unpack } from './unpack.ts';
 import { restoreMarker } from './upgrade.ts';
@@ -19,6 +22,8 @@ const STAGING = '.restoring-';
 export interface RestoreOrder extends DatabaseAddress {
   file: string;
   replace: boolean;
+  /** Also brings back the users, keys, kiosks and passwords that were removed after the backup. */
+  undoRevocations?: boolean;
   now: number;
 }
 
@@ -58,20 +63,26 @@ async function newStaging(dataFolder: string): Promise<string> {
 export async function restoreBackup(order: RestoreOrder): Promise<Restored> {
   const { file, dataFolder, now } = order;
   const manifest = await verifyArchive(file);
+  const madeAt = Date.parse(manifest.madeAt);
   const target = await openTarget(order);
   let [staging, aside]: (string | undefined)[] = [];
   let swapping = false;
   try {
+    const revocations = order.undoRevocations ? undefined : await readRevocations(order, madeAt);
     await refuseToOverwrite(order, target);
     await mkdir(dataFolder, { recursive: true, mode: 0o700 });
     const folder = await newStaging(dataFolder);
     staging = folder;
     aside = await mkdtemp(join(dataFolder, `replaced-${timeName(now)}-`));
-    if (target.overwrites) await createBackup({ ...order, file: join(aside, 'backup.tar.gz'), madeAt: now });
+    if (target.overwrites) {
+      // A backup needs a secret, and a lost data folder may be the reason for this restore.
+      await prepareDataFolder(dataFolder);
+      await createBackup({ ...order, file: join(aside, 'backup.tar.gz'), madeAt: now });
+    }
 
     const outcome = await target.fill(folder, async (db) => {
       const leftOut = await unpack(file, manifest, db, folder);
-      const aftermath = await settleRestored(db, Date.parse(manifest.madeAt), now);
+      const aftermath = await settleRestored(db, madeAt, now, revocations);
       await target.refuseIfInUse(db);
       // From here the database, the files and the secret change one after the other, so no server may start.
       await writeFile(restoreMarker(dataFolder), '', { flush: true });
@@ -81,6 +92,8 @@ export async function restoreBackup(order: RestoreOrder): Promise<Restored> {
     await chmod(sqliteFile(folder), 0o600).catch(unlessMissing);
     await moveParts(dataFolder, aside);
     await moveParts(folder, dataFolder);
+    for (const { id, revocationsKept } of outcome.accounts)
+      await restoreNoteOf(dataFolder, id).write({ madeAt: manifest.madeAt, revocationsKept });
     await rm(restoreMarker(dataFolder));
     const setAside = (await readdir(aside)).length > 0 ? aside : undefined;
     return { ...outcome, madeAt: manifest.madeAt, setAside };

@@ -11,7 +11,12 @@ function readArguments(args: string[], flags: string[]) {
   const unknown = name?.startsWith('-') ? name : more[0];
   if (unknown) throw new StartupError(`Unknown argument ${unknown}. See --help.`);
   if (!name) throw new StartupError("Give the backup's file. See --help.");
-  return { file: resolve(name), replace: args.includes('--replace'), check: args.includes('--check') };
+  return {
+    file: resolve(name),
+    replace: args.includes('--replace'),
+    check: args.includes('--check'),
+    undoRevocations: args.includes('--undo-revocations'),
+  };
 }
 
 const failure = (what: string) => (error: NodeJS.ErrnoException) => {
@@ -32,7 +37,8 @@ export async function backup(settings: Settings, args: string[]): Promise<void> 
   console.log("It holds visitors' details and the server's secret, unencrypted. Keep it safe.");
 }
 
-function report({ madeAt, setAside, leftOut, heldMessages, runningEmergencies }: Restored): string {
+function report(restored: Restored): string {
+  const { madeAt, setAside, leftOut, heldMessages, runningEmergencies, keptRevocations } = restored;
   return [
     `Restored the backup of ${madeAt}.`,
     setAside && `What was there before is in ${setAside}. Delete that folder once all is well.`,
@@ -41,9 +47,14 @@ function report({ madeAt, setAside, leftOut, heldMessages, runningEmergencies }:
       `Messages held back, as they may have gone out already: ${heldMessages}. Diagnostics has Retry for each.`,
     runningEmergencies > 0 &&
       'An emergency was running then. It goes on, with its messages, until someone ends it in the console.',
-    'Whatever happened after the backup is undone. If the server ran on, then once it has started:',
+    keptRevocations > 0 &&
+      `Users, keys and kiosks that stay removed, or keep a later password: ${keptRevocations}. To have them as they were, restore again with --undo-revocations.`,
+    restored.signedOut && 'Everyone must sign in to the console again.',
+    'Whatever else happened after the backup is undone. If the server ran on, then once it has started:',
     '- Sign in whoever is inside and missing from On site now.',
-    '- Erase the people, remove the users and keys, and revoke the kiosks that you had since then.',
+    '- Repeat any later erasures, and changes to roles, PINs and the watchlist.',
+    restored.accounts.some(({ revocationsKept }) => !revocationsKept) &&
+      '- Remove the users and keys, revoke the kiosks, and change the passwords that you had since then.',
     '- Pair again any kiosk that was paired since then.',
   ]
     .filter(Boolean)
@@ -51,11 +62,11 @@ function report({ madeAt, setAside, leftOut, heldMessages, runningEmergencies }:
 }
 
 export async function restore(settings: Settings, args: string[]): Promise<void> {
-  const { file, replace, check } = readArguments(args, ['--replace', '--check']);
+  const { file, check, ...choices } = readArguments(args, ['--replace', '--check', '--undo-revocations']);
   if (check) {
     const { madeAt, version } = await verifyArchive(file);
     return console.log(`${file} is whole. Version ${version} made it at ${madeAt}.`);
   }
-  const order = { ...addressOf(settings), file, replace, now: Date.now() };
+  const order = { ...addressOf(settings), file, ...choices, now: Date.now() };
   console.log(report(await restoreBackup(order).catch(failure('The restore failed'))));
 }

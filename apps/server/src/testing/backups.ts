@@ -45,8 +45,8 @@ export async function backUp(t, server) {
   return file;
 }
 
-export const restoreInto = (settings, file, { replace = false, now = 0 } = {}) =>
-  restoreBackup({ ...addressOf(settings), file, replace, now });
+export const restoreInto = (settings, file, { replace = false, now = 0, undoRevocations = false } = {}) =>
+  restoreBackup({ ...addressOf(settings), file, replace, now, undoRevocations });
 
 export async function reading(settings, work) {
   const db = await openReader(settings);

@@ -18,6 +18,17 @@ export const backupState = z.object({
 });
 export type BackupState = z.output<typeof backupState>;
 
+export const restoreNote = z.object({
+  /** When the backup was made. */
+  madeAt: instant,
+  /** Whether the users, keys and kiosks that were removed after it have stayed removed. */
+  revocationsKept: z.boolean(),
+});
+export type RestoreNote = z.output<typeof restoreNote>;
+
+export const restoreState = z.object({ restored: restoreNote.nullable() });
+export type RestoreState = z.output<typeof restoreState>;
+
 /** One is due from two each night, so a machine that is off by night makes it when it is next on. */
 export function isBackupDue(lastAt: number | undefined, now: number, utcOffset: number): boolean {
   const nightOf = (at: number) => Math.floor((at + utcOffset - NIGHTLY_AT) / DAY);

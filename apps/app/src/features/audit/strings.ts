@@ -102,6 +102,7 @@ export const DEEDS: Record<string, string> = {
   'users.invite': 'Sent a password link',
   'users.pass': 'Replaced a personal pass',
   'users.reactivate': 'Reactivated a user',
+  'restore-notice.remove': 'Confirmed the checks after a restore',
   'users.remove': 'Deactivated a user',
   'users.sign-out': 'Signed a user out everywhere',
   'users.two-step.remove': 'Turned off a user’s two-step sign-in',

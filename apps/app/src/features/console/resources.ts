@@ -43,7 +43,14 @@ export type Resource = keyof Resources;
 
 /** The first part of a query's key, and what the server names when it says that something changed. */
 export type Topic =
-  Resource | 'alert-rules' | 'integrations' | 'branding' | 'privacy' | 'print-jobs' | 'visits';
+  | Resource
+  | 'alert-rules'
+  | 'integrations'
+  | 'branding'
+  | 'privacy'
+  | 'print-jobs'
+  | 'restore-notice'
+  | 'visits';
 
 const ALSO_CHANGES: Record<string, Topic[]> = {
   agreements: ['forms'],

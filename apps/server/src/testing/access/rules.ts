@@ -118,6 +118,7 @@ const STATED: [who: string[] | string, routes: string][] = [
     GET ~/notifications
     GET ~/messaging
     GET ~/refusals
+    GET ~/restore-notice
     GET ~/server`,
   ],
   [
@@ -189,6 +190,7 @@ const STATED: [who: string[] | string, routes: string][] = [
     chiefAdmins,
     `POST ~/buildings
     GET ~/audit
+    DELETE ~/restore-notice
     POST ~/people
     PATCH,DELETE ~/people/:id
     GET ~/people/:id/summary

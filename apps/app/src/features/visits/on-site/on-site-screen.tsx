@@ -1,7 +1,7 @@
 import type { Visit } from '@visitor-sign/core/visits';
 import { useState } from 'react';
 import { ConsolePage, Loaded, useList, useLiveStatus } from '@/features/console';
-import { SilentKiosks } from '@/features/diagnostics';
+import { RestoreNotice, SilentKiosks } from '@/features/diagnostics';
 import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
 import { Button, Notice, Stack, useTheme } from '@/ui';
@@ -52,6 +52,7 @@ export function OnSiteScreen() {
     >
       <WithPanel>
         <FilterBar view={view} />
+        {atDesk && <RestoreNotice />}
         {atDesk && <SilentKiosks buildingId={view.params.building} />}
         <Visits label={title} view={view} />
       </WithPanel>
