@@ -1,6 +1,7 @@
 import type { Feature } from '../../context.ts';
 import { diagnosticsRoutes } from './diagnostics.routes.ts';
 
-export { recordRefusal, recordRefusedWrite } from './refusals.service.ts';
+export { resultOfFact } from './facts.service.ts';
+export { recordRefusedWrite } from './refusals.service.ts';
 
 export const diagnosticsFeature: Feature = { routes: diagnosticsRoutes };

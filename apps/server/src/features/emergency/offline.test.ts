@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { DAY, HOUR, MINUTE } from '@visitor-sign/core/time';
 import { ANA, emergencySite } from '../../testing/emergency.ts';
@@ -147,4 +148,23 @@ test('a message that a safe mark withdrew goes out after all if a call for help 
     messages.filter(({ kind }) => kind === 'emergency').map(({ status }) => status === 'withdrawn'),
     [false, true],
   );
+});
+
+test("a fact of a warden's console that the server fails on holds up no other", async (t) => {
+  const { api, server, building, start, signIn, roll } = await emergencySite(t);
+  const [ana, ben] = [await signIn('Ana'), await signIn('Ben')];
+  const emergency = await start();
+  const facts = [ana, ben].map(({ id: personId }, seq) => ({
+    ...{ id: randomUUID(), seq, at: server.now, buildingId: building.id },
+    ...{ kind: 'rollCallMark', emergencyId: emergency.id, personId, state: 'safe', replaces: [] },
+  }));
+  const sync = async () =>
+    (await api.post(`roll-calls/sync?device=${randomUUID()}`, { sentAt: server.now, facts })).results.map(
+      ({ status, code }) => code ?? status,
+    );
+  server.ctx.log.level = 'silent';
+  t.mock.method(server.ctx.db, 'write').mock.mockImplementationOnce(() => Promise.reject(new Error('Ours')));
+  assert.deepEqual(await sync(), ['server_fault', 'applied']);
+  assert.deepEqual(await sync(), ['applied', 'applied']);
+  assert.deepEqual(await roll(emergency), { Ana: 'safe', Ben: 'safe' });
 });

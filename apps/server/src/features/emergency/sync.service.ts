@@ -1,10 +1,10 @@
 import { type EmergencyFact, emergencyFact } from '@visitor-sign/core/emergency';
-import type { FactResult, SyncRequest, SyncResponse } from '@visitor-sign/core/kiosks';
+import type { SyncRequest, SyncResponse } from '@visitor-sign/core/kiosks';
 import type { Context } from '../../context.ts';
-import { HttpError, notFound, parse } from '../../http/errors.ts';
+import { notFound, parse } from '../../http/errors.ts';
 import { type KioskCaller, requireBuilding, type StaffCaller } from '../access/index.ts';
 import { buildings, type Configuration, configurationOf } from '../configuration/index.ts';
-import { recordRefusal } from '../diagnostics/index.ts';
+import { resultOfFact } from '../diagnostics/index.ts';
 import { findUsersEver } from '../users/index.ts';
 import type { EmergencyRow } from './emergencies.repository.ts';
 import { applyFact } from './facts.service.ts';
@@ -44,7 +44,7 @@ export async function applyStaffFact(
   );
 }
 
-/** Applies the queue of a warden's console, in order. A fact that cannot be applied is refused alone. */
+/** Applies the queue of a warden's console, in order. */
 export async function syncConsole(
   ctx: Context,
   caller: StaffCaller,
@@ -53,16 +53,12 @@ export async function syncConsole(
 ): Promise<SyncResponse> {
   const skew = ctx.now() - sentAt;
   const config = await configurationOf(ctx, caller);
-  const results = facts.map(async (sent): Promise<FactResult> => {
-    try {
+  const results = facts.map((sent) =>
+    resultOfFact(ctx, caller, { id: sent.id, isNew: false }, async () => {
       const fact = parse(emergencyFact, sent);
       await applyStaffFact(ctx, config, caller, fact, { device, at: fact.at + skew });
-      return { id: sent.id, status: 'applied', presence: [] };
-    } catch (error) {
-      if (!(error instanceof HttpError)) throw error;
-      await recordRefusal(ctx, caller, `Sync of ${sent.id}`, error);
-      return { id: sent.id, status: 'refused', code: error.body.code, message: error.body.message };
-    }
-  });
+      return [];
+    }),
+  );
   return { results: await Promise.all(results), serverTime: ctx.now() };
 }

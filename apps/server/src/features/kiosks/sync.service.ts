@@ -3,17 +3,15 @@ import {
   type Fact,
   type FactResult,
   fact as factSchema,
-  SERVER_FAULT,
   type SyncRequest,
   type SyncResponse,
 } from '@visitor-sign/core/kiosks';
 import type { Context } from '../../context.ts';
-import { isOutage } from '../../db/outages.ts';
-import { HttpError, parse } from '../../http/errors.ts';
+import { parse } from '../../http/errors.ts';
 import type { Caller, KioskCaller, StaffCaller } from '../access/index.ts';
 import { endGroup } from '../alerts/index.ts';
 import { type Configuration, configurationOf, entryPoints } from '../configuration/index.ts';
-import { recordRefusal } from '../diagnostics/index.ts';
+import { resultOfFact } from '../diagnostics/index.ts';
 import { applyKioskFact } from '../emergency/index.ts';
 import { recordPrintReport } from '../printing/index.ts';
 import { prepareSignIn, recordSignOut, type StoredVisit } from '../visits/index.ts';
@@ -70,10 +68,7 @@ async function prepare(
   }
 }
 
-/**
- * Applies a tablet's facts in order, each once however often it is sent. A fact that cannot be applied is
- * refused alone, even where the fault is ours: failing the request would hold up every fact behind it for ever.
- */
+/** Applies a tablet's facts in order, each once however often it is sent. */
 async function applyFacts(
   ctx: Context,
   config: Configuration,
@@ -92,21 +87,11 @@ async function applyFacts(
   }
 
   return Promise.all(
-    steps.map(async ({ sent: { id }, isRepeat, apply }): Promise<FactResult> => {
-      try {
-        return { id, status: 'applied', presence: (await apply()).map((visit) => toPresence(config, visit)) };
-      } catch (error) {
-        // No fact is at fault, so the tablet is to send them all again.
-        if (isOutage(error)) throw error;
-        const ours = !(error instanceof HttpError);
-        const refusal = ours
-          ? new HttpError(500, SERVER_FAULT, 'The server could not record this yet')
-          : error;
-        if (ours) ctx.log.error({ err: error, fact: id }, 'Fact not applied');
-        if (!(ours && isRepeat)) await recordRefusal(ctx, caller, `Sync of ${id}`, refusal);
-        return { id, status: 'refused', code: refusal.body.code, message: refusal.body.message };
-      }
-    }),
+    steps.map(({ sent: { id }, isRepeat, apply }) =>
+      resultOfFact(ctx, caller, { id, isNew: !isRepeat }, async () =>
+        (await apply()).map((visit) => toPresence(config, visit)),
+      ),
+    ),
   );
 }
 
