@@ -3,6 +3,7 @@ import type { ApiKeyInput, NewApiKey } from '@visitor-sign/core/api-keys';
 import { MINUTE } from '@visitor-sign/core/time';
 import { hasRole } from '@visitor-sign/core/users';
 import type { Context } from '../../context.ts';
+import { isDiskFull } from '../../db/outages.ts';
 import { newId } from '../../db/tables.ts';
 import { invalid, NotPermitted, notFound } from '../../http/errors.ts';
 import type { StaffCaller } from '../access/index.ts';
@@ -21,7 +22,12 @@ export async function identifyKey(ctx: Context, token: string): Promise<StaffCal
   if (!key) return null;
   const { id, accountId, name, role, configVersion, lastUsedAt } = key;
   if (ctx.now() - (lastUsedAt ?? 0) > USE_NOTED_EVERY)
-    await ctx.db.write(({ sql }) => repository.noteKeyUsed(sql, id, ctx.now()));
+    await ctx.db
+      .write(({ sql }) => repository.noteKeyUsed(sql, id, ctx.now()))
+      .catch((error) => {
+        // A full disk must not keep a muster board from reading who is inside.
+        if (!isDiskFull(error)) throw error;
+      });
   const buildingIds = JSON.parse(key.buildingIds);
   return {
     kind: 'staff',

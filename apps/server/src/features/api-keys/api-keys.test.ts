@@ -40,3 +40,11 @@ test('a key gets no more than its maker has, keeps to its buildings and makes no
   await script.refused(403, 'POST', 'api-keys', { name: 'Child' });
   assert.ok((await script.post('kiosks', { entryPointId: entryPoint.id })).pairingCode);
 });
+
+test('a key can read who is inside while the disk is full', async (t) => {
+  const { api, server } = await testSite(t);
+  const { key } = await api.post('api-keys', { name: 'Muster board' });
+  const full = Object.assign(new Error('database or disk is full'), { code: 'SQLITE_FULL' });
+  t.mock.method(server.ctx.db, 'write', () => Promise.reject(full));
+  assert.deepEqual(await clientOf(server, key, api.accountId).list('visits?status=onSite'), []);
+});
