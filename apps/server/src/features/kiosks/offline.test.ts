@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { globSync } from 'node:fs';
 import { test } from 'node:test';
 import { DAY, HOUR, MINUTE } from '@visitor-sign/core/time';
 import { eventually } from '../../testing/server.ts';
@@ -142,4 +143,16 @@ test('the server’s own absence is not taken for a kiosk’s', async (t) => {
   await server.start();
   await watchUntil(server, '2027-01-11T10:10:00Z');
   assert.deepEqual(await messages(), []);
+});
+
+test('a sign-in that the server fails on leaves no file behind, however often it is sent', async (t) => {
+  const { server, arrival, pairKiosk } = await testSite(t);
+  const kiosk = await pairKiosk();
+  server.ctx.log.level = 'silent';
+  server.ctx.features = [...server.ctx.features, { onVisit: async () => assert.fail() }];
+  const fact = kiosk.fact('signIn', {
+    arrival: arrival('Ana', { signature: { kind: 'typed', text: 'Ana' } }),
+  });
+  for (const _ of [1, 2]) assert.equal((await kiosk.sync([fact]))[0].code, 'server_fault');
+  assert.deepEqual(globSync('**/*.svg', { cwd: server.dataFolder }), []);
 });

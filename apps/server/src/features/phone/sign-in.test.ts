@@ -138,3 +138,14 @@ test("a group's host is told once, when the phone says that it is over", async (
   assert.match(mail.text, /Ana Costa[\s\S]*Bo Chen/);
   assert.equal((await site.messages()).filter((line) => line.includes('email')).length, 1);
 });
+
+test("a person whose other visit is corrected to a stranger's keeps the one that their phone made", async (t) => {
+  const site = await testSite(t);
+  const mistaken = await site.signIn(ana);
+  const { pass } = await (await scan(site)).signIn(ana);
+  await site.api.patch(`visits/${mistaken.id}`, { person: { name: 'Bo Chen', email: 'bo@example.com' } });
+  assert.deepEqual(
+    (await site.api.list(`people/${mistaken.personId}/visits`)).map(({ id }) => id),
+    [pass.visitId],
+  );
+});

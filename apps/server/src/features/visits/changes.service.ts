@@ -16,11 +16,12 @@ import { configurationOf, visitorTypes } from '../configuration/index.ts';
 import { deletePerson } from '../people/index.ts';
 import { correctDetails } from './corrections.service.ts';
 import { insertEvent, overruleSignOuts } from './events.repository.ts';
+import { remainsOf } from './of-person.repository.ts';
 import { readVisit } from './reading.service.ts';
 import { alreadySignedIn } from './sign-in.service.ts';
 import { saveVisits, type VisitWrite } from './stays.service.ts';
 import { type StoredVisit, toVisit } from './visits.model.ts';
-import { hasVisits, listAliases } from './visits.repository.ts';
+import { listAliases } from './visits.repository.ts';
 
 declare module '../../context.ts' {
   interface Feature {
@@ -164,7 +165,7 @@ async function applyPatch(
   });
   const overlapped = saved.others.find((other) => !stay.some(({ id }) => id === other.id));
   if (overlapped) throw alreadySignedIn(overlapped.id);
-  if (visit.personId && personId !== visit.personId && !(await hasVisits(tx.sql, visit.personId)))
+  if (visit.personId && personId !== visit.personId && !(await remainsOf(tx.sql, visit.personId)).visited)
     await deletePerson(tx.sql, visit.personId);
   return saved.visit;
 }

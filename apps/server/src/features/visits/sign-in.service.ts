@@ -2,8 +2,9 @@ import type { EntryPoint } from '@visitor-sign/core/buildings';
 import { localDay } from '@visitor-sign/core/time';
 import { type Arrival, dueOutAt, type VisitChannel } from '@visitor-sign/core/visits';
 import type { Context } from '../../context.ts';
+import { isDiskFull } from '../../db/outages.ts';
 import { newId } from '../../db/tables.ts';
-import { conflict, HttpError } from '../../http/errors.ts';
+import { conflict } from '../../http/errors.ts';
 import type { Configuration } from '../configuration/index.ts';
 import { identify, identifyNobody, type Remote } from './arrivals.service.ts';
 import { type Attachments, removeAttachments, storeAttachments } from './attachments.service.ts';
@@ -153,14 +154,16 @@ export async function prepareSignIn(
     if (beforeSignIn) signIn = await beforeSignIn(ctx, config, signIn);
   const attachments = await storeAttachments(ctx, config.account.id, signIn.arrival);
   return async () => {
+    // A write that fails before its commit names no file. One whose commit fails may still have been made.
     let stored = false;
     try {
-      const recorded = await ctx.db.write((tx) => record({ ctx, tx, config }, signIn, attachments));
-      stored = recorded.changed.length > 0;
-      return recorded;
+      return await ctx.db.write(async (tx) => {
+        const recorded = await record({ ctx, tx, config }, signIn, attachments);
+        stored = recorded.changed.length > 0;
+        return recorded;
+      });
     } catch (error) {
-      // Only a refusal is sure to have left nothing that names the files.
-      stored = !(error instanceof HttpError);
+      if (isDiskFull(error)) stored = false;
       throw error;
     } finally {
       if (!stored) await removeAttachments(ctx, attachments);

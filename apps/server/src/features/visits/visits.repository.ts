@@ -68,10 +68,6 @@ export function listRecentOfSubject(sql: Sql, subjectId: string, buildingId: str
   );
 }
 
-export async function hasVisits(sql: Sql, subjectId: string): Promise<boolean> {
-  return (await visits(sql).where('subjectId', '=', subjectId).limit(1).execute()).length > 0;
-}
-
 export async function listAliases(sql: Sql, { id, subjectId }: StoredVisit): Promise<StoredVisit[]> {
   return subjectId ? all(visits(sql).where('subjectId', '=', subjectId).where('aliasOf', '=', id)) : [];
 }
