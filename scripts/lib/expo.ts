@@ -10,8 +10,9 @@ export function expoExport(platform: 'web' | 'ios' | 'android') {
   const temporary = join(cacheDir, 'metro');
   mkdirSync(temporary, { recursive: true });
   // scripts/native/check-bundle.ts reads a native bundle as text, and then compiles it.
-  const flags = platform === 'web' ? [] : ['--no-bytecode', '--source-maps'];
-  const command: Command = ['expo', 'export', '--platform', platform, '--output-dir', folder, ...flags];
+  // On the web, the maps say which packages need a notice.
+  const flags = ['--source-maps', ...(platform === 'web' ? [] : ['--no-bytecode'])];
+  const command: Command = ['expo', 'export', '--platform', platform, ...flags, '--output-dir', folder];
   const options: RunOptions = { cwd: appDir, env: { CI: '1', TMPDIR: temporary } };
   return { command, options, folder };
 }

@@ -2,6 +2,7 @@ import { globSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { build, type Metafile, type Plugin } from 'esbuild';
+import { keptSources } from '../notices/sources.ts';
 import { appDir } from './paths.ts';
 
 const EARLY = 'src/slim/early.web.ts';
@@ -65,8 +66,9 @@ function withImports(outputs: Metafile['outputs'], file: string): string[] {
   return [file, ...imports.flatMap(({ path }) => withImports(outputs, path))];
 }
 
-async function buildPage(folder: string, route: string, template: string): Promise<void> {
-  const { outputs } = (await bundle(folder, route)).metafile;
+async function buildPage(folder: string, route: string, template: string): Promise<string[]> {
+  const { metafile } = await bundle(folder, route);
+  const { outputs } = metafile;
   const entries = [EARLY, MAIN].flatMap((entry) =>
     Object.keys(outputs).filter((file) => outputs[file]?.entryPoint === entry),
   );
@@ -81,18 +83,21 @@ async function buildPage(folder: string, route: string, template: string): Promi
   ];
   const page = template.replace('</head>', `${tags.join('')}$&`);
   await writeFile(join(folder, 'slim', `${dirname(route)}.html`), page);
+  return keptSources(metafile, appDir);
 }
 
 /**
  * Adds the pages for visitors' phones, the routes `/{prefix}/{token}`, to a web build. Metro keeps unused code
  * and the router doubles the load time, so each is bundled by itself, into few files. A page names all of its
- * scripts, which then load side by side.
+ * scripts, which then load side by side. Gives the files that went into them.
  */
-export async function buildSlimPages(folder: string): Promise<void> {
+export async function buildSlimPages(folder: string): Promise<string[]> {
   const appPage = await readFile(join(appDir, 'public', 'index.html'), 'utf8');
   // Nothing here measures a notch, so the browser is left to keep the page clear of it.
   const template = appPage.replace('viewport-fit=cover, ', '');
   await mkdir(join(folder, 'slim'), { recursive: true });
+  const sources = [];
   for (const route of globSync('*/[[]token].tsx', { cwd: join(appDir, 'src', 'app') }))
-    await buildPage(folder, route, template);
+    sources.push(...(await buildPage(folder, route, template)));
+  return sources;
 }

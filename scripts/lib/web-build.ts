@@ -1,5 +1,7 @@
-import { rename, rm } from 'node:fs/promises';
+import { rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { notices } from '../notices/notices.ts';
+import { takeMappedSources } from '../notices/sources.ts';
 import { compressBuild } from './compress-build.ts';
 import { expoExport } from './expo.ts';
 import { filesUnder } from './files.ts';
@@ -17,9 +19,10 @@ const notBundled = /^(\..*|node_modules|dist|ios|android|testing|expo-env\.d\.ts
 async function build() {
   const { command, options, folder } = expoExport('web');
   await runOrFail(command, options);
-  await buildSlimPages(folder);
+  const sources = [...takeMappedSources(folder), ...(await buildSlimPages(folder))];
   await buildWorklet(folder);
-  await buildServiceWorker(folder);
+  sources.push(...(await buildServiceWorker(folder)));
+  await writeFile(join(folder, 'NOTICES.txt'), notices(sources));
   await compressBuild(folder, dist);
   // The old build stays in place until the new one is whole.
   await rm(dist, { recursive: true, force: true });
@@ -31,6 +34,7 @@ export function buildWebApp() {
   const sources = [appDir, join(root, 'packages', 'core')].flatMap((dir) => filesUnder(dir, notBundled));
   const recipes = [
     join(root, 'package-lock.json'),
+    ...filesUnder(join(root, 'scripts', 'notices'), notBundled),
     ...filesUnder(import.meta.dirname).filter((file) => file.endsWith('-build.ts')),
   ];
   return unlessUpToDate(join(dist, '.built'), [...sources, ...recipes], () =>

@@ -5,8 +5,9 @@ import { build, type Plugin } from 'esbuild';
 import manifest from '../../package.json' with { type: 'json' };
 import { root, serverEntry } from '../lib/paths.ts';
 import { TaskError } from '../lib/run.ts';
+import { notices } from '../notices/notices.ts';
+import { keptSources } from '../notices/sources.ts';
 import { assets, LOOKS_BESIDE_ITSELF, REVIEWED } from './assets.ts';
-import { notices } from './notices.ts';
 
 const WORKER = /new URL\(\s*'(\.[^']+\.ts)',\s*import\.meta\.url,?\s*\)/g;
 const PACKAGE_ON_DEMAND = /(?<!typeof )\bimport\(\s*'[^.'][^']*'\s*\)(?!\.[A-Z])/g;
@@ -99,9 +100,7 @@ export async function bundleServer(folder: string, main = serverEntry) {
         write: false,
       });
       for (const { path, text } of outputFiles) writeFileSync(path, narrowed(text));
-      for (const { inputs } of Object.values(metafile.outputs))
-        for (const [source, { bytesInOutput }] of Object.entries(inputs))
-          if (bytesInOutput > 0 && !source.startsWith('required:')) sources.add(source);
+      for (const source of keptSources(metafile)) if (!source.startsWith('required:')) sources.add(source);
     }
     refuseUnknownPaths([...sources]);
     for (const { from, to } of assets) cpSync(join(root, from), join(outdir, to));
