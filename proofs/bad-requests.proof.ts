@@ -17,7 +17,7 @@ async function playRound(seed: number, databaseUrl: string): Promise<Outcome> {
   const env = { TEST_DATABASE_URL: databaseUrl };
   const output = await runOrFail([process.execPath, main, `${seed}`, `${ROUND}`], { env });
   const outcome: Outcome = JSON.parse(/^\{"statuses".*$/m.exec(output)?.[0] ?? output);
-  if (outcome.faults.length > 0) throw new Error(`Seed ${seed}:\n${outcome.faults.slice(0, 20).join('\n')}`);
+  console.error(`Seed ${seed}:`, outcome.faults.slice(0, 20).join('\n') || 'no fault');
   return outcome;
 }
 
@@ -29,6 +29,8 @@ async function figuresOf(engine: string, seeds: number[], databaseUrl = ''): Pro
       for (const seed of waiting) outcomes.push(await playRound(seed, databaseUrl));
     }),
   );
+  const faults = outcomes.flatMap((outcome) => outcome.faults);
+  if (faults.length > 0) throw new Error(`${faults.length} faults on ${engine}`);
   const counted = (what: string, status: RegExp): Figure => ({
     name: `${engine}: ${what}`,
     value: outcomes

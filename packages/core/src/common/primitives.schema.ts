@@ -6,7 +6,11 @@ import * as z from 'zod';
  */
 const UNPRINTABLE = /[^\P{Cc}\t\r\n]|\p{Cs}/gu;
 
-export const id = z.string().regex(/^[\w-]{1,64}$/, 'Must be an id: up to 64 letters, digits, - or _');
+export const id = z
+  .string()
+  .regex(/^[\w-]{1,64}$/, 'Must be an id: up to 64 letters, digits, - or _')
+  // Ids are used as keys of objects, which all have `constructor` and the like.
+  .refine((value) => !(value in Object.prototype), 'Is a reserved word, which cannot be an id');
 
 export const text = (max: number) =>
   z

@@ -198,3 +198,9 @@ test('a reversed or absurd range is refused with its reason', async (t) => {
   assert.match(await reason('analytics?from=2001-01-01&to=2027-01-11'), /within 5 years/);
   assert.match(await reason('visits?hour=9'), /Needs a first and a last day/);
 });
+
+test('a word that every object has as a key is not an id', async (t) => {
+  const { api } = await testSite(t);
+  for (const word of ['__proto__', 'constructor'])
+    assert.match((await api.refused(400, 'GET', `visits.pdf?buildingId=${word}`)).message, /reserved word/);
+});
