@@ -1,4 +1,4 @@
-import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
+import { createCipheriv, createDecipheriv, randomBytes, randomInt, timingSafeEqual } from 'node:crypto';
 import { PermanentFailure } from './adapters/delivery.ts';
 import type { Context } from './context.ts';
 
@@ -38,4 +38,19 @@ export function keepSecret(
 ): string | null {
   if (input === undefined) return stored ?? null;
   return input ? sealSecret(ctx, input) : null;
+}
+
+/** Takes as long wherever the two differ. */
+export function sameSecret(given: string, expected: string): boolean {
+  const [a, b] = [Buffer.from(given), Buffer.from(expected)];
+  return a.length === b.length && timingSafeEqual(a, b);
+}
+
+/** Without the letters and digits that are mistaken for each other. */
+const ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
+
+/** A secret that someone has to type: two halves of this length, with a hyphen between them. */
+export function typedCode(halfLength: number): string {
+  const half = () => Array.from({ length: halfLength }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
+  return `${half()}-${half()}`;
 }

@@ -37,7 +37,7 @@ function toneCurve(greys: Uint8Array, { width, height }: Size): number[] {
 }
 
 /** Floyd and Steinberg's error diffusion, to and fro, with edges sharpened so that eyes and mouth survive. */
-export function dither(pixels: Pixels, size: Size): Bitmap {
+function dither(pixels: Pixels, size: Size): Bitmap {
   const bitmap = blank(size.width, size.height);
   const { width, height, dots } = bitmap;
   const greys = new Uint8Array(dots.length);

@@ -4,7 +4,7 @@ const WHITE = '#FFFFFF';
 const STEPS = 20;
 const BRIGHT = 200;
 
-export const TEXT_CONTRAST = 4.5;
+const TEXT_CONTRAST = 4.5;
 
 export function isHexColour(value: string): boolean {
   return /^#[0-9a-f]{6}$/i.test(value);

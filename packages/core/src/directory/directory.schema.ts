@@ -40,7 +40,7 @@ export type LdapSettings = z.output<typeof ldapSettings>;
 export const ldapInput = ldapSettings.extend({ password: secretInput });
 export type LdapInput = z.output<typeof ldapInput>;
 
-export const LDAP_STAGES = ['connect', 'tls', 'bind', 'search'] as const;
+const LDAP_STAGES = ['connect', 'tls', 'bind', 'search'] as const;
 export type LdapStage = (typeof LDAP_STAGES)[number];
 
 const failure = z.object({ stage: z.enum(LDAP_STAGES), message: z.string() });

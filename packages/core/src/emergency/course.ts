@@ -4,7 +4,7 @@ import { inTimeOrder } from './marks.ts';
 import type { EmergencyStatus, LogEntry, LogEntryOf } from './roll-call.schema.ts';
 
 /** A start that reaches the server later than this asks staff before it alarms anyone. */
-export const LATE_START = HOUR;
+const LATE_START = HOUR;
 
 type Start = LogEntryOf<'start'>;
 type End = LogEntryOf<'end'>;

@@ -34,7 +34,7 @@ export const kioskConfig = z.object({
 export type KioskConfig = z.output<typeof kioskConfig>;
 
 /** A host or employee of the kiosk's building. What does not apply is left out, since the list can be long. */
-export const staffMember = z.object({
+const staffMember = z.object({
   id,
   name: z.string(),
   department: z.string().optional(),

@@ -3,7 +3,7 @@ import { day, id, instant, pageQuery, text } from '../common/index.ts';
 import { visitChannel, visitKind, visitStatus } from '../visits/index.ts';
 
 export const FIRST_DAY = '2000-01-01';
-export const LAST_DAY = '2099-12-31';
+const LAST_DAY = '2099-12-31';
 
 const inReach = (value: string) => value >= FIRST_DAY && value.slice(0, 10) <= LAST_DAY;
 const OUT_OF_REACH = 'Must be in the years 2000 to 2099';

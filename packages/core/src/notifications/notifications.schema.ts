@@ -1,14 +1,14 @@
 import * as z from 'zod';
 import { id, instant, pageQuery, recordMeta, requiredText, text } from '../common/index.ts';
 
-export const notificationChannel = z.enum(['email', 'sms', 'push', 'slack', 'teams', 'webhook']);
+const notificationChannel = z.enum(['email', 'sms', 'push', 'slack', 'teams', 'webhook']);
 export type NotificationChannel = z.output<typeof notificationChannel>;
 
 /**
  * `waiting` is a message that lies in the outbox folder, and that nothing has collected yet.
  * `withdrawn` is one that was no longer needed when its turn came.
  */
-export const notificationStatus = z.enum(['queued', 'waiting', 'sent', 'failed', 'withdrawn']);
+const notificationStatus = z.enum(['queued', 'waiting', 'sent', 'failed', 'withdrawn']);
 export type NotificationStatus = z.output<typeof notificationStatus>;
 
 export const notification = z.object({

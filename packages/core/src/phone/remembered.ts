@@ -2,7 +2,7 @@ import { type FlowState, stepsOf } from '../flow/index.ts';
 import type { ReturningMatch } from '../visits/index.ts';
 import type { EarlierVisit } from './door.schema.ts';
 
-export const detailsPosition = (state: FlowState): number =>
+const detailsPosition = (state: FlowState): number =>
   Math.max(
     0,
     stepsOf(state).findIndex(({ kind }) => kind === 'details'),

@@ -112,6 +112,21 @@ export function requireBuilding(caller: StaffCaller, buildingId: string): void {
   if (!worksIn(caller, buildingId)) throw new NotPermitted(caller);
 }
 
+/** What serves the whole account would show an admin of one building the visitors of the others. */
+export function requireScope(caller: StaffCaller, buildingId: string | null): void {
+  if (buildingId) requireBuilding(caller, buildingId);
+  else if (!worksEverywhere(caller)) throw new NotPermitted(caller);
+}
+
+export const accountAdmin: Guard<StaffCaller> = {
+  allows: 'an admin of every building, or an owner',
+  async admit(ctx, request) {
+    const caller = await staff('admin').admit(ctx, request);
+    requireScope(caller, null);
+    return caller;
+  },
+};
+
 /** The buildings that a caller is limited to. Empty for all of them. */
 export const buildingLimit = (caller: StaffCaller): string[] =>
   worksEverywhere(caller) ? [] : caller.buildingIds;

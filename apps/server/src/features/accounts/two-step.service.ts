@@ -1,10 +1,9 @@
-import { randomInt } from 'node:crypto';
 import type { RecoveryCodes, TwoStepEnrolment } from '@visitor-sign/core/accounts';
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/tables.ts';
 import { conflict, invalid } from '../../http/errors.ts';
 import type { RateLimit } from '../../http/rate-limits.ts';
-import { openSecret, sealSecret } from '../../secrets.ts';
+import { openSecret, sealSecret, typedCode } from '../../secrets.ts';
 import { configurationOf } from '../configuration/index.ts';
 import { announceUser, requireUser } from '../users/index.ts';
 import { changeOwn, type Person } from './own-change.service.ts';
@@ -16,8 +15,6 @@ const WRONG_CODES: RateLimit[] = [
   { name: 'accounts.wrong-codes-daily', tries: 30, seconds: 24 * 60 * 60 },
 ];
 const RECOVERY_CODES = 10;
-/** Without the characters that are read as others. */
-const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 
 const loadLibrary = () => import('otpauth');
 type Library = Awaited<ReturnType<typeof loadLibrary>>;
@@ -57,8 +54,7 @@ export async function spendCode(ctx: Context, userId: string, code: string) {
 }
 
 async function issueRecoveryCodes(ctx: Context, sql: Sql, userId: string): Promise<RecoveryCodes> {
-  const half = () => Array.from({ length: 5 }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
-  const codes = Array.from({ length: RECOVERY_CODES }, () => `${half()}-${half()}`);
+  const codes = Array.from({ length: RECOVERY_CODES }, () => typedCode(5));
   const recoveryCodes = JSON.stringify(codes.map((code) => digestOf(ctx, userId, code)));
   await saveSecurity(sql, userId, { recoveryCodes });
   return { codes };

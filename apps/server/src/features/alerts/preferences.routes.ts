@@ -3,9 +3,8 @@ import { requiredText } from '@visitor-sign/core/common';
 import * as z from 'zod';
 import { NotPermitted, parse } from '../../http/errors.ts';
 import { changes, type Guard, listOf, route } from '../../http/route.ts';
-import { type StaffCaller, staff } from '../access/index.ts';
+import { accountAdmin, type StaffCaller, staff } from '../access/index.ts';
 import { configurationOf, editConfiguration } from '../configuration/index.ts';
-import { accountAdmin } from '../integrations/index.ts';
 import { pageUsers, requireUser } from '../users/index.ts';
 import { alertRules } from './alerts.model.ts';
 import {

@@ -1,7 +1,7 @@
 import { apiKey, apiKeyInput, newApiKey } from '@visitor-sign/core/api-keys';
 import { pageOf, pageQuery } from '@visitor-sign/core/common';
 import { route } from '../../http/route.ts';
-import { accountAdmin } from '../integrations/index.ts';
+import { accountAdmin } from '../access/index.ts';
 import { pageApiKeys } from './api-keys.repository.ts';
 import { createApiKey, revokeApiKey } from './api-keys.service.ts';
 

@@ -1,8 +1,7 @@
 import { backupState, restoreState } from '@visitor-sign/core/diagnostics';
 import { restoreNoteOf } from '../../backup/restore-note.ts';
 import { route } from '../../http/route.ts';
-import { staff } from '../access/index.ts';
-import { accountAdmin } from '../integrations/index.ts';
+import { accountAdmin, staff } from '../access/index.ts';
 import { backupStateOf } from './daily.service.ts';
 
 export const backupRoutes = [

@@ -7,8 +7,7 @@ import {
   syncRun,
 } from '@visitor-sign/core/directory';
 import { route } from '../../http/route.ts';
-import { staff } from '../access/index.ts';
-import { accountAdmin } from '../integrations/index.ts';
+import { accountAdmin, staff } from '../access/index.ts';
 import {
   describeDirectory,
   READS,

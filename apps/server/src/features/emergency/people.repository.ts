@@ -1,6 +1,7 @@
 import type { Language } from '@visitor-sign/core/common';
 import type { Reach, Safety } from '@visitor-sign/core/emergency';
 import type { Visit } from '@visitor-sign/core/visits';
+import { inChunks } from '../../db/chunks.ts';
 import type { Sql } from '../../db/tables.ts';
 
 /** A copy of a visit as the roll call has it, so that nothing done to the visit removes the row. */
@@ -27,12 +28,6 @@ declare module '../../db/tables.ts' {
   interface Tables {
     emergency_people: PersonRow;
   }
-}
-
-const AT_ONCE = 500;
-
-async function inChunks<T>(items: readonly T[], run: (chunk: T[]) => Promise<unknown>): Promise<void> {
-  for (let start = 0; start < items.length; start += AT_ONCE) await run(items.slice(start, start + AT_ONCE));
 }
 
 const everyone = (sql: Sql) => sql.selectFrom('emergency_people').selectAll('emergency_people');

@@ -1,6 +1,6 @@
 import type { LogEntry } from '@visitor-sign/core/emergency';
+import { inChunks } from '../../db/chunks.ts';
 import type { Sql } from '../../db/tables.ts';
-import { forIds } from '../people/index.ts';
 
 const listed = (sql: Sql) =>
   sql
@@ -10,7 +10,7 @@ const listed = (sql: Sql) =>
     .select(['buildingId', 'status', 'startedAt', 'drill']);
 
 export const listRowsOfVisits = (sql: Sql, visitIds: string[]) =>
-  forIds(visitIds, (ids) => listed(sql).where('listed.id', 'in', ids).execute());
+  inChunks(visitIds, (ids) => listed(sql).where('listed.id', 'in', ids).execute());
 
 export type ListedRow = Awaited<ReturnType<typeof listRowsOfVisits>>[number];
 

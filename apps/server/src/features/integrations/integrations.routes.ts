@@ -7,9 +7,8 @@ import {
   twilioInput,
 } from '@visitor-sign/core/integrations';
 import { route } from '../../http/route.ts';
-import { staff } from '../access/index.ts';
+import { accountAdmin, staff } from '../access/index.ts';
 import { configurationOf } from '../configuration/index.ts';
-import { accountAdmin } from './access.service.ts';
 import {
   changeChat,
   describeIntegrations,

@@ -8,10 +8,9 @@ import {
 import type { Context } from '../../context.ts';
 import { invalid } from '../../http/errors.ts';
 import { keepSecret, sealSecret } from '../../secrets.ts';
-import type { StaffCaller } from '../access/index.ts';
+import { requireScope, type StaffCaller } from '../access/index.ts';
 import { buildings, type Configuration, editConfiguration } from '../configuration/index.ts';
 import { type ChannelSettings, channelSettings, twilioInboundUrl } from '../notifications/index.ts';
-import { requireScope } from './access.service.ts';
 
 function withoutSmtpSecrets({
   password,

@@ -4,10 +4,9 @@ import { type Delivery, reasonOf } from '../../adapters/delivery.ts';
 import type { Context } from '../../context.ts';
 import { newId } from '../../db/tables.ts';
 import { invalid } from '../../http/errors.ts';
-import type { StaffCaller } from '../access/index.ts';
+import { requireScope, type StaffCaller } from '../access/index.ts';
 import { buildings, type Configuration, configurationOf } from '../configuration/index.ts';
 import { PRIORITY, senders } from '../notifications/index.ts';
-import { requireScope } from './access.service.ts';
 
 const TESTS = { name: 'integrations.tests', tries: 30, seconds: 600 };
 

@@ -1,5 +1,5 @@
+import { inChunks } from '../../db/chunks.ts';
 import type { Sql } from '../../db/tables.ts';
-import { forIds } from '../people/index.ts';
 
 export async function listEndedBefore(sql: Sql, accountId: string, day: string, limit: number) {
   const ended = sql.selectFrom('invitations').select('id').where('accountId', '=', accountId);
@@ -7,5 +7,5 @@ export async function listEndedBefore(sql: Sql, accountId: string, day: string, 
 }
 
 export async function deleteInvitations(sql: Sql, ids: string[]): Promise<void> {
-  await forIds(ids, (some) => sql.deleteFrom('invitations').where('id', 'in', some).execute());
+  await inChunks(ids, (some) => sql.deleteFrom('invitations').where('id', 'in', some).execute());
 }

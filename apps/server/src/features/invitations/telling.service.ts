@@ -4,7 +4,7 @@ import type { Transaction } from '../../db/database.ts';
 import type { Sql } from '../../db/tables.ts';
 import { addressesOf, PRIORITY, queueMessages } from '../notifications/index.ts';
 import { findUsersEver, receptionOf } from '../users/index.ts';
-import { findWatchEntries, matchWatchlist } from '../watchlist/index.ts';
+import { matchWatchlist } from '../watchlist/index.ts';
 import type { StoredInvitation } from './invitations.model.ts';
 
 /** With the invitation's id as the key, an erasure finds its messages. */
@@ -57,14 +57,8 @@ export async function tellVisitors(
   );
 }
 
-export async function watchMatchesOf(sql: Sql, { accountId, personName, personEmail }: StoredInvitation) {
-  const matches = await matchWatchlist(sql, accountId, { name: personName ?? '', email: personEmail });
-  return findWatchEntries(
-    sql,
-    accountId,
-    matches.map(({ id }) => id),
-  );
-}
+export const watchMatchesOf = (sql: Sql, { accountId, personName, personEmail }: StoredInvitation) =>
+  matchWatchlist(sql, accountId, { name: personName ?? '', email: personEmail });
 
 /** Alerts reception to a watchlist match that `before` did not have, and gives the invitation flagged if so. */
 export async function screened(

@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import type { KioskCredential, KioskInput, KioskWithCode, PairInput } from '@visitor-sign/core/kiosks';
 import { MINUTE, toIso } from '@visitor-sign/core/time';
 import type { Context } from '../../context.ts';
@@ -6,14 +5,13 @@ import type { Transaction } from '../../db/database.ts';
 import { newId } from '../../db/tables.ts';
 import { conflict, HttpError } from '../../http/errors.ts';
 import type { RateLimit } from '../../http/rate-limits.ts';
+import { typedCode } from '../../secrets.ts';
 import { kioskToken, requireBuilding, type StaffCaller } from '../access/index.ts';
 import { configurationOf, entryPoints } from '../configuration/index.ts';
 import { changeUser, listUsersWithRole } from '../users/index.ts';
 import { findKioskByCode, insertKiosk, toKiosk, updateKiosk } from './kiosks.repository.ts';
 import { announceKiosk, requireKiosk } from './kiosks.service.ts';
 
-/** Without the letters and digits that are mistaken for each other. */
-const ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 const CODE_LIFETIME = 15 * MINUTE;
 const WRONG_CODES_PER_ADDRESS: RateLimit = {
   name: 'kiosks.wrong-codes-per-address',
@@ -30,8 +28,7 @@ async function issueCode(
   caller: StaffCaller,
   id: string,
 ): Promise<KioskWithCode> {
-  const half = () => Array.from({ length: 4 }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
-  const pairingCode = `${half()}-${half()}`;
+  const pairingCode = typedCode(4);
   const codeExpiresAt = ctx.now() + CODE_LIFETIME;
   const row = await updateKiosk(tx.sql, id, {
     codeHash: hashOf(ctx, pairingCode),

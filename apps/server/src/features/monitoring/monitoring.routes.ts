@@ -1,7 +1,7 @@
-import { timingSafeEqual } from 'node:crypto';
 import * as z from 'zod';
 import { HttpError } from '../../http/errors.ts';
 import { anyone, bearerToken, type Guard, route } from '../../http/route.ts';
+import { sameSecret } from '../../secrets.ts';
 import { requireReady } from './health.service.ts';
 import { monitorOf } from './requests.service.ts';
 
@@ -10,9 +10,8 @@ const OK = { status: 'ok' } as const;
 
 const scraper: Guard<null> = {
   allows: 'whoever holds VISITOR_SIGN_METRICS_TOKEN',
-  async admit({ settings: { metricsToken }, tokens }, request) {
-    const digest = (token: string) => Buffer.from(tokens.digest('metrics', token));
-    if (metricsToken && timingSafeEqual(digest(bearerToken(request)), digest(metricsToken))) return null;
+  async admit({ settings: { metricsToken } }, request) {
+    if (metricsToken && sameSecret(bearerToken(request), metricsToken)) return null;
     throw new HttpError(
       401,
       'unauthorised',

@@ -59,7 +59,7 @@ async function send(ctx: Context, config: Configuration, lane: Lane, row: Notifi
 async function serves(ctx: Context, id: LaneId, lane: Lane): Promise<boolean> {
   const isOwn = await hasDuty(ctx, `lane ${keyOf(id)}`);
   if (!isOwn) laneTopic.tell(ctx, id);
-  else if (isOwn && !lane.isTidy) await ctx.db.write(({ sql }) => releaseLeases(sql, id));
+  else if (!lane.isTidy) await ctx.db.write(({ sql }) => releaseLeases(sql, id));
   lane.isServed = isOwn;
   lane.isTidy = isOwn;
   return isOwn;

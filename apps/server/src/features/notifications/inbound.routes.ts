@@ -3,8 +3,8 @@ import { inboundSms } from '@visitor-sign/core/notifications';
 import { HttpError } from '../../http/errors.ts';
 import { anyone, bearerToken, type Guard, route } from '../../http/route.ts';
 import { readUpload } from '../../http/uploads.ts';
+import { sameSecret } from '../../secrets.ts';
 import { receiveFromTwilio, receiveSms } from './inbound.service.ts';
-import { sameSecret } from './short-links.ts';
 
 const MAX_FORM_BYTES = 64 * 1024;
 

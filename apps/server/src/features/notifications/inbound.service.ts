@@ -6,12 +6,12 @@ import { twilioSignature } from '../../adapters/twilio.ts';
 import type { Context } from '../../context.ts';
 import { HttpError, parse } from '../../http/errors.ts';
 import type { Job } from '../../jobs/scheduler.ts';
+import { sameSecret } from '../../secrets.ts';
 import { listAccountIds } from '../access/index.ts';
 import { configurationOf } from '../configuration/index.ts';
 import { deleteReceipts, hasReceipt, insertReceipt } from './inbound.repository.ts';
 import type { ReceivedSms } from './message.model.ts';
 import { twilioInboundUrl, twilioOf } from './settings.model.ts';
-import { sameSecret } from './short-links.ts';
 
 export async function receiveSms(ctx: Context, sms: ReceivedSms): Promise<void> {
   // Gateways often leave the plus sign off.

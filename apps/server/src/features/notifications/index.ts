@@ -9,7 +9,7 @@ import { personalData } from './personal-data.ts';
 
 export { type Addressee, addressesOf, chatAddressesOf } from './addressees.model.ts';
 export { type Channel, ONE_AT_A_TIME } from './channel.model.ts';
-export type { Composer, InlinePicture, Link, Message, ReceivedSms } from './message.model.ts';
+export type { Composer, InlinePicture, Message, ReceivedSms } from './message.model.ts';
 export {
   findNotificationById,
   listOfVisit,

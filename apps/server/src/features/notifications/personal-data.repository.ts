@@ -1,14 +1,14 @@
 import { sql as raw } from 'kysely';
+import { inChunks } from '../../db/chunks.ts';
 import type { Sql } from '../../db/tables.ts';
-import { forIds } from '../people/index.ts';
 
 const messages = (sql: Sql) => sql.selectFrom('notifications').selectAll();
 
 export const listOfVisits = (sql: Sql, visitIds: string[]) =>
-  forIds(visitIds, (ids) => messages(sql).where('visitId', 'in', ids).execute());
+  inChunks(visitIds, (ids) => messages(sql).where('visitId', 'in', ids).execute());
 
 export const listMessagesAbout = (sql: Sql, topic: string, personKeys: string[]) =>
-  forIds(personKeys, (keys) =>
+  inChunks(personKeys, (keys) =>
     messages(sql).where('topic', '=', topic).where('personKey', 'in', keys).execute(),
   );
 
@@ -26,7 +26,7 @@ export function listSummaries(sql: Sql, accountId: string, from: number, to: num
 
 /** One that is being sent stays, emptied and withdrawn, so that a file which it still writes is taken back. */
 export async function deleteMessages(sql: Sql, messageIds: string[]): Promise<void> {
-  await forIds(messageIds, async (ids) => {
+  await inChunks(messageIds, async (ids) => {
     await sql.deleteFrom('notifications').where('id', 'in', ids).where('leasedUntil', '=', 0).execute();
     return sql
       .updateTable('notifications')

@@ -1,16 +1,11 @@
-import { timingSafeEqual } from 'node:crypto';
 import type { Context } from '../../context.ts';
+import { sameSecret } from '../../secrets.ts';
 
 const ID_LENGTH = 22;
 const SIGNATURE_LENGTH = 16;
 
 const sign = (ctx: Context, page: string, packedId: string) =>
   ctx.tokens.digest(`link-${page}`, packedId).slice(0, SIGNATURE_LENGTH);
-
-export function sameSecret(given: string, expected: string): boolean {
-  const [a, b] = [Buffer.from(given), Buffer.from(expected)];
-  return a.length === b.length && timingSafeEqual(a, b);
-}
 
 /** A signed code for a UUID, short enough for an SMS, and good only for that page. */
 export function shortCode(ctx: Context, page: string, id: string): string {

@@ -56,14 +56,4 @@ declare module '../../context.ts' {
 
 export const EXPIRE_AT_ONCE = 25;
 
-const IDS_AT_ONCE = 500;
-
-/** Runs a query for each stretch of a list that may be too long for one. */
-export async function forIds<Row>(ids: readonly string[], run: (ids: string[]) => Promise<Row[]>) {
-  const rows: Row[] = [];
-  for (let start = 0; start < ids.length; start += IDS_AT_ONCE)
-    rows.push(...(await run(ids.slice(start, start + IDS_AT_ONCE))));
-  return rows;
-}
-
 export const visitIdsOf = ({ visits }: Subject): string[] => visits.map(({ id }) => id);

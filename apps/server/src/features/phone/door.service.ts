@@ -1,4 +1,4 @@
-import { randomUUID, timingSafeEqual } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { Building, EntryPoint } from '@visitor-sign/core/buildings';
 import {
   type Door,
@@ -13,6 +13,7 @@ import {
 import type { Context } from '../../context.ts';
 import { HttpError } from '../../http/errors.ts';
 import { bearerToken, type Guard } from '../../http/route.ts';
+import { sameSecret } from '../../secrets.ts';
 import {
   asStored,
   branding,
@@ -61,8 +62,7 @@ async function placeOf(ctx: Context, code: Pick<DoorCode, 'source' | 'id'>): Pro
 
 function genuineCode(ctx: Context, text: string): DoorCode {
   const code = readDoorCode(text);
-  const expected = code && writeDoorCode(doorKey(ctx, code.id), code);
-  if (!code || expected?.length !== text.length || !timingSafeEqual(Buffer.from(expected), Buffer.from(text)))
+  if (!code || !sameSecret(text, writeDoorCode(doorKey(ctx, code.id), code)))
     throw new HttpError(404, 'code_unknown', 'This is not one of our sign-in codes');
   return code;
 }

@@ -5,7 +5,7 @@ import { phoneRoutes } from './phone.routes.ts';
 import { posterRoutes } from './posters.routes.ts';
 
 export { doorKey, scannedPhone } from './door.service.ts';
-export { passHolder, refreshPasses } from './pass.service.ts';
+export { refreshPasses } from './pass.service.ts';
 
 export const phoneFeature: Feature = {
   routes: [...phoneRoutes, ...posterRoutes],

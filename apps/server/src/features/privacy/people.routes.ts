@@ -9,11 +9,10 @@ import {
 } from '@visitor-sign/core/people';
 import { visit } from '@visitor-sign/core/visits';
 import { changes, route } from '../../http/route.ts';
-import { buildingLimit, staff } from '../access/index.ts';
+import { accountAdmin, buildingLimit, staff } from '../access/index.ts';
 import { configurationOf } from '../configuration/index.ts';
 import { pagePeople } from '../people/index.ts';
 import { pageOfPerson, toVisit } from '../visits/index.ts';
-import { adminOfAll } from './access.service.ts';
 import { sendArchive } from './archives.ts';
 import { callOffErasure, erasePerson } from './erasure.service.ts';
 import { addPerson, correctPerson, mergePeople, summarise } from './people.service.ts';
@@ -58,7 +57,7 @@ export const peopleRoutes = [
     method: 'GET',
     path: `${PERSON}/summary`,
     summary: 'Tell what an erasure would touch, and who may be the same person',
-    access: adminOfAll,
+    access: accountAdmin,
     response: personSummary,
     handle: ({ ctx, caller, params }) => summarise(ctx, caller, params.id),
   }),
@@ -66,7 +65,7 @@ export const peopleRoutes = [
     method: 'POST',
     path: PEOPLE,
     summary: 'Add a person, or find the one who has this name and contact',
-    access: adminOfAll,
+    access: accountAdmin,
     body: personInput,
     response: person,
     status: 201,
@@ -76,7 +75,7 @@ export const peopleRoutes = [
     method: 'PATCH',
     path: PERSON,
     summary: "Correct a person's name, company or contacts, on their visits too",
-    access: adminOfAll,
+    access: accountAdmin,
     body: changes,
     response: person,
     handle: ({ ctx, caller, params, body }) => correctPerson(ctx, caller, params.id, body),
@@ -85,7 +84,7 @@ export const peopleRoutes = [
     method: 'POST',
     path: `${PERSON}/merge`,
     summary: 'Give this person the visits of a duplicate, which is then removed',
-    access: adminOfAll,
+    access: accountAdmin,
     body: mergeInput,
     response: person,
     handle: ({ ctx, caller, params, body }) => mergePeople(ctx, caller, params.id, body.duplicateId),
@@ -94,7 +93,7 @@ export const peopleRoutes = [
     method: 'GET',
     path: `${PERSON}/export`,
     summary: 'Fetch all that is held on a person, as a ZIP file',
-    access: adminOfAll,
+    access: accountAdmin,
     handle: async ({ ctx, caller, params, reply }) =>
       sendArchive(reply, 'person.zip', await exportPerson(ctx, caller, params.id)),
   }),
@@ -102,7 +101,7 @@ export const peopleRoutes = [
     method: 'DELETE',
     path: PERSON,
     summary: 'Erase a person, now or as soon as no fire list needs their name',
-    access: adminOfAll,
+    access: accountAdmin,
     response: erasureResult,
     handle: ({ ctx, caller, params }) => erasePerson(ctx, caller, params.id),
   }),
@@ -110,7 +109,7 @@ export const peopleRoutes = [
     method: 'DELETE',
     path: `${PERSON}/erasure`,
     summary: 'Call off an erasure that is still waiting',
-    access: adminOfAll,
+    access: accountAdmin,
     handle: ({ ctx, caller, params }) => callOffErasure(ctx, caller, params.id),
   }),
 ];

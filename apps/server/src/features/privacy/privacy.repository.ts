@@ -1,6 +1,6 @@
+import { inChunks } from '../../db/chunks.ts';
 import { prepared } from '../../db/prepared.ts';
 import { newId, type Sql } from '../../db/tables.ts';
-import { forIds } from '../people/index.ts';
 
 /** What an erasure has yet to do outside the database's rows. It is stored, so that a crash forgets none. */
 export interface Chore {
@@ -19,7 +19,7 @@ declare module '../../db/tables.ts' {
 }
 
 export async function addFileChores(sql: Sql, paths: string[]): Promise<void> {
-  await forIds(paths, (some) =>
+  await inChunks(paths, (some) =>
     sql
       .insertInto('erasure_chores')
       .values(some.map((path) => ({ id: newId(), kind: 'file', path })))
@@ -52,7 +52,7 @@ export async function deleteChores(sql: Sql, chores: Chore[]): Promise<void> {
 }
 
 export async function addErasedKeys(sql: Sql, accountId: string, keys: string[], at: number): Promise<void> {
-  await forIds([...new Set(keys)], (some) =>
+  await inChunks([...new Set(keys)], (some) =>
     sql
       .insertInto('erased_keys')
       .values(some.map((key) => ({ accountId, key, at })))
@@ -72,7 +72,7 @@ const erasedAfter = (sql: Sql, { accountId, at }: { accountId: string; at: numbe
 export const findAnyErasedAfter = prepared(erasedAfter);
 
 export const findErasedAfter = (sql: Sql, accountId: string, at: number, keys: string[]) =>
-  forIds(keys, (some) => erasedAfter(sql, { accountId, at }).where('key', 'in', some).execute());
+  inChunks(keys, (some) => erasedAfter(sql, { accountId, at }).where('key', 'in', some).execute());
 
 export async function deleteErasedKeys(sql: Sql, accountId: string, before: number): Promise<void> {
   await sql.deleteFrom('erased_keys').where('accountId', '=', accountId).where('at', '<', before).execute();

@@ -7,10 +7,9 @@ import {
 } from '@visitor-sign/core/privacy';
 import { notFound, parse } from '../../http/errors.ts';
 import { anyone, changes, route } from '../../http/route.ts';
-import { listAccountIds, staff } from '../access/index.ts';
+import { accountAdmin, listAccountIds, staff } from '../access/index.ts';
 import { configurationOf, editConfiguration } from '../configuration/index.ts';
 import { countNamedBefore } from '../visits/index.ts';
-import { adminOfAll } from './access.service.ts';
 import { exportAccount } from './account-export.service.ts';
 import { sendArchive } from './archives.ts';
 import { retentionJob } from './retention.service.ts';
@@ -32,7 +31,7 @@ export const privacyRoutes = [
     path: PRIVACY,
     summary:
       'Change the retention time or the privacy notice. Visits that are then too old lose their names at once.',
-    access: adminOfAll,
+    access: accountAdmin,
     body: changes,
     response: privacy,
     handle: ({ ctx, caller, body }) =>
@@ -47,7 +46,7 @@ export const privacyRoutes = [
     method: 'GET',
     path: `${PRIVACY}/preview`,
     summary: 'Count the visits that a retention time would anonymise now',
-    access: adminOfAll,
+    access: accountAdmin,
     query: retentionQuery,
     response: retentionPreview,
     handle: async ({ ctx, caller, query }) => ({

@@ -1,9 +1,9 @@
 import type { PageQuery } from '@visitor-sign/core/common';
 import { nameKeys } from '@visitor-sign/core/names';
 import { sql as raw } from 'kysely';
+import { inChunks } from '../../db/chunks.ts';
 import { fetchPage } from '../../db/paging.ts';
 import type { Sql } from '../../db/tables.ts';
-import { forIds } from '../people/index.ts';
 import type { StoredVisit } from './visits.model.ts';
 import { fromRow } from './visits.repository.ts';
 
@@ -47,14 +47,14 @@ export async function remainsOf(sql: Sql, personId: string) {
 }
 
 export async function listByIds(sql: Sql, ids: readonly string[]): Promise<StoredVisit[]> {
-  return (await forIds(ids, (some) => visits(sql).where('id', 'in', some).execute())).map(fromRow);
+  return (await inChunks(ids, (some) => visits(sql).where('id', 'in', some).execute())).map(fromRow);
 }
 
 /** An express arrival has a name at most, and belongs to no person. */
 export async function listExpressNamed(sql: Sql, accountId: string, names: string[]): Promise<StoredVisit[]> {
   // A literal, so that the partial index applies.
   const named = visits(sql).where('kind', '=', raw.lit('express')).where('name', 'is not', null);
-  const rows = await forIds(names.flatMap(nameKeys), (keys) => named.where('search', 'in', keys).execute());
+  const rows = await inChunks(names.flatMap(nameKeys), (keys) => named.where('search', 'in', keys).execute());
   return rows.filter((row) => row.accountId === accountId).map(fromRow);
 }
 
@@ -85,7 +85,7 @@ export async function countNamedBefore(sql: Sql, accountId: string, before: numb
 
 /** When, where, of what type and to which host all stay, so every count does. With no subject it cannot be reopened. */
 export async function anonymise(sql: Sql, ids: string[]): Promise<void> {
-  await forIds(ids, async (some) => {
+  await inChunks(ids, async (some) => {
     await sql.updateTable('visit_events').set({ subjectId: null }).where('visitId', 'in', some).execute();
     return sql
       .updateTable('visits')

@@ -6,7 +6,7 @@ import { changeVisit } from './changes.service.ts';
 import { signInAtDesk } from './desk.service.ts';
 import { describeVisit, readVisit } from './reading.service.ts';
 
-export const MAX_SIGN_IN_BYTES = MAX_PHOTO_BASE64 + 1024 * 1024;
+const MAX_SIGN_IN_BYTES = MAX_PHOTO_BASE64 + 1024 * 1024;
 
 const attachmentRoute = (name: 'photo' | 'signature', contentType: string) =>
   route({

@@ -4,8 +4,9 @@ import { newWebhook, webhook, webhookInput } from '@visitor-sign/core/webhooks';
 import { slicePage } from '../../db/paging.ts';
 import { newId } from '../../db/tables.ts';
 import { changes, route } from '../../http/route.ts';
+import { accountAdmin } from '../access/index.ts';
 import { configurationOf } from '../configuration/index.ts';
-import { accountAdmin, outcomeOfTest } from '../integrations/index.ts';
+import { outcomeOfTest } from '../integrations/index.ts';
 import { postEvent } from './delivery.service.ts';
 import {
   changeWebhook,
