@@ -35,8 +35,13 @@ async function fill(settings: Settings) {
 }
 
 /** Starts a server on loopback in an empty folder, with the sample company in it. */
-export async function startDemo(dataDir: string, port: number) {
-  const settings = readSettings({ PORT: `${port}`, VISITOR_SIGN_DATA: dataDir });
+export async function startDemo(dataDir: string, port: number, env: NodeJS.ProcessEnv = {}) {
+  const settings = readSettings({
+    PORT: `${port}`,
+    VISITOR_SIGN_DATA: dataDir,
+    VISITOR_SIGN_LOG: 'warn',
+    ...env,
+  });
   const seeded = await fill(settings);
   const { url, close } = await startServer(settings);
   return { ...seeded, url, close, api: await Api.login(url, owner) };
