@@ -11,6 +11,7 @@ const tasks: Record<string, () => Promise<Task>> = {
   lint: () => import('./tasks/lint.ts'),
   package: () => import('./tasks/package.ts'),
   prove: () => import('./tasks/prove.ts'),
+  screenshots: () => import('./tasks/screenshots.ts'),
   simulate: () => import('./tasks/simulate.ts'),
   start: () => import('./tasks/start.ts'),
   test: () => import('./tasks/test.ts'),
