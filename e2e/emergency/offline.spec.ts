@@ -72,9 +72,35 @@ test("a visitor's open pass turns to the alarm, and takes their answer", async (
   const { id } = await site.api.post<any>('emergencies', { buildingId: site.building.id });
   await expect(consolePage.getByText(/Emergency at .* · 1 missing/)).toBeVisible();
   await look(consolePage, 'strip');
+  // Someone who needs help taps again and again.
+  const asked = (await button(phone, 'I need help').boundingBox())!;
+  await button(phone, 'I need help').tap();
+  await expect(phone.getByText('The wardens can see that you need help')).toBeVisible();
+  const safe = (await button(phone, 'I’m safe').boundingBox())!;
+  expect(safe.y + safe.height).toBeLessThanOrEqual(asked.y);
   await button(phone, 'I’m safe').tap();
   await expect(phone.getByText('You are marked safe')).toBeVisible();
   await look(phone, 'pass');
   await site.api.post(`emergencies/${id}/end`, {});
   await expect(phone.getByText('You are marked safe')).toHaveCount(0);
+});
+
+test('the second half of a double tap on Start marks nobody safe', async ({ site, server, consolePage }) => {
+  await threeOnSite(site);
+  await consolePage.goto(`${server.url}/admin/emergency`);
+  await button(consolePage, 'Start an emergency').click();
+  // Taps as soon as the row is there, which a busy machine could not time from outside.
+  const tapped = consolePage.evaluate(async () => {
+    const rowOf = () => document.querySelector('[aria-label=Missing] [role=listitem]');
+    while (!rowOf())
+      await new Promise((resolve) =>
+        new MutationObserver(resolve).observe(document.body, { childList: true, subtree: true }),
+      );
+    const { x, y, height } = rowOf()!.getBoundingClientRect();
+    (document.elementFromPoint(x + 80, y + height / 2) as HTMLElement).click();
+  });
+  await button(consolePage, 'Start emergency').click();
+  await tapped;
+  await markSafe(consolePage, 'Cy Dunn');
+  await expect(consolePage.getByText('1 of 3 safe')).toBeVisible();
 });
