@@ -4,16 +4,19 @@ import { SPEECH_SAMPLE_RATE } from '../speech/index.ts';
 import { denoise } from './denoise.ts';
 import { expectAnswer, expectHost } from './expectations.ts';
 import { lettersOf } from './letters.ts';
-import { speechIn } from './level.ts';
+import { isRoomQuiet, speechIn } from './level.ts';
 
 /** The verdict if the model found each text this likely. */
-function judge(expected, texts: Record<string, number>) {
+function judge(expected, texts: Record<string, number>, quietRoom = false) {
   const free = Object.entries(texts).map(([text, logProbability]) => ({
     text,
     letters: lettersOf(text, expected.dots),
     logProbability,
   }));
-  return expected.judge({ free, allowed: free.filter(({ letters }) => expected.grammar.accepts(letters)) });
+  return expected.judge(
+    { free, allowed: free.filter(({ letters }) => expected.grammar.accepts(letters)) },
+    quietRoom,
+  );
 }
 const hearing = (field, text) => judge(expectAnswer(field, 'GB'), { [text]: 0 });
 const proposal = (value) => ({ kind: 'proposal', value });
@@ -34,6 +37,18 @@ test('a host is found without accents, title or middle name, and by sound alone'
   assert.equal(judge(hosts, { 'Sophia Caplan': 0 }).values[0], 'Sofia Kaplan');
 });
 
+test('the search for a host favours letters of a name over a lead-in, and follows no thanks', () => {
+  const { progressOf } = hosts.search.allowed;
+  const gain = (before, after) => progressOf(after).bonus - progressOf(before).bonus;
+  assert.ok(gain('sof', 'sofia') > gain('imh', 'imher'));
+  assert.equal(progressOf('imheretoseesof').place, progressOf('sof').place);
+  assert.equal(progressOf('imhereto').leadingIn, true);
+  assert.deepEqual(
+    ['sofia', 'sofiakap', 'sofiakaplan'].map((letters) => progressOf(letters).complete),
+    [false, false, true],
+  );
+});
+
 test('part of a name is only offered, and not at all when many share it', () => {
   assert.deepEqual(judge(hosts, { 'Mrs Kaplan': 0 }), { kind: 'choices', values: ['Sofia Kaplan'] });
   assert.deepEqual(judge(hosts, { David: 0 }), NOTHING);
@@ -42,6 +57,7 @@ test('part of a name is only offered, and not at all when many share it', () => 
 test('an answer far less likely than other words is offered at most, and other talk is no yes or no', () => {
   const unlikely = judge(hosts, { 'Where are the lifts?': 0, 'David Bell': -20 });
   assert.deepEqual(unlikely, { kind: 'choices', values: ['David Bell'] });
+  assert.deepEqual(judge(hosts, { 'Where are the lifts?': 0, 'David Bell': -20 }, true), NOTHING);
   assert.deepEqual(judge(hosts, { 'Where are the lifts?': 0 }), NOTHING);
   assert.deepEqual(
     judge(expectAnswer({ kind: 'yesNo' }, null), { 'Where are the lifts?': 0, Yes: -15 }),
@@ -114,6 +130,11 @@ test('a sound is cut out with a little quiet around it, at the same level howeve
     assert.ok(Math.abs(speech.length / SPEECH_SAMPLE_RATE - 1) < 0.1);
     assert.ok(Math.abs(Math.max(...speech.map(Math.abs)) - 0.9) < 1e-6);
   }
+});
+
+test('a room is quiet when the sound stands far above its hum', () => {
+  const withHum = (gain) => seconds(3, (time) => burst(time) + gain * tone(time));
+  assert.deepEqual([0, 0.01, 0.1].map(withHum).map(isRoomQuiet), [true, true, false]);
 });
 
 test('the noise filter takes out a hum and leaves the sound', () => {

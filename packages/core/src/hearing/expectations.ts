@@ -1,10 +1,11 @@
 import { normalisePhone } from '../contacts/index.ts';
 import { SPEECH_COMMANDS, type SpeechField, type SpeechResult } from '../speech/index.ts';
 import { digitGrammar, digitsOf } from './digits.ts';
-import { anyOf, type Breadth, type Grammar, type Readings } from './grammar.ts';
+import { anyOf, type Breadth, byLetter, type Grammar, type Readings } from './grammar.ts';
+import { NAME_WEIGHTS, searchForName } from './hosts.ts';
 import type { PhraseBook } from './phrase-book.ts';
 import { commandBook, emailBook, hostBook, optionBook, yesNoBook } from './phrases.ts';
-import { bestLogProbability, rank } from './ranking.ts';
+import { bestLogProbability, rank, type Weights } from './ranking.ts';
 import { choose, type Strictness } from './verdict.ts';
 
 /** What to listen for at one question, and what to make of it. */
@@ -13,14 +14,16 @@ export interface Expectation {
   /** A full stop is the word "dot". */
   dots: boolean;
   search: { free: Breadth; allowed: Breadth };
-  judge(readings: Readings): SpeechResult;
+  judge(readings: Readings, quietRoom?: boolean): SpeechResult;
 }
 
-const FREE: Breadth = { width: 4, margin: 3, letterBonus: 0.3 };
-const PHRASES: Breadth = { width: 14, margin: 10, letterBonus: 1 };
+const FREE: Breadth = { width: 4, margin: 3, progressOf: byLetter(0.3) };
+const PHRASES: Breadth = { width: 14, margin: 10, progressOf: byLetter(1) };
 const FEW_PHRASES: Breadth = { ...PHRASES, width: 7 };
 
-const HOST: Strictness = { sure: 7.5, lead: 3, plausible: 14 };
+const HOST: Strictness = { sure: 4.5, lead: 3, plausible: 14 };
+/** Only noise excuses a worse fit. */
+const HOST_IN_QUIET: Strictness = { ...HOST, plausible: 11.5 };
 const SHORT_LIST: Strictness = { sure: 7.5, lead: 2, plausible: 12 };
 /** An address is long, so even the right one can fit badly. */
 const ADDRESS: Strictness = { ...SHORT_LIST, plausible: 17 };
@@ -43,17 +46,28 @@ function commandIn(commands: PhraseBook, readings: Readings, worstFit: number): 
   return best && command && best.misfit < worstFit ? { kind: 'command', command } : undefined;
 }
 
-function expectPhrase(book: PhraseBook, strictness: Strictness, dots = false): Expectation {
+interface Manner {
+  dots?: boolean;
+  weights?: Weights;
+  allowed?: Breadth;
+  inQuiet?: Strictness;
+}
+
+function expectPhrase(
+  book: PhraseBook,
+  strictness: Strictness,
+  { dots = false, weights, allowed = PHRASES, inQuiet = strictness }: Manner = {},
+): Expectation {
   const commands = commandBook(dots);
   return {
     grammar: anyOf(book, commands),
     dots,
-    search: { free: FREE, allowed: dots ? FEW_PHRASES : PHRASES },
-    judge(readings) {
-      const candidates = rank(book, readings);
+    search: { free: FREE, allowed },
+    judge(readings, quietRoom) {
+      const candidates = rank(book, readings, weights);
       // An option that is called "Back" is that option.
       const worstFit = Math.min(COMMAND.elsewhere, candidates[0]?.misfit ?? Infinity);
-      return commandIn(commands, readings, worstFit) ?? choose(candidates, strictness);
+      return commandIn(commands, readings, worstFit) ?? choose(candidates, quietRoom ? inQuiet : strictness);
     },
   };
 }
@@ -78,7 +92,7 @@ function expectPhone(country: string | null): Expectation {
   return {
     grammar: anyOf(digitGrammar, commands),
     dots: false,
-    search: { free: { ...FREE, width: 1 }, allowed: { width: 6, margin: 5 } },
+    search: { free: { ...FREE, width: 1 }, allowed: { width: 6, margin: 5, progressOf: byLetter(0) } },
     judge(readings) {
       const number = choose(numbersIn(readings), { ...DIGITS, sure: DIGITS.plausible });
       return number.kind === 'nothing'
@@ -106,7 +120,14 @@ function expectDictation(of?: keyof typeof LEAD_INS): Expectation {
   };
 }
 
-export const expectHost = (hosts: { id: string; name: string }[]) => expectPhrase(hostBook(hosts), HOST);
+export function expectHost(hosts: { id: string; name: string }[]): Expectation {
+  const book = hostBook(hosts);
+  return expectPhrase(book, HOST, {
+    weights: NAME_WEIGHTS,
+    allowed: searchForName(book),
+    inQuiet: HOST_IN_QUIET,
+  });
+}
 
 /** `country` is the building's. */
 export function expectAnswer(
@@ -119,7 +140,10 @@ export function expectAnswer(
     case 'yesNo':
       return expectPhrase(yesNoBook(), YES_OR_NO);
     case 'email':
-      return expectPhrase(emailBook(field.name, field.company ?? '', country ?? 'com'), ADDRESS, true);
+      return expectPhrase(emailBook(field.name, field.company ?? '', country ?? 'com'), ADDRESS, {
+        dots: true,
+        allowed: FEW_PHRASES,
+      });
     case 'phone':
       return expectPhone(country);
     case 'text':

@@ -10,6 +10,8 @@ export interface Reading {
   text: string;
   letters: string;
   logProbability: number;
+  /** How many tokens spell its letters, after any lead-in. */
+  tokens?: number;
 }
 
 /** The likeliest readings of a clip, best first: of any words at all, and of those that a grammar allows. */
@@ -18,15 +20,30 @@ export interface Readings {
   allowed: Reading[];
 }
 
+/** How far some letters have come into an answer. */
+export interface Progress {
+  /** Readings at the same place can go on in the same ways, so only one of them is followed. */
+  place: string;
+  /** Added when readings are compared. Without it, those that have said least crowd out the rest. */
+  bonus: number;
+  /** The answer itself has not begun. */
+  leadingIn?: boolean;
+  /** It is whole, and whatever may follow changes nothing. */
+  complete?: boolean;
+}
+
 /** How widely readings are searched for. */
 export interface Breadth {
   /** How many are followed at once. */
   width: number;
   /** How far behind the best, in log-probability, one is still followed. */
   margin: number;
-  /** Added for each letter when they are compared. Without it, those that have said least crowd out the rest. */
-  letterBonus?: number;
+  progressOf(letters: string): Progress;
 }
+
+export const byLetter =
+  (bonus: number) =>
+  (letters: string): Progress => ({ place: letters, bonus: bonus * letters.length });
 
 export const anyOf = (...grammars: Grammar[]): Grammar => ({
   begins: (letters) => grammars.some((grammar) => grammar.begins(letters)),
@@ -39,8 +56,12 @@ export const afterLeadIns = (leadIns: string[], letters: string) =>
 
 export const withLeadIns = (leadIns: string[], answers: Grammar): Grammar => ({
   begins: (letters) =>
-    leadIns.some((leadIn) =>
-      letters.startsWith(leadIn) ? answers.begins(letters.slice(leadIn.length)) : leadIn.startsWith(letters),
-    ),
+    leadIns.some((leadIn) => {
+      // This is asked thousands of times a step, and most lead-ins differ at once.
+      if (leadIn && letters && leadIn.charCodeAt(0) !== letters.charCodeAt(0)) return false;
+      return letters.startsWith(leadIn)
+        ? answers.begins(letters.slice(leadIn.length))
+        : leadIn.startsWith(letters);
+    }),
   accepts: (letters) => afterLeadIns(leadIns, letters).some(answers.accepts),
 });

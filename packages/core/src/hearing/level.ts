@@ -1,5 +1,6 @@
 import { SPEECH_SAMPLE_RATE } from '../speech/index.ts';
 import { denoise } from './denoise.ts';
+import { hasPitch } from './pitch.ts';
 
 const FRAME = SPEECH_SAMPLE_RATE / 50;
 const PADDING = SPEECH_SAMPLE_RATE * 0.25;
@@ -7,6 +8,9 @@ const QUIETEST_SPEECH = 0.001;
 /** Speech rises and falls. A fan or a hum does not. */
 const LEAST_CONTRAST = 2;
 const LEAST_LOUD_FRAMES = 4;
+/** 30 dB. */
+const QUIET_ROOM_CONTRAST = 32;
+const LEAST_VOICED_FRAMES = 2;
 const PEAK = 0.9;
 /** Lifts the consonants over the vowels. The model hears names better so. */
 const EMPHASIS = 0.7;
@@ -39,11 +43,29 @@ function trimmed(samples: Float32Array): Float32Array {
   return new Float32Array(end - start).map((_, at) => samples[start + at] ?? 0);
 }
 
+/** A clap or a rustle rises and falls too, and the model takes it for a yes. */
+function isVoiced(samples: Float32Array): boolean {
+  const levels = levelsOf(samples);
+  const { loud } = rangeOf(levels);
+  let voiced = 0;
+  return levels.some(
+    (level, frame) =>
+      level >= loud / 2 && hasPitch(samples, frame * FRAME) && ++voiced >= LEAST_VOICED_FRAMES,
+  );
+}
+
+export function isRoomQuiet(samples: Float32Array): boolean {
+  const { floor, loud } = rangeOf(levelsOf(samples));
+  return loud > floor * QUIET_ROOM_CONTRAST;
+}
+
 /** The speech in a clip, made ready for the model. Null if there is none: the model finds words in silence. */
 export function speechIn(samples: Float32Array): Float32Array | null {
   const { floor, loud } = rangeOf(levelsOf(samples));
   if (loud < Math.max(QUIETEST_SPEECH, floor * LEAST_CONTRAST)) return null;
-  const speech = trimmed(denoise(samples)).map((sample, at, all) => sample - EMPHASIS * (all[at - 1] ?? 0));
+  const sound = trimmed(denoise(samples));
+  if (!isVoiced(sound)) return null;
+  const speech = sound.map((sample, at, all) => sample - EMPHASIS * (all[at - 1] ?? 0));
   const peak = speech.reduce((most, sample) => Math.max(most, Math.abs(sample)), QUIETEST_SPEECH);
   return speech.map((sample) => (sample * PEAK) / peak);
 }

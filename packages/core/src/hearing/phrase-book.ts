@@ -12,6 +12,8 @@ export interface Phrase {
 export interface PhraseBook extends Grammar {
   /** The phrases that these letters say exactly. */
   said(letters: string): Phrase[];
+  /** What the letters say of a phrase after any lead-in, how many start so, and whether it is whole. */
+  begun(letters: string): { start: string; phrases: number; complete: boolean } | undefined;
   /** How far each phrase is in sound from these letters, leaving out those beyond `limit`. */
   near(letters: string, limit: number): Map<Phrase, number>;
 }
@@ -69,6 +71,15 @@ export function phraseBook(phrases: Phrase[], openings: string[], endings: strin
       afterLeadIns(leadIns, letters)
         .flatMap((rest) => without(closings, rest))
         .flatMap((phrase) => sorted.slice(placeOf(sorted, phrase), placeOf(sorted, `${phrase} `))),
+    begun(letters) {
+      for (const start of afterLeadIns(leadIns, letters)) {
+        const [first, end] = [placeOf(sorted, start), placeOf(sorted, `${start}~`)];
+        const last = sorted[end - 1];
+        if (start && end > first)
+          return { start, phrases: end - first, complete: last?.letters === start && !last.partial };
+      }
+      return undefined;
+    },
     near(letters, limit) {
       const heard = soundOf(letters);
       const closing = alignAny(reversed(heard), closingSounds).reverse();

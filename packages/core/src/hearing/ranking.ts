@@ -13,9 +13,16 @@ const PER_GAP = 0.3;
 const WIDEST_GAP = 24;
 /** For a phrase that the search did not reach. */
 const UNREACHED = 9;
-const PER_SOUND = 1.3;
-const FURTHEST_SOUND = 7;
 const FREE_READINGS = 4;
+
+/** How a book weighs a phrase's gap, given the tokens that spelt it, and its distance in sound. */
+export interface Weights {
+  perGap(tokens?: number): number;
+  perSound(letters: number): number;
+  furthestSound: number;
+}
+
+const EVEN: Weights = { perGap: () => PER_GAP, perSound: () => 1.3, furthestSound: 7 };
 
 /** It costs the model little to stop early, so a part of an answer counts only when it fits well. */
 const asPartial = (misfit: number) => 1 + 2.2 * misfit;
@@ -28,26 +35,27 @@ export const bestLogProbability = ({ free, allowed }: Readings) =>
  * near it sounds to what the model heard freely. The first holds up in noise. The second finds the names that
  * the model cannot spell.
  */
-export function rank(book: PhraseBook, readings: Readings): Candidate[] {
+export function rank(book: PhraseBook, readings: Readings, weights = EVEN): Candidate[] {
+  const { perGap, perSound, furthestSound } = weights;
   const best = bestLogProbability(readings);
   const gaps = new Map<Phrase, number>();
-  for (const { letters, logProbability } of readings.allowed)
-    for (const phrase of book.said(letters))
-      gaps.set(phrase, Math.min(best - logProbability, gaps.get(phrase) ?? Infinity));
+  for (const { letters, logProbability, tokens } of readings.allowed) {
+    const cost = perGap(tokens) * Math.min(best - logProbability, WIDEST_GAP);
+    for (const phrase of book.said(letters)) gaps.set(phrase, Math.min(cost, gaps.get(phrase) ?? cost));
+  }
 
   const distances = new Map<Phrase, number>();
   for (const { letters, logProbability } of readings.free.slice(0, FREE_READINGS))
-    for (const [phrase, distance] of book.near(letters, FURTHEST_SOUND)) {
+    for (const [phrase, distance] of book.near(letters, furthestSound)) {
       const cost = distance + PER_GAP * Math.abs(best - logProbability);
-      distances.set(phrase, Math.min(cost, distances.get(phrase) ?? FURTHEST_SOUND));
+      distances.set(phrase, Math.min(cost, distances.get(phrase) ?? furthestSound));
     }
 
   const candidates = new Map<string, Candidate>();
   for (const phrase of new Set([...gaps.keys(), ...distances.keys()])) {
     const { value, partial = false } = phrase;
-    const gap = gaps.get(phrase);
-    const spelling = gap === undefined ? UNREACHED : PER_GAP * Math.min(gap, WIDEST_GAP);
-    const whole = spelling + PER_SOUND * (distances.get(phrase) ?? FURTHEST_SOUND);
+    const sound = perSound(phrase.letters.length) * (distances.get(phrase) ?? furthestSound);
+    const whole = (gaps.get(phrase) ?? UNREACHED) + sound;
     const misfit = partial ? asPartial(whole) : whole;
     if (misfit < (candidates.get(value)?.misfit ?? Infinity))
       candidates.set(value, { value, misfit, partial });

@@ -1,5 +1,11 @@
 import { workerData } from 'node:worker_threads';
-import { type Expectation, expectAnswer, expectHost, speechIn } from '@visitor-sign/core/hearing';
+import {
+  type Expectation,
+  expectAnswer,
+  expectHost,
+  isRoomQuiet,
+  speechIn,
+} from '@visitor-sign/core/hearing';
 import { SPEECH_SAMPLE_RATE, type SpeechRequest, type SpeechResult } from '@visitor-sign/core/speech';
 import { serve } from '../../jobs/thread.ts';
 import { loadMoonshine } from './adapters/moonshine.ts';
@@ -29,8 +35,11 @@ const api = {
   async recognise({ field, audio, buildingId, country }: Order): Promise<SpeechResult> {
     const expected = field.kind === 'host' ? hostsByBuilding.get(buildingId) : expectAnswer(field, country);
     if (!expected) throw new Error("The building's hosts are not known");
-    const speech = speechIn(samplesOf(audio));
-    return speech ? expected.judge(await transcribe(speech, expected)) : { kind: 'nothing' };
+    const samples = samplesOf(audio);
+    const speech = speechIn(samples);
+    return speech
+      ? expected.judge(await transcribe(speech, expected), isRoomQuiet(samples))
+      : { kind: 'nothing' };
   },
 };
 

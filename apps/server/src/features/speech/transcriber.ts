@@ -1,30 +1,17 @@
 import type { Expectation, Readings } from '@visitor-sign/core/hearing';
 import { SPEECH_SAMPLE_RATE } from '@visitor-sign/core/speech';
 import type { Row, SpeechModel } from './adapters/moonshine.ts';
-import { Beam, type Outlook } from './beam.ts';
+import { Beam } from './beam.ts';
 import { vocabularyOf } from './vocabulary.ts';
 
-/** A token this far below the likeliest adds nothing to the sum of their probabilities. */
-const NEGLIGIBLE = -11;
 /** An allowed reading this far below the best free one is given up. */
-const HOPELESS = 24;
+const HOPELESS = 28;
 /** The model can repeat itself for ever. */
 const MAX_TOKENS_A_SECOND = 9;
 /** A rare name takes a few more tokens than the everyday words that it is mistaken for. */
 const STEPS_AFTER_FREE = 5;
 
-function outlookOf(logits: Float32Array): Outlook {
-  let top = -Infinity;
-  for (let token = 0; token < logits.length; token++) top = Math.max(top, logits[token] ?? top);
-  let total = 0;
-  for (let token = 0; token < logits.length; token++) {
-    const below = (logits[token] ?? top) - top;
-    if (below > NEGLIGIBLE) total += Math.exp(below);
-  }
-  return { logits, scale: top + Math.log(total) };
-}
-
-/** Gives each path its row in one batch, which costs little more than one path alone. */
+/** Gives each path its row in one batch, which costs far less than a step for each. */
 function batchOf(beams: Beam[]): Row[] {
   const rows: Row[] = [];
   for (const path of beams.flatMap((beam) => beam.paths)) {
@@ -47,7 +34,7 @@ export function createTranscriber(model: SpeechModel) {
     for (let left = 3 + (speech.length / SPEECH_SAMPLE_RATE) * MAX_TOKENS_A_SECOND; left > 0; left--) {
       const rows = batchOf([free, allowed]);
       if (rows.length === 0) break;
-      const outlooks = (await decode(rows)).map(outlookOf);
+      const outlooks = await decode(rows);
       free.advance(outlooks);
       if (free.paths.length === 0) left = Math.min(left, STEPS_AFTER_FREE);
       const bestFree = Math.max(...[...free.paths, ...free.readings].map((path) => path.logProbability));

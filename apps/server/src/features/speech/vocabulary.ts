@@ -31,7 +31,7 @@ export function vocabularyOf(texts: string[], dots: boolean): Vocabulary {
   }
 
   function gather(branch: Branch, soFar: string, grammar: Grammar, found: number[]): number[] {
-    found.push(...branch.tokens);
+    for (const token of branch.tokens) found.push(token);
     for (const [letter, next] of branch.longer)
       if (grammar.begins(soFar + letter)) gather(next, soFar + letter, grammar, found);
     return found;

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import tokenizer from 'llama-tokenizer-js';
 import { env, InferenceSession, Tensor } from 'onnxruntime-web';
 import { modelFiles } from '../model-files.ts';
+import { withIntegerOutput } from './output-layer.ts';
 
 /** A token that follows one of the rows of the step before. */
 export interface Row {
@@ -9,7 +10,7 @@ export interface Row {
   token: number;
 }
 
-/** Writes one clip down in several ways at once. Each call gives every row's logits for its next token. */
+/** Writes a clip down in several ways at once. Each call gives every row's log-probabilities of its next token. */
 export type Decoder = (rows: Row[]) => Promise<Float32Array[]>;
 
 export interface SpeechModel {
@@ -22,6 +23,8 @@ export const START_TOKEN = 1;
 export const END_TOKEN = 2;
 const EMPTY_CACHE = [0, 8, 1, 36];
 
+const presentOf = (cache: string) => cache.replace('past_key_values', 'present');
+
 function floatsOf(tensor: Tensor | undefined): Float32Array {
   if (!(tensor?.data instanceof Float32Array)) throw new Error('The speech model is not Moonshine tiny');
   return tensor.data;
@@ -31,9 +34,9 @@ function floatsOf(tensor: Tensor | undefined): Float32Array {
 function inherited(cache: Tensor, rows: Row[]): Tensor {
   const [count = 1, ...shape] = cache.dims;
   const size = cache.size / count;
-  const data = new Float32Array(size * rows.length);
+  const [parents, data] = [floatsOf(cache), new Float32Array(size * rows.length)];
   rows.forEach(({ parent }, row) => {
-    data.set(floatsOf(cache).subarray(parent * size, (parent + 1) * size), row * size);
+    data.set(parents.subarray(parent * size, (parent + 1) * size), row * size);
   });
   return new Tensor(data, [rows.length, ...shape]);
 }
@@ -43,10 +46,7 @@ export async function loadMoonshine(folder: string): Promise<SpeechModel> {
   // One core, so that the rest of the server always has another.
   env.wasm.numThreads = 1;
   const files = modelFiles(folder);
-  const decoder = await InferenceSession.create(await readFile(files.decoder), {
-    // Has the output layer's weights unpacked once, and not at every step.
-    extra: { session: { disable_quant_qdq: '1' } },
-  });
+  const decoder = await InferenceSession.create(withIntegerOutput(await readFile(files.decoder)));
   const encoder = await InferenceSession.create(await readFile(files.encoder));
   const caches = decoder.inputNames.filter((name) => name.startsWith('past_key_values'));
 
@@ -73,10 +73,11 @@ export async function loadMoonshine(folder: string): Promise<SpeechModel> {
           const cache = past.get(name) ?? new Tensor(new Float32Array(), EMPTY_CACHE);
           feeds[name] = started && !isOfSound(name) ? inherited(cache, rows) : cache;
         }
-        const outputs = await decoder.run(feeds);
-        for (const name of caches) {
-          const present = outputs[name.replace('past_key_values', 'present')];
-          if (present && !(started && isOfSound(name))) past.set(name, present);
+        const changing = caches.filter((name) => !(started && isOfSound(name)));
+        const outputs = await decoder.run(feeds, ['logits', ...changing.map(presentOf)]);
+        for (const name of changing) {
+          const present = outputs[presentOf(name)];
+          if (present) past.set(name, present);
         }
         const logits = floatsOf(outputs.logits);
         const size = logits.length / rows.length;
