@@ -13,7 +13,7 @@ import { claimSignOuts } from './events.repository.ts';
 import { screen } from './screening.service.ts';
 import { saveVisits, type VisitWrite } from './stays.service.ts';
 import { type StoredVisit, withFlag } from './visits.model.ts';
-import { findVisitAnywhere } from './visits.repository.ts';
+import { findVisitAnywhere, listRecentOfSubject } from './visits.repository.ts';
 
 export interface SignIn {
   /** Made by the client, so that sending it again changes nothing. */
@@ -49,6 +49,8 @@ export const alreadySignedIn = (visitId: string) =>
   conflict('already_signed_in', 'This person is already signed in to this building. Sign out first?', {
     visitId,
   });
+
+const idTaken = () => conflict('id_taken', 'Another record has this id');
 
 function blankVisit({ ctx, config }: VisitWrite, signIn: SignIn, attachments: Attachments): StoredVisit {
   const { id = newId(), arrival, entryPoint, at } = signIn;
@@ -102,7 +104,7 @@ async function record(write: VisitWrite, signIn: SignIn, attachments: Attachment
   const { arrival, entryPoint, kioskId } = signIn;
   const earlier = signIn.id && (await findVisitAnywhere(tx.sql, signIn.id));
   if (earlier) {
-    if (earlier.buildingId !== entryPoint.buildingId) throw conflict('id_taken', 'Another visit has this id');
+    if (earlier.buildingId !== entryPoint.buildingId) throw idTaken();
     return { visit: earlier, changed: [] };
   }
 
@@ -125,6 +127,10 @@ async function record(write: VisitWrite, signIn: SignIn, attachments: Attachment
   const needsReview = signIn.channel !== 'desk' && who.visit.flags.length > 0;
   const checked = withFlag({ ...who.visit, dueOutAt: due, needsReview }, 'failedCheck', faults.any);
   const after = await screen(tx.sql, checked, who.form, arrival.outcome);
+  // A visit that is its own subject would otherwise be taken for the person whose id it has.
+  const isOwnSubject = after.subjectId === after.id;
+  if (isOwnSubject && (await listRecentOfSubject(tx.sql, after.id, after.buildingId, 0)).length > 0)
+    throw idTaken();
 
   const signedOutAlready =
     kioskId !== null && after.status !== 'denied' && (await claimSignOuts(tx.sql, after));

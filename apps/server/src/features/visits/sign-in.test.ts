@@ -196,3 +196,15 @@ test("the log filters by the building's days and by name, and pages without gaps
   assert.ok((await api.refused(400, 'GET', 'visits?cursor=abc')).fields.cursor);
   assert.ok((await api.refused(400, 'GET', 'visits?from=2027-02-01&to=2027-01-01')).fields.to);
 });
+
+test("a nameless sign-in cannot take a person's id as its own", async (t) => {
+  const { api, signIn, entryPoint, visitorType } = await testSite(t);
+  const { personId } = await signIn('Ana');
+  const button = await api.post('express-buttons', {
+    visitorTypeId: visitorType.id,
+    label: 'Walk-in',
+    countsAsOnSite: true,
+  });
+  const body = { id: personId, entryPointId: entryPoint.id, expressButtonId: button.id };
+  assert.equal((await api.refused(409, 'POST', 'visits', body)).code, 'id_taken');
+});
