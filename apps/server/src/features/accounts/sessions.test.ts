@@ -45,5 +45,8 @@ test('an API key manages users, and gives nobody a password', async (t) => {
   const script = clientOf(server, key, api.accountId);
   await script.patch(`users/${host.id}`, { department: 'Legal' });
   await script.refused(403, 'PATCH', `users/${host.id}`, { password: PASSWORD });
+  // A reset link would go to the new address.
+  await script.refused(403, 'PATCH', `users/${(await api.get('/me')).user.id}`, { email: 'new@example.com' });
+  await script.patch(`users/${host.id}`, { email: 'hana.lee@example.com' });
   await script.refused(403, 'POST', 'users', { name: 'Jo', email: 'jo@example.com', password: PASSWORD });
 });

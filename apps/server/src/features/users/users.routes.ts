@@ -9,6 +9,7 @@ import {
   changeUser,
   createUser,
   reactivateUser,
+  refuseLoginAddressFromKey,
   refusePasswordFromKey,
   requireUser,
 } from './users.service.ts';
@@ -52,8 +53,9 @@ export const userRoutes = [
     access: staff('owner'),
     body: changes,
     response: user,
-    handle({ ctx, caller, params, body }) {
+    async handle({ ctx, caller, params, body }) {
       refusePasswordFromKey(caller, body);
+      await refuseLoginAddressFromKey(ctx, caller, params.id, body);
       return changeUser(ctx, caller, params.id, body);
     },
   }),

@@ -1,4 +1,4 @@
-import { normalisePhone } from '@visitor-sign/core/contacts';
+import { normaliseEmail, normalisePhone } from '@visitor-sign/core/contacts';
 import { pinHash, type User, type UserInput, userInput } from '@visitor-sign/core/users';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/database.ts';
@@ -92,6 +92,18 @@ export async function hashNewPassword(
 /** A key that could give someone a login would outlive being revoked. */
 export function refusePasswordFromKey(caller: StaffCaller, input: { password?: unknown }): void {
   if (caller.isKey && input.password) throw new NotPermitted(caller);
+}
+
+/** So would one that could have a login's reset links sent elsewhere. */
+export async function refuseLoginAddressFromKey(
+  ctx: Context,
+  caller: StaffCaller,
+  id: string,
+  { email }: { email?: unknown },
+) {
+  if (!caller.isKey || email === undefined) return;
+  const user = await requireUser(ctx.db.read, caller.accountId, id);
+  if (user.passwordHash && normaliseEmail(String(email)) !== user.email) throw new NotPermitted(caller);
 }
 
 export async function createUser(ctx: Context, caller: StaffCaller, input: UserInput): Promise<User> {
