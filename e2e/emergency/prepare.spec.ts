@@ -20,7 +20,9 @@ test("a building's own message is offered at the start, and its list prints with
 
   await desk.goto('/admin/emergency');
   await button(desk, 'Start an emergency').click();
-  await expect(desk.getByRole('radio', { name: 'Gas leak' })).toBeChecked();
+  await expect(desk.getByRole('radio', { name: 'Fire' })).toBeChecked();
+  await desk.getByRole('radio', { name: 'Gas leak' }).click();
+  await expect(desk.getByRole('textbox', { name: 'Message' })).toHaveValue('Gas. Leave now.');
   await expect(desk.getByText(/People are sent to: the quay/)).toBeVisible();
   await button(desk, 'Cancel').click();
   await button(desk, 'Print the list').click();

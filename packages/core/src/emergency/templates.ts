@@ -35,6 +35,14 @@ export const BUILT_IN_TEMPLATES: EmergencyTemplate[] = [
   { name: 'Stay inside', message: SHELTER.en, evacuate: false },
 ];
 
+/** Fire comes first, since whoever is in a hurry sends the first. A building's own replaces a built-in of its name. */
+export function templatesOnOffer(own: EmergencyTemplate[]): EmergencyTemplate[] {
+  const usual = BUILT_IN_TEMPLATES.map(
+    (builtIn) => own.find(({ name }) => name.toLowerCase() === builtIn.name.toLowerCase()) ?? builtIn,
+  );
+  return [...new Set([...usual, ...own])];
+}
+
 /** A built-in message in the reader's language. Staff's own words stay as they were written. */
 export function messageIn(language: Language, message: string): string {
   return [EVACUATE, FIRE, SHELTER].find(({ en }) => en === message)?.[language] ?? message;

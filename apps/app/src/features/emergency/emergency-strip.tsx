@@ -1,5 +1,6 @@
 import { countHeads, type Ongoing, rowsIn } from '@visitor-sign/core/emergency';
 import { router, usePathname } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useUrlParams } from '@/features/console';
 import { titleOf } from '@/features/roll-call';
 import { AlarmField } from '@/features/safety';
@@ -42,13 +43,16 @@ function Strip({ ongoing, building }: { ongoing: Ongoing; building: { id: string
   );
 }
 
-/** Keeps the lists, and stands above every page while an emergency is going on that the page does not show. */
-export function EmergencyStrip() {
+/**
+ * Keeps the lists, and stands above every page while an emergency is going on that the page does not show.
+ * Its children are the desk's other alerts, which would push a roll call's names off a phone.
+ */
+export function EmergencyStrip({ children }: { children?: ReactNode }) {
   useKeepRollCalls();
   const posts = usePosts();
   const [{ building }] = useUrlParams<'building'>();
   const shown = usePathname() === PATH ? shownPost(posts, building) : undefined;
-  return posts.map(
+  const strips = posts.map(
     (post) =>
       post.ongoing &&
       post !== shown && (
@@ -56,5 +60,11 @@ export function EmergencyStrip() {
           <Strip ongoing={post.ongoing} building={post.warden.list.building} />
         </AlarmField>
       ),
+  );
+  return (
+    <>
+      {strips}
+      {!shown && children}
+    </>
   );
 }

@@ -9,7 +9,13 @@ import type { RollCallProps } from './warden';
 
 type BandProps = RollCallProps & { counts: HeadCount; narrow: boolean; children: ReactNode };
 
-function Content({ warden: { list }, ongoing, counts: { safe, missing }, narrow, children }: BandProps) {
+function Content({
+  warden: { list },
+  ongoing,
+  counts: { safe, missing, needsHelp },
+  narrow,
+  children,
+}: BandProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const time = timeOf(ongoing.startedAt, list.building);
@@ -36,6 +42,11 @@ function Content({ warden: { list }, ongoing, counts: { safe, missing }, narrow,
         <View style={styles.track}>
           <View style={[styles.filled, { width: `${total > 0 ? (100 * safe) / total : 0}%` }]} />
         </View>
+        {narrow && needsHelp > 0 && (
+          <Text variant="strong" tabular live>
+            {t('needHelp', { count: needsHelp })}
+          </Text>
+        )}
         <Text variant="strong" tabular live>
           {t('accounted', { safe, total })}
         </Text>

@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { Divider, Heading, Row, Stack, StatusTag, Tabs } from '@/ui';
+import { nameOf } from './describe';
 import { PeopleList } from './people-list';
 import { t } from './strings';
 import type { useRollCall } from './use-roll-call';
 
+const NAMES_SHOWN = 3;
 const SIDES = ['missing', 'safe'] as const;
 type Side = (typeof SIDES)[number];
 
@@ -13,6 +15,12 @@ export function Columns({ roll, narrow }: { roll: ReturnType<typeof useRollCall>
   const { counts, shown, handlers, rows } = roll;
   const titleOf = (side: Side) => t('listTitle', { title: t(side), count: counts[side] });
   const emptyOf = (side: Side) => {
+    const other = side === 'safe' ? 'missing' : 'safe';
+    // A phone shows one list, and "nobody" would read as "not in the building".
+    if (narrow && roll.filter.query.trim() && shown[other].length > 0) {
+      const names = shown[other].slice(0, NAMES_SHOWN).map(({ person }) => nameOf(person));
+      return t('foundUnder', { title: t(other), names: names.join(', ') });
+    }
     if (counts[side] > 0) return t('noMatch');
     return t(side === 'safe' ? 'nobodySafe' : rows.length > 0 ? 'nobodyMissing' : 'nobodyListed');
   };

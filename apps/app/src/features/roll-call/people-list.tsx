@@ -16,7 +16,7 @@ export function PeopleList({ label, empty, rows, handlers }: PeopleListProps) {
   );
   if (rows.length === 0)
     return (
-      <Stack padY="xxl" grow>
+      <Stack padX="lg" padY="xxl" grow>
         <Text tone="muted" align="center">
           {empty}
         </Text>

@@ -2,7 +2,7 @@ import { isAccountedFor, type RollCallRow, type Safety } from '@visitor-sign/cor
 import { memo } from 'react';
 import { View } from 'react-native';
 import type { Clock } from '@/features/console';
-import { Button, Icon, IconButton, makeStyles, Row, Stack, StatusTag, Text, Touchable, useTheme } from '@/ui';
+import { Button, IconButton, makeStyles, Row, Stack, StatusTag, Text, Touchable, useTheme } from '@/ui';
 import { wash } from '@/ui/palette';
 import { call } from './call';
 import { doubtsAbout, nameOf, replyOf, whoIs, whoMarked } from './describe';
@@ -54,6 +54,7 @@ function Person({ row, handlers: { clock, photo, onMark, onOpen } }: PersonRowPr
   const { person, state, attention } = row;
   const { phone } = person;
   const name = nameOf(person);
+  const markSafe = () => onMark(row, 'safe');
   const body = (
     <>
       <Portrait person={person} photo={photo} size={target - 4} />
@@ -76,20 +77,18 @@ function Person({ row, handlers: { clock, photo, onMark, onOpen } }: PersonRowPr
         </>
       ) : (
         <>
-          <Touchable style={styles.body} onPress={() => onMark(row, 'safe')}>
+          {/* A finger can tap the whole row. A keyboard or a screen reader has the button, which says what it does. */}
+          <Touchable role="none" accessible={false} tabIndex={-1} style={styles.body} onPress={markSafe}>
             {body}
-            <Row gap="xs" style={styles.safe}>
-              <Icon name="check" tone="good" />
-              <Text variant="label" tone="good">
-                {t('safe')}
-              </Text>
-            </Row>
           </Touchable>
-          {phone ? (
-            <IconButton icon="call" label={t('call', { name })} onPress={() => call(phone)} />
-          ) : (
-            <View style={styles.gap} />
-          )}
+          {phone ? <IconButton icon="call" label={t('call', { name })} onPress={() => call(phone)} /> : null}
+          <Button
+            variant="secondary"
+            small
+            label={t('markSafe')}
+            spokenLabel={t('markSafeFor', { name })}
+            onPress={markSafe}
+          />
         </>
       )}
       <IconButton icon="more" tone="muted" label={t('more', { name })} onPress={() => onOpen(person.id)} />
@@ -105,10 +104,8 @@ export const PersonRow = memo(
   (a, b) => a.handlers === b.handlers && a.row.person === b.row.person && marksOf(a.row) === marksOf(b.row),
 );
 
-const useStyles = makeStyles(({ colors, space, radius, target }) => ({
+const useStyles = makeStyles(({ colors, space }) => ({
   row: { borderBottomWidth: 1, borderColor: colors.hairline },
   urgent: { backgroundColor: wash(colors.danger, colors) },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.sm },
-  safe: { padding: space.sm, borderWidth: 1, borderRadius: radius, borderColor: colors.good },
-  gap: { width: target },
 }));

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import {
   Button,
   ConfirmDialog,
@@ -18,6 +17,7 @@ import { Columns } from './columns';
 import { nameOf } from './describe';
 import { EndDialog } from './end-dialog';
 import { Notices } from './notices';
+import { Panes, useRoom } from './panes';
 import { PersonDialog } from './person-dialog';
 import { printList } from './print';
 import { t } from './strings';
@@ -25,14 +25,12 @@ import { useAct } from './use-act';
 import { useRollCall } from './use-roll-call';
 import type { RollCallProps } from './warden';
 
-const TWO_COLUMNS_FROM = 900;
-
 /** Fills its parent. `aside` stands in the head, before End. */
 export function RollCall({ aside, ...props }: RollCallProps & { aside?: ReactNode }) {
   const { warden, ongoing } = props;
   const roll = useRollCall(props);
   const { filter, opened, undoable } = roll;
-  const narrow = useWindowDimensions().width < TWO_COLUMNS_FROM;
+  const { narrow } = useRoom();
   const [dialog, setDialog] = useState<'add' | 'end' | 'real'>();
   const { save, failed } = useAct(warden);
   const close = () => setDialog(undefined);
@@ -82,8 +80,8 @@ export function RollCall({ aside, ...props }: RollCallProps & { aside?: ReactNod
       )}
     </>
   );
-  return (
-    <Stack grow>
+  const head = (
+    <>
       <Band {...props} counts={roll.counts} narrow={narrow}>
         {aside}
         {live && <Button small label={t('end')} onPress={() => setDialog('end')} />}
@@ -104,16 +102,20 @@ export function RollCall({ aside, ...props }: RollCallProps & { aside?: ReactNod
         </Row>
         {narrow && <Row gap="sm">{switches}</Row>}
       </Stack>
-      <Stack grow>
+    </>
+  );
+  return (
+    <Stack grow>
+      <Panes head={head}>
         <Columns roll={roll} narrow={narrow} />
         {/* The rows lie where Start, Unlock or a dialog's button was, and one tap on a row marks it safe. */}
         <DoubleTapShield key={`${ongoing.id} ${dialog} ${opened?.person.id}`} />
-      </Stack>
+      </Panes>
       {undoable && (
         <>
           <Divider />
           <Row gap="md" justify="between" padX={narrow ? 'lg' : 'xl'} padY="xs">
-            <Text lines={1}>
+            <Text lines={1} live>
               {t('marked', { name: nameOf(undoable.row.person), state: t(undoable.row.state) })}
             </Text>
             <Button variant="quiet" small icon="undo" label={t('undo')} onPress={undoable.undo} />

@@ -1,5 +1,5 @@
 import { MAX_EMERGENCY_MESSAGE } from '@visitor-sign/core/buildings';
-import { BUILT_IN_TEMPLATES, rowsOf } from '@visitor-sign/core/emergency';
+import { rowsOf, templatesOnOffer } from '@visitor-sign/core/emergency';
 import { useState } from 'react';
 import { Button, Dialog, Notice, RadioGroup, Segmented, Text, TextField } from '@/ui';
 import { t } from './strings';
@@ -8,7 +8,7 @@ import type { Warden } from './warden';
 
 export function StartDialog({ warden, onClose }: { warden: Warden; onClose: () => void }) {
   const { building } = warden.list;
-  const templates = [...building.emergencyTemplates, ...BUILT_IN_TEMPLATES];
+  const templates = templatesOnOffer(building.emergencyTemplates);
   const [picked, setPicked] = useState('0');
   const [typed, setTyped] = useState<string>();
   const [kind, setKind] = useState<'real' | 'drill'>('real');

@@ -35,10 +35,13 @@ function Shell() {
   };
   return (
     <Frame counts={counts}>
-      {atDesk && <EmergencyStrip />}
-      {atDesk && <ArrivalAlerts />}
-      {atDesk && <InvitationAlerts />}
-      {atDesk && <PrintAlerts />}
+      {atDesk && (
+        <EmergencyStrip>
+          <ArrivalAlerts />
+          <InvitationAlerts />
+          <PrintAlerts />
+        </EmergencyStrip>
+      )}
       {status === 'stale' && !worksOffline && <StaleNotice />}
       <UpdateNotice />
       <Navigator.Slot />
