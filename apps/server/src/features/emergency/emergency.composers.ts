@@ -71,7 +71,7 @@ const alarm: Composer = async (ctx, notification) => {
     lead: said.join(' '),
     paragraphs: [personOf(row).name].filter(Boolean).map((name) => `${name}: ${words.tap}:`),
     actions: [link],
-    link,
+    link: channel === 'email' ? undefined : link,
     language,
     alarm: true,
     pictures: diagram ? await diagramOf(ctx, diagram, words.diagram) : [],
@@ -94,6 +94,7 @@ const forStaff: Composer = async (ctx, notification) => {
   if (!scene || scene.emergency.status !== scene.payload.status) return null;
   const { emergency, building } = scene;
   const offsets = (await configurationOf(ctx, notification)).offsetsOf(building.id);
+  const { channel } = notification;
   const what = emergency.drill ? 'Drill' : 'Emergency';
   const started = `${emergency.startedByName} started it at ${localTime(offsets, emergency.startedAt).format('HH:mm [on] D MMMM')}`;
   const link = {
@@ -108,7 +109,8 @@ const forStaff: Composer = async (ctx, notification) => {
     ],
     ended: [`All clear at ${building.name}`, `${emergency.endedByName} ended the ${what.toLowerCase()}.`],
   }[emergency.status] as [string, string];
-  return { subject, lead: `${subject}. ${detail}`, link };
+  const lead = channel === 'push' || channel === 'email' ? detail : `${subject}. ${detail}`;
+  return { subject, lead, link, alarm: emergency.status === 'running' || undefined };
 };
 
 export const composers = { emergency: alarm, allClear, emergencyStaff: forStaff };

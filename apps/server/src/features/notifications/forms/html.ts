@@ -56,12 +56,13 @@ function content(message: Message, colour: string): string {
   const shown = (portraits: boolean) =>
     pictures.flatMap((one, index) => (Boolean(one.portrait) === portraits ? picture(one, index) : []));
   const buttons = actions.map((action, index) => button(action, colour, index === 0));
+  const answers = buttons.length > 0 ? `<p style="margin:24px 0 20px">${buttons.join('\n')}</p>` : '';
   return [
     ...shown(true),
     `<h1 style="margin:0 0 16px;${SERIF};font-size:28px;line-height:34px;font-weight:normal">${escaped(message.subject)}</h1>`,
     ...[message.lead, ...paragraphs].map(paragraph),
-    ...shown(false),
-    buttons.length > 0 ? `<p style="margin:24px 0 20px">${buttons.join('\n')}</p>` : '',
+    // In an alarm, the answer must not lie below a diagram.
+    ...(message.alarm ? [answers, ...shown(false)] : [...shown(false), answers]),
     details.length > 0 ? detailTable(details) : '',
     quietLink(message.link),
   ].join('\n');
