@@ -57,7 +57,8 @@ export async function describeAlert(ctx: Context, { alert, user }: AlertReader):
     details: message.details ?? [],
     photo: await photoOf(ctx, visit),
     canAnswer: asksForAnswer(alert) && visit?.status === 'signedIn',
-    hasLeft: asksForAnswer(alert) && visit?.status === 'signedOut',
+    // A courier's visit is closed as it is made, while they wait at the door.
+    hasLeft: asksForAnswer(alert) && visit?.status === 'signedOut' && !visit.expressButtonId,
     reply: visit?.hostReply ?? null,
     alerts: { channels, reachableBy, departures },
   };
