@@ -1,3 +1,4 @@
+import { ARABIC, indexBySound } from './across-scripts.ts';
 import { foldName, nameWords } from './fold.ts';
 
 export type NameSearch<T> = (query: string, limit: number) => T[];
@@ -25,10 +26,11 @@ function holdsAll(text: string, parts: string[]): boolean {
 /**
  * Folds every name at the first search, so that later keystrokes only compare. The very name comes first, then
  * names that hold each word of the query whole, then names with a word that starts with each, then names that
- * hold the words anywhere.
+ * hold the words anywhere. An Arabic query that finds nobody is tried by its sound.
  */
 export function indexByName<T extends { name: string }>(items: readonly T[]): NameSearch<T> {
   let entries: Entry<T>[] | undefined;
+  let bySound: NameSearch<T> | undefined;
   return (query, limit) => {
     const words = nameWords(query);
     if (words.length === 0) return [];
@@ -50,6 +52,9 @@ export function indexByName<T extends { name: string }>(items: readonly T[]): Na
       else if (holdsAll(spaced, starts)) started.push(item);
       else if (room > started.length + others.length && holdsAll(joined, words)) others.push(item);
     }
-    return [...exact, ...whole, ...started, ...others].slice(0, limit);
+    const found = [...exact, ...whole, ...started, ...others].slice(0, limit);
+    if (found.length > 0 || !ARABIC.test(query)) return found;
+    bySound ??= indexBySound(items);
+    return bySound(query, limit);
   };
 }

@@ -33,6 +33,8 @@ export type HostPickerProps = FieldProps & {
 };
 
 const useStyles = makeStyles(({ colors, space, radius }) => ({
+  // For a screen reader, whose user cannot see the rows appear.
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
   chosen: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -83,6 +85,7 @@ const Match = memo(({ host, onPick }: { host: Host; onPick: (host: Host) => void
 export function HostPicker(props: HostPickerProps) {
   const { value, onChange, search, onSearching, autoFocus, inputRef, ...field } = props;
   const t = useStrings(strings);
+  const styles = useStyles();
   const [query, setQuery] = useState('');
   const [used, setUsed] = useState(false);
   const { hosts, status, find } = useHostSearch(search);
@@ -117,6 +120,9 @@ export function HostPicker(props: HostPickerProps) {
         onChange={type}
         onSubmit={first && hosts.length === 1 ? () => pick(first) : undefined}
       />
+      <Text live style={styles.unseen}>
+        {first ? t('hostsFound', { count: hosts.length }) : ''}
+      </Text>
       {/* Keyed by place, since changing a row's words is much quicker than making a row. */}
       {hosts.map((host, place) => (
         <Match key={place} host={host} onPick={pickMatch} />
