@@ -28,6 +28,12 @@ export function checkDays({ validFrom, validTo }: Days, today: string): Record<s
     : { validTo: `An invitation can cover at most ${MAX_INVITED_DAYS} days` };
 }
 
+/** The days, and the time if there is one. */
+export function spellWhen(when: Days & { time?: string | null }, language: Language): string {
+  const comma = language === 'ar' ? '، ' : language === 'zh' ? ' ' : ', ';
+  return [spellDays(when, language), when.time].filter(Boolean).join(comma);
+}
+
 /** The days as a visitor reads them. */
 export function spellDays({ validFrom, validTo }: Days, language: Language): string {
   const oneDay = validFrom === validTo;

@@ -1,4 +1,4 @@
-import { type InvitationPage, spellDays } from '@visitor-sign/core/invitations';
+import { type InvitationPage, spellWhen } from '@visitor-sign/core/invitations';
 import { Message } from '@/features/visitor-page';
 import { useLanguage, useStrings } from '@/i18n';
 import { Button, QrCode, Stack, Text } from '@/ui';
@@ -11,7 +11,7 @@ const CODE_SIZE = 200;
 /** The invitation itself: when, to whom, and the code to show at the door. */
 export function Ticket({ page, open, onFillIn }: TicketProps) {
   const t = useStrings(strings);
-  const days = spellDays(page, useLanguage().language);
+  const when = spellWhen(page, useLanguage().language);
   const { registration } = open;
   const done = registration === 'done';
   const footer = open.form && (
@@ -25,7 +25,7 @@ export function Ticket({ page, open, onFillIn }: TicketProps) {
     <Message title={t(done ? 'ready' : 'invited')} footer={footer}>
       <Stack gap="xs">
         <Text variant="strong" align="center">
-          {page.time ? `${days}, ${page.time}` : days}
+          {when}
         </Text>
         <Text align="center">{t('visiting', { host: page.hostName })}</Text>
         {page.note ? (

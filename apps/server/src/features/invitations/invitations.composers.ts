@@ -1,4 +1,4 @@
-import { spellDays } from '@visitor-sign/core/invitations';
+import { spellDays, spellWhen } from '@visitor-sign/core/invitations';
 import { DAY, HOUR, instantOf } from '@visitor-sign/core/time';
 import { writeCalendar } from '../../adapters/calendar.ts';
 import { qrPicture } from '../../adapters/qr-picture.ts';
@@ -31,7 +31,7 @@ const toVisitor: Composer = async (ctx, notification) => {
   // A later version is on its way, and says it all.
   if (!subject || subject.invitation.sequence !== subject.letter.sequence) return null;
   const { letter, invitation, host, config } = subject;
-  const { id, sequence, language, time, note, personEmail } = invitation;
+  const { id, sequence, language, note, personEmail } = invitation;
   const account = config.account.name;
   const days = spellDays(invitation, language);
   const words = letterWords[language]({ account, host: host.name });
@@ -39,7 +39,7 @@ const toVisitor: Composer = async (ctx, notification) => {
   const url = shortLink(ctx, LINK_PAGE, id);
   const method = letter.news === 'cancelled' ? 'CANCEL' : 'REQUEST';
   const details = [
-    { label: words.when, value: time ? `${days}, ${time}` : days },
+    { label: words.when, value: spellWhen(invitation, language) },
     { label: words.where, value: location },
     { label: words.host, value: host.name },
     ...(note && method === 'REQUEST' ? [{ label: words.note, value: note }] : []),
