@@ -1,4 +1,6 @@
+import { join } from 'node:path';
 import { HOUR } from '@visitor-sign/core/time';
+import Database from 'better-sqlite3';
 import sharp from 'sharp';
 import { portrait } from '../../scripts/demo/pictures/portrait.ts';
 import { button } from '../kiosk/door.ts';
@@ -55,9 +57,16 @@ test('a start that syncs late asks staff, and alarms the kiosk only once they sa
   site,
   server,
   openConsole,
-  kioskPage: kiosk,
+  openKiosk,
 }) => {
   await threeOnSite(site);
+  // Nothing can have started before its account was made.
+  await server.stop();
+  const database = new Database(join(server.dataDir, 'visitor-sign.db'));
+  database.prepare('update accounts set createdAt = ?').run(Date.now() - 3 * HOUR);
+  database.close();
+  await server.start();
+  const kiosk = await openKiosk();
   const start = { kind: 'emergencyStart', buildingId: site.building.id, message: 'Fire.', drill: false };
   const facts = [{ ...start, id: crypto.randomUUID(), seq: 1, at: Date.now() - 2 * HOUR }];
   await site.api.post(`roll-calls/sync?device=${crypto.randomUUID()}`, { sentAt: Date.now(), facts });
