@@ -21,17 +21,9 @@ export function Answers({ page: { reply, canAnswer, hasLeft }, suggested, busy, 
   const declined = reply?.answer === 'cannotCome';
   return (
     <Stack role="group" aria-label={t('answers')} gap="sm">
-      {reply ? (
-        <Notice
-          tone={declined ? 'caution' : 'good'}
-          title={t('answered', { name: reply.byName, answer: ANSWER_WORDS[reply.answer] })}
-          message={t(declined ? 'declinedDetail' : 'answeredDetail')}
-        />
-      ) : (
-        <Text variant="hint" align="center">
-          {t('confirm')}
-        </Text>
-      )}
+      <Text variant="hint" align="center">
+        {t('confirm')}
+      </Text>
       {HOST_ANSWERS.map((answer) => (
         <Button
           key={answer}
@@ -42,6 +34,14 @@ export function Answers({ page: { reply, canAnswer, hasLeft }, suggested, busy, 
           onPress={() => onAnswer(answer)}
         />
       ))}
+      {/* Below the buttons, or they would move, and a double tap would give another answer. */}
+      {reply && (
+        <Notice
+          tone={declined ? 'caution' : 'good'}
+          title={t('answered', { name: reply.byName, answer: ANSWER_WORDS[reply.answer] })}
+          message={t(declined ? 'declinedDetail' : 'answeredDetail')}
+        />
+      )}
     </Stack>
   );
 }
