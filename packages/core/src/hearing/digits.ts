@@ -17,14 +17,20 @@ const REPEATS = new Map([
   ['triple', 3],
 ]);
 const WORDS = [...DIGITS.keys(), ...REPEATS.keys()];
-const DIGIT = new RegExp(`(${[...REPEATS.keys()].join('|')})?(${[...DIGITS.keys()].join('|')})`, 'gy');
+const WORD_STARTS = new Set([
+  '',
+  ...WORDS.flatMap((word) => [...word].map((_, at) => word.slice(0, at + 1))),
+]);
+const DIGIT = new RegExp(`(${[...REPEATS.keys()].join('|')})?(${[...DIGITS.keys()].join('|')})`, 'y');
 
 /** The digits with which the letters start, and the letters that follow them. */
 function read(letters: string): { digits: string; rest: string } {
   const said = letters.replace(/^plus/, '');
   let digits = said === letters ? '' : '+';
   let length = 0;
-  for (const [whole, repeat = '', digit = ''] of said.matchAll(DIGIT)) {
+  // The search asks this thousands of times a clip, and `matchAll` would copy the pattern each time.
+  for (let match = DIGIT.exec(said); match; match = DIGIT.exec(said)) {
+    const [whole, repeat = '', digit = ''] = match;
     digits += (DIGITS.get(digit) ?? '').repeat(REPEATS.get(repeat) ?? 1);
     length += whole.length;
   }
@@ -38,8 +44,7 @@ function numberIn(letters: string): string | undefined {
 
 /** Whether more letters could make a digit of these. The "o" of "one" has by then been read as a nought. */
 const mayBecomeDigit = (rest: string, letters: string) =>
-  WORDS.some((word) => word.startsWith(rest.replace(/^(double|triple)/, ''))) ||
-  (rest === 'n' && letters.endsWith('on'));
+  WORD_STARTS.has(rest.replace(/^(double|triple)/, '')) || (rest === 'n' && letters.endsWith('on'));
 
 /** Digits as figures or as words, with "plus", "oh", "double" and "triple". */
 export const digitGrammar: Grammar = withLeadIns(LEAD_INS, {
