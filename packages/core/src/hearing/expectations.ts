@@ -64,7 +64,7 @@ function expectPhrase(
     dots,
     search: { free: FREE, allowed },
     judge(readings, quietRoom) {
-      const candidates = rank(book, readings, weights);
+      const candidates = rank(book, readings, weights, strictness.plausible);
       // An option that is called "Back" is that option.
       const worstFit = Math.min(COMMAND.elsewhere, candidates[0]?.misfit ?? Infinity);
       return commandIn(commands, readings, worstFit) ?? choose(candidates, quietRoom ? inQuiet : strictness);

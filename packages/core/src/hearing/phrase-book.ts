@@ -14,8 +14,8 @@ export interface PhraseBook extends Grammar {
   said(letters: string): Phrase[];
   /** What the letters say of a phrase after any lead-in, how many start so, and whether it is whole. */
   begun(letters: string): { start: string; phrases: number; complete: boolean } | undefined;
-  /** How far each phrase is in sound from these letters, leaving out those beyond `limit`. */
-  near(letters: string, limit: number): Map<Phrase, number>;
+  /** How far each phrase is in sound from these letters, leaving out those beyond their limit. */
+  near(letters: string, limits: number | ((phrase: Phrase) => number)): Map<Phrase, number>;
 }
 
 /** What words that are not in the book cost before or after a phrase, however many they are. */
@@ -80,7 +80,7 @@ export function phraseBook(phrases: Phrase[], openings: string[], endings: strin
       }
       return undefined;
     },
-    near(letters, limit) {
+    near(letters, limits) {
       const heard = soundOf(letters);
       const closing = alignAny(reversed(heard), closingSounds).reverse();
       const found = new Map<Phrase, number>();
@@ -88,6 +88,8 @@ export function phraseBook(phrases: Phrase[], openings: string[], endings: strin
       const path = [alignAny(heard, leadInSounds)];
       let last = '';
       sorted.forEach((phrase, index) => {
+        const limit = typeof limits === 'number' ? limits : limits(phrase);
+        if (limit < 0) return;
         const sound = sounds[index] ?? '';
         let shared = 0;
         while (shared < path.length - 1 && sound[shared] === last[shared]) shared++;

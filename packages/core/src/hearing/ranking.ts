@@ -33,9 +33,9 @@ export const bestLogProbability = ({ free, allowed }: Readings) =>
 /**
  * The book's values, best first. Two things count: how likely the model finds a phrase as it is spelt, and how
  * near it sounds to what the model heard freely. The first holds up in noise. The second finds the names that
- * the model cannot spell.
+ * the model cannot spell. Values that fit worse than `worstFit` may be left out.
  */
-export function rank(book: PhraseBook, readings: Readings, weights = EVEN): Candidate[] {
+export function rank(book: PhraseBook, readings: Readings, weights = EVEN, worstFit = Infinity): Candidate[] {
   const { perGap, perSound, furthestSound } = weights;
   const best = bestLogProbability(readings);
   const gaps = new Map<Phrase, number>();
@@ -44,9 +44,14 @@ export function rank(book: PhraseBook, readings: Readings, weights = EVEN): Cand
     for (const phrase of book.said(letters)) gaps.set(phrase, Math.min(cost, gaps.get(phrase) ?? cost));
   }
 
+  function limitOf(phrase: Phrase): number {
+    if (gaps.has(phrase)) return furthestSound;
+    if (phrase.partial && asPartial(UNREACHED) > worstFit) return -1;
+    return Math.min(furthestSound, (worstFit - UNREACHED) / perSound(phrase.letters.length));
+  }
   const distances = new Map<Phrase, number>();
   for (const { letters, logProbability } of readings.free.slice(0, FREE_READINGS))
-    for (const [phrase, distance] of book.near(letters, furthestSound)) {
+    for (const [phrase, distance] of book.near(letters, limitOf)) {
       const cost = distance + PER_GAP * Math.abs(best - logProbability);
       distances.set(phrase, Math.min(cost, distances.get(phrase) ?? furthestSound));
     }
