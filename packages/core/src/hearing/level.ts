@@ -30,7 +30,7 @@ function levelsOf(samples: Float32Array): number[] {
 }
 
 function rangeOf(levels: number[]) {
-  const sorted = levels.toSorted((a, b) => a - b);
+  const sorted = [...levels].sort((a, b) => a - b);
   return { floor: sorted[Math.floor(sorted.length / 10)] ?? 0, loud: sorted.at(-LEAST_LOUD_FRAMES) ?? 0 };
 }
 
@@ -39,7 +39,7 @@ function trimmed(samples: Float32Array): Float32Array {
   const { floor, loud } = rangeOf(levels);
   const isSound = (level: number) => level >= Math.min(loud, Math.max(floor * 4, loud / 60));
   const start = levels.findIndex(isSound) * FRAME - PADDING;
-  const end = (levels.findLastIndex(isSound) + 1) * FRAME + PADDING;
+  const end = (levels.map(isSound).lastIndexOf(true) + 1) * FRAME + PADDING;
   return new Float32Array(end - start).map((_, at) => samples[start + at] ?? 0);
 }
 
