@@ -3,6 +3,7 @@ import { type ReactNode, type Ref, useContext, useState } from 'react';
 import { ScrollView, type ScrollViewInstance, StatusBar, View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { KeyboardFrame } from '@/platform/keyboard-frame';
+import { Icon } from './icon';
 import { paper } from './palette';
 import { makeStyles, OnField, useTheme } from './theme-provider';
 
@@ -46,6 +47,17 @@ const useStyles = makeStyles(({ colors, space, compact, column, density }) => {
       paddingTop: space.md,
       paddingBottom: density === 'visitor' && !compact ? space.xl : space.md,
     },
+    more: {
+      position: 'absolute',
+      top: -space.xl,
+      alignSelf: 'center',
+      padding: space.xs,
+      borderRadius: space.huge,
+      borderWidth: 1,
+      borderColor: colors.hairline,
+      backgroundColor: colors.ground,
+      pointerEvents: 'none',
+    },
     content: { width: '100%', alignSelf: 'center', gap: space.xl },
     actions: { gap: space.sm },
     centered: { justifyContent: 'center' },
@@ -82,8 +94,9 @@ function Frame({
   const safe = useSafePadding();
   const [viewHeight, setViewHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
-  const [scrolled, setScrolled] = useState(false);
+  const [offset, setOffset] = useState(0);
   const overflows = !backdrop && viewHeight > 0 && contentHeight > viewHeight + styles.body.paddingVertical;
+  const moreBelow = overflows && contentHeight > offset + viewHeight + styles.body.paddingVertical;
   const content = [styles.content, styles[width]];
   const body = (
     <View style={[content, scroll ? { flexGrow: 1 } : styles.fill, centered && styles.centered]}>
@@ -92,13 +105,13 @@ function Frame({
   );
   const parts = (
     <View style={[styles.fill, !nested && safe]}>
-      {header ? <View style={[styles.header, scrolled && !backdrop && styles.ruled]}>{header}</View> : null}
+      {header ? <View style={[styles.header, offset > 0 && !backdrop && styles.ruled]}>{header}</View> : null}
       {scroll ? (
         <ScrollView
           ref={scrollRef}
           onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
           onContentSizeChange={(_, height) => setContentHeight(height)}
-          onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+          onScroll={({ nativeEvent }) => setOffset(nativeEvent.contentOffset.y)}
           scrollEventThrottle={100}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.body}
@@ -110,6 +123,12 @@ function Frame({
       )}
       {footer ? (
         <View style={[styles.footer, overflows && styles.ruled]}>
+          {/* A touch screen shows no scroll bar until it is moved. */}
+          {moreBelow && (
+            <View style={styles.more}>
+              <Icon name="chevron-down" tone="muted" />
+            </View>
+          )}
           <View style={[content, styles.actions]}>{footer}</View>
         </View>
       ) : null}
