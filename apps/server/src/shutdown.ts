@@ -38,10 +38,11 @@ export async function shutDown(app: FastifyInstance, ctx: Context): Promise<void
     await Promise.race([ended, late.promise]);
     clearTimeout(timer);
   }
+  const wasServing = app.server.listening;
   await step('requests', finishRequests(app));
   app.server.closeAllConnections();
   await step('jobs', ctx.jobs.stop());
   await step('deliveries', ctx.messenger.close());
   await step('database', ctx.db.close());
-  ctx.log.info('Stopped');
+  if (wasServing) ctx.log.info('Stopped');
 }
