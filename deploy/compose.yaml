@@ -27,7 +27,7 @@ services:
     environment:
       VISITOR_SIGN_URL: ${VISITOR_SIGN_URL:?Set it in .env, such as https://visitors.example.com}
       VISITOR_SIGN_UPSTREAMS: server:4380
-    ports: ['80:80', '443:443', '443:443/udp']
+    ports: ["80:80", "443:443", "443:443/udp"]
     volumes:
       - ./Caddyfile:/etc/caddy/Caddyfile:ro
       - certificates:/data
