@@ -8,8 +8,9 @@ import type { VisitFilters } from '../visit-filters';
 import { DeskForm } from './desk-form';
 import { FormDialog } from './form-dialog';
 import { strings } from './strings';
+import { useOwnDoor } from './use-own-door';
 
-/** Picks where and as what someone signs in, starting from the list's filters. */
+/** Picks where and as what someone signs in, starting from the list's filters and then from this desk's own door. */
 export function DeskSignIn({ filters, onClose }: { filters: VisitFilters; onClose(): void }) {
   const t = useStrings(strings);
   const buildings = useBuildings();
@@ -17,10 +18,13 @@ export function DeskSignIn({ filters, onClose }: { filters: VisitFilters; onClos
   const [picked, setPicked] = useState<{ entry?: string; type?: string; typed?: Draft }>({
     entry: filters.entry,
   });
+  const [ownDoor, rememberDoor] = useOwnDoor();
   const doors = entryPoints.data ?? [];
+  const inView = doors.filter(({ buildingId }) => !filters.building || buildingId === filters.building);
   const door =
     doors.find(({ id }) => id === picked.entry) ??
-    doors.find(({ buildingId }) => buildingId === filters.building) ??
+    inView.find(({ id }) => id === ownDoor) ??
+    inView[0] ??
     doors[0];
   const forms = useList('forms', { buildingId: door?.buildingId }, { enabled: door !== undefined });
   const offered = forms.data?.filter(({ type }) => type.buildingId === door?.buildingId) ?? [];
@@ -40,7 +44,10 @@ export function DeskSignIn({ filters, onClose }: { filters: VisitFilters; onClos
               value: id,
               label: line(name, nameOfBuilding(buildingId)),
             }))}
-            onChange={(entry) => setPicked({ ...picked, entry, typed: read() })}
+            onChange={(entry) => {
+              setPicked({ ...picked, entry, typed: read() });
+              rememberDoor(entry);
+            }}
           />
         </Stack>
         <Stack grow>
@@ -54,6 +61,7 @@ export function DeskSignIn({ filters, onClose }: { filters: VisitFilters; onClos
       </Row>
     );
 
+  if (ownDoor === undefined) return null;
   if (door && form)
     return (
       <DeskForm
@@ -69,7 +77,7 @@ export function DeskSignIn({ filters, onClose }: { filters: VisitFilters; onClos
     <FormDialog wide title={t('signInTitle')} dirty={Boolean(picked.typed?.person.name)} onClose={onClose}>
       {choices(() => picked.typed)}
       <Loaded<unknown> query={door ? forms : entryPoints}>
-        {() => !forms.isFetching && <Text>{t('noEntryPoint')}</Text>}
+        {() => !forms.isFetching && <Text>{t(door ? 'noType' : 'noEntryPoint')}</Text>}
       </Loaded>
     </FormDialog>
   );

@@ -12,8 +12,8 @@ export const strings = defineEnglish({
   signIn: 'Sign in',
   entryPoint: 'Entry point',
   visitorType: 'Visitor type',
-  noEntryPoint:
-    'There is no entry point with a visitor type yet. An admin adds them under Buildings and Visitor types.',
+  noEntryPoint: 'There is no entry point yet. An admin adds one under Buildings.',
+  noType: 'This building has no visitor type yet. An admin adds one under Visitor types.',
   skipsSteps:
     'At the kiosk this type also takes an agreement, signature or photo. The visit will say that they are missing.',
   turnsAway: 'This answer turns a visitor away',
