@@ -2,7 +2,12 @@ import * as Burnt from 'burnt';
 import type { ReactNode } from 'react';
 
 export type ToastKind = 'done' | 'error';
-export type ToasterProps = { background: string; color: string; fontFamily: string | undefined };
+export type ToasterProps = {
+  edge: 'top' | 'bottom';
+  background: string;
+  color: string;
+  fontFamily: string | undefined;
+};
 
 /** A title only, since Android shows nothing more. */
 export function toast(title: string, kind: ToastKind = 'done'): void {

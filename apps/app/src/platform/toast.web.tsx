@@ -6,10 +6,20 @@ export function toast(title: string, kind: ToastKind = 'done'): void {
   Burnt.toast({ title, preset: kind });
 }
 
-/** At the top, clear of a visitor's main button. Taps pass through to whatever it covers there. */
+/** Taps pass through to whatever it covers. */
 const untouchable = { pointerEvents: 'none' } as const;
 
-export function Toaster(look: ToasterProps) {
+/** On a phone it lies on the top bar, clear of what stands under that. */
+const PHONE_OFFSET = { top: 2 };
+
+export function Toaster({ edge, ...look }: ToasterProps) {
   const style = { ...look, ...untouchable, border: 'none', borderRadius: 3, boxShadow: 'none', fontSize: 14 };
-  return <BurntToaster position="top-center" style={untouchable} toastOptions={{ style }} />;
+  return (
+    <BurntToaster
+      position={`${edge}-center`}
+      mobileOffset={PHONE_OFFSET}
+      style={untouchable}
+      toastOptions={{ style }}
+    />
+  );
 }

@@ -1,12 +1,16 @@
-import { type ErrorBoundaryProps, Slot } from 'expo-router';
+import { type ErrorBoundaryProps, Slot, usePathname } from 'expo-router';
 import { useStrings } from '@/i18n';
 import { Toaster } from '@/platform/toast';
 import { ErrorState, Screen, UiRoot, useTheme } from '@/ui';
 import { strings } from './strings';
 
+/** At the top they are clear of a visitor's main button. The console's top is where a held visitor shows. */
 function Toasts() {
-  const { colors, type } = useTheme();
-  return <Toaster background={colors.ink} color={colors.ground} fontFamily={type.body.fontFamily} />;
+  const { colors, type, compact } = useTheme();
+  const edge = usePathname().startsWith('/admin') && !compact ? 'bottom' : 'top';
+  return (
+    <Toaster edge={edge} background={colors.ink} color={colors.ground} fontFamily={type.body.fontFamily} />
+  );
 }
 
 /** A slot and no stack, so that no swipe or back button leads out of a kiosk. */
