@@ -1,9 +1,11 @@
 import type { Branding } from '@visitor-sign/core/branding';
+import { publicNoticeOf } from '@visitor-sign/core/privacy';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { useList } from '@/features/console';
 import { Preview } from '@/features/preview';
+import { usePrivacy } from '@/features/privacy';
 import { useSession } from '@/features/session';
 import { PhoneCode, Welcome } from '@/features/welcome';
 import { LanguageProvider, useStrings } from '@/i18n';
@@ -41,13 +43,21 @@ function Shrunk({ size, children }: { size: { width: number; height: number }; c
   );
 }
 
-/** Welcome as the first building's kiosks would show it. */
+/** Welcome as the first building's kiosks would show it, with the express buttons if one of them ever does. */
 export function WelcomePreview({ branding }: { branding: Branding }) {
   const t = useStrings(strings);
   const { api, me } = useSession();
   const [orientation, setOrientation] = useState<keyof typeof TABLETS>('landscape');
   const [building] = useList('buildings').data ?? [];
   const types = useList('visitor-types').data?.filter((type) => type.buildingId === building?.id) ?? [];
+  const doors = useList('entry-points').data?.filter((door) => door.buildingId === building?.id);
+  const unattended = useList('kiosks').data?.some(
+    (kiosk) => kiosk.unattended && doors?.some(({ id }) => id === kiosk.entryPointId),
+  );
+  const buttons = useList('express-buttons').data?.filter((button) =>
+    types.some(({ id }) => id === button.visitorTypeId),
+  );
+  const privacy = usePrivacy().data;
   return (
     <Preview>
       {(language) => (
@@ -62,6 +72,8 @@ export function WelcomePreview({ branding }: { branding: Branding }) {
                 logoUri={branding.logoUrl && api.url(branding.logoUrl)}
                 backgroundUri={branding.backgroundUrl && api.url(branding.backgroundUrl)}
                 types={types.sort((a, b) => a.order - b.order)}
+                expressButtons={unattended ? buttons : undefined}
+                hasPrivacyNotice={Boolean(privacy && publicNoticeOf(privacy))}
                 hasVoice={building?.voiceSignIn}
                 phoneCode={building?.phoneSignIn && <PhoneCode link={api.url('/')} />}
               />
