@@ -17,6 +17,13 @@ export function useProtectedImage(path: string | null) {
   });
 }
 
-export function Portrait({ visit, size }: { visit: Visit; size?: number }) {
+type PortraitProps = { visit: Visit; size?: number };
+
+function Photo({ visit, size }: PortraitProps) {
   return <Avatar name={nameOf(visit)} uri={useProtectedImage(visit.photoUrl).data} size={size} />;
+}
+
+/** A row with no photo is spared a query's cost. */
+export function Portrait({ visit, size }: PortraitProps) {
+  return visit.photoUrl ? <Photo visit={visit} size={size} /> : <Avatar name={nameOf(visit)} size={size} />;
 }

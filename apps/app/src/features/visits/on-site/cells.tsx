@@ -1,7 +1,7 @@
 import type { PrintJob } from '@visitor-sign/core/printing';
 import type { Visit } from '@visitor-sign/core/visits';
 import { NotPrintedTag } from '@/features/printing';
-import { Row, Stack, Text, useTheme } from '@/ui';
+import { Row, Stack, Text } from '@/ui';
 import { nameOf } from '../describe';
 import { Portrait } from '../portrait';
 import { RemarkOn } from '../visit-tags';
@@ -18,8 +18,7 @@ export function Who({
   remark?: boolean;
 }) {
   const tag = remark && <RemarkOn visit={visit} />;
-  // On a phone, a remark beside the name would cut the name short.
-  const { compact } = useTheme();
+  // A remark beside the name would cut the name short, so it goes there only if the line below is taken.
   return (
     <Row gap="md">
       <Portrait visit={visit} size={36} />
@@ -28,12 +27,12 @@ export function Who({
           <Text variant="strong" lines={1}>
             {nameOf(visit)}
           </Text>
-          {(!compact || missing) && tag}
+          {missing && tag}
         </Row>
         {missing && <NotPrintedTag job={missing} />}
         {!missing && (
           <Row gap="sm">
-            {compact && tag}
+            {tag}
             {below !== '' && (
               <Stack grow>
                 <Text variant="hint" lines={1} tabular>
