@@ -1,24 +1,13 @@
 import * as z from 'zod';
-import { HttpError } from '../../http/errors.ts';
-import { anyone, bearerToken, type Guard, route } from '../../http/route.ts';
-import { sameSecret } from '../../secrets.ts';
+import { anyone, route } from '../../http/route.ts';
+import { holderOf } from '../../http/secret-guard.ts';
 import { requireReady } from './health.service.ts';
 import { monitorOf } from './requests.service.ts';
 
 const healthy = z.object({ status: z.literal('ok') });
 const OK = { status: 'ok' } as const;
 
-const scraper: Guard<null> = {
-  allows: 'whoever holds VISITOR_SIGN_METRICS_TOKEN',
-  async admit({ settings: { metricsToken } }, request) {
-    if (metricsToken && sameSecret(bearerToken(request), metricsToken)) return null;
-    throw new HttpError(
-      401,
-      'unauthorised',
-      "Send the server's VISITOR_SIGN_METRICS_TOKEN as the bearer token",
-    );
-  },
-};
+const scraper = holderOf('VISITOR_SIGN_METRICS_TOKEN', (settings) => settings.metricsToken);
 
 export const monitoringRoutes = [
   route({

@@ -1,24 +1,13 @@
 import { text } from 'node:stream/consumers';
 import { inboundSms } from '@visitor-sign/core/notifications';
-import { HttpError } from '../../http/errors.ts';
-import { anyone, bearerToken, type Guard, route } from '../../http/route.ts';
+import { anyone, route } from '../../http/route.ts';
+import { holderOf } from '../../http/secret-guard.ts';
 import { readUpload } from '../../http/uploads.ts';
-import { sameSecret } from '../../secrets.ts';
 import { receiveFromTwilio, receiveSms } from './inbound.service.ts';
 
 const MAX_FORM_BYTES = 64 * 1024;
 
-const gateway: Guard<null> = {
-  allows: 'whoever holds VISITOR_SIGN_INBOUND_SECRET',
-  async admit({ settings: { inboundSecret } }, request) {
-    if (inboundSecret && sameSecret(bearerToken(request), inboundSecret)) return null;
-    throw new HttpError(
-      401,
-      'unauthorised',
-      "Send the server's VISITOR_SIGN_INBOUND_SECRET as the bearer token",
-    );
-  },
-};
+const gateway = holderOf('VISITOR_SIGN_INBOUND_SECRET', (settings) => settings.inboundSecret);
 
 export const inboundRoutes = [
   route({
