@@ -34,7 +34,12 @@ export async function fetchPage<DB, Table extends keyof DB, Row extends Record<s
   let paged = query.limit(limit + 1);
   for (const column of columns) paged = paged.orderBy(sql.ref(column), direction);
   if (cursor) {
-    const after = sql.join(readCursor(cursor, Object.values(by)));
+    // PostgreSQL would take a number to be of its column's type, which may be too small for it.
+    const after = sql.join(
+      readCursor(cursor, Object.values(by)).map((value) =>
+        typeof value === 'number' ? sql`cast(${value} as bigint)` : value,
+      ),
+    );
     const key = sql.join(columns.map((column) => sql.ref(column)));
     paged = paged.where(sql<boolean>`(${key}) ${sql.raw(direction === 'asc' ? '>' : '<')} (${after})`);
   }

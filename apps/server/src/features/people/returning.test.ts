@@ -79,3 +79,10 @@ test('look-ups are rate-limited', async (t) => {
     visitorTypeId: visitorType.id,
   });
 });
+
+test('a cursor past what its column can hold gives the first page', async (t) => {
+  const { api } = await testSite(t);
+  const { id } = await api.post('agreements', { title: 'NDA', body: 'Tell nobody.' });
+  const cursor = Buffer.from(JSON.stringify([Number.MAX_SAFE_INTEGER])).toString('base64url');
+  assert.equal((await api.list(`agreements/${id}/versions?cursor=${cursor}`)).length, 1);
+});
