@@ -5,7 +5,7 @@ import type { Figure, Options } from '../../bench/support/figure.ts';
 import { table } from '../../bench/support/report.ts';
 import { TaskError } from './run.ts';
 
-/** The files of a folder that end in the suffix and have one of the words in their name, or all with no words. */
+/** A word that is a measure's whole name picks only that one, and any other picks those whose names hold it. */
 export function findMeasures(folder: string, suffix: string, words: string[]) {
   const all = readdirSync(folder)
     .filter((file) => file.endsWith(suffix))
@@ -15,7 +15,9 @@ export function findMeasures(folder: string, suffix: string, words: string[]) {
     const names = all.map(({ name }) => name).join(', ');
     throw new TaskError(`Nothing has "${unknown}" in its name. There are: ${names}.`);
   }
-  return all.filter(({ name }) => words.length === 0 || words.some((word) => name.includes(word)));
+  const picks = (word: string, name: string) =>
+    all.some((one) => one.name === word) ? name === word : name.includes(word);
+  return all.filter(({ name }) => words.length === 0 || words.some((word) => picks(word, name)));
 }
 
 export type Measure = { name: string; take(): Promise<Figure[]> };
