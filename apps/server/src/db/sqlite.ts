@@ -1,5 +1,5 @@
 import BetterSqlite, { type Statement } from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
+import { Kysely, type SqliteDatabase, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Database } from './database.ts';
 import { groupCommit } from './group-commit.ts';
@@ -7,7 +7,7 @@ import { migrate } from './migrate.ts';
 import { sqliteScrubber } from './sqlite-scrub.ts';
 import type { Sql } from './tables.ts';
 
-export function connectSqlite(file: string, { readonly }: { readonly: boolean }): Sql {
+function open(file: string, readonly: boolean): SqliteDatabase {
   const connection = new BetterSqlite(file, { readonly });
   // The system caches the file as well. The driver's 16 MB for each connection would fill as the database grows.
   connection.pragma('cache_size = -4000');
@@ -29,11 +29,12 @@ export function connectSqlite(file: string, { readonly }: { readonly: boolean })
     max: 500,
     memoMethod: (sql) => connection.prepare(sql),
   });
-  return new Kysely({
-    dialect: new SqliteDialect({
-      database: { prepare: (sql) => statements.memo(sql), close: () => connection.close() },
-    }),
-  });
+  return { prepare: (sql) => statements.memo(sql), close: () => connection.close() };
+}
+
+/** The file is opened at the first query, since Kysely closes only a connection that it has used. */
+export function connectSqlite(file: string, { readonly }: { readonly: boolean }): Sql {
+  return new Kysely({ dialect: new SqliteDialect({ database: async () => open(file, readonly) }) });
 }
 
 export async function openSqlite(file: string): Promise<Database> {
