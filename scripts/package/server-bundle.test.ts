@@ -26,7 +26,7 @@ test("a new worker, a worker's worker and a CommonJS package loaded on demand ru
     'main.ts': starts('./deep/first.worker.ts'),
     'deep/first.worker.ts': starts('../second.worker.ts'),
     'second.worker.ts': "const { word } = await import('old'); console.log(word as string);",
-    'node_modules/old/package.json': '{ "name": "old", "version": "1.0.0" }',
+    'node_modules/old/package.json': '{ "name": "old", "version": "1.0.0", "license": "MIT" }',
     'node_modules/old/index.js': "exports.word = 'reached';",
   });
   await bundle();

@@ -49,14 +49,16 @@ test('large bodies in flight are capped, while small ones pass, and the room com
     'content-type': 'application/json',
     'content-length': 8 * 2 ** 20,
   };
-  const unfinished = Array.from({ length: 4 }, () => {
+  const unfinished = Array.from({ length: 5 }, () => {
     const call = request(`${site.server.url}/device/sync`, { method: 'POST', headers }).on('error', () => {});
     call.write('{');
     return call;
   });
   const large = async () =>
     (await kiosk.send('POST', '/device/sync', { sentAt: site.server.now, more: 'x'.repeat(20_000) })).status;
-  await eventually(async () => (await large()) === 429);
+  // Once the fifth is refused, the other four are known to hold all of the room.
+  const [refused] = await Promise.race(unfinished.map((call) => once(call, 'response')));
+  assert.deepEqual([refused.statusCode, await large()], [429, 429]);
   await kiosk.signIn(site.arrival('Jo'));
   for (const call of unfinished) call.destroy();
   await eventually(async () => (await large()) === 200);
