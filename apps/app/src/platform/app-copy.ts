@@ -11,7 +11,7 @@ export function keepAppCopy(onChange: (changes: Partial<AppCopy>) => void): void
 }
 
 /** Restarts the app as its newer version. An installed app is updated by the system. */
-export async function takeUpdate(): Promise<void> {}
+export async function takeUpdate(_signal?: AbortSignal): Promise<void> {}
 
 /** Looks for a newer version, and downloads it. */
 export function checkForUpdate(): void {}

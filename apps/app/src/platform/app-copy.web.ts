@@ -43,9 +43,13 @@ export function keepAppCopy(onChange: (changes: Partial<AppCopy>) => void): void
   setInterval(checkForUpdate, CHECK_EVERY_MS);
 }
 
-export async function takeUpdate(): Promise<void> {
+/** The browser may take a while to change over. Once `signal` is aborted, the page is no longer reloaded. */
+export async function takeUpdate(signal?: AbortSignal): Promise<void> {
   const waiting = (await workers?.getRegistration())?.waiting;
+  if (signal?.aborted) return;
   if (!waiting) return location.reload();
-  waiting.addEventListener('statechange', () => waiting.state === 'activated' && location.reload());
+  waiting.addEventListener('statechange', () => waiting.state === 'activated' && location.reload(), {
+    signal,
+  });
   waiting.postMessage('take over');
 }

@@ -5,12 +5,23 @@ import { NavigationRoute, registerRoute } from 'workbox-routing';
 declare const APP_FILES: PrecacheEntry[];
 /** The app is checked against the DOM's types, which lack a worker's. */
 declare const self: EventTarget & { skipWaiting(): Promise<void>; clients: { claim(): Promise<void> } };
+/** Not every browser has `addRoutes`. */
+type InstallEvent = Event & { addRoutes?(routes: object[]): Promise<void> };
 
 // Nothing else is routed, so API answers and visitors' pages always come from the server.
 precacheAndRoute(APP_FILES);
 registerRoute(
   new NavigationRoute(createHandlerBoundToURL('/index.html'), { allowlist: [/^\/(kiosk|admin)([/?]|$)/] }),
 );
+
+// An old version that is woken for API calls can keep the new one from taking over for minutes.
+self.addEventListener('install', (event) => {
+  const routes = ['/device/*', '/accounts/*'].map((urlPattern) => ({
+    condition: { urlPattern },
+    source: 'network',
+  }));
+  void (event as InstallEvent).addRoutes?.(routes);
+});
 
 // A new version waits until a page says that now is a good moment.
 self.addEventListener('message', () => void self.skipWaiting());

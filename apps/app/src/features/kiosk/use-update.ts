@@ -10,7 +10,11 @@ export function useUpdateWhenIdle(idle: boolean): void {
   const outdated = useAppCopy((copy) => copy.outdated);
   useEffect(() => {
     if (!idle || !outdated) return;
-    const timer = setTimeout(() => void takeUpdate(), QUIET_MS);
-    return () => clearTimeout(timer);
+    const inUse = new AbortController();
+    const timer = setTimeout(() => void takeUpdate(inUse.signal), QUIET_MS);
+    return () => {
+      clearTimeout(timer);
+      inUse.abort();
+    };
   }, [idle, outdated]);
 }
