@@ -24,6 +24,15 @@ const pureModules: Plugin = {
   },
 };
 
+const latePhoneNumbers: Plugin = {
+  name: 'late-phone-numbers',
+  setup({ onResolve }) {
+    onResolve({ filter: /^\.\.\/phone-numbers\/index\.ts$/ }, () => ({
+      path: join(appDir, 'src/slim/phone-numbers.web.ts'),
+    }));
+  },
+};
+
 function bundle(folder: string, route: string) {
   return build({
     absWorkingDir: appDir,
@@ -51,11 +60,10 @@ function bundle(folder: string, route: string) {
     alias: {
       'react-native': 'react-native-web',
       'expo-router': './src/slim/router.web.ts',
-      'libphonenumber-js/min': './src/slim/phone-numbers.web.ts',
     },
     define: { 'process.env.NODE_ENV': '"production"', __DEV__: 'false', global: 'globalThis' },
     loader: { '.ttf': 'file', '.wasm': 'file' },
-    plugins: [pureModules],
+    plugins: [latePhoneNumbers, pureModules],
     logLevel: 'error',
   });
 }

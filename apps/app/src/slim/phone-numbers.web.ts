@@ -1,17 +1,16 @@
-// Stands in for libphonenumber-js in the slim build. The library is a sixth of the page's scripts, so it
+// Stands in for core's phone numbers in the slim build. Their library is a sixth of the page's scripts, so it
 // is fetched at the first letter. Until it is there any likely number passes, and the server has the last word.
 
-type Library = typeof import('./phone-number-library.web');
-type Parse = Library['parsePhoneNumberFromString'];
+type Rules = typeof import('@visitor-sign/core/phone-numbers');
 
 const LIKELY = /^\+?(?:[ ()./-]*\p{Nd}){5,17}$/u;
 
-let library: Library | undefined;
+let rules: Rules | undefined;
 
 function load(): void {
-  import('./phone-number-library.web').then(
+  import('@visitor-sign/core/phone-numbers').then(
     (loaded) => {
-      library = loaded;
+      rules = loaded;
     },
     () => {},
   );
@@ -19,12 +18,10 @@ function load(): void {
 
 document.addEventListener('input', load, { once: true });
 
-export const getCountries = () => library?.getCountries() ?? [];
+export const phoneCountries: Rules['phoneCountries'] = () => rules?.phoneCountries() ?? [];
 
-export const isSupportedCountry = (country: string) => library?.isSupportedCountry(country) ?? false;
-
-export function parsePhoneNumberFromString(...[text, options]: Parameters<Parse>) {
-  if (library) return library.parsePhoneNumberFromString(text, options);
+export const normalisePhone: Rules['normalisePhone'] = (typed, country) => {
+  if (rules) return rules.normalisePhone(typed, country);
   load();
-  return { number: text, isPossible: () => LIKELY.test(text) };
-}
+  return LIKELY.test(typed.trim()) ? typed.trim() : null;
+};

@@ -10,6 +10,14 @@ test("a phone number is read in the building's country, unless it names its own"
   assert.equal(normalisePhone('07700 900123', 'GB'), '+447700900123');
 });
 
+test('a territory that shares a calling code keeps its local forms', () => {
+  assert.equal(normalisePhone('456789', 'JE'), '+441534456789');
+  assert.equal(normalisePhone('(416) 555-0143', 'CA'), '+14165550143');
+  assert.equal(normalisePhone('464 1234', 'AG'), '+12684641234');
+  assert.equal(normalisePhone('8 771 000 9998', 'KZ'), '+77710009998');
+  assert.equal(normalisePhone('555 0143', 'CA'), null);
+});
+
 test('what no line could have is no phone number', () => {
   for (const typed of ['12', 'call me', '4.42079E+11', ''])
     assert.equal(normalisePhone(typed, 'GB'), null, typed);

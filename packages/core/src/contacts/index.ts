@@ -1,4 +1,4 @@
+export * from '../phone-numbers/index.ts';
 export * from './contacts.schema.ts';
 export * from './email.ts';
 export * from './mask.ts';
-export * from './phone.ts';

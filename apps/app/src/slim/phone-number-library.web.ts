@@ -1,1 +1,0 @@
-export { getCountries, isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
