@@ -97,6 +97,7 @@ export const DEEDS: Record<string, string> = {
   'people.erasure.remove': 'Called off an erasure',
   'people.merge': 'Merged two people',
   'people.remove': 'Erased a person',
+  'people.remove.asked': 'Asked to erase a person once they have left',
   'people.retention': 'Anonymised old visits',
   'users.import': 'Imported staff',
   'users.invite': 'Sent a password link',

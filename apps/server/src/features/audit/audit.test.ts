@@ -115,3 +115,15 @@ test('an erasure is logged by the id of the person who is gone', async (t) => {
   await api.delete(`people/${personId}`);
   assert.deepEqual(await lines(api, `category=privacy&targetId=${personId}`), ['Olive Owner people.remove']);
 });
+
+test('an erasure that must wait is logged as asked for, and as done only when it is', async (t) => {
+  const { api, server, signIn } = await testSite(t);
+  const { id, personId } = await signIn('Ana Costa');
+  const logged = () => lines(api, `category=privacy&targetId=${personId}`);
+  await api.delete(`people/${personId}`);
+  assert.deepEqual(await logged(), ['Olive Owner people.remove.asked']);
+  await api.patch(`visits/${id}`, { status: 'signedOut' });
+  server.travel(10_000);
+  await eventually(async () => (await logged()).length > 1);
+  assert.deepEqual((await logged()).sort(), ['Olive Owner people.remove.asked', 'Server people.remove']);
+});

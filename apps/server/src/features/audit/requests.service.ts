@@ -18,6 +18,7 @@ const trails = new AsyncLocalStorage<Trail | undefined>();
 
 const withId = z.object({ id: z.string() });
 const withRole = z.object({ role: z.enum(ROLES) });
+const putOff = z.object({ waitsFor: z.string() });
 const dryRun = z.object({ dryRun: z.literal([true, 'true']) });
 
 /** The same database, but a logged request's first write to succeed also writes its entry. */
@@ -59,6 +60,8 @@ async function handleAndLog(route: Route, action: string, call: Parameters<Route
     due: true,
     async record(tx, result) {
       event.targetId ??= idOf(result);
+      // What must wait gets an entry of its own when it is done.
+      if (putOff.safeParse(result).success) event.action = `${action}.asked`;
       await audit(ctx, tx, event, entryId);
       trail.due = false;
     },
