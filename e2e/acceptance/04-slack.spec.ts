@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { visitorAt } from '../sign-in/visitor.ts';
-import { expect, expectAccessible, screenshot, test } from '../support/index.ts';
+import { expect, expectAccessible, openFromSideBar, screenshot, test } from '../support/index.ts';
 
 test.use({ serverEnv: { VISITOR_SIGN_WEBHOOK_NETWORKS: '127.0.0.1/32' } });
 
@@ -29,7 +29,7 @@ test('check 4: with a Slack webhook set, a sign-in is posted to the channel', as
     await expect(page.getByRole('dialog')).toBeHidden();
     await page.getByRole('button', { name: 'Test All buildings' }).click();
   }
-  await page.getByRole('link', { name: 'Integrations' }).click();
+  await openFromSideBar(page, 'Settings', 'Integrations');
   await page.getByRole('button', { name: /^Slack/ }).click();
   await connect('Connect', `${hooks}/a-mistyped-token`);
   await expect(page.getByText('Slack answered 404: no_service').first()).toBeVisible();

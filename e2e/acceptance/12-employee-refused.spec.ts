@@ -1,4 +1,4 @@
-import { Api, addUser, expect, expectAccessible, test } from '../support/index.ts';
+import { Api, addUser, expect, expectAccessible, openFromSideBar, test } from '../support/index.ts';
 
 test('check 12: an employee is refused the Buildings screen, and the API behind it', async ({
   site,
@@ -12,6 +12,7 @@ test('check 12: an employee is refused the Buildings screen, and the API behind 
   await expect(page.getByText('Not permitted').first()).toBeVisible();
   await expect(page.getByText(site.building.name)).toHaveCount(0);
   await expect(page.getByRole('link', { name: 'Buildings' })).toHaveCount(0);
+  await expect(page.getByRole('button', { name: 'Settings' })).toHaveCount(0);
   await expectAccessible(page);
 
   const api = await Api.login(server.url, employee);
@@ -25,6 +26,6 @@ test('check 12: an employee is refused the Buildings screen, and the API behind 
   expect((await Promise.all(calls)).map(({ status }) => status)).toEqual([403, 403, 403, 403]);
 
   // The same screen opens for the owner, and shows the building untouched.
-  await consolePage.getByRole('link', { name: 'Buildings' }).click();
+  await openFromSideBar(consolePage, 'Settings', 'Buildings');
   await expect(consolePage.getByRole('row', { name: site.building.name })).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { expect, test } from '../support/index.ts';
+import { expect, openFromSideBar, test } from '../support/index.ts';
 import { button, choose, dialog, look, pick, save, textbox } from './controls.ts';
 
 test('an admin adds a building, its entry point and a kiosk, then pairs and revokes it', async ({
@@ -6,7 +6,7 @@ test('an admin adds a building, its entry point and a kiosk, then pairs and revo
   site,
   openPage,
 }) => {
-  await page.getByRole('link', { name: 'Buildings' }).click();
+  await openFromSideBar(page, 'Settings', 'Buildings');
   await expect(button(page, 'Head Office')).toBeVisible();
   await look(page, 'buildings');
 

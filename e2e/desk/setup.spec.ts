@@ -1,4 +1,4 @@
-import { expect, expectAccessible, screenshot, test } from '../support/index.ts';
+import { expect, expectAccessible, openFromSideBar, screenshot, test } from '../support/index.ts';
 
 test.use({ serverEnv: { SMTP_URL: '' } });
 
@@ -68,7 +68,7 @@ test('the set-up link works once, and the guided start resumes until a tablet ha
   await expect(kiosk.getByRole('heading', { name: 'Welcome' })).toBeVisible();
   await reach('Your front desk is open');
   await press('Open the console');
-  await page.getByRole('link', { name: 'Kiosks' }).click();
+  await openFromSideBar(page, 'Settings', 'Kiosks');
   await expect(page.getByRole('main').getByText(/Main entrance/)).toHaveCount(1);
 
   await page.goto(link);

@@ -2,7 +2,7 @@ import { turnAt, writeDoorCode } from '@visitor-sign/core/phone';
 import { pairKiosk } from '../../scripts/harness/site.ts';
 import { cutOff, storedText } from '../kiosk/door.ts';
 import { configure, visitorAt, visitsOf } from '../sign-in/visitor.ts';
-import { expect, expectAccessible, screenshot, test, viewports } from '../support/index.ts';
+import { expect, expectAccessible, openFromSideBar, screenshot, test, viewports } from '../support/index.ts';
 import { look, PHONE, photograph, posterLink, signOut } from './phone.ts';
 
 const KIOSK_CODE = 'Code for signing in on your phone';
@@ -196,7 +196,7 @@ test("a code that was photographed earlier is refused kindly, in the phone's lan
 });
 
 test('an admin prints a poster, and revokes it', async ({ openPage, consolePage: admin }) => {
-  await admin.getByRole('link', { name: 'Posters' }).click();
+  await openFromSideBar(admin, 'Settings', 'Posters');
   await admin.getByRole('button', { name: 'Add poster' }).first().click();
   await admin.getByRole('textbox', { name: /^Name/ }).fill('Loading bay');
   await admin.getByRole('button', { name: 'Create poster' }).click();

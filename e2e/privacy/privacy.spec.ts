@@ -3,7 +3,15 @@ import type { Page } from '@playwright/test';
 import { tracesIn } from '../../apps/server/src/testing/traces.ts';
 import { button, cutOff, field, fillIn, heading, signIn, signOut, storedText } from '../kiosk/door.ts';
 import { PHONE, posterLink } from '../phone/phone.ts';
-import { expect, expectAccessible, screenshot, signInVisitor, test, viewports } from '../support/index.ts';
+import {
+  expect,
+  expectAccessible,
+  openFromSideBar,
+  screenshot,
+  signInVisitor,
+  test,
+  viewports,
+} from '../support/index.ts';
 
 test.use({ serverEnv: { SMTP_URL: '' } });
 
@@ -85,7 +93,7 @@ test('retention says what it will touch, and visitors read the notice at an offl
   consolePage: page,
 }) => {
   await signInVisitor(site, 'Old Timer', { inAt: new Date(Date.now() - 200 * DAY).toISOString() });
-  await page.getByRole('link', { name: 'Privacy' }).click();
+  await openFromSideBar(page, 'Settings', 'Privacy');
   await page.getByRole('radio', { name: '90 days' }).click();
   await expect(page.getByText('1 visit is older than this')).toBeVisible();
   await field(page, 'Text of the notice').fill(

@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 import { TOTP } from 'otpauth';
-import { addUser, expect, expectAccessible, screenshot, test, viewports } from '../support/index.ts';
+import {
+  addUser,
+  expect,
+  expectAccessible,
+  openFromSideBar,
+  screenshot,
+  test,
+  viewports,
+} from '../support/index.ts';
 
 const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).last().click();
 const linkIn = (text = '') => /http\S+\/password\?token=[\w.-]+/.exec(text)?.[0] ?? '';
@@ -73,13 +81,13 @@ test('a host is invited, resets their password, is deactivated and brought back,
   await press(owner, 'Reactivate');
   await expect(owner.getByText('They sign in with a password.')).toBeVisible();
 
-  await owner.getByRole('link', { name: 'Account', exact: true }).click();
+  await openFromSideBar(owner, 'Settings', 'Account');
   await owner.getByLabel('Company name').fill('Quay Works');
   await press(owner, 'Save name');
   await expect(owner.getByText('Quay Works')).toBeVisible();
   await look(owner, 'account');
 
-  await owner.getByRole('link', { name: 'Audit log' }).click();
+  await openFromSideBar(owner, 'Records', 'Audit log');
   await expect(owner.getByRole('row', { name: /Deactivated a user.*Hana Lee/ })).toBeVisible();
   await look(owner, 'audit');
   await owner.goto('/admin/audit?category=logins');

@@ -4,3 +4,4 @@ export { viewports } from '../../scripts/harness/chromium.ts';
 export { addUser, kioskLink, type Site, signInVisitor } from '../../scripts/harness/site.ts';
 export { expectAccessible, screenshot } from './checks.ts';
 export { test } from './fixtures.ts';
+export { openFromSideBar } from './side-bar.ts';

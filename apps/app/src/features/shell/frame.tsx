@@ -6,7 +6,8 @@ import { KeyboardFrame } from '@/platform/keyboard-frame';
 import { IconButton, makeStyles, OnField, Row, Stack, Text, useSafePadding } from '@/ui';
 import { Overlay } from '@/ui/overlay';
 import { LiveTag } from './connection';
-import { type Counts, SideBar } from './side-bar';
+import type { Counts } from './nav-list';
+import { SideBar } from './side-bar';
 import { strings } from './strings';
 
 const SIDE_BAR_FROM_WIDTH = 960;

@@ -1,5 +1,5 @@
-import { Link, usePathname } from 'expo-router';
-import { useState } from 'react';
+import { Link } from 'expo-router';
+import { memo, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { webOnly } from '@/platform/access';
 import { mouseOnly } from '@/platform/pointer';
@@ -9,6 +9,7 @@ const LEAST_ROW = 28;
 
 interface NavLinkProps {
   path: string;
+  current: boolean;
   icon: IconName;
   label: string;
   /** A second line, under the label. */
@@ -17,10 +18,9 @@ interface NavLinkProps {
   onPress?: () => void;
 }
 
-/** A real link, so that a browser can also open it in a new tab. */
-export function NavLink({ path, icon, label, detail, count, onPress }: NavLinkProps) {
+/** A real link, so that a browser can also open it in a new tab. Memoised, since a move changes only two. */
+export const NavLink = memo(({ path, current, icon, label, detail, count, onPress }: NavLinkProps) => {
   const styles = useStyles();
-  const current = usePathname() === path;
   const [lit, setLit] = useState(false);
   return (
     // An `onPress` on the Link would replace its own, and the browser would then load the page anew.
@@ -57,7 +57,7 @@ export function NavLink({ path, icon, label, detail, count, onPress }: NavLinkPr
       </Pressable>
     </Link>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, space, target }) => ({
   link: {
