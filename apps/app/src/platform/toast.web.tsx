@@ -9,8 +9,8 @@ export function toast(title: string, kind: ToastKind = 'done'): void {
 /** Taps pass through to whatever it covers. */
 const untouchable = { pointerEvents: 'none' } as const;
 
-/** On a phone it lies on the top bar, clear of what stands under that. */
-const PHONE_OFFSET = { top: 2 };
+/** On a phone it lies on the top bar, or clear of the buttons at the foot of a page. */
+const PHONE_OFFSET = { top: 2, bottom: 76 };
 
 export function Toaster({ edge, ...look }: ToasterProps) {
   const style = { ...look, ...untouchable, border: 'none', borderRadius: 3, boxShadow: 'none', fontSize: 14 };

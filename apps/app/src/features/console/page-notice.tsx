@@ -1,5 +1,16 @@
-import type { ReactNode } from 'react';
-import { type Action, Icon, IconButton, type IconName, makeStyles, Row, Text, useTheme } from '@/ui';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import {
+  type Action,
+  Icon,
+  IconButton,
+  type IconName,
+  makeStyles,
+  Row,
+  Text,
+  Touchable,
+  useTheme,
+} from '@/ui';
 import { wash } from '@/ui/palette';
 
 interface PageNoticeProps {
@@ -11,19 +22,33 @@ interface PageNoticeProps {
   children?: ReactNode;
 }
 
-/** A slim strip across the top of whichever page is open. */
+/** A slim strip across the top of whichever page is open. A phone shows the title, and the rest at a press. */
 export function PageNotice({ tone, icon, title, message, dismiss, children }: PageNoticeProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
-  return (
-    <Row role="status" gap="md" style={[styles.strip, { backgroundColor: wash(colors[tone], colors) }]}>
-      <Icon name={icon} tone={tone} />
-      <Text lines={3} style={styles.words}>
-        <Text variant="strong" tone={tone}>
-          {title}
-        </Text>
-        {`\u2003${message}`}
+  const { colors, compact } = useTheme();
+  const [unfolded, setUnfolded] = useState(false);
+  const words = (
+    <Text style={styles.words}>
+      <Text variant="strong" tone={tone}>
+        {title}
       </Text>
+      {compact ? unfolded && `\n${message}` : `\u2003${message}`}
+    </Text>
+  );
+  return (
+    <Row role="status" style={[styles.strip, { backgroundColor: wash(colors[tone], colors) }]}>
+      {compact ? (
+        <Touchable aria-expanded={unfolded} onPress={() => setUnfolded(!unfolded)} style={styles.line}>
+          <Icon name={icon} tone={tone} />
+          {words}
+          <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} tone="muted" />
+        </Touchable>
+      ) : (
+        <View style={styles.line}>
+          <Icon name={icon} tone={tone} />
+          {words}
+        </View>
+      )}
       {children}
       {dismiss && <IconButton icon="close" tone="muted" label={dismiss.label} onPress={dismiss.onPress} />}
     </Row>
@@ -33,10 +58,18 @@ export function PageNotice({ tone, icon, title, message, dismiss, children }: Pa
 const useStyles = makeStyles(({ colors, space, compact, target }) => ({
   strip: {
     minHeight: target,
-    paddingStart: compact ? space.lg : space.xxl,
-    paddingEnd: space.sm,
+    paddingEnd: compact ? 0 : space.sm,
     borderBottomWidth: 1,
     borderColor: colors.hairline,
   },
-  words: { flexGrow: 1, paddingVertical: space.sm },
+  line: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingStart: compact ? space.lg : space.xxl,
+    paddingEnd: space.md,
+    outlineOffset: -2,
+  },
+  words: { flex: 1, paddingVertical: space.sm },
 }));

@@ -45,9 +45,9 @@ function Strip({ ongoing, building }: { ongoing: Ongoing; building: { id: string
 
 /**
  * Keeps the lists, and stands above every page while an emergency is going on that the page does not show.
- * Its children are the desk's other alerts, which would push a roll call's names off a phone.
+ * Its children are the desk's other alerts, which must leave room for a roll call's names.
  */
-export function EmergencyStrip({ children }: { children?: ReactNode }) {
+export function EmergencyStrip({ children }: { children?: (inRollCall: boolean) => ReactNode }) {
   useKeepRollCalls();
   const posts = usePosts();
   const [{ building }] = useUrlParams<'building'>();
@@ -64,7 +64,7 @@ export function EmergencyStrip({ children }: { children?: ReactNode }) {
   return (
     <>
       {strips}
-      {!shown && children}
+      {children?.(shown !== undefined)}
     </>
   );
 }

@@ -6,7 +6,7 @@ import { EmergencyStrip, hearRollCall } from '@/features/emergency';
 import { InvitationAlerts } from '@/features/invitations';
 import { PrintAlerts } from '@/features/printing';
 import { SessionGate, useSession } from '@/features/session';
-import { ArrivalAlerts, useFollowVisits, useVisitList } from '@/features/visits';
+import { HeldAlert, useFollowVisits, useVisitList, VipAlert } from '@/features/visits';
 import { StaleNotice } from './connection';
 import { Frame } from './frame';
 import { UpdateNotice } from './update-notice';
@@ -24,6 +24,22 @@ export function ConsoleLayout() {
   );
 }
 
+/** A roll call needs the screen for its names, so only what bears on safety stands above it. */
+function DeskAlerts({ inRollCall }: { inRollCall: boolean }) {
+  return (
+    <>
+      <HeldAlert brief={inRollCall} />
+      {!inRollCall && (
+        <>
+          <VipAlert />
+          <InvitationAlerts />
+          <PrintAlerts />
+        </>
+      )}
+    </>
+  );
+}
+
 function Shell() {
   const atDesk = useSession().can('reception');
   const status = useLiveStatus();
@@ -35,13 +51,7 @@ function Shell() {
   };
   return (
     <Frame counts={counts}>
-      {atDesk && (
-        <EmergencyStrip>
-          <ArrivalAlerts />
-          <InvitationAlerts />
-          <PrintAlerts />
-        </EmergencyStrip>
-      )}
+      {atDesk && <EmergencyStrip>{(inRollCall) => <DeskAlerts inRollCall={inRollCall} />}</EmergencyStrip>}
       {status === 'stale' && !worksOffline && <StaleNotice />}
       <UpdateNotice />
       <Navigator.Slot />

@@ -6,8 +6,8 @@ import { strings } from './strings';
 
 /** At the top they are clear of a visitor's main button. The console's top is where a held visitor shows. */
 function Toasts() {
-  const { colors, type, compact } = useTheme();
-  const edge = usePathname().startsWith('/admin') && !compact ? 'bottom' : 'top';
+  const { colors, type } = useTheme();
+  const edge = usePathname().startsWith('/admin') ? 'bottom' : 'top';
   return (
     <Toaster edge={edge} background={colors.ink} color={colors.ground} fontFamily={type.body.fontFamily} />
   );

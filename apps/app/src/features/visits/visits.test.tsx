@@ -9,7 +9,7 @@ import { FakeSocket, server } from '@/testing';
 import { ACCOUNT, renderInConsole } from '@/testing/console';
 import { aVisit } from '@/testing/visits';
 import { Button, Text } from '@/ui';
-import { ArrivalAlerts, OnSiteScreen, useFollowVisits } from '.';
+import { HeldAlert, OnSiteScreen, useFollowVisits, VipAlert } from '.';
 
 jest.mock('@/platform/alert-sound', () => ({ playAlert: jest.fn(async () => true) }));
 
@@ -23,7 +23,8 @@ function Desk() {
   useFollowVisits();
   return (
     <>
-      <ArrivalAlerts />
+      <HeldAlert />
+      <VipAlert />
       <OnSiteScreen />
     </>
   );

@@ -14,11 +14,15 @@ import { strings } from './strings';
 const VIP_IS_NEWS_FOR = 15 * MINUTE;
 
 /** Drawn from the list and not from events, so that a reload or a gap in the socket loses no alert. */
-export function ArrivalAlerts() {
+export function HeldAlert({ brief = false }: { brief?: boolean }) {
+  const held = useVisitList('onSite').data?.filter(({ status }) => status === 'held') ?? [];
+  return held.length > 0 && <HeldBanner held={held.sort(byArrival)} brief={brief} />;
+}
+
+export function VipAlert() {
   const now = useNow();
   const onSite = useVisitList('onSite').data ?? [];
   const [dismissed, setDismissed] = useState<string[]>([]);
-  const held = onSite.filter(({ status }) => status === 'held').sort(byArrival);
   const vip = onSite.find(
     ({ id, screening, status, inAt }) =>
       screening === 'vip' &&
@@ -26,12 +30,7 @@ export function ArrivalAlerts() {
       now - Date.parse(inAt) < VIP_IS_NEWS_FOR &&
       !dismissed.includes(id),
   );
-  return (
-    <>
-      {held.length > 0 && <HeldBanner held={held} />}
-      {vip && <VipNotice visit={vip} onDismiss={() => setDismissed([...dismissed, vip.id])} />}
-    </>
-  );
+  return vip && <VipNotice visit={vip} onDismiss={() => setDismissed([...dismissed, vip.id])} />;
 }
 
 function VipNotice({ visit, onDismiss }: { visit: Visit; onDismiss(): void }) {
