@@ -1,5 +1,6 @@
 export { connectionAdvice } from '@/platform/connection-advice';
 export { getServerAddress, needsServerAddress, setServerAddress } from '@/platform/server-address';
+export { readAddress } from './address';
 export {
   type Client,
   createClient,

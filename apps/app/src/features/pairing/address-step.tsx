@@ -1,10 +1,9 @@
 import { setupState } from '@visitor-sign/core/accounts';
 import { useState } from 'react';
-import { connectionAdvice, createClient, getServerAddress, setServerAddress } from '@/api';
+import { connectionAdvice, createClient, getServerAddress, readAddress, setServerAddress } from '@/api';
 import { useStrings } from '@/i18n';
 import { Button, Stack, TextField } from '@/ui';
 import { Frame } from './frame';
-import { readAddress } from './pairing-link';
 import { strings } from './strings';
 import { useAttempt } from './use-attempt';
 

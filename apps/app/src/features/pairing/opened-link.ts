@@ -1,6 +1,5 @@
-import { getServerAddress, setServerAddress } from '@/api';
+import { getServerAddress, readAddress, setServerAddress } from '@/api';
 import { kioskMode } from '@/platform/kiosk-mode';
-import { readAddress } from './pairing-link';
 
 /**
  * Where a `visitor-sign://` link leads. Anyone can make one, so it neither leads out of a kiosk nor changes

@@ -1,11 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import type { UserPass } from '@visitor-sign/core/users';
 import { AlertPreferences } from '@/features/alert-preferences';
-import { ConsolePage, Loaded, line, Section } from '@/features/console';
+import { ConsolePage, Loaded, line, PageSection } from '@/features/console';
 import { OwnSecurity } from '@/features/credentials';
 import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
 import { Avatar, Divider, makeStyles, Row, Stack, StatusTag, Text } from '@/ui';
+import { PhoneApp } from './phone-app';
 import { PinForm } from './pin-form';
 import { StaffPass } from './staff-pass';
 import { strings } from './strings';
@@ -37,18 +38,19 @@ export function ProfileScreen() {
           <AlertPreferences />
         </Stack>
         <Stack style={styles.column}>
-          <Section title={t('pass')} hint={t('passHint')}>
+          <PageSection title={t('pass')} hint={t('passHint')}>
             <Loaded query={pass}>{({ code }) => <StaffPass user={user} code={code} />}</Loaded>
-          </Section>
+          </PageSection>
         </Stack>
         <Stack style={styles.column}>
-          <Section title={t('pin')} hint={t(can('reception') ? 'pinForReception' : 'pinForEmployee')}>
+          <PageSection title={t('pin')} hint={t(can('reception') ? 'pinForReception' : 'pinForEmployee')}>
             <StatusTag tone={user.hasPin ? 'good' : 'neutral'} label={t(user.hasPin ? 'hasPin' : 'noPin')} />
             <PinForm />
-          </Section>
+          </PageSection>
         </Stack>
       </Row>
       <OwnSecurity />
+      <PhoneApp />
     </ConsolePage>
   );
 }

@@ -24,6 +24,11 @@ export const strings = defineEnglish({
   passHint:
     "At a kiosk, choose “I'm an employee” and hold this up to the camera. Keep it to yourself: it signs you in.",
   passOf: 'QR pass of {name}',
+  app: 'Phone app',
+  appHint: 'The app needs this server’s address once, and can read it from a code.',
+  setUpApp: 'Set up the phone app',
+  appSteps: 'In the app, choose Console and then “Scan the address”. The code holds no password.',
+  appCode: 'QR code of {address}',
   print: 'Print pass',
   printFailed: 'Could not print the pass. Check the printer and try again.',
 });

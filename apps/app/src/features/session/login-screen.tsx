@@ -10,6 +10,7 @@ import { FormTextField } from '@/ui/form';
 import { EntranceFrame } from './entrance-frame';
 import { ForgottenForm } from './forgotten-form';
 import { LoginFailure } from './login-failure';
+import { ScanServer } from './scan-server';
 import { startSession, useSessionStore } from './session-store';
 import { strings } from './strings';
 
@@ -24,8 +25,8 @@ export function LoginScreen() {
   const expired = useSessionStore((state) => state.expired);
   const needsSetup = useNeedsSetup();
   const [failure, setFailure] = useState<unknown>(null);
-  const [step, setStep] = useState<'password' | 'code' | 'forgotten'>('password');
-  const { control, handleSubmit, formState, getValues, resetField, trigger } = useForm({
+  const [step, setStep] = useState<'password' | 'code' | 'forgotten' | 'scan'>('password');
+  const { control, handleSubmit, formState, getValues, resetField, setValue, trigger } = useForm({
     resolver: zodResolver(loginForm),
     defaultValues: { server: getServerAddress(), email: '', password: '', code: '' },
   });
@@ -52,6 +53,12 @@ export function LoginScreen() {
   }
   const forget = () => void trigger('server').then((known) => known && setStep('forgotten'));
 
+  function takeServer(address: string) {
+    setValue('server', address, { shouldValidate: true });
+    startOver();
+  }
+
+  if (step === 'scan') return <ScanServer onFound={takeServer} onBack={startOver} />;
   if (step === 'forgotten')
     return (
       <ForgottenForm email={getValues('email')} address={addressOf(getValues('server'))} onBack={startOver} />
@@ -79,13 +86,16 @@ export function LoginScreen() {
       {expired && !failure && <Notice tone="info" message={t('expired')} />}
       {failure !== null && <LoginFailure error={failure} address={getValues('server')} />}
       {needsServerAddress && (
-        <FormTextField
-          control={control}
-          name="server"
-          kind="url"
-          label={t('server')}
-          hint={t('serverHint')}
-        />
+        <>
+          <FormTextField
+            control={control}
+            name="server"
+            kind="url"
+            label={t('server')}
+            hint={t('serverHint')}
+          />
+          <Button variant="secondary" wide icon="qr" label={t('scan')} onPress={() => setStep('scan')} />
+        </>
       )}
       <FormTextField control={control} name="email" kind="email" label={t('email')} onSubmit={submit} />
       <FormTextField

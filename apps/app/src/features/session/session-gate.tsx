@@ -4,7 +4,7 @@ import { hasRole } from '@visitor-sign/core/users';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { createClient } from '@/api';
 import { useStrings } from '@/i18n';
-import { Button, ErrorState, LoadingState, Screen } from '@/ui';
+import { Button, ConfirmProvider, ErrorState, LoadingState, Screen } from '@/ui';
 import { LoginScreen } from './login-screen';
 import { createQueryClient } from './query-client';
 import { SessionContext, type StaffSession } from './session-context';
@@ -27,11 +27,15 @@ export function SessionGate({ children }: { children: ReactNode }) {
   );
 }
 
-/** What one user loaded is gone before the next signs in. */
+/** What one user loaded, or was being asked, is gone before the next signs in. */
 function OwnCache({ children }: { children: ReactNode }) {
   const [client] = useState(createQueryClient);
   useEffect(() => () => client.clear(), [client]);
-  return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
+  return (
+    <QueryClientProvider client={client}>
+      <ConfirmProvider>{children}</ConfirmProvider>
+    </QueryClientProvider>
+  );
 }
 
 function SignedIn({ session, children }: { session: Session; children: ReactNode }) {

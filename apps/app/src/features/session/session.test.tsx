@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { HttpResponse, http } from 'msw';
 import { getServerAddress, setServerAddress } from '@/api';
 import { secrets } from '@/platform/secrets';
 import { renderUi, SERVER, server } from '@/testing';
 import { meAs } from '@/testing/console';
-import { Text } from '@/ui';
+import { deviceCamera } from '@/testing/native/camera';
+import { Button, Text, useConfirm } from '@/ui';
 import { SessionGate, useSession } from '.';
 import { endSession, useSessionStore } from './session-store';
 
@@ -117,4 +118,38 @@ test('a reset link is asked of the server whose address was typed', async () => 
   await fireEvent.press(screen.getByRole('button', { name: 'Forgotten your password?' }));
   await fireEvent.press(await screen.findByRole('button', { name: 'Send the link' }));
   await screen.findByText(/If robin@example.com has a login here/);
+});
+
+test('a scanned code fills in the server, and one that holds no address is refused', async () => {
+  setServerAddress('');
+  deviceCamera.code = 'a-staff-pass';
+  await open();
+  await fireEvent.changeText(await screen.findByLabelText('E-mail'), 'robin@example.com');
+  await fireEvent.press(screen.getByRole('button', { name: 'Scan the address' }));
+  await screen.findByText('This code holds no server address.');
+  deviceCamera.code = `${SERVER}/admin`;
+  await screen.findByDisplayValue(SERVER);
+  expect(screen.getByDisplayValue('robin@example.com')).toBeTruthy();
+  expect(getServerAddress()).toBe('');
+});
+
+test('a question that is open when the session ends goes with it', async () => {
+  function Asker() {
+    const confirm = useConfirm();
+    return (
+      <Button label="Ask" onPress={() => void confirm({ title: 'Admit Sam Reed?', confirmLabel: 'Admit' })} />
+    );
+  }
+  server.use(http.get(`${SERVER}/me`, () => HttpResponse.json(meAs('admin'))));
+  await secrets.set('staff-session', JSON.stringify(session));
+  await renderUi(
+    <SessionGate>
+      <Asker />
+    </SessionGate>,
+  );
+  await fireEvent.press(await screen.findByRole('button', { name: 'Ask' }));
+  await screen.findByText('Admit Sam Reed?');
+  await act(() => endSession(session.token, { expired: true }));
+  await screen.findByText(/Your session has ended/);
+  expect(screen.queryByText('Admit Sam Reed?')).toBeNull();
 });
