@@ -10,6 +10,7 @@ import { EntryPoints } from './entry-points';
 import { OpeningHours } from './opening-hours';
 import { CountryPicker, TimeZonePicker } from './place-pickers';
 import { countryOfZone, deviceCountry, deviceTimeZone } from './places';
+import { GapNotice } from './readiness';
 import { strings } from './strings';
 
 type BuildingValues = z.input<typeof buildingInput>;
@@ -60,6 +61,7 @@ export function BuildingEditor({ slot }: { slot: Slot<'buildings'> }) {
 
   return (
     <RecordEditor editor={editor} newTitle={t('newTitle')} removal={{ message: t('removal') }}>
+      {slot.record && <GapNotice buildingId={slot.record.id} />}
       <NameField editor={editor} name="name" label={t('name')} />
       <Columns>
         <TimeZonePicker

@@ -4,11 +4,13 @@ import { ListAndEditor, ListPage } from '@/features/editor';
 import { useStrings } from '@/i18n';
 import { BuildingEditor } from './building-editor';
 import { zoneLabel } from './places';
+import { useGap } from './readiness';
 import { strings } from './strings';
 
 function Buildings() {
   const t = useStrings(strings);
   const entryPoints = useList('entry-points').data;
+  const gapOf = useGap();
   const doors = (building: Building) =>
     entryPoints?.filter((door) => door.buildingId === building.id).length ?? 0;
   return (
@@ -24,6 +26,15 @@ function Buildings() {
           title: t('entryPoints'),
           text: (building) => (entryPoints ? t('entryPointCount', { count: doors(building) }) : ''),
           rank: doors,
+        },
+        {
+          key: 'status',
+          title: t('status'),
+          text: ({ id }) => {
+            const gap = gapOf(id);
+            return gap ? t(gap) : '';
+          },
+          tone: () => 'caution',
         },
       ]}
       editor={(slot) => <BuildingEditor slot={slot} />}

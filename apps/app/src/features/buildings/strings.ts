@@ -25,6 +25,14 @@ export const strings = defineEnglish({
     'Kiosks show a microphone button. Your own server recognises the speech, in English, and keeps none of it.',
   removal: 'Its entry points and visitor types go with it. Past visits stay in the log.',
 
+  status: 'Status',
+  noDoor: 'No entry point',
+  noType: 'No visitor type',
+  notReady: 'Visitors cannot sign in here yet',
+  noDoorHelp: 'Add a door or gate under Entry points, below.',
+  noTypeHelp: 'It needs a visitor type, which says what visitors are asked.',
+  addType: 'Add visitor type',
+
   hours: 'Opening hours',
   hoursHint: 'A kiosk can show its express buttons outside these hours. Hours may run past midnight.',
   day0: 'Sunday',

@@ -8,7 +8,7 @@ import { space } from '@/ui/theme';
 /** The first of a list's columns names the record. */
 export interface ListColumn<Item> extends Pick<Column<Item>, 'key' | 'title' | 'flex' | 'phone'> {
   text(item: Item): string;
-  /** Shows the text as a status. */
+  /** Shows the text as a status. The column is left out while no record has one. */
   tone?(item: Item): StatusTagProps['tone'];
   /** What it sorts by, if not its text. */
   rank?(item: Item): number;
@@ -51,12 +51,13 @@ interface RecordTableProps<Item> {
 export function RecordTable<Item extends { id: string }>(props: RecordTableProps<Item>) {
   const { label, items, columns, order, selectedId, onOpen, onEndReached } = props;
   const [{ sort = order }, setParams] = useUrlParams<'sort'>();
+  const shown = columns.filter(({ tone, text }) => !tone || items.some(text));
   return (
     <Table
       label={label}
       rows={items}
       rowKey={(item) => item.id}
-      columns={columns.map((column) => tableColumn(column, order !== undefined))}
+      columns={shown.map((column) => tableColumn(column, order !== undefined))}
       sort={sort ? readSort(sort) : undefined}
       onSort={(next) => setParams({ sort: writeSort(next) })}
       selectedKey={selectedId}

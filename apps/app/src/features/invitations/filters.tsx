@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useUrlParams } from '@/features/console';
 import { useBuildings } from '@/features/visits';
 import { useStrings } from '@/i18n';
-import { makeStyles, Row, Select, Stack, TextField } from '@/ui';
+import { makeStyles, Row, Select, Stack, TextField, useTheme } from '@/ui';
 import { strings } from './strings';
 
 const useStyles = makeStyles(() => ({
@@ -23,6 +23,7 @@ export function Filters({
   children?: ReactNode;
 }) {
   const t = useStrings(strings);
+  const { compact } = useTheme();
   const buildings = useBuildings();
   const [params, setParams] = useUrlParams<'building'>();
   const options = [
@@ -36,7 +37,7 @@ export function Filters({
           label={t('search')}
           hideLabel
           kind="search"
-          placeholder={t('searchHint')}
+          placeholder={t(compact ? 'search' : 'searchHint')}
           value={search}
           onChange={onSearch}
         />
