@@ -7,7 +7,7 @@ import {
   Copyable,
   FormError,
   formatDateTime,
-  Section,
+  PageSection,
   useAction,
 } from '@/features/console';
 import { useSession } from '@/features/session';
@@ -29,9 +29,9 @@ export function AccountScreen() {
     >
       <Stack gap="lg" style={styles.column}>
         <NameForm name={account.name} />
-        <Section title={t('api')} hint={t('apiHint')}>
+        <PageSection title={t('api')} hint={t('apiHint')}>
           <Copyable text={account.id} />
-        </Section>
+        </PageSection>
       </Stack>
     </ConsolePage>
   );
@@ -50,7 +50,7 @@ function NameForm({ name }: { name: string }) {
   const submit = () => void save();
   const { isSubmitting, isDirty } = form.formState;
   return (
-    <Section title={t('name')}>
+    <PageSection title={t('name')}>
       <FormTextField
         control={form.control}
         name="name"
@@ -62,7 +62,7 @@ function NameForm({ name }: { name: string }) {
       <Row>
         <Button label={t('save')} busy={isSubmitting} disabled={!isDirty} onPress={submit} />
       </Row>
-    </Section>
+    </PageSection>
   );
 }
 

@@ -1,4 +1,4 @@
-import { Section } from '@/features/console';
+import { PageSection } from '@/features/console';
 import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
 import { PreferencesForm } from './preferences-form';
@@ -8,8 +8,8 @@ import { strings } from './strings';
 export function AlertPreferences() {
   const t = useStrings(strings);
   return (
-    <Section title={t('title')} hint={t('mine')}>
+    <PageSection title={t('title')} hint={t('mine')}>
       <PreferencesForm userId={useSession().me.user.id} />
-    </Section>
+    </PageSection>
   );
 }

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { SecurityState } from '@visitor-sign/core/accounts';
 import { type ReactNode, useState } from 'react';
-import { Loaded, RuledRow, Section, showError } from '@/features/console';
+import { Loaded, PageSection, RuledRow, showError } from '@/features/console';
 import { useSession } from '@/features/session';
 import { Button, Row, Stack, StatusTag, Text, useConfirm } from '@/ui';
 import { PasswordDialog, QuestionDialog } from './change-dialogs';
@@ -86,8 +86,8 @@ export function OwnSecurity() {
     queryFn: ({ signal }) => api.get<SecurityState>('/me/security', { signal }),
   });
   return (
-    <Section title={t('title')}>
+    <PageSection title={t('title')}>
       <Loaded query={security}>{(state) => <Settings {...state} />}</Loaded>
-    </Section>
+    </PageSection>
   );
 }

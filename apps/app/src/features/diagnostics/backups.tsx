@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { BackupState } from '@visitor-sign/core/diagnostics';
 import { MINUTE } from '@visitor-sign/core/time';
-import { formatDateTime, Loaded, line, RuledRow, Section } from '@/features/console';
+import { formatDateTime, Loaded, line, PageSection, RuledRow } from '@/features/console';
 import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
 import { Row, StatusTag, Text } from '@/ui';
@@ -59,8 +59,8 @@ export function Backups() {
   });
   if (!can('owner')) return null;
   return (
-    <Section title={t('title')}>
+    <PageSection title={t('title')}>
       <Loaded query={query}>{(state) => <Daily state={state} />}</Loaded>
-    </Section>
+    </PageSection>
   );
 }

@@ -1,5 +1,5 @@
 import type { MessagingState } from '@visitor-sign/core/diagnostics';
-import { Loaded, RuledRow, Section, useAccountQuery } from '@/features/console';
+import { Loaded, PageSection, RuledRow, useAccountQuery } from '@/features/console';
 import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
 import { Row, Stack, StatusTag, Text } from '@/ui';
@@ -21,7 +21,7 @@ export function useDeliveryWarning(): string | null {
 export function Delivery() {
   const t = useStrings(strings);
   return (
-    <Section title={t('delivery')}>
+    <PageSection title={t('delivery')}>
       <Loaded query={useMessaging()}>
         {({ email, sms }) => (
           <Stack>
@@ -38,7 +38,7 @@ export function Delivery() {
           </Stack>
         )}
       </Loaded>
-    </Section>
+    </PageSection>
   );
 }
 

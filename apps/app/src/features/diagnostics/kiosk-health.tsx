@@ -1,5 +1,5 @@
 import type { Kiosk } from '@visitor-sign/core/kiosks';
-import { formatAgo, formatDuration, Loaded, line, RuledRow, Section, useList } from '@/features/console';
+import { formatAgo, formatDuration, Loaded, line, PageSection, RuledRow, useList } from '@/features/console';
 import { useKioskHealth } from '@/features/kiosks';
 import { useStrings } from '@/i18n';
 import { Row, Stack, StatusTag, Text } from '@/ui';
@@ -20,7 +20,7 @@ export function KioskHealth() {
     );
 
   return (
-    <Section title={t('kiosks')}>
+    <PageSection title={t('kiosks')}>
       <Loaded query={kiosks}>
         {(all) => {
           const paired = all.filter((kiosk) => kiosk.pairedAt !== null);
@@ -34,7 +34,7 @@ export function KioskHealth() {
           );
         }}
       </Loaded>
-    </Section>
+    </PageSection>
   );
 }
 

@@ -1,7 +1,7 @@
 import { MAX_PAGE_SIZE } from '@visitor-sign/core/common';
 import { type ReactNode, useState } from 'react';
 import type { Query } from '@/api';
-import { Loaded, type Resource, type Resources, Section, useList } from '@/features/console';
+import { Loaded, PageSection, type Resource, type Resources, useList } from '@/features/console';
 import { useStrings } from '@/i18n';
 import { Button, Row, Stack, Text } from '@/ui';
 import { strings } from './strings';
@@ -32,7 +32,7 @@ export function Latest<R extends Resource>({
   const list = useList(resource, { ...query, limit: shown + 1 });
   const showMore = () => setShown(Math.min(shown * 4, MAX_PAGE_SIZE - 1));
   return (
-    <Section title={title} hint={list.data?.length ? hint : undefined}>
+    <PageSection title={title} hint={list.data?.length ? hint : undefined}>
       <Loaded query={list}>
         {(rows) => (
           <Stack>
@@ -46,6 +46,6 @@ export function Latest<R extends Resource>({
           </Stack>
         )}
       </Loaded>
-    </Section>
+    </PageSection>
   );
 }

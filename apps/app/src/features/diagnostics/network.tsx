@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { isClockWrong, type ServerInfo } from '@visitor-sign/core/diagnostics';
-import { formatDuration, line, RuledRow, Section, useLiveStatus } from '@/features/console';
+import { formatDuration, line, PageSection, RuledRow, useLiveStatus } from '@/features/console';
 import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
 import { Button, Row, StatusTag, Text } from '@/ui';
@@ -45,7 +45,7 @@ export function Network() {
     />
   );
   return (
-    <Section title={t('network')}>
+    <PageSection title={t('network')}>
       <RuledRow actions={test}>
         <Row gap="md" wrap>
           <Text variant="strong">{t('thisDevice')}</Text>
@@ -66,6 +66,6 @@ export function Network() {
           <Text key={problem}>{problem}</Text>
         ))}
       </RuledRow>
-    </Section>
+    </PageSection>
   );
 }

@@ -4,7 +4,7 @@ import { useStrings } from '@/i18n';
 import { Button, Dialog, Heading, IconButton, Row, Stack } from '@/ui';
 import { EditorPane } from './editor-pane';
 import { FormStatus } from './form-status';
-import { type Removal, RemoveButton } from './remove-button';
+import { type Removal, RemoveRecordButton } from './remove-record-button';
 import type { Editable } from './slot';
 import { strings } from './strings';
 import type { RecordForm } from './use-record-form';
@@ -37,7 +37,7 @@ export function RecordEditor<R extends Editable, Values extends FieldValues>({
   const title = name ?? newTitle;
   const canSave = editor.dirty || !slot.record;
   const remove = removal && slot.record && (
-    <RemoveButton slot={slot} id={slot.record.id} name={title} {...removal} />
+    <RemoveRecordButton slot={slot} id={slot.record.id} name={title} {...removal} />
   );
 
   if (slot.place === 'dialog') {

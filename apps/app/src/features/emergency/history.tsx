@@ -1,6 +1,6 @@
 import type { BuildingList, Emergency } from '@visitor-sign/core/emergency';
 import { useState } from 'react';
-import { formatDateTime, formatDuration, Loaded, RuledRow, Section, useList } from '@/features/console';
+import { formatDateTime, formatDuration, Loaded, PageSection, RuledRow, useList } from '@/features/console';
 import { DownloadStatus, useDownload } from '@/features/downloads';
 import { useStrings } from '@/i18n';
 import { Button, Row, Stack, StatusTag, Text } from '@/ui';
@@ -58,7 +58,7 @@ export function History({ buildings }: { buildings: Building[] }) {
   const [limit, setLimit] = useState(PAGE);
   const past = useList('emergencies', { status: 'ended', limit });
   return (
-    <Section title={t('past')}>
+    <PageSection title={t('past')}>
       <Loaded query={past}>
         {(items) => (
           <Stack>
@@ -76,6 +76,6 @@ export function History({ buildings }: { buildings: Building[] }) {
           </Stack>
         )}
       </Loaded>
-    </Section>
+    </PageSection>
   );
 }

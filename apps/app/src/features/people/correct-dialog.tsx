@@ -3,7 +3,7 @@ import { type Person, personInput } from '@visitor-sign/core/people';
 import { useForm } from 'react-hook-form';
 import { ApiError } from '@/api';
 import { applyServerError, useSave } from '@/features/console';
-import { FormDialog } from '@/features/visits';
+import { DraftDialog } from '@/features/visits';
 import { useStrings } from '@/i18n';
 import { toast } from '@/platform/toast';
 import { Text } from '@/ui';
@@ -32,7 +32,7 @@ export function CorrectDialog({ person, onClose }: { person: Person; onClose(): 
   });
   const submit = () => void (isSubmitting || save());
   return (
-    <FormDialog
+    <DraftDialog
       title={t('correctTitle', { name })}
       dirty={isDirty}
       error={errors.root?.server?.message}
@@ -41,6 +41,6 @@ export function CorrectDialog({ person, onClose }: { person: Person; onClose(): 
     >
       <Text tone="muted">{t('correctHint')}</Text>
       <DetailsFields control={form.control} onSubmit={submit} />
-    </FormDialog>
+    </DraftDialog>
   );
 }

@@ -1,7 +1,7 @@
 import type { EntryPoint } from '@visitor-sign/core/buildings';
 import { type Printer, printerOf } from '@visitor-sign/core/printers';
 import type { PrintJob } from '@visitor-sign/core/printing';
-import { Loaded, line, RuledRow, Section, useAction, useList } from '@/features/console';
+import { Loaded, line, PageSection, RuledRow, useAction, useList } from '@/features/console';
 import { useStrings } from '@/i18n';
 import { Button, Row, Stack, Text } from '@/ui';
 import { modelNames, strings } from './strings';
@@ -52,7 +52,7 @@ function PrinterRow({ door, use, printer }: Placed) {
 export function PrinterHealth() {
   const t = useStrings(strings);
   return (
-    <Section title={t('printers')}>
+    <PageSection title={t('printers')}>
       <Loaded query={useList('entry-points')}>
         {(doors) => {
           const printers = doors.flatMap(printersOf);
@@ -66,6 +66,6 @@ export function PrinterHealth() {
           );
         }}
       </Loaded>
-    </Section>
+    </PageSection>
   );
 }

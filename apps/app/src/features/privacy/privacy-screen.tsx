@@ -1,4 +1,4 @@
-import { ConsolePage, Loaded, Section } from '@/features/console';
+import { ConsolePage, Loaded, PageSection } from '@/features/console';
 import { DownloadStatus, useDownload } from '@/features/downloads';
 import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
@@ -14,7 +14,7 @@ function AccountExport() {
   const download = useDownload();
   const name = `${useSession().me.account.name}.tar.gz`;
   return (
-    <Section title={t('export')} hint={t('exportHint')}>
+    <PageSection title={t('export')} hint={t('exportHint')}>
       <Row>
         <Button
           variant="secondary"
@@ -25,7 +25,7 @@ function AccountExport() {
         />
       </Row>
       <DownloadStatus download={download} />
-    </Section>
+    </PageSection>
   );
 }
 
@@ -39,17 +39,17 @@ function Settings() {
     <Loaded query={privacy}>
       {(stored) => (
         <Stack gap="xl" style={styles.column}>
-          <Section title={t('retention')} hint={t('retentionHint')}>
+          <PageSection title={t('retention')} hint={t('retentionHint')}>
             <RetentionForm
               stored={stored}
               saveLabel={t('saveRetention')}
               onSaved={() => toast(t('retentionSaved'), 'done')}
             />
-          </Section>
+          </PageSection>
           <Divider />
-          <Section title={t('notice')} hint={t('noticeHint')}>
+          <PageSection title={t('notice')} hint={t('noticeHint')}>
             <NoticeForm stored={stored} />
-          </Section>
+          </PageSection>
           {can('owner') && (
             <>
               <Divider />

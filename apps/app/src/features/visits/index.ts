@@ -1,8 +1,8 @@
-export { ArrivalAlerts } from './alerts/arrival-alerts';
+export { HeldAlert, VipAlert } from './alerts/arrival-alerts';
 export { useBuildings } from './buildings';
 export { cameIn, typeOf } from './describe';
 export { DeskForm } from './editing/desk-form';
-export { FormDialog } from './editing/form-dialog';
+export { DraftDialog } from './editing/draft-dialog';
 export { useHostSearch } from './editing/host-search';
 export { useDeskSignIn } from './editing/use-desk-sign-in';
 export { toWallTime } from './editing/wall-time';

@@ -11,7 +11,7 @@ import { errorMessage, Loaded, useAccountQuery } from '@/features/console';
 import { FromFileButton, InviteesFromFile } from '@/features/imports';
 import { useSession } from '@/features/session';
 import { HostPicker } from '@/features/sign-in';
-import { FormDialog, useHostSearch } from '@/features/visits';
+import { DraftDialog, useHostSearch } from '@/features/visits';
 import { languageNames, languages, useStrings } from '@/i18n';
 import { toast } from '@/platform/toast';
 import { Button, Dialog, Select, Stack, Text, useTheme } from '@/ui';
@@ -93,7 +93,7 @@ function InviteForm({
   );
   const label = changing ? t('save') : t('send', { count: Math.max(1, read.invitees.length) });
   return (
-    <FormDialog
+    <DraftDialog
       wide
       title={t(changing ? 'changeTitle' : 'inviteTitle')}
       dirty={formState.isDirty}
@@ -177,7 +177,7 @@ function InviteForm({
         </Stack>
       </Pair>
       {compact && note}
-    </FormDialog>
+    </DraftDialog>
   );
 }
 
@@ -188,8 +188,8 @@ export function InviteDialog(props: InviteDialogProps) {
   const first = places.find(({ id }) => id === (props.from ?? props).buildingId) ?? places[0];
   if (first) return <InviteForm {...props} places={places} first={first} />;
   return (
-    <FormDialog wide title={t('inviteTitle')} onClose={props.onClose}>
+    <DraftDialog wide title={t('inviteTitle')} onClose={props.onClose}>
       <Loaded query={query}>{() => !first && <Text>{t('noBuilding')}</Text>}</Loaded>
-    </FormDialog>
+    </DraftDialog>
   );
 }

@@ -12,7 +12,7 @@ import { Text } from '@/ui';
 import { useBuilding } from '../buildings';
 import { nameOf } from '../describe';
 import { useVisitWrites } from '../visit-actions';
-import { FormDialog } from './form-dialog';
+import { DraftDialog } from './draft-dialog';
 import { useHostSearch } from './host-search';
 import { strings } from './strings';
 
@@ -24,9 +24,9 @@ export function CorrectDetails({ visit, onClose }: Props) {
   const form = forms.data?.find(({ type }) => type.id === visit.visitorTypeId);
   if (form) return <DetailsDialog visit={visit} current={form} onClose={onClose} />;
   return (
-    <FormDialog wide title={t('detailsTitle', { name: nameOf(visit) })} onClose={onClose}>
+    <DraftDialog wide title={t('detailsTitle', { name: nameOf(visit) })} onClose={onClose}>
       <Loaded query={forms}>{() => <Text>{t('typeGone')}</Text>}</Loaded>
-    </FormDialog>
+    </DraftDialog>
   );
 }
 
@@ -89,7 +89,7 @@ function DetailsDialog({ visit, current, onClose }: Props & { current: Form }) {
   });
 
   return (
-    <FormDialog
+    <DraftDialog
       wide
       title={t('detailsTitle', { name: nameOf(visit) })}
       dirty={details.dirty}
@@ -103,6 +103,6 @@ function DetailsDialog({ visit, current, onClose }: Props & { current: Form }) {
       onClose={onClose}
     >
       <DetailsForm details={details} searchHosts={useHostSearch(visit.buildingId)} />
-    </FormDialog>
+    </DraftDialog>
   );
 }

@@ -10,7 +10,7 @@ import { FormSelect, FormTextField } from '@/ui/form';
 import { useBuilding } from '../buildings';
 import { nameOf } from '../describe';
 import { useVisitWrites } from '../visit-actions';
-import { FormDialog } from './form-dialog';
+import { DraftDialog } from './draft-dialog';
 import { strings } from './strings';
 import { daysAround, fromWallTime, toWallTime } from './wall-time';
 
@@ -59,7 +59,7 @@ export function CorrectTimes({ visit, reviewing, onClose }: CorrectTimesProps) {
   const today = localDay(offsets, Date.now());
   const ends = outAt ? (['in', 'out'] as const) : (['in'] as const);
   return (
-    <FormDialog
+    <DraftDialog
       title={t('timesTitle', { name: nameOf(visit) })}
       dirty={formState.isDirty}
       error={formState.errors.root?.server?.message}
@@ -91,6 +91,6 @@ export function CorrectTimes({ visit, reviewing, onClose }: CorrectTimesProps) {
         </Row>
       ))}
       {building && <Text variant="hint">{t('zone', { zone: building.timezone })}</Text>}
-    </FormDialog>
+    </DraftDialog>
   );
 }

@@ -16,7 +16,7 @@ import { toast } from '@/platform/toast';
 import { ConfirmDialog, Notice, Text } from '@/ui';
 import { useBuilding } from '../buildings';
 import { nameOf } from '../describe';
-import { FormDialog } from './form-dialog';
+import { DraftDialog } from './draft-dialog';
 import { useHostSearch } from './host-search';
 import { strings } from './strings';
 import { useDeskSignIn } from './use-desk-sign-in';
@@ -85,7 +85,7 @@ export function DeskForm({
   }
 
   return (
-    <FormDialog
+    <DraftDialog
       wide
       title={t('signInTitle')}
       dirty={details.dirty || Boolean(initial?.person.name)}
@@ -116,6 +116,6 @@ export function DeskForm({
         onConfirm={() => submit(openVisitId)}
         onCancel={attempt.reset}
       />
-    </FormDialog>
+    </DraftDialog>
   );
 }

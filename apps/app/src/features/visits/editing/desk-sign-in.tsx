@@ -6,7 +6,7 @@ import { Row, Select, Stack, Text } from '@/ui';
 import { useBuildings } from '../buildings';
 import type { VisitFilters } from '../visit-filters';
 import { DeskForm } from './desk-form';
-import { FormDialog } from './form-dialog';
+import { DraftDialog } from './draft-dialog';
 import { strings } from './strings';
 import { useOwnDoor } from './use-own-door';
 
@@ -74,11 +74,11 @@ export function DeskSignIn({ filters, onClose }: { filters: VisitFilters; onClos
       />
     );
   return (
-    <FormDialog wide title={t('signInTitle')} dirty={Boolean(picked.typed?.person.name)} onClose={onClose}>
+    <DraftDialog wide title={t('signInTitle')} dirty={Boolean(picked.typed?.person.name)} onClose={onClose}>
       {choices(() => picked.typed)}
       <Loaded<unknown> query={door ? forms : entryPoints}>
         {() => !forms.isFetching && <Text>{t(door ? 'noType' : 'noEntryPoint')}</Text>}
       </Loaded>
-    </FormDialog>
+    </DraftDialog>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Heading, makeStyles, Row, Stack, Text } from '@/ui';
 
-interface SectionProps {
+interface PageSectionProps {
   title: string;
   hint?: string;
   action?: ReactNode;
@@ -9,7 +9,7 @@ interface SectionProps {
 }
 
 /** A titled part of a page that is read from top to bottom. */
-export function Section({ title, hint, action, children }: SectionProps) {
+export function PageSection({ title, hint, action, children }: PageSectionProps) {
   const styles = useStyles();
   return (
     <Stack gap="md" style={styles.section}>

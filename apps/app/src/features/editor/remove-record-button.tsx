@@ -16,13 +16,18 @@ export interface Removal {
   done?: string;
 }
 
-interface RemoveButtonProps<R extends Editable> extends Removal {
+interface RemoveRecordButtonProps<R extends Editable> extends Removal {
   slot: Slot<R>;
   id: string;
   name: string;
 }
 
-export function RemoveButton<R extends Editable>({ slot, id, name, ...removal }: RemoveButtonProps<R>) {
+export function RemoveRecordButton<R extends Editable>({
+  slot,
+  id,
+  name,
+  ...removal
+}: RemoveRecordButtonProps<R>) {
   const t = useStrings(strings);
   const remove = useRemove(slot.resource);
   const [asking, setAsking] = useState(false);

@@ -3,7 +3,7 @@ import { useStrings } from '@/i18n';
 import { Button, type ButtonProps, ConfirmDialog, Dialog, makeStyles, Notice, Row, Stack, Text } from '@/ui';
 import { strings } from './strings';
 
-interface FormDialogProps {
+interface DraftDialogProps {
   title: string;
   /** Closing then asks first. */
   dirty?: boolean;
@@ -16,7 +16,7 @@ interface FormDialogProps {
   children: ReactNode;
 }
 
-export function FormDialog({
+export function DraftDialog({
   title,
   dirty,
   submit,
@@ -25,7 +25,7 @@ export function FormDialog({
   wide,
   onClose,
   children,
-}: FormDialogProps) {
+}: DraftDialogProps) {
   const t = useStrings(strings);
   const styles = useStyles();
   const [asking, setAsking] = useState(false);
