@@ -54,7 +54,7 @@ export async function openDatabase(settings: Settings, onError: (error: Error) =
     await guardUpgrade(settings);
     return databaseUrl
       ? await (await import('./db/postgres.ts')).openPostgres(databaseUrl, onError)
-      : await (await import('./db/sqlite.ts')).openSqlite(file);
+      : await (await import('./db/sqlite.ts')).openSqlite(file, onError);
   } catch (error) {
     if (error instanceof StartupError) throw error;
     const which = databaseUrl ? 'that DATABASE_URL names' : file;

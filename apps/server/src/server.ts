@@ -65,7 +65,9 @@ export async function startServer(settings: Settings, now: () => number = Date.n
     now,
     log: app.log,
     db: withAuditTrail(
-      await openDatabase(settings, (error) => app.log.error({ err: error }, 'Database connection lost')),
+      await openDatabase(settings, (error) =>
+        app.log.error({ err: error }, 'Database work failed outside a request'),
+      ),
     ),
     files: new FileStore(settings.dataFolder, 'files'),
     messenger: createMessenger(settings),

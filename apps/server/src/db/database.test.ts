@@ -25,6 +25,21 @@ test('a job that fails leaves nothing, and takes no other in its commit with it'
   assert.deepEqual(effects, ['a', 'c']);
 });
 
+test('an effect that throws stops neither the other effects nor later writes', async (t) => {
+  const { db } = (await testServer(t)).ctx;
+  const effects = [];
+  const job = (id) =>
+    db.write(async (tx) => {
+      tx.afterCommit(() => assert.fail('This effect is broken'));
+      tx.afterCommit(() => effects.push(id));
+      await addAccount(tx, id);
+    });
+  await Promise.all([job('a'), job('b')]);
+  await job('c');
+  assert.deepEqual(effects, ['a', 'b', 'c']);
+  assert.deepEqual(await accountIds(db), ['a', 'b', 'c']);
+});
+
 test('readers see nothing of a write until it is committed', async (t) => {
   const { db } = (await testServer(t)).ctx;
   const seen = await db.write(async (tx) => {

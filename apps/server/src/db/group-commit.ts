@@ -57,11 +57,21 @@ async function runBatch<Row>(sql: Sql, begin: readonly CompiledQuery[], batch: J
 export function groupCommit<Row>(
   writer: Sql,
   beginStatements: readonly string[],
+  onError: (error: Error) => void,
   settle: Settle<Row> = (_opening, effects) => effects(),
 ) {
   const begin = beginStatements.map((statement) => CompiledQuery.raw(statement));
   const queue: Job[] = [];
   let draining: Promise<void> | undefined;
+
+  /** The write stands whatever its effect does, and so must the others of its commit. */
+  function runEffect(effect: () => void): void {
+    try {
+      effect();
+    } catch (error) {
+      onError(error as Error);
+    }
+  }
 
   async function drain(): Promise<void> {
     do {
@@ -85,7 +95,7 @@ export function groupCommit<Row>(
         const result = await job({ sql, afterCommit: (effect) => effects.push(effect) });
         return () => {
           resolve(result);
-          for (const effect of effects) effect();
+          for (const effect of effects) runEffect(effect);
         };
       }
       queue.push({ run, reject });

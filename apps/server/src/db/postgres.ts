@@ -56,6 +56,7 @@ export async function openPostgres(url: string, onError: (error: Error) => void)
   const { write, idle } = groupCommit<{ commits: number }>(
     sql,
     ['begin', TAKE_TURN],
+    onError,
     ({ commits }, effects) => peers.settle(commits, effects),
   );
   return {

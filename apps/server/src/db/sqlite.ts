@@ -37,11 +37,11 @@ export function connectSqlite(file: string, { readonly }: { readonly: boolean })
   return new Kysely({ dialect: new SqliteDialect({ database: async () => open(file, readonly) }) });
 }
 
-export async function openSqlite(file: string): Promise<Database> {
+export async function openSqlite(file: string, onError: (error: Error) => void): Promise<Database> {
   const writer = connectSqlite(file, { readonly: false });
   await migrate(writer);
   const read = connectSqlite(file, { readonly: true });
-  const { write, idle } = groupCommit(writer, ['begin immediate']);
+  const { write, idle } = groupCommit(writer, ['begin immediate'], onError);
   return {
     engine: 'sqlite',
     read,
