@@ -3,7 +3,7 @@ import { type Answers, answerPath, checkAnswer, type Form } from '@visitor-sign/
 import { isAskedAtDoor, type Prepared } from '@visitor-sign/core/invitations';
 import { sameName } from '@visitor-sign/core/names';
 import type { Sql } from '../../db/tables.ts';
-import { findPeople, type Person, reusableAnswers } from '../people/index.ts';
+import { findPeople, findPeopleByEmails, type Person, reusableAnswers } from '../people/index.ts';
 import type { StoredInvitation } from './invitations.model.ts';
 
 /** What need not be asked of an invited visitor, and the part of that which a tablet may hold. */
@@ -15,9 +15,8 @@ export interface Known {
 }
 
 /** Someone who asked to be remembered. A bare address stands for a person only if nobody shares it. */
-async function returningOf(sql: Sql, { accountId, personEmail, personName }: StoredInvitation) {
-  const people = await findPeople(sql, accountId, 'email', personEmail);
-  const matches = people.filter(({ name }) => !personName || sameName(name, personName));
+function returningOf({ personName }: StoredInvitation, atAddress: Person[] = []) {
+  const matches = atAddress.filter(({ name }) => !personName || sameName(name, personName));
   return matches.length === 1 && matches[0]?.remembered ? matches[0] : undefined;
 }
 
@@ -39,7 +38,16 @@ export async function knownOf(
   invitation: StoredInvitation,
   form: Form | undefined,
 ): Promise<Known> {
-  return knownFrom(invitation, await returningOf(sql, invitation), form);
+  const people = await findPeople(sql, invitation.accountId, 'email', invitation.personEmail);
+  return knownFrom(invitation, returningOf(invitation, people), form);
+}
+
+/** `knownOf` for any of these invitations, from one look-up. */
+export async function knownOfEach(sql: Sql, accountId: string, invitations: StoredInvitation[]) {
+  const emails = new Set(invitations.map(({ personEmail }) => personEmail));
+  const people = Map.groupBy(await findPeopleByEmails(sql, accountId, [...emails]), ({ email }) => email);
+  return (invitation: StoredInvitation, form: Form): Known =>
+    knownFrom(invitation, returningOf(invitation, people.get(invitation.personEmail)), form);
 }
 
 /** A link can be forwarded, so its holder draws on no earlier visit. */

@@ -1,5 +1,6 @@
 import type { Answers, PersonDetails } from '@visitor-sign/core/forms';
 import type { Generated, Selectable } from 'kysely';
+import { inChunks } from '../../db/chunks.ts';
 import { searchText } from '../../db/name-search.ts';
 import { prepared } from '../../db/prepared.ts';
 import { type Bit, bit, type Sql } from '../../db/tables.ts';
@@ -71,6 +72,11 @@ export async function findPeople(
   value: string,
 ): Promise<Person[]> {
   return (await select[by](sql, { accountId, value })).map(toPerson);
+}
+
+export async function findPeopleByEmails(sql: Sql, accountId: string, emails: string[]): Promise<Person[]> {
+  const people = sql.selectFrom('people').selectAll().where('accountId', '=', accountId);
+  return (await inChunks(emails, (chunk) => people.where('email', 'in', chunk).execute())).map(toPerson);
 }
 
 export async function insertPerson(sql: Sql, person: Person): Promise<void> {
