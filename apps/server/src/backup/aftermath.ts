@@ -1,5 +1,6 @@
 import { HOUR } from '@visitor-sign/core/time';
 import type { Sql } from '../db/tables.ts';
+import { carryErasures, type Erasures } from './erasures.ts';
 import { carryRevocations, type Revocations, signEveryoneOut } from './revocations.ts';
 
 /** A backup this fresh is a move to another machine or database: its queue is still to be sent, and its logins hold. */
@@ -12,7 +13,9 @@ export interface Aftermath {
   runningEmergencies: number;
   /** Users, keys and kiosks whose access stays as the replaced data had it. */
   keptRevocations: number;
-  accounts: { id: string; revocationsKept: boolean }[];
+  /** Whether the server has later erasures to do again when it starts. */
+  erasesAgain: boolean;
+  accounts: { id: string; revocationsKept: boolean; erasuresKept: boolean }[];
   signedOut: boolean;
 }
 
@@ -31,13 +34,14 @@ export async function settleRestored(
   db: Sql,
   madeAt: number,
   now: number,
-  revocations: Revocations | undefined,
+  { revocations, erasures }: { revocations?: Revocations; erasures?: Erasures },
 ): Promise<Aftermath> {
   const isMove = now - madeAt <= A_MOVE_WITHIN;
   const running = await db.selectFrom('emergencies').select('id').where('status', '=', 'running').execute();
   const accounts = (await db.selectFrom('accounts').select('id').execute()).map(({ id }) => ({
     id,
     revocationsKept: revocations?.accountIds.includes(id) ?? false,
+    erasuresKept: erasures?.accountIds.includes(id) ?? false,
   }));
   const inDoubt = isMove ? [] : accounts.filter(({ revocationsKept }) => !revocationsKept);
   for (const { id } of inDoubt) await signEveryoneOut(db, id);
@@ -45,6 +49,13 @@ export async function settleRestored(
     heldMessages: isMove ? 0 : await holdMessages(db, now),
     runningEmergencies: running.length,
     keptRevocations: revocations ? await carryRevocations(db, revocations) : 0,
+    erasesAgain: erasures
+      ? await carryErasures(
+          db,
+          erasures,
+          accounts.map(({ id }) => id),
+        )
+      : false,
     accounts,
     signedOut: inDoubt.length > 0,
   };

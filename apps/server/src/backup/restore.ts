@@ -2,12 +2,14 @@ import { existsSync } from 'node:fs';
 import { chmod, lstat, mkdir, mkdtemp, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { prepareDataFolder } from '../data-folder.ts';
-import { type DatabaseAddress, sqliteFile } from '../db/reader.ts';
+import { type DatabaseAddress, openReader, sqliteFile } from '../db/reader.ts';
+import type { Sql } from '../db/tables.ts';
 import { StartupError } from '../settings.ts';
 import { type Aftermath, settleRestored } from './aftermath.ts';
 import { verifyArchive } from './archive.ts';
 import { createBackup } from './create.ts';
 import { syncFolder, unlessMissing } from './disk.ts';
+import { readErasures } from './erasures.ts';
 import { timeName } from './folder.ts';
 import { restoreNoteOf } from './restore-note.ts';
 import { readRevocations } from './revocations.ts';
@@ -24,6 +26,8 @@ export interface RestoreOrder extends DatabaseAddress {
   replace: boolean;
   /** Also brings back the users, keys, kiosks and passwords that were removed after the backup. */
   undoRevocations?: boolean;
+  /** Also brings back the people and visits that were erased after the backup. */
+  undoErasures?: boolean;
   now: number;
 }
 
@@ -47,6 +51,14 @@ async function refuseToOverwrite({ dataFolder, replace }: RestoreOrder, target: 
     );
 }
 
+/** Nothing if there is no such data or it cannot be read, which is often the reason for a restore. */
+async function askReplaced<T>(address: DatabaseAddress, read: (db: Sql) => Promise<T>) {
+  if (!address.databaseUrl && !existsSync(sqliteFile(address.dataFolder))) return undefined;
+  return openReader(address)
+    .then((db) => read(db).finally(() => db.destroy()))
+    .catch(() => undefined);
+}
+
 async function moveParts(from: string, to: string): Promise<void> {
   for (const part of PARTS) await rename(join(from, part), join(to, part)).catch(unlessMissing);
   await syncFolder(to);
@@ -68,7 +80,12 @@ export async function restoreBackup(order: RestoreOrder): Promise<Restored> {
   let [staging, aside]: (string | undefined)[] = [];
   let swapping = false;
   try {
-    const revocations = order.undoRevocations ? undefined : await readRevocations(order, madeAt);
+    const later = {
+      revocations: order.undoRevocations
+        ? undefined
+        : await askReplaced(order, (db) => readRevocations(db, madeAt)),
+      erasures: order.undoErasures ? undefined : await askReplaced(order, (db) => readErasures(db, madeAt)),
+    };
     await refuseToOverwrite(order, target);
     await mkdir(dataFolder, { recursive: true, mode: 0o700 });
     const folder = await newStaging(dataFolder);
@@ -82,7 +99,7 @@ export async function restoreBackup(order: RestoreOrder): Promise<Restored> {
 
     const outcome = await target.fill(folder, async (db) => {
       const leftOut = await unpack(file, manifest, db, folder);
-      const aftermath = await settleRestored(db, madeAt, now, revocations);
+      const aftermath = await settleRestored(db, madeAt, now, later);
       await target.refuseIfInUse(db);
       // From here the database, the files and the secret change one after the other, so no server may start.
       await writeFile(restoreMarker(dataFolder), '', { flush: true });
@@ -92,8 +109,8 @@ export async function restoreBackup(order: RestoreOrder): Promise<Restored> {
     await chmod(sqliteFile(folder), 0o600).catch(unlessMissing);
     await moveParts(dataFolder, aside);
     await moveParts(folder, dataFolder);
-    for (const { id, revocationsKept } of outcome.accounts)
-      await restoreNoteOf(dataFolder, id).write({ madeAt: manifest.madeAt, revocationsKept });
+    for (const { id, ...kept } of outcome.accounts)
+      await restoreNoteOf(dataFolder, id).write({ madeAt: manifest.madeAt, ...kept });
     await rm(restoreMarker(dataFolder));
     const setAside = (await readdir(aside)).length > 0 ? aside : undefined;
     return { ...outcome, madeAt: manifest.madeAt, setAside };

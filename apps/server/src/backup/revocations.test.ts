@@ -3,7 +3,7 @@ import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { DAY, toIso } from '@visitor-sign/core/time';
-import { backUp, restoreInto } from '../testing/backups.ts';
+import { backUp, restoreOver } from '../testing/backups.ts';
 import { clientOf, testServer } from '../testing/server.ts';
 import { PASSWORD, testSite } from '../testing/site.ts';
 
@@ -11,17 +11,6 @@ const NEW_PASSWORD = 'a brand new passphrase';
 
 const logIn = (server, email, password = PASSWORD) =>
   clientOf(server).send('POST', '/auth/login', { email, password });
-
-async function restoreOver(server, file, options = {}) {
-  await server.stop();
-  const restored = await restoreInto(server.ctx.settings, file, {
-    replace: true,
-    now: server.now,
-    ...options,
-  });
-  await server.start();
-  return restored;
-}
 
 test('access that was taken away after the backup stays away, unless the restore is to undo that too', async (t) => {
   const site = await testSite(t);
@@ -43,7 +32,9 @@ test('access that was taken away after the backup stays away, unless the restore
   assert.equal((await logIn(server, fired.user.email)).status, 401);
   assert.equal((await logIn(server, phished.user.email)).status, 401);
   assert.equal((await logIn(server, phished.user.email, NEW_PASSWORD)).status, 200);
-  assert.deepEqual(await api.get('restore-notice'), { restored: { madeAt, revocationsKept: true } });
+  assert.deepEqual(await api.get('restore-notice'), {
+    restored: { madeAt, revocationsKept: true, erasuresKept: true },
+  });
   await api.delete('restore-notice');
   assert.deepEqual(await api.get('restore-notice'), { restored: null });
 
@@ -78,7 +69,7 @@ test('an old backup with no later data to ask signs everyone out, and the consol
   await clientOf(server, kiosk.token).get('/device/config');
   const { token, accountId } = (await logIn(server, 'olive@example.com')).body;
   const { restored } = await clientOf(server, token, accountId).get('restore-notice');
-  assert.equal(restored.revocationsKept, false);
+  assert.deepEqual([restored.revocationsKept, restored.erasuresKept], [false, false]);
 });
 
 test('a restore works where the database has outlived the secret', async (t) => {

@@ -1,8 +1,6 @@
-import { existsSync } from 'node:fs';
-import { type DatabaseAddress, openReader, sqliteFile } from '../db/reader.ts';
 import type { Sql } from '../db/tables.ts';
 
-async function readFrom(db: Sql, since: number) {
+export async function readRevocations(db: Sql, since: number) {
   const accounts = await db.selectFrom('accounts').select('id').execute();
   // Deactivating a user and changing their password both raise the version.
   const users = await db
@@ -26,15 +24,7 @@ async function readFrom(db: Sql, since: number) {
 }
 
 /** The access that the data about to be replaced had taken away. */
-export type Revocations = Awaited<ReturnType<typeof readFrom>>;
-
-/** Nothing if there is no such data or it cannot be read, which is often the reason for a restore. */
-export async function readRevocations(address: DatabaseAddress, since: number) {
-  if (!address.databaseUrl && !existsSync(sqliteFile(address.dataFolder))) return undefined;
-  return openReader(address)
-    .then((db) => readFrom(db, since).finally(() => db.destroy()))
-    .catch(() => undefined);
-}
+export type Revocations = Awaited<ReturnType<typeof readRevocations>>;
 
 async function isLastOwner(db: Sql, { id, accountId }: { id: string; accountId: string }): Promise<boolean> {
   const owners = await db

@@ -16,6 +16,7 @@ function readArguments(args: string[], flags: string[]) {
     replace: args.includes('--replace'),
     check: args.includes('--check'),
     undoRevocations: args.includes('--undo-revocations'),
+    undoErasures: args.includes('--undo-erasures'),
   };
 }
 
@@ -49,10 +50,14 @@ function report(restored: Restored): string {
       'An emergency was running then. It goes on, with its messages, until someone ends it in the console.',
     keptRevocations > 0 &&
       `Users, keys and kiosks that stay removed, or keep a later password: ${keptRevocations}. To have them as they were, restore again with --undo-revocations.`,
+    restored.erasesAgain &&
+      'Whoever was erased since is erased again when the server starts. To have them back, restore again with --undo-erasures.',
     restored.signedOut && 'Everyone must sign in to the console again.',
     'Whatever else happened after the backup is undone. If the server ran on, then once it has started:',
     '- Sign in whoever is inside and missing from On site now.',
-    '- Repeat any later erasures, and changes to roles, PINs and the watchlist.',
+    '- Repeat any later changes to roles, PINs and the watchlist.',
+    restored.accounts.some(({ erasuresKept }) => !erasuresKept) &&
+      '- Whoever was erased since then is back. Erase them again, from your own record of their requests.',
     restored.accounts.some(({ revocationsKept }) => !revocationsKept) &&
       '- Remove the users and keys, revoke the kiosks, and change the passwords that you had since then.',
     '- Pair again any kiosk that was paired since then.',
@@ -62,7 +67,12 @@ function report(restored: Restored): string {
 }
 
 export async function restore(settings: Settings, args: string[]): Promise<void> {
-  const { file, check, ...choices } = readArguments(args, ['--replace', '--check', '--undo-revocations']);
+  const { file, check, ...choices } = readArguments(args, [
+    '--replace',
+    '--check',
+    '--undo-revocations',
+    '--undo-erasures',
+  ]);
   if (check) {
     const { madeAt, version } = await verifyArchive(file);
     return console.log(`${file} is whole. Version ${version} made it at ${madeAt}.`);

@@ -4,14 +4,15 @@ import { readSettings, type Settings, StartupError } from '../settings.ts';
 
 const HELP = `Usage: visitor-sign [serve] [--lan]
        visitor-sign backup FILE [--replace]
-       visitor-sign restore FILE [--replace [--undo-revocations] | --check]
+       visitor-sign restore FILE [--replace [--undo-revocations] [--undo-erasures] | --check]
        visitor-sign create-account --company NAME --name OWNER --email ADDRESS [--password-stdin]
        visitor-sign reset-password --email ADDRESS [--account ID] [--clear-two-step] [--password-stdin]
 
 --lan serves HTTPS to your own network, with a page that leads tablets and phones through trusting it.
 A backup can be made while the server runs. Stop it to restore one. --replace puts the data that is there
 aside, and --check only reads the file through. Users, keys and kiosks that were removed
-after the backup stay removed, unless --undo-revocations is given.
+after the backup stay removed, unless --undo-revocations is given. People who were erased after it are
+erased again, unless --undo-erasures is given.
 Without --password-stdin, a random password is made and printed.
 
 Settings are environment variables:

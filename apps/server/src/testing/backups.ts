@@ -29,6 +29,7 @@ export async function emptyPlace(t, { sqlite = false } = {}) {
 const envOf = ({ dataFolder, databaseUrl }) => ({
   VISITOR_SIGN_DATA: dataFolder,
   DATABASE_URL: databaseUrl,
+  NODE_COMPILE_CACHE: process.env.NODE_COMPILE_CACHE,
 });
 
 export function command(settings, args, input = ''): Promise<{ failed: boolean; output: string }> {
@@ -45,8 +46,20 @@ export async function backUp(t, server) {
   return file;
 }
 
-export const restoreInto = (settings, file, { replace = false, now = 0, undoRevocations = false } = {}) =>
-  restoreBackup({ ...addressOf(settings), file, replace, now, undoRevocations });
+export const restoreInto = (settings, file, choices = {}) =>
+  restoreBackup({ ...addressOf(settings), file, replace: false, now: 0, ...choices });
+
+/** Stops the server, restores in place of its data, and starts it again. */
+export async function restoreOver(server, file, choices = {}) {
+  await server.stop();
+  const restored = await restoreInto(server.ctx.settings, file, {
+    replace: true,
+    now: server.now,
+    ...choices,
+  });
+  await server.start();
+  return restored;
+}
 
 export async function reading(settings, work) {
   const db = await openReader(settings);

@@ -43,6 +43,7 @@ const CATEGORY_BY_SUBJECT: Record<string, AuditCategory> = {
 
 export function categoryOf(action: string): AuditCategory {
   if (action.endsWith('.export')) return 'exports';
+  if (action === 'visits.remove') return 'privacy';
   return CATEGORY_BY_SUBJECT[action.split('.')[0] ?? ''] ?? 'configuration';
 }
 

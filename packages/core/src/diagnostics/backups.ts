@@ -23,6 +23,8 @@ export const restoreNote = z.object({
   madeAt: instant,
   /** Whether the users, keys and kiosks that were removed after it have stayed removed. */
   revocationsKept: z.boolean(),
+  /** Whether whoever was erased after it has been erased again. */
+  erasuresKept: z.boolean().default(false),
 });
 export type RestoreNote = z.output<typeof restoreNote>;
 

@@ -1,5 +1,5 @@
 import { relative } from 'node:path';
-import { type ErasureResult, identityKeys, type Person } from '@visitor-sign/core/people';
+import { type ErasureResult, type Hindrance, identityKeys, type Person } from '@visitor-sign/core/people';
 import type { Context } from '../../context.ts';
 import type { Job } from '../../jobs/scheduler.ts';
 import type { StaffCaller } from '../access/index.ts';
@@ -26,7 +26,7 @@ export async function erasing<T>(write: VisitWrite, work: (erasure: Erasure) => 
   const result = await work({
     ...write,
     discard: (path) => paths.push(relative(ctx.settings.dataFolder, path)),
-    disown: (id) => keys.push(erasedKey(ctx, config, id)),
+    disown: (id) => keys.push(erasedKey(ctx, config.account.id, id)),
   });
   await addFileChores(tx.sql, paths);
   await addErasedKeys(tx.sql, config.account.id, keys, ctx.now());
@@ -35,7 +35,6 @@ export async function erasing<T>(write: VisitWrite, work: (erasure: Erasure) => 
 
 export async function eraseEverywhere(erasure: Erasure, subject: Subject): Promise<void> {
   for (const { personalData } of erasure.ctx.features) await personalData?.erase?.(erasure, subject);
-  for (const key of identityKeys(subject)) erasure.disown(key);
 }
 
 /** Has every console and tablet drop its copies. One that is offline does so when it is back. */
@@ -52,17 +51,31 @@ export function announce({ bus }: Context, config: Configuration): void {
   }
 }
 
-async function eraseUnlessNeeded(write: VisitWrite, person: Person): Promise<ErasureResult> {
+/** Gives the reason if a fire list still needs the name. `keys` are what late tablets and restores know the erasure by. */
+export async function eraseUnlessNeeded(
+  write: VisitWrite,
+  subject: Subject,
+  keys: string[] = [],
+): Promise<Hindrance | null> {
   const { ctx, tx, config } = write;
+  const hindrance = await hindranceOf(ctx, tx.sql, subject);
+  if (hindrance) return hindrance;
+  await erasing(write, (erasure) => {
+    for (const key of keys) erasure.disown(key);
+    return eraseEverywhere(erasure, subject);
+  });
+  await renewScrubChores(tx.sql);
+  tx.afterCommit(() => announce(ctx, config));
+  return null;
+}
+
+async function eraseOrAwait(write: VisitWrite, person: Person): Promise<ErasureResult> {
+  const { ctx, tx } = write;
   const own = await subjectOf(tx.sql, person);
   const subject = await withExpressArrivals(tx.sql, own);
-  const waitsFor = await hindranceOf(ctx, tx.sql, subject);
   const entries = await entriesMatching(tx.sql, subject);
-  if (!waitsFor) {
-    await erasing(write, (erasure) => eraseEverywhere(erasure, subject));
-    await renewScrubChores(tx.sql);
-    tx.afterCommit(() => announce(ctx, config));
-  } else if (!person.erasureAskedAt) {
+  const waitsFor = await eraseUnlessNeeded(write, subject, identityKeys(subject));
+  if (waitsFor && !person.erasureAskedAt) {
     await setErasureAsked(tx.sql, person.id, ctx.now());
     tx.afterCommit(() => ctx.bus.changed(person.accountId, 'people'));
   }
@@ -79,7 +92,7 @@ export const countVisits = ({ visits }: Subject): number => visits.filter(({ ali
 export async function erasePerson(ctx: Context, caller: StaffCaller, id: string): Promise<ErasureResult> {
   const config = await configurationOf(ctx, caller);
   const result = await ctx.db.write(async (tx) =>
-    eraseUnlessNeeded({ ctx, tx, config }, await requirePerson(tx.sql, caller, id)),
+    eraseOrAwait({ ctx, tx, config }, await requirePerson(tx.sql, caller, id)),
   );
   if (!result.waitsFor) await doChores(ctx);
   return result;
@@ -101,7 +114,7 @@ export const waitingErasures: Job = {
       const config = await configurationOf(ctx, { accountId });
       const erased = await ctx.db.write(async (tx) => {
         const person = await findRecord(tx.sql, { accountId, buildingIds: [] }, id);
-        if (!person?.erasureAskedAt || (await eraseUnlessNeeded({ ctx, tx, config }, person)).waitsFor)
+        if (!person?.erasureAskedAt || (await eraseOrAwait({ ctx, tx, config }, person)).waitsFor)
           return false;
         await audit(ctx, tx, { accountId, actor: SYSTEM, action: 'people.remove', targetId: id });
         return true;

@@ -6,8 +6,8 @@ import { normalised } from '../people/index.ts';
 import type { SignIn } from '../visits/index.ts';
 import { findAnyErasedAfter, findErasedAfter } from './privacy.repository.ts';
 
-export const erasedKey = (ctx: Context, { account }: Configuration, key: string): string =>
-  ctx.tokens.digest('erased', `${account.id} ${key}`);
+export const erasedKey = (ctx: Context, accountId: string, key: string): string =>
+  ctx.tokens.digest('erased', `${accountId} ${key}`);
 
 /** A sign-in that a tablet took before its visitor was erased is counted, and nothing else of it is kept. */
 export async function keepNameless(ctx: Context, config: Configuration, signIn: SignIn): Promise<SignIn> {
@@ -23,7 +23,7 @@ export async function keepNameless(ctx: Context, config: Configuration, signIn: 
     recognisedAs,
     arrival.invitationId,
   ];
-  const digests = keys.flatMap((key) => (key ? erasedKey(ctx, config, key) : []));
+  const digests = keys.flatMap((key) => (key ? erasedKey(ctx, accountId, key) : []));
   if ((await findErasedAfter(ctx.db.read, accountId, at, digests)).length === 0) return signIn;
 
   const { visitorTypeId, outcome, channel, group } = arrival;

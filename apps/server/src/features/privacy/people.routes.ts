@@ -18,6 +18,7 @@ import { callOffErasure, erasePerson } from './erasure.service.ts';
 import { addPerson, correctPerson, mergePeople, summarise } from './people.service.ts';
 import { exportPerson } from './person-export.service.ts';
 import { requirePerson, scopeOf } from './subjects.service.ts';
+import { eraseVisit } from './visit-erasure.service.ts';
 
 const PEOPLE = '/accounts/:accountId/people';
 const PERSON = `${PEOPLE}/:id`;
@@ -111,5 +112,13 @@ export const peopleRoutes = [
     summary: 'Call off an erasure that is still waiting',
     access: accountAdmin,
     handle: ({ ctx, caller, params }) => callOffErasure(ctx, caller, params.id),
+  }),
+  route({
+    method: 'DELETE',
+    path: '/accounts/:accountId/visits/:id',
+    summary:
+      'Erase all that one visit says of its visitor. Its time and place stay, so that it still counts.',
+    access: accountAdmin,
+    handle: ({ ctx, caller, params }) => eraseVisit(ctx, caller, params.id),
   }),
 ];

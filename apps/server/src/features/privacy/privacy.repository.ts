@@ -5,7 +5,8 @@ import { newId, type Sql } from '../../db/tables.ts';
 /** What an erasure has yet to do outside the database's rows. It is stored, so that a crash forgets none. */
 export interface Chore {
   id: string;
-  kind: 'file' | 'log' | 'rebuild';
+  /** `restored` is for erasing again what a restore has brought back. */
+  kind: 'file' | 'log' | 'rebuild' | 'restored';
   /** Under the data folder. */
   path: string | null;
 }
@@ -60,6 +61,8 @@ export async function addErasedKeys(sql: Sql, accountId: string, keys: string[],
       .execute(),
   );
 }
+
+export const listErasedKeys = (sql: Sql) => sql.selectFrom('erased_keys').select(['key', 'at']).execute();
 
 const erasedAfter = (sql: Sql, { accountId, at }: { accountId: string; at: number }) =>
   sql

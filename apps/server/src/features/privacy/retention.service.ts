@@ -12,7 +12,7 @@ import { doChores, removeFiles } from './chores.service.ts';
 import { announce, eraseEverywhere, erasing } from './erasure.service.ts';
 import { deleteErasedKeys, renewScrubChores } from './privacy.repository.ts';
 import { privacySettings } from './settings.model.ts';
-import { listNeeded } from './subjects.service.ts';
+import { listNeeded, subjectOfVisits } from './subjects.service.ts';
 
 /** Between two batches, so that sign-ins have the writer most of the time. */
 const PAUSE_MS = 15;
@@ -30,7 +30,7 @@ async function expireBatch(erasure: Erasure, before: number, skip: number) {
       changed += (await personalData?.expire?.(erasure, before)) ?? 0;
     return { changed, passed: 0 };
   }
-  const subject = { accountId, personId: null, names: [], emails: [], phones: [], shared: [], visits: due };
+  const subject = subjectOfVisits(accountId, due);
   const needed = new Set((await listNeeded(ctx, tx.sql, subject)).map(({ id }) => id));
   const visits = due.filter(({ id }) => !needed.has(id));
   await eraseEverywhere(erasure, { ...subject, visits });

@@ -1,4 +1,7 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { readdir, utimes } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import { test } from 'node:test';
 import { DAY, toIso } from '@visitor-sign/core/time';
 import { muchSeen, ZOFIA_TERMS } from '../../testing/much-seen.ts';
@@ -6,6 +9,7 @@ import { scan } from '../../testing/phone.ts';
 import { clientOf, eventually } from '../../testing/server.ts';
 import { testSite } from '../../testing/site.ts';
 import { tracesIn } from '../../testing/traces.ts';
+import { strayFilesJob } from './stray-files.service.ts';
 
 const namesAt = async ({ api }) => (await api.list('visits')).map(({ name }) => name);
 
@@ -73,4 +77,28 @@ test('kiosks hold the notice, and phones fetch it when it is opened', async (t) 
   assert.deepEqual(await anyone.get(path), notice);
   assert.deepEqual((await (await site.pairKiosk()).get('/device/config')).privacyNotice, notice);
   assert.equal((await scan(site)).door.hasPrivacyNotice, true);
+});
+
+test("a file that no visit names is removed, unless its visit may be on the way or it is another database's", async (t) => {
+  const { server, pairKiosk, arrival } = await testSite(t, { type: { signature: true } });
+  const kiosk = await pairKiosk();
+  const signIn = (id, more) => kiosk.fact('signIn', { id, arrival: arrival('Guest', more) });
+  // The one with a file comes after a whole page of others.
+  const crowd = Array.from({ length: 500 }, () => signIn(`0${randomUUID().slice(1)}`));
+  while (crowd.length > 0) await kiosk.sync(crowd.splice(0, 100));
+  await kiosk.sync([signIn(`f${randomUUID().slice(1)}`, { signature: { kind: 'typed', text: 'Guest' } })]);
+  const root = server.ctx.files.path('visits');
+  const listed = async () =>
+    (await readdir(root, { recursive: true })).filter((name) => name.includes('.')).sort();
+  const [named] = await listed();
+
+  const [stray, partial, fresh] = ['stray.jpg', '.stray.partial', 'fresh.jpg'].map((name) =>
+    join(dirname(named), name),
+  );
+  const foreign = 'another/ab/photo.jpg';
+  for (const name of [stray, partial, fresh, foreign]) await server.ctx.files.put(`visits/${name}`, 'photo');
+  for (const name of [named, stray, partial, foreign]) await utimes(join(root, name), 0, 0);
+  server.now += DAY;
+  await strayFilesJob.run(server.ctx);
+  assert.deepEqual(await listed(), [named, fresh, foreign].sort());
 });

@@ -29,6 +29,10 @@ export async function subjectOf(sql: Sql, person: Person): Promise<Subject> {
   return { accountId, personId, visits, shared, ...identity };
 }
 
+export function subjectOfVisits(accountId: string, visits: Subject['visits']): Subject {
+  return { accountId, personId: null, names: [], emails: [], phones: [], shared: [], visits };
+}
+
 /** An express arrival under their name may be a namesake's: enough to erase by, and not enough to hand over. */
 export async function withExpressArrivals(sql: Sql, subject: Subject): Promise<Subject> {
   const express = await listExpressNamed(sql, subject.accountId, subject.names);

@@ -6,7 +6,7 @@ import { VISITOR } from './furnished-site.ts';
 
 const unique = () => randomUUID().slice(0, 8);
 export const someone = () => ({ name: `${VISITOR} ${unique()}`, email: `${unique()}@example.org` });
-export const TRUST_LIST = Buffer.from(JSON.stringify({ keys: [makeIssuer('ministry').jwk] }));
+const TRUST_LIST = Buffer.from(JSON.stringify({ keys: [makeIssuer('ministry').jwk] }));
 
 /** What creates a record of each kind, in the main building where it has one. */
 export const INPUTS = {
@@ -53,7 +53,7 @@ export const endEmergency = async (site) =>
   site.api.post(`emergencies/${(await runningEmergency(site)).id}/end`, { confirmMissing: true });
 
 /** Puts a row in a state that only a printer, a relay or a device could bring about. */
-export const setRow = ({ server }, table, id, columns) =>
+const setRow = ({ server }, table, id, columns) =>
   server.ctx.db.write(({ sql }) => sql.updateTable(table).set(columns).where('id', '=', id).execute());
 
 const firstRow = ({ server }, table, where) =>

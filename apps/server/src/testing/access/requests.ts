@@ -84,6 +84,12 @@ const PARTICULARS = {
   'POST ~/media': ({ picture }) => ({ body: picture }),
   'GET /media/:file': async ({ api, picture }) => ({ file: (await api.post('media', picture)).url.slice(7) }),
   'PATCH ~/visits/:id': body({ status: 'signedOut' }),
+  async 'DELETE ~/visits/:id'(site) {
+    await records.endEmergency(site);
+    const { id } = await create(site, 'visits');
+    await site.api.patch(`visits/${id}`, { status: 'signedOut' });
+    return { id };
+  },
   'GET ~/visits/:id/agreements/:agreementId/signed.pdf': ({ agreement }) => ({ agreementId: agreement.id }),
   'POST ~/visits/:visitId/reply': body({ answer: 'onMyWay' }),
   'GET ~/analytics': () => ({ query: { from: '2027-01-01', to: '2027-01-31' } }),

@@ -197,6 +197,7 @@ const STATED: [who: string[] | string, routes: string][] = [
     GET ~/people/:id/export
     POST ~/people/:id/merge
     DELETE ~/people/:id/erasure
+    DELETE ~/visits/:id
     PATCH ~/privacy
     GET ~/privacy/preview
     PATCH ~/alert-rules
