@@ -31,14 +31,23 @@ const profile = z.object({
   buildingIds: idList(500),
 });
 
-/** A password or PIN that is left out stays as it is, and null removes it. */
-export const userInput = profile.extend({ password: password.nullish(), pin: pin.nullish() });
+/** What is left out stays as it is, and null removes it. A new question needs its answer. */
+export const userSecrets = z.object({
+  password: password.nullish(),
+  pin: pin.nullish(),
+  securityQuestion: text(200).nullish(),
+  securityAnswer: text(200).optional(),
+});
+
+export const userInput = profile.extend(userSecrets.shape);
 export type UserInput = z.output<typeof userInput>;
 
 export const user = profile.extend({
   ...recordMeta,
   hasPassword: z.boolean(),
   hasPin: z.boolean(),
+  /** Only owners are shown it. */
+  securityQuestion: z.string().nullish(),
   deactivatedAt: instant.optional(),
 });
 export type User = z.output<typeof user>;

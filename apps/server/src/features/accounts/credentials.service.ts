@@ -1,10 +1,4 @@
-import {
-  foldAnswer,
-  type PinInput,
-  type SecurityQuestion,
-  type SecurityState,
-  type Session,
-} from '@visitor-sign/core/accounts';
+import type { PinInput, SecurityQuestion, SecurityState, Session } from '@visitor-sign/core/accounts';
 import { pinHash } from '@visitor-sign/core/users';
 import type { Context } from '../../context.ts';
 import { type StaffCaller, sessionToken } from '../access/index.ts';
@@ -12,15 +6,18 @@ import { audit, SYSTEM } from '../audit/index.ts';
 import { configurationOf } from '../configuration/index.ts';
 import {
   endSessions,
+  findSecurity,
   hashNewPassword,
   hashPassword,
+  NO_TWO_STEP,
+  questionColumns,
   refuseWeakPassword,
   requireUser,
+  saveSecurity,
   type UserRow,
   updateUser,
 } from '../users/index.ts';
 import { changeOwn, confirmPassword, type Person } from './own-change.service.ts';
-import { findSecurity, NO_TWO_STEP, saveSecurity } from './security.repository.ts';
 import { insertEndedSession } from './sessions.repository.ts';
 
 export async function securityOf(ctx: Context, userId: string): Promise<SecurityState> {
@@ -37,11 +34,6 @@ export async function changePassword(ctx: Context, caller: Person, password: str
   );
   return { token: sessionToken(ctx, user), accountId: user.accountId };
 }
-
-export const questionColumns = async ({ question, answer }: SecurityQuestion) => ({
-  question,
-  answerHash: await hashPassword(foldAnswer(answer)),
-});
 
 export async function changeQuestion(ctx: Context, caller: Person, input: SecurityQuestion): Promise<void> {
   const columns = await questionColumns(input);

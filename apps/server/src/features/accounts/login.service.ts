@@ -4,8 +4,13 @@ import { HttpError } from '../../http/errors.ts';
 import type { RateLimit } from '../../http/rate-limits.ts';
 import { sessionToken } from '../access/index.ts';
 import { audit } from '../audit/index.ts';
-import { findUsersByEmail, hashPassword, type UserRow, verifyPassword } from '../users/index.ts';
-import { findSecurity } from './security.repository.ts';
+import {
+  findSecurity,
+  findUsersByEmail,
+  hashPassword,
+  type UserRow,
+  verifyPassword,
+} from '../users/index.ts';
 import { spendCode } from './two-step.service.ts';
 
 /** The tightest limit is for one address guessing at one user, so that a stranger cannot easily lock a user out. */

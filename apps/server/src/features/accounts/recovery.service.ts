@@ -14,9 +14,8 @@ import { audit } from '../audit/index.ts';
 import { configurationOf } from '../configuration/index.ts';
 import { channelSettings } from '../notifications/index.ts';
 import * as users from '../users/index.ts';
-import { questionColumns } from './credentials.service.ts';
+import { findSecurity, questionColumns, saveSecurity } from '../users/index.ts';
 import { kindOf, LINK_LIFETIME, linkFor, queueLink, userOfLink } from './links.service.ts';
-import { findSecurity, saveSecurity } from './security.repository.ts';
 
 const REQUESTS_PER_ADDRESS: RateLimit = {
   name: 'accounts.requests-per-address',

@@ -5,9 +5,15 @@ import { conflict, invalid } from '../../http/errors.ts';
 import type { RateLimit } from '../../http/rate-limits.ts';
 import { openSecret, sealSecret, typedCode } from '../../secrets.ts';
 import { configurationOf } from '../configuration/index.ts';
-import { announceUser, requireUser } from '../users/index.ts';
+import {
+  announceUser,
+  findSecurity,
+  NO_TWO_STEP,
+  requireUser,
+  type Security,
+  saveSecurity,
+} from '../users/index.ts';
 import { changeOwn, type Person } from './own-change.service.ts';
-import { findSecurity, NO_TWO_STEP, type Security, saveSecurity } from './security.repository.ts';
 
 /** Only someone who knows the password gets to use these up. */
 const WRONG_CODES: RateLimit[] = [

@@ -8,7 +8,7 @@ import type { RateLimit } from '../../http/rate-limits.ts';
 import { typedCode } from '../../secrets.ts';
 import { kioskToken, requireBuilding, type StaffCaller } from '../access/index.ts';
 import { configurationOf, entryPoints } from '../configuration/index.ts';
-import { changeUser, listUsersWithRole } from '../users/index.ts';
+import { listUsersWithRole, setPin } from '../users/index.ts';
 import { findKioskByCode, insertKiosk, toKiosk, updateKiosk } from './kiosks.repository.ts';
 import { announceKiosk, requireKiosk } from './kiosks.service.ts';
 
@@ -105,7 +105,7 @@ export async function pair(
   if (!keyholders.some((user) => user.pinHash)) {
     if (!pin || !kiosk.codeMadeBy)
       throw conflict('pin_required', 'Choose a staff PIN first. It is the way out of kiosk mode.');
-    await changeUser(ctx, { accountId }, kiosk.codeMadeBy, { pin });
+    await setPin(ctx, accountId, kiosk.codeMadeBy, pin);
   }
 
   await ctx.db.write(async (tx) => {

@@ -1,18 +1,16 @@
 import { pageOf } from '@visitor-sign/core/common';
-import { user, userInput, userPass, userQuery } from '@visitor-sign/core/users';
+import { type User, user, userInput, userPass, userQuery } from '@visitor-sign/core/users';
+import type { Context } from '../../context.ts';
 import { changes, route } from '../../http/route.ts';
-import { staff } from '../access/index.ts';
+import { type StaffCaller, staff } from '../access/index.ts';
 import { passOf } from './passes.service.ts';
+import { withQuestions } from './questions.service.ts';
 import { pageUsers, toUser } from './users.repository.ts';
-import {
-  archiveUser,
-  changeUser,
-  createUser,
-  reactivateUser,
-  refuseLoginAddressFromKey,
-  refusePasswordFromKey,
-  requireUser,
-} from './users.service.ts';
+import { archiveUser, changeUser, createUser, reactivateUser, requireUser } from './users.service.ts';
+
+async function shown(ctx: Context, caller: StaffCaller, one: User): Promise<User> {
+  return (await withQuestions(ctx.db.read, caller, [one]))[0] ?? one;
+}
 
 export const userRoutes = [
   route({
@@ -22,7 +20,10 @@ export const userRoutes = [
     access: staff('reception'),
     query: userQuery,
     response: pageOf(user),
-    handle: ({ ctx, caller, query }) => pageUsers(ctx.db.read, caller.accountId, query),
+    async handle({ ctx, caller, query }) {
+      const { items, next } = await pageUsers(ctx.db.read, caller.accountId, query);
+      return { items: await withQuestions(ctx.db.read, caller, items), next };
+    },
   }),
   route({
     method: 'GET',
@@ -31,7 +32,7 @@ export const userRoutes = [
     access: staff('reception'),
     response: user,
     handle: async ({ ctx, caller, params }) =>
-      toUser(await requireUser(ctx.db.read, caller.accountId, params.id)),
+      shown(ctx, caller, toUser(await requireUser(ctx.db.read, caller.accountId, params.id))),
   }),
   route({
     method: 'POST',
@@ -41,10 +42,7 @@ export const userRoutes = [
     body: userInput,
     response: user,
     status: 201,
-    handle({ ctx, caller, body }) {
-      refusePasswordFromKey(caller, body);
-      return createUser(ctx, caller, body);
-    },
+    handle: async ({ ctx, caller, body }) => shown(ctx, caller, await createUser(ctx, caller, body)),
   }),
   route({
     method: 'PATCH',
@@ -53,11 +51,8 @@ export const userRoutes = [
     access: staff('owner'),
     body: changes,
     response: user,
-    async handle({ ctx, caller, params, body }) {
-      refusePasswordFromKey(caller, body);
-      await refuseLoginAddressFromKey(ctx, caller, params.id, body);
-      return changeUser(ctx, caller, params.id, body);
-    },
+    handle: async ({ ctx, caller, params, body }) =>
+      shown(ctx, caller, await changeUser(ctx, caller, params.id, body)),
   }),
   route({
     method: 'DELETE',
@@ -72,7 +67,8 @@ export const userRoutes = [
     summary: 'Bring back a deactivated user',
     access: staff('owner'),
     response: user,
-    handle: ({ ctx, caller, params }) => reactivateUser(ctx, caller, params.id),
+    handle: async ({ ctx, caller, params }) =>
+      shown(ctx, caller, await reactivateUser(ctx, caller, params.id)),
   }),
   route({
     method: 'GET',

@@ -1,5 +1,5 @@
-import { normaliseEmail, normalisePhone } from '@visitor-sign/core/contacts';
-import { pinHash, type User, type UserInput, userInput } from '@visitor-sign/core/users';
+import { normalisePhone } from '@visitor-sign/core/contacts';
+import { pinHash, type User, type UserInput, userInput, userSecrets } from '@visitor-sign/core/users';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/database.ts';
 import { searchText } from '../../db/name-search.ts';
@@ -8,11 +8,13 @@ import { conflict, invalid, NotPermitted, notFound, parse } from '../../http/err
 import type { StaffCaller } from '../access/index.ts';
 import { buildings, type Configuration, configurationOf } from '../configuration/index.ts';
 import { hashPassword } from './passwords.ts';
+import { questionChange } from './questions.service.ts';
+import { saveSecurity } from './security.repository.ts';
 import * as repository from './users.repository.ts';
 import { toUser, type UserRow } from './users.repository.ts';
 import { refuseWeakPassword } from './weak-passwords.ts';
 
-type Profile = Omit<UserInput, 'password' | 'pin'>;
+type Profile = Omit<UserInput, keyof typeof userSecrets.shape>;
 
 export function newUserRow(accountId: string, profile: Profile, now: number): UserRow {
   const secrets = { passwordHash: null, pinHash: null, passSecret: null, passHash: null };
@@ -89,31 +91,29 @@ export async function hashNewPassword(
   return hashPassword(password);
 }
 
-/** A key that could give someone a login would outlive being revoked. */
-export function refusePasswordFromKey(caller: StaffCaller, input: { password?: unknown }): void {
-  if (caller.isKey && input.password) throw new NotPermitted(caller);
-}
-
-/** So would one that could have a login's reset links sent elsewhere. */
-export async function refuseLoginAddressFromKey(
-  ctx: Context,
+/** A key that could give someone a login, or a way to reset one, would outlive being revoked. */
+function refuseLoginFromKey(
   caller: StaffCaller,
-  id: string,
-  { email }: { email?: unknown },
-) {
-  if (!caller.isKey || email === undefined) return;
-  const user = await requireUser(ctx.db.read, caller.accountId, id);
-  if (user.passwordHash && normaliseEmail(String(email)) !== user.email) throw new NotPermitted(caller);
+  before: UserRow,
+  after: UserRow,
+  setsQuestion: boolean,
+): void {
+  const isNewWayIn = after.passwordHash !== before.passwordHash || after.email !== before.email;
+  if (caller.isKey && (setsQuestion || (after.passwordHash && isNewWayIn))) throw new NotPermitted(caller);
 }
 
 export async function createUser(ctx: Context, caller: StaffCaller, input: UserInput): Promise<User> {
   const config = await configurationOf(ctx, caller);
-  const row = newUserRow(caller.accountId, checkedProfile(config, input), ctx.now());
+  const blank = newUserRow(caller.accountId, checkedProfile(config, input), ctx.now());
+  const row = { ...blank };
   if (input.password) row.passwordHash = await hashNewPassword(ctx, row, input.password);
   if (input.pin) row.pinHash = pinHash(config.account.hashKey, row.id, input.pin);
+  const question = await questionChange(ctx.db.read, row.id, input);
+  refuseLoginFromKey(caller, blank, row, Boolean(question));
   return ctx.db.write(async (tx) => {
     await checkLogin(tx.sql, row);
     await repository.insertUser(tx.sql, row);
+    if (question) await saveSecurity(tx.sql, row.id, question);
     announceUser(ctx, tx, row);
     return toUser(row);
   });
@@ -121,28 +121,43 @@ export async function createUser(ctx: Context, caller: StaffCaller, input: UserI
 
 export async function changeUser(
   ctx: Context,
-  account: { accountId: string; configVersion?: number; id?: string },
+  caller: StaffCaller,
   id: string,
   changes: Record<string, unknown>,
 ): Promise<User> {
-  const config = await configurationOf(ctx, account);
-  const { password, pin } = parse(userInput.pick({ password: true, pin: true }), changes);
-  if (password && id === account.id)
-    throw invalid({ password: 'Change your own under My profile, which asks for the current one' });
-  const passwordHash =
-    password && (await hashNewPassword(ctx, await requireUser(ctx.db.read, account.accountId, id), password));
+  const { accountId } = caller;
+  const config = await configurationOf(ctx, caller);
+  const { password, pin, ...asked } = parse(userSecrets, changes);
+  const current = await requireUser(ctx.db.read, accountId, id);
+  const question = await questionChange(ctx.db.read, id, asked);
+  if (id === caller.id && (password || question))
+    throw invalid({
+      [password ? 'password' : 'securityQuestion']:
+        'Change your own under My profile, which asks for your password',
+    });
+  const passwordHash = password && (await hashNewPassword(ctx, current, password));
   return ctx.db.write(async (tx) => {
-    const before = await requireUser(tx.sql, account.accountId, id);
+    const before = await requireUser(tx.sql, accountId, id);
     const columns = {
       ...profileColumns(checkedProfile(config, parse(userInput, { ...toUser(before), ...changes }))),
       ...(passwordHash !== undefined && { passwordHash, tokenVersion: before.tokenVersion + 1 }),
       ...(pin !== undefined && { pinHash: pin && pinHash(config.account.hashKey, id, pin) }),
     };
+    refuseLoginFromKey(caller, before, { ...before, ...columns }, Boolean(question));
     await checkLogin(tx.sql, { ...before, ...columns });
     const after = await repository.updateUser(tx.sql, id, columns);
-    if (before.role === 'owner') await requireAnOwner(tx.sql, account.accountId);
+    if (question) await saveSecurity(tx.sql, id, question);
+    if (before.role === 'owner') await requireAnOwner(tx.sql, accountId);
     announceUser(ctx, tx, after);
     return toUser(after);
+  });
+}
+
+export async function setPin(ctx: Context, accountId: string, id: string, pin: string): Promise<void> {
+  const { hashKey } = (await configurationOf(ctx, { accountId })).account;
+  await ctx.db.write(async (tx) => {
+    await requireUser(tx.sql, accountId, id);
+    announceUser(ctx, tx, await repository.updateUser(tx.sql, id, { pinHash: pinHash(hashKey, id, pin) }));
   });
 }
 

@@ -32,6 +32,9 @@ export async function findSecurity(sql: Sql, userId: string): Promise<Security> 
   return row ?? NOTHING_SET;
 }
 
+export const listQuestions = (sql: Sql, userIds: string[]) =>
+  sql.selectFrom('user_security').select(['userId', 'question']).where('userId', 'in', userIds).execute();
+
 export async function saveSecurity(sql: Sql, userId: string, changes: Partial<Security>): Promise<void> {
   await sql
     .insertInto('user_security')
