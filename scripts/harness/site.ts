@@ -2,7 +2,7 @@ import type { Session } from '@visitor-sign/core/accounts';
 import type { Building, EntryPoint } from '@visitor-sign/core/buildings';
 import type { KioskCredential, KioskWithCode } from '@visitor-sign/core/kiosks';
 import type { User } from '@visitor-sign/core/users';
-import type { VisitorType } from '@visitor-sign/core/visitor-types';
+import type { VisitorTypeRecord } from '@visitor-sign/core/visitor-types';
 import type { Visit } from '@visitor-sign/core/visits';
 import { Api } from './api.ts';
 
@@ -34,7 +34,7 @@ export async function seedSite(setupUrl: string) {
   });
   const buildingId = building.id;
   const entryPoint = await api.post<EntryPoint>('entry-points', { buildingId, name: 'North Door' });
-  const visitorType = await api.post<VisitorType>('visitor-types', { buildingId, name: 'Guest' });
+  const visitorType = await api.post<VisitorTypeRecord>('visitor-types', { buildingId, name: 'Guest' });
   const host = await api.post<User>('users', {
     name: 'Hana Lee',
     email: 'hana@example.com',

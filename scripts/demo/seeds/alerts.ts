@@ -1,5 +1,5 @@
 import type { User } from '@visitor-sign/core/users';
-import type { VisitorType } from '@visitor-sign/core/visitor-types';
+import type { VisitorTypeRecord } from '@visitor-sign/core/visitor-types';
 import type { Visit } from '@visitor-sign/core/visits';
 import type { Api } from '../../harness/api.ts';
 
@@ -13,7 +13,7 @@ If you left anything behind, the front desk keeps it for a month.`;
 export async function seedAlerts(api: Api, [host, deputy]: User[]) {
   await api.patch(`users/${host?.id}/alerts`, { deputyUserId: deputy?.id });
   await api.post('api-keys', { name: 'Turnstiles' });
-  const [type] = await api.list<VisitorType>('visitor-types');
+  const [type] = await api.list<VisitorTypeRecord>('visitor-types');
   await api.patch(`visitor-types/${type?.id}`, { followUpTemplate: THANKS });
 
   const [first, second] = (await api.list<Visit>('visits?status=signedIn')).filter(

@@ -2,7 +2,7 @@ import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { EntryPoint } from '@visitor-sign/core/buildings';
 import { BROTHER_ROLLS } from '@visitor-sign/core/printers';
-import type { VisitorType } from '@visitor-sign/core/visitor-types';
+import type { VisitorTypeRecord } from '@visitor-sign/core/visitor-types';
 import sharp from 'sharp';
 import { readBrotherJob } from '../../../apps/server/src/testing/labels.ts';
 import { startPrinter } from '../../../apps/server/src/testing/printer.ts';
@@ -27,9 +27,9 @@ export async function seedPrinting(api: Api, lobby: EntryPoint, folder: string) 
   });
 
   await api.patch(`entry-points/${lobby.id}`, { printerHost: printer.host });
-  for (const type of await api.list<VisitorType>(`visitor-types?buildingId=${lobby.buildingId}`)) {
+  for (const type of await api.list<VisitorTypeRecord>(`visitor-types?buildingId=${lobby.buildingId}`)) {
     const slips = type.name === 'Contractor' && { gateSlip: 'both', slipFieldIds: type.fieldIds.slice(0, 2) };
-    const badgeLayout = type.photo === 'off' ? 'nameFirst' : 'classic';
+    const badgeLayout = type.photo ? 'classic' : 'nameFirst';
     await api.patch(`visitor-types/${type.id}`, { badge: true, badgeLayout, ...slips });
   }
 }

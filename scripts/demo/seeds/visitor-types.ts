@@ -1,4 +1,4 @@
-import type { ExpressButton, VisitorType } from '@visitor-sign/core/visitor-types';
+import type { ExpressButton, VisitorTypeRecord } from '@visitor-sign/core/visitor-types';
 import type { Api } from '../../harness/api.ts';
 import type { Agreements } from './agreements.ts';
 import type { Place } from './buildings.ts';
@@ -18,7 +18,7 @@ export async function seedVisitorTypes(
 ) {
   let order = 0;
   const add = (name: string, translated: string[], settings: object) =>
-    api.post<VisitorType>('visitor-types', {
+    api.post<VisitorTypeRecord>('visitor-types', {
       buildingId: building.id,
       name,
       order: order++,

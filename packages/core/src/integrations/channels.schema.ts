@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { id, optional, optionalText, requiredText, text } from '../common/index.ts';
+import { id, instant, optional, optionalText, requiredText, text } from '../common/index.ts';
 import { email } from '../contacts/index.ts';
 import { secretInput, webAddress } from './secrets.schema.ts';
 
@@ -20,7 +20,6 @@ export const smtpSettings = z.object({
   clientId: optionalText(500),
   scope: optionalText(500),
 });
-export type SmtpSettings = z.output<typeof smtpSettings>;
 
 export const smtpInput = smtpSettings.extend({
   password: secretInput,
@@ -42,12 +41,15 @@ export const twilioInput = twilioSettings.extend({ authToken: secretInput });
 export type TwilioInput = z.output<typeof twilioInput>;
 
 /** An address that is left out stays as it is, and null removes it. With no building, it is the account's. */
-export const chatInput = z.object({
+const chatInput = z.object({
   buildingId: id.nullable().default(null),
   slackWebhookUrl: optional(webAddress).unwrap().optional(),
   teamsWebhookUrl: optional(webAddress).unwrap().optional(),
 });
-export type ChatInput = z.output<typeof chatInput>;
+
+/** `ldapHost` can only be removed here, by null, since a new one needs its password. */
+export const integrationsPatch = chatInput.extend({ ldapHost: text(253).nullish() });
+export type IntegrationsPatch = z.output<typeof integrationsPatch>;
 
 /** Where messages go. No secret is part of it, and a webhook's address is one. */
 export const integrations = z.object({
@@ -61,6 +63,9 @@ export const integrations = z.object({
   /** What to give Twilio as the address for incoming messages. */
   twilioInboundUrl: z.string(),
   chat: z.array(z.object({ service: z.enum(CHAT_SERVICES), buildingId: id.nullable(), host: z.string() })),
+  /** Of the directory connection. Admins of only some buildings are not shown them. */
+  ldapHost: z.string().nullish(),
+  ldapVerifiedAt: instant.nullish(),
 });
 export type Integrations = z.output<typeof integrations>;
 

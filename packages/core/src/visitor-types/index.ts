@@ -1,1 +1,2 @@
+export * from './photo.ts';
 export * from './visitor-types.schema.ts';

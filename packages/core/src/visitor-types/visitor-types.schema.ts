@@ -55,6 +55,15 @@ export const visitorTypeInput = z.object({
 export const visitorType = visitorTypeInput.extend({ ...recordMeta, photo: askMode });
 export type VisitorType = z.output<typeof visitorType>;
 
+/** As the API has it: `photo` is a toggle like the others, and `photoRequired` says whether it can be skipped. */
+export const visitorTypeRecord = visitorType.extend({ photo: z.boolean(), photoRequired: z.boolean() });
+export type VisitorTypeRecord = z.output<typeof visitorTypeRecord>;
+
+export const visitorTypeBody = visitorTypeInput.extend({
+  photo: z.union([z.boolean(), askMode], { error: 'Must be true or false' }).optional(),
+  photoRequired: z.boolean().optional(),
+});
+
 export const copyVisitorTypeInput = z.object({ buildingId: id });
 
 export const expressButtonInput = z.object({

@@ -1,5 +1,6 @@
 import { id, pageOf, pageQuery } from '@visitor-sign/core/common';
 import { worksIn } from '@visitor-sign/core/users';
+import type * as z from 'zod';
 import { slicePage } from '../../db/paging.ts';
 import { conflict, invalid, notFound, parse } from '../../http/errors.ts';
 import { changes, type Route, route } from '../../http/route.ts';
@@ -11,11 +12,21 @@ import type { Kind } from './kinds.ts';
 /** The whole configuration is held in memory and sent to kiosks. */
 const MAX_RECORDS_OF_A_KIND = 2000;
 
+interface Outward<T> {
+  body: z.ZodType<unknown>;
+  record: z.ZodType<unknown>;
+  show(record: T): unknown;
+  /** Gives the stored members that a request's body stands for. */
+  take(body: unknown, before?: T): object;
+}
+
 /** What sets one kind of configuration apart. The routes and access rules are the same for all. */
 export interface Resource<T, Input> {
   kind: Kind<T, Input>;
   /** Left out for records that the whole account shares. */
   buildingOf?(record: T, config: Configuration): string | undefined;
+  /** For a kind that the API shows otherwise than it is stored. */
+  outward?: Outward<T>;
   sort?(a: T, b: T): number;
   /** Checks what the record refers to, and keeps whatever goes with it. Throwing undoes the save. */
   afterSave?(editor: ConfigEditor, record: T): Promise<void>;
@@ -31,7 +42,9 @@ export function refuseIfUsed(noun: string, by: string, users: { name: string }[]
 }
 
 export function resourceRoutes<T extends { id: string }, Input>(resource: Resource<T, Input>): Route[] {
-  const { kind, buildingOf } = resource;
+  const { kind, buildingOf, outward } = resource;
+  const response = outward?.record ?? kind.record;
+  const show = outward?.show ?? ((record: T) => record);
   const list = `/accounts/:accountId/${kind.path}` as const;
   const one = `${list}/:id` as const;
 
@@ -42,12 +55,13 @@ export function resourceRoutes<T extends { id: string }, Input>(resource: Resour
     return record;
   }
 
-  async function save(editor: ConfigEditor, caller: StaffCaller, input: Input, before?: T): Promise<T> {
+  async function save(editor: ConfigEditor, caller: StaffCaller, body: unknown, before?: T) {
+    const input = parse(kind.input, Object.assign({}, before, body, outward?.take(body, before)));
     const record = await editor.save(kind, input, before?.id);
     await resource.afterSave?.(editor, record);
     if (before && buildingOf?.(before, editor.config) !== buildingOf?.(record, editor.config))
       throw invalid({ buildingId: `The ${kind.noun} cannot move to another building` });
-    return permitted(caller, editor.config, record);
+    return show(permitted(caller, editor.config, record));
   }
 
   return [
@@ -57,7 +71,7 @@ export function resourceRoutes<T extends { id: string }, Input>(resource: Resour
       summary: `List each ${kind.noun}`,
       access: staff('reception'),
       query: buildingQuery,
-      response: pageOf(kind.record),
+      response: pageOf(response),
       async handle({ ctx, caller, query }) {
         const config = await configurationOf(ctx, caller);
         const records = config.all(kind).filter((record) => {
@@ -66,7 +80,8 @@ export function resourceRoutes<T extends { id: string }, Input>(resource: Resour
             !buildingId || (worksIn(caller, buildingId) && buildingId === (query.buildingId ?? buildingId))
           );
         });
-        return slicePage(resource.sort ? records.sort(resource.sort) : records, query);
+        const { items, next } = slicePage(resource.sort ? records.sort(resource.sort) : records, query);
+        return { items: items.map(show), next };
       },
     }),
     route({
@@ -74,10 +89,10 @@ export function resourceRoutes<T extends { id: string }, Input>(resource: Resour
       path: one,
       summary: `Read one ${kind.noun}`,
       access: staff('reception'),
-      response: kind.record,
+      response,
       async handle({ ctx, caller, params }) {
         const config = await configurationOf(ctx, caller);
-        return permitted(caller, config, config.active(kind, params.id));
+        return show(permitted(caller, config, config.active(kind, params.id)));
       },
     }),
     route({
@@ -85,8 +100,8 @@ export function resourceRoutes<T extends { id: string }, Input>(resource: Resour
       path: list,
       summary: `Create one ${kind.noun}`,
       access: staff('admin'),
-      body: kind.input,
-      response: kind.record,
+      body: outward?.body ?? kind.input,
+      response,
       status: 201,
       handle: ({ ctx, caller, body }) =>
         editConfiguration(ctx, caller.accountId, (editor) => {
@@ -101,11 +116,11 @@ export function resourceRoutes<T extends { id: string }, Input>(resource: Resour
       summary: `Change any fields of one ${kind.noun}`,
       access: staff('admin'),
       body: changes,
-      response: kind.record,
+      response,
       handle: ({ ctx, caller, params, body }) =>
         editConfiguration(ctx, caller.accountId, (editor) => {
           const before = permitted(caller, editor.config, editor.config.active(kind, params.id));
-          return save(editor, caller, parse(kind.input, { ...before, ...body }), before);
+          return save(editor, caller, body, before);
         }),
     }),
     route({

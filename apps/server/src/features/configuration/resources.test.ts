@@ -6,8 +6,26 @@ import { testSite } from '../../testing/site.ts';
 test('a change keeps the fields that it does not name', async (t) => {
   const { api, visitorType } = await testSite(t, { type: { signature: true, photo: true } });
   const changed = await api.patch(`visitor-types/${visitorType.id}`, { name: 'Contractor' });
-  assert.deepEqual(changed, { ...visitorType, name: 'Contractor', photo: 'optional' });
+  assert.deepEqual(changed, { ...visitorType, name: 'Contractor', photo: true, photoRequired: false });
   assert.deepEqual(await api.list('visitor-types'), [changed]);
+});
+
+test('a photo is two toggles in the API, and one mode in the form that visitors get', async (t) => {
+  const { api, visitorType } = await testSite(t);
+  const path = `visitor-types/${visitorType.id}`;
+  for (const [body, mode] of [
+    [{}, 'off'],
+    [{ photoRequired: true }, 'required'],
+    [{ photo: true }, 'required'],
+    [{ photoRequired: false }, 'optional'],
+    [{ photo: false, photoRequired: true }, 'off'],
+    [{ photo: 'required' }, 'required'],
+  ]) {
+    const { photo, photoRequired } = await api.patch(path, body);
+    assert.deepEqual([photo, photoRequired], [mode !== 'off', mode === 'required']);
+    assert.equal((await api.list('forms'))[0].type.photo, mode);
+  }
+  assert.ok((await api.refused(400, 'PATCH', path, { photo: 'yes' })).fields.photo);
 });
 
 test("a building carries its zone's offsets for devices", async (t) => {

@@ -1,16 +1,15 @@
 import {
   channelTest,
   channelTestInput,
-  chatInput,
   integrations,
+  integrationsPatch,
   smtpInput,
   twilioInput,
 } from '@visitor-sign/core/integrations';
 import { route } from '../../http/route.ts';
 import { accountAdmin, staff } from '../access/index.ts';
-import { configurationOf } from '../configuration/index.ts';
 import {
-  changeChat,
+  changeIntegrations,
   describeIntegrations,
   editIntegrations,
   smtpToStore,
@@ -25,16 +24,16 @@ export const integrationRoutes = [
     summary: 'Read where messages go, without any secret',
     access: staff('admin'),
     response: integrations,
-    handle: async ({ ctx, caller }) => describeIntegrations(ctx, await configurationOf(ctx, caller)),
+    handle: ({ ctx, caller }) => describeIntegrations(ctx, caller),
   }),
   route({
     method: 'PATCH',
     path: '/accounts/:accountId/integrations',
     summary: 'Set or remove the Slack or Teams webhook of the account, or of one building',
     access: staff('admin'),
-    body: chatInput,
+    body: integrationsPatch,
     response: integrations,
-    handle: ({ ctx, caller, body }) => changeChat(ctx, caller, body),
+    handle: ({ ctx, caller, body }) => changeIntegrations(ctx, caller, body),
   }),
   route({
     method: 'PUT',

@@ -1,15 +1,17 @@
 import {
   CHAT_SERVICES,
-  type ChatInput,
   type Integrations,
+  type IntegrationsPatch,
   type SmtpInput,
   type TwilioInput,
 } from '@visitor-sign/core/integrations';
+import { worksEverywhere } from '@visitor-sign/core/users';
 import type { Context } from '../../context.ts';
 import { invalid } from '../../http/errors.ts';
 import { keepSecret, sealSecret } from '../../secrets.ts';
 import { requireScope, type StaffCaller } from '../access/index.ts';
-import { buildings, type Configuration, editConfiguration } from '../configuration/index.ts';
+import { buildings, type Configuration, configurationOf, editConfiguration } from '../configuration/index.ts';
+import { describeDirectory, removeConnection } from '../directory/index.ts';
 import { type ChannelSettings, channelSettings, twilioInboundUrl } from '../notifications/index.ts';
 
 function withoutSmtpSecrets({
@@ -26,9 +28,14 @@ function withoutSmtpSecrets({
   };
 }
 
-export function describeIntegrations(ctx: Context, config: Configuration): Integrations {
-  const { smtp, twilio, chat } = config.get(channelSettings);
-  const accountId = config.account.id;
+async function directoryOf(ctx: Context, { accountId }: StaffCaller) {
+  const { settings, ldapVerifiedAt } = await describeDirectory(ctx.db.read, accountId);
+  return { ldapHost: settings?.ldapHost ?? null, ldapVerifiedAt };
+}
+
+export async function describeIntegrations(ctx: Context, caller: StaffCaller): Promise<Integrations> {
+  const { accountId } = caller;
+  const { smtp, twilio, chat } = (await configurationOf(ctx, { accountId })).get(channelSettings);
   return {
     accountId,
     smtp: smtp && withoutSmtpSecrets(smtp),
@@ -36,19 +43,20 @@ export function describeIntegrations(ctx: Context, config: Configuration): Integ
     twilio: twilio && { accountSid: twilio.accountSid, from: twilio.from },
     twilioInboundUrl: twilioInboundUrl(ctx, accountId),
     chat: chat.map(({ service, buildingId, host }) => ({ service, buildingId, host })),
+    ...(worksEverywhere(caller) && (await directoryOf(ctx, caller))),
   };
 }
 
-export function editIntegrations(
+export async function editIntegrations(
   ctx: Context,
-  { accountId }: StaffCaller,
+  caller: StaffCaller,
   change: (before: ChannelSettings, config: Configuration) => Partial<ChannelSettings>,
 ): Promise<Integrations> {
-  return editConfiguration(ctx, accountId, async (editor) => {
+  await editConfiguration(ctx, caller.accountId, async (editor) => {
     const before = editor.config.get(channelSettings);
     await editor.set(channelSettings, { ...before, ...change(before, editor.config) });
-    return describeIntegrations(ctx, editor.config);
   });
+  return describeIntegrations(ctx, caller);
 }
 
 function requireFilled(values: Record<string, string | null>): void {
@@ -81,9 +89,22 @@ export function twilioToStore(ctx: Context, input: TwilioInput, before: ChannelS
   return { ...input, authToken };
 }
 
-export function changeChat(ctx: Context, caller: StaffCaller, input: ChatInput): Promise<Integrations> {
-  const { buildingId } = input;
+async function changeLdapHost(ctx: Context, caller: StaffCaller, host: string | null): Promise<void> {
+  requireScope(caller, null);
+  if (host === (await directoryOf(ctx, caller)).ldapHost) return;
+  if (host !== null)
+    throw invalid({ ldapHost: 'Set it with PUT integrations/ldap, which takes the login that goes with it' });
+  await removeConnection(ctx, caller);
+}
+
+export async function changeIntegrations(
+  ctx: Context,
+  caller: StaffCaller,
+  input: IntegrationsPatch,
+): Promise<Integrations> {
+  const { buildingId, ldapHost } = input;
   requireScope(caller, buildingId);
+  if (ldapHost !== undefined) await changeLdapHost(ctx, caller, ldapHost);
   return editIntegrations(ctx, caller, ({ chat: before }, config) => {
     if (buildingId) config.referenced(buildings, buildingId, 'buildingId');
     let chat = before;

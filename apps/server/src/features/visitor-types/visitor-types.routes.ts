@@ -1,8 +1,15 @@
 import { pageOf } from '@visitor-sign/core/common';
 import { form } from '@visitor-sign/core/forms';
 import { worksIn } from '@visitor-sign/core/users';
-import { copyVisitorTypeInput, visitorType } from '@visitor-sign/core/visitor-types';
+import {
+  copyVisitorTypeInput,
+  photoModeOf,
+  toTypeRecord,
+  visitorTypeBody,
+  visitorTypeRecord,
+} from '@visitor-sign/core/visitor-types';
 import { slicePage } from '../../db/paging.ts';
+import { parse } from '../../http/errors.ts';
 import { route } from '../../http/route.ts';
 import { staff } from '../access/index.ts';
 import {
@@ -18,10 +25,18 @@ import {
 import { requireUsers } from '../users/index.ts';
 import { archiveVisitorTypes, copyVisitorType } from './visitor-types.service.ts';
 
+const photoToggles = visitorTypeBody.pick({ photo: true, photoRequired: true });
+
 export const visitorTypeRoutes = [
   ...resourceRoutes({
     kind: visitorTypes,
     buildingOf: (type) => type.buildingId,
+    outward: {
+      body: visitorTypeBody,
+      record: visitorTypeRecord,
+      show: toTypeRecord,
+      take: (body, before) => ({ photo: photoModeOf(parse(photoToggles, body), before?.photo) }),
+    },
     sort: (a, b) => a.order - b.order,
     async afterSave({ config }, type) {
       config.referenced(buildings, type.buildingId, 'buildingId');
@@ -44,9 +59,10 @@ export const visitorTypeRoutes = [
     summary: 'Copy a visitor type and its express buttons to a building',
     access: staff('admin'),
     body: copyVisitorTypeInput,
-    response: visitorType,
+    response: visitorTypeRecord,
     status: 201,
-    handle: ({ ctx, caller, params, body }) => copyVisitorType(ctx, caller, params.id, body.buildingId),
+    handle: async ({ ctx, caller, params, body }) =>
+      toTypeRecord(await copyVisitorType(ctx, caller, params.id, body.buildingId)),
   }),
   route({
     method: 'GET',
