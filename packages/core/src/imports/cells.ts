@@ -4,7 +4,9 @@ import { normaliseEmail, normalisePhone } from '../contacts/index.ts';
 export type Reading<T> = { value: T | null; problem?: string };
 
 const MAX_QUOTED = 60;
-const NO_VALUE = /^(n\/a|null|none|[-–—]+|#(n\/a|ref!|value!|name\?))$/i;
+const NO_VALUE = /^(n\/a|none|[-–—]+|#(n\/a|ref!|value!|name\?))$/i;
+/** As databases write it. Null is a surname. */
+const NULL = /^(NULL|null)$/;
 
 export const quote = (text: string) =>
   `“${text.length > MAX_QUOTED ? `${text.slice(0, MAX_QUOTED)}…` : text}”`;
@@ -20,7 +22,7 @@ export function tidyCell(cell: string): string {
     .replace(/^="(.*)"$/, '$1')
     .replace(/^'(?=[\d+=@-])/, '')
     .normalize('NFC');
-  return NO_VALUE.test(text) ? '' : text;
+  return NO_VALUE.test(text) || NULL.test(text) ? '' : text;
 }
 
 /** Google Contacts joins the values of one label with colons. */

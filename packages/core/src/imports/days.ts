@@ -20,7 +20,10 @@ function readingsOf(text: string): string[] {
   const numbers = bare.match(/\d+/g) ?? [];
   const [first, second, third] = numbers;
   const month = MONTHS.findIndex((name) => bare.includes(name)) + 1;
-  if (month > 0) return numbers.length === 2 ? isoDay(second, String(month), first) : [];
+  // A second word may be the real month, in another language: "mardi 6 avril" is not in March.
+  const words = bare.match(/\p{L}{3,}/gu) ?? [];
+  if (month > 0)
+    return numbers.length === 2 && words.length === 1 ? isoDay(second, String(month), first) : [];
   if (numbers.length !== 3) return [];
   if (first?.length === 4) return isoDay(first, second, third);
   // Those who write dates with dots put the day first.

@@ -6,7 +6,7 @@ export const IMPORT_LIMITS = { bytes: 20 * 2 ** 20, rows: 50_000, unpackedBytes:
 /** A report counts everyone, and names this many of each sort. */
 export const MAX_LISTED = 200;
 
-export const COLUMNS = [
+const COLUMNS = [
   'name',
   'firstName',
   'lastName',

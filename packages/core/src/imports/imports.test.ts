@@ -40,10 +40,38 @@ test('a date is read only where it has one meaning', () => {
     '13.2.2027',
     'Sat, 13 Feb 2027',
     'February 13, 2027',
+    'Saturday, 13th of February 2027',
   ])
     assert.equal(readDay(text).value, '2027-02-13', text);
   assert.equal(readDay('02/02/2027').value, '2027-02-02');
-  for (const text of ['01/02/2027', '30/02/2027', '7', 'soon']) assert.ok(readDay(text).problem, text);
+  for (const text of ['01/02/2027', '30/02/2027', '7', 'soon', 'mardi 6 avril 2027', 'mar. 6 abril 2027'])
+    assert.ok(readDay(text).problem, text);
+});
+
+const staffIn = (...rows) =>
+  readStaff(readTable([{ name: null, rows }], STAFF_COLUMNS), { buildings, roles: false }).rows;
+
+test('a no in the Active column leaves the person out, however it is written', () => {
+  for (const [status, taken] of Object.entries({
+    0: 0,
+    '0.0': 0,
+    N: 0,
+    FALSE: 0,
+    FALSCH: 0,
+    1: 1,
+    Y: 1,
+    'Non-exempt': 1,
+    New: 1,
+  }))
+    assert.equal(staffIn(['Name', 'Active'], ['Ana Costa', status]).length, taken, status);
+});
+
+test("a database's NULL is an empty cell, and Null is a surname", () => {
+  const [{ name, department }] = staffIn(
+    ['First name', 'Last name', 'Department'],
+    ['Chris', 'Null', 'NULL'],
+  );
+  assert.deepEqual([name, department], ['Chris Null', null]);
 });
 
 test('a row with no address finds its user by name, unless several have that name', () => {

@@ -33,6 +33,9 @@ export interface StaffRow {
 
 const HAS_LEFT =
   /^(false|no|inactive|disabled|suspended|archived|terminated|left|leaver|retired|former|deleted)\b/i;
+/** A no in a column such as Active, also as spreadsheets in other languages write FALSE. */
+const NO =
+  /^(0([.,]0+)?(e\+?0+)?|n|nein|non|nee|falsch|faux|falso|onwaar|not active|in(aktiv|actif|activo))$/i;
 
 /** A building's own name may hold a separator. */
 function buildingsNamed(text: string, all: StaffOptions['buildings']) {
@@ -47,8 +50,8 @@ function readStaffRow(person: PersonRow, options: StaffOptions, problems: Proble
     problems.push(problemOf(person, message));
     return [];
   };
-  if (HAS_LEFT.test(cells.status ?? ''))
-    return leaveOut(`Is marked as not active: ${quote(cells.status ?? '')}.`);
+  const { status = '' } = cells;
+  if (HAS_LEFT.test(status) || NO.test(status)) return leaveOut(`Is marked as not active: ${quote(status)}.`);
 
   const named = cells.buildings ? buildingsNamed(cells.buildings, options.buildings) : [];
   if (named.includes(undefined)) return leaveOut(`No building is named ${quote(cells.buildings ?? '')}.`);
