@@ -21,9 +21,13 @@ export type Suite = {
   test(run: Runner): Promise<Tally>;
 };
 
-async function nodeTests(run: Runner, workspace: string, env?: NodeJS.ProcessEnv) {
-  return tally(await run(['npm', 'test', '--workspace', workspace], { env }), summaries.node);
+/** Each test file is a process, which would otherwise strip and compile the same sources again. */
+async function nodeTests(run: Runner, command: Command, env?: NodeJS.ProcessEnv) {
+  const cached = { NODE_COMPILE_CACHE: join(cacheDir, 'node'), ...env };
+  return tally(await run(command, { env: cached }), summaries.node);
 }
+
+const testsOf = (workspace: string): Command => ['npm', 'test', '--workspace', workspace];
 
 function nativeExport(platform: 'ios' | 'android'): Suite {
   return {
@@ -60,23 +64,22 @@ export const suites: Suite[] = [
     name: 'postgres',
     needs: ['postgresql', 'poppler'],
     wants: ['openldap', 'flite'],
-    test: (run) => withPostgres((url) => nodeTests(run, 'apps/server', { TEST_DATABASE_URL: url })),
+    test: (run) => withPostgres((url) => nodeTests(run, testsOf('apps/server'), { TEST_DATABASE_URL: url })),
   },
   {
     name: 'server',
     needs: ['poppler'],
     wants: ['openldap', 'gammu', 'flite'],
-    test: (run) => nodeTests(run, 'apps/server', { TEST_DATABASE_URL: undefined }),
+    test: (run) => nodeTests(run, testsOf('apps/server'), { TEST_DATABASE_URL: undefined }),
   },
   {
     name: 'cluster',
     needs: ['postgresql', 'caddy'],
-    test: async (run) => tally(await run([process.execPath, '--test', 'proofs/*.test.ts']), summaries.node),
+    test: (run) => nodeTests(run, [process.execPath, '--test', 'proofs/*.test.ts']),
   },
-  { name: 'core', test: (run) => nodeTests(run, 'packages/core') },
+  { name: 'core', test: (run) => nodeTests(run, testsOf('packages/core')) },
   {
     name: 'scripts',
-    test: async (run) =>
-      tally(await run([process.execPath, '--test', 'scripts/**/*.test.ts']), summaries.node),
+    test: (run) => nodeTests(run, [process.execPath, '--test', 'scripts/**/*.test.ts']),
   },
 ];
