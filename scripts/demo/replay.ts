@@ -6,6 +6,15 @@ import { pairKiosk } from '../harness/site.ts';
 
 export type Stay = { arrival: ArrivalInput; inAt: number; outAt?: number };
 
+export async function sendFacts(kiosk: Api, facts: object[]) {
+  for (let at = 0; at < facts.length; at += MAX_FACTS_PER_SYNC) {
+    const batch = { sentAt: Date.now(), facts: facts.slice(at, at + MAX_FACTS_PER_SYNC) };
+    const { results } = await kiosk.post<SyncResponse>('/device/sync', batch);
+    const refused = results.find((result) => result.status === 'refused');
+    if (refused) throw new Error(`The server refused a sample record: ${refused.message}`);
+  }
+}
+
 /** Sends stays through a kiosk that is paired for the purpose, so that they keep their times at the door. */
 export async function replayStays(api: Api, entryPointId: string, stays: Stay[]) {
   const kiosk = await pairKiosk(api, entryPointId);
@@ -18,11 +27,6 @@ export async function replayStays(api: Api, entryPointId: string, stays: Stay[])
     })
     .toSorted((a, b) => a.at - b.at)
     .map((fact, seq) => ({ ...fact, seq }));
-  while (facts.length > 0) {
-    const batch = { sentAt: Date.now(), facts: facts.splice(0, MAX_FACTS_PER_SYNC) };
-    const { results } = await kiosk.post<SyncResponse>('/device/sync', batch);
-    const refused = results.find((result) => result.status === 'refused');
-    if (refused) throw new Error(`The server refused a sample visit: ${refused.message}`);
-  }
+  await sendFacts(kiosk, facts);
   await kiosk.delete('/device');
 }

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { BUILT_IN_TEMPLATES, type EmergencyDetail } from '@visitor-sign/core/emergency';
-import type { SyncResponse } from '@visitor-sign/core/kiosks';
 import { DAY, instantOf, localDay, localTime, MINUTE, zoneOffsets } from '@visitor-sign/core/time';
 import type { Api } from '../../harness/api.ts';
 import { pairKiosk } from '../../harness/site.ts';
 import type { Workplace } from '../arrivals.ts';
 import { exitPlan } from '../pictures/safety.ts';
+import { sendFacts } from '../replay.ts';
 import { uploadDrawing } from '../upload.ts';
 
 const WEDNESDAY = 3;
@@ -26,18 +26,14 @@ export async function seedDrill(api: Api, { building, frontDoor, hosts }: Workpl
   const kiosk = await pairKiosk(api, frontDoor.id);
   const emergencyId = randomUUID();
   const made = { buildingId, emergencyId, byUserId: hosts[0]?.id };
-  async function send(facts: object[]) {
-    const { results } = await kiosk.post<SyncResponse>('/device/sync', { sentAt: Date.now(), facts });
-    const refused = results.find((result) => result.status === 'refused');
-    if (refused) throw new Error(`The server refused the sample drill: ${refused.message}`);
-  }
 
   const ending = { kind: 'emergencyEnd', offline: true, seen: 0, drill: true };
   const end = { ...made, ...ending, id: randomUUID(), seq: 1000, at: startedAt + LENGTH };
   const start = { kind: 'emergencyStart', message: BUILT_IN_TEMPLATES[0]?.message, drill: true, end };
-  await send([{ ...made, ...start, id: emergencyId, seq: 0, at: startedAt }]);
+  await sendFacts(kiosk, [{ ...made, ...start, id: emergencyId, seq: 0, at: startedAt }]);
   const { people } = await api.get<EmergencyDetail>(`emergencies/${emergencyId}`);
-  await send(
+  await sendFacts(
+    kiosk,
     people.map(({ id: personId, unseenOut }, index) => ({
       ...made,
       kind: 'rollCallMark',

@@ -1,5 +1,4 @@
 export const PERSONAL_CHANNELS = ['email', 'sms', 'push'] as const;
-export type PersonalChannel = (typeof PERSONAL_CHANNELS)[number];
 
 /** The addresses on the chosen channels, or all of them if that would leave the person unreachable. */
 export function chosenAddresses<T extends { channel: string }>(

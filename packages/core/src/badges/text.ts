@@ -24,7 +24,7 @@ const MAX_LETTERS = 300;
 const UNDRAWN = /[\p{Emoji_Presentation}\u202a-\u202e\u2066-\u2069]|\p{Extended_Pictographic}?\ufe0f/gu;
 const TALL = ['arabic', 'devanagari', 'thai'];
 
-export const tidy = (text: string): string =>
+const tidy = (text: string): string =>
   [...text.normalize('NFC').replace(UNDRAWN, '').replace(/\s+/g, ' ').trim()].slice(0, MAX_LETTERS).join('');
 
 function settingOf(

@@ -17,7 +17,7 @@ export const emergencyInput = z.object({
 export type EmergencyInput = z.output<typeof emergencyInput>;
 
 /** `safe` includes those who left earlier, and `missing` those who need help. */
-export const headCount = z.object({ safe: z.int(), missing: z.int(), needsHelp: z.int() });
+const headCount = z.object({ safe: z.int(), missing: z.int(), needsHelp: z.int() });
 export type HeadCount = z.output<typeof headCount>;
 
 export const emergency = alarm.extend({

@@ -56,8 +56,6 @@ export interface KeeperPorts {
   refresh(): void;
 }
 
-export type Keeper = ReturnType<typeof createKeeper>;
-
 /** Whether the socket has already told of a write, as it mostly has by the time that its answer comes. */
 function shows(lists: readonly BuildingList[], { id, kind, enters, leaves }: QueueEntry): boolean {
   if (kind === 'emergencyStart' || kind === 'emergencyEnd') return false;

@@ -38,7 +38,7 @@ export type LogEntryOf<Kind> = Extract<LogEntry, { kind: Kind }>;
 export type Mark = LogEntryOf<'mark'>;
 
 /** `waiting` is a message in the queue or the outbox folder: it has reached nobody. */
-export const reach = z.enum(['noContact', 'waiting', 'failed', 'sent']);
+const reach = z.enum(['noContact', 'waiting', 'failed', 'sent']);
 export type Reach = z.output<typeof reach>;
 
 /** A visit, or someone whom a warden added. What does not apply is left out, since the list can be long. */
@@ -66,7 +66,7 @@ export type ListedPerson = z.output<typeof listedPerson>;
 export const emergencyStatus = z.enum(['running', 'unconfirmed', 'ended']);
 export type EmergencyStatus = z.output<typeof emergencyStatus>;
 
-export const rollCall = z.object({
+const rollCall = z.object({
   id,
   status: emergencyStatus,
   people: z.array(listedPerson),
@@ -74,7 +74,7 @@ export const rollCall = z.object({
 });
 export type RollCall = z.output<typeof rollCall>;
 
-export const silentKiosk = z.object({ id, label: z.string(), lastSeenAt: instant.nullable() });
+const silentKiosk = z.object({ id, label: z.string(), lastSeenAt: instant.nullable() });
 export type SilentKiosk = z.output<typeof silentKiosk>;
 
 /** All that a device needs to run one building's roll call without the server. */

@@ -16,11 +16,11 @@ import { watchEntry } from '../watchlist/index.ts';
 import { MAX_INVITEES } from './invitees.ts';
 import { prepared } from './visitor.schema.ts';
 
-export const invitee = z.object({ email, name: optionalText(200), company: optionalText(200) });
+const invitee = z.object({ email, name: optionalText(200), company: optionalText(200) });
 export type Invitee = z.output<typeof invitee>;
 
 /** What the people of one list share. */
-export const occasion = z.object({
+const occasion = z.object({
   /** Left out, it is the caller. */
   hostUserId: id.nullish(),
   /** Left out, it is the visitor type's, or else the first that the host works in. */

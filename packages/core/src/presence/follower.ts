@@ -10,8 +10,6 @@ export interface FollowerPorts {
   refresh(): void;
 }
 
-export type Follower = ReturnType<typeof createFollower>;
-
 const stateOf = (one?: Presence) => one && [one.status, one.aliasOf, one.dueOutAt, one.autoOutAt].join();
 
 /** Keeps a tablet's list in step with three sources that overtake each other: snapshots, events and answers. */

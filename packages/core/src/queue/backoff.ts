@@ -1,5 +1,5 @@
 const FIRST_WAIT = 1000;
-export const LONGEST_WAIT = 30_000;
+const LONGEST_WAIT = 30_000;
 
 /** The jitter keeps a building's tablets from all calling at the moment that the server returns. */
 export function backoff(failures: number, random: number): number {
