@@ -99,6 +99,7 @@ export const DEEDS: Record<string, string> = {
   'people.remove': 'Erased a person',
   'people.remove.asked': 'Asked to erase a person once they have left',
   'people.retention': 'Anonymised old visits',
+  'visits.remove': 'Erased a visit',
   'users.import': 'Imported staff',
   'users.invite': 'Sent a password link',
   'users.pass': 'Replaced a personal pass',

@@ -12,7 +12,7 @@ import type { Person } from '@visitor-sign/core/people';
 import type { Poster } from '@visitor-sign/core/phone';
 import type { TrustList } from '@visitor-sign/core/trust-lists';
 import type { User } from '@visitor-sign/core/users';
-import type { ExpressButton, VisitorType } from '@visitor-sign/core/visitor-types';
+import type { ExpressButton, VisitorTypeRecord } from '@visitor-sign/core/visitor-types';
 import type { WatchEntry } from '@visitor-sign/core/watchlist';
 import type { Webhook } from '@visitor-sign/core/webhooks';
 
@@ -34,7 +34,7 @@ export interface Resources {
   refusals: Refusal;
   'trust-lists': TrustList;
   users: User;
-  'visitor-types': VisitorType;
+  'visitor-types': VisitorTypeRecord;
   'watch-entries': WatchEntry;
   webhooks: Webhook;
 }

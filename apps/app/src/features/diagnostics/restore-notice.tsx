@@ -8,7 +8,8 @@ import { Notice, Text } from '@/ui';
 const strings = defineEnglish({
   title: 'Restored from the backup of {at}',
   people: 'Whoever signed in after that is missing from this list and from roll calls. Sign them in again.',
-  redo: 'Repeat any later erasures, and changes to roles, PINs and the watchlist.',
+  redo: 'Repeat any later changes to roles, PINs and the watchlist.',
+  erase: 'Whoever was erased after it is back. Erase them again.',
   revoke:
     'Users, API keys, kiosks and passwords that were removed after it work again. Remove them once more.',
   done: 'All checked',
@@ -36,6 +37,7 @@ export function RestoreNotice() {
       }
     >
       {inCharge && !restored.revocationsKept && <Text>{t('revoke')}</Text>}
+      {inCharge && !restored.erasuresKept && <Text>{t('erase')}</Text>}
       {inCharge && <Text>{t('redo')}</Text>}
     </Notice>
   );

@@ -20,7 +20,11 @@ export const blankUser: UserValues = {
   buildingIds: [],
 };
 
-export const valuesOfUser = (user: User): UserValues => ({ ...user, ...UNTOUCHED });
+/** Without the question, which its user may change while the form is open. */
+export const valuesOfUser = ({ securityQuestion: _question, ...user }: User): UserValues => ({
+  ...user,
+  ...UNTOUCHED,
+});
 
 const secret = (typed: string, remove: boolean) => (remove ? null : typed || undefined);
 

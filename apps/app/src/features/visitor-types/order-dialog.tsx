@@ -1,4 +1,4 @@
-import type { VisitorType } from '@visitor-sign/core/visitor-types';
+import type { VisitorTypeRecord } from '@visitor-sign/core/visitor-types';
 import { useState } from 'react';
 import { errorMessage, useAction } from '@/features/console';
 import { ItemRow, ItemRows, OrderButtons } from '@/features/editor';
@@ -7,7 +7,7 @@ import { toast } from '@/platform/toast';
 import { Button, Dialog, Notice } from '@/ui';
 import { strings } from './strings';
 
-export function OrderDialog({ types, onClose }: { types: VisitorType[]; onClose(): void }) {
+export function OrderDialog({ types, onClose }: { types: VisitorTypeRecord[]; onClose(): void }) {
   const t = useStrings(strings);
   const [ordered, setOrdered] = useState(types);
   const save = useAction('visitor-types', (api, accountPath) =>

@@ -1,4 +1,4 @@
-import { visitorTypeInput } from '@visitor-sign/core/visitor-types';
+import { photoModeOf, visitorTypeInput } from '@visitor-sign/core/visitor-types';
 import { useController } from 'react-hook-form';
 import {
   NameField,
@@ -32,7 +32,7 @@ export function TypeEditor({ slot, buildingId, order }: TypeEditorProps) {
   const editor = useRecordForm(slot, {
     schema: withTrustChosen,
     blank: { ...visitorTypeInput.omit({ name: true }).parse({ buildingId, order }), name: '' },
-    valuesOf: (type) => type,
+    valuesOf: (type) => ({ ...type, photo: photoModeOf(type) }),
     nameOf: (type) => type.name,
   });
   const { form, values } = editor;

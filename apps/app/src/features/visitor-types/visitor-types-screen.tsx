@@ -1,5 +1,5 @@
 import type { Building } from '@visitor-sign/core/buildings';
-import type { VisitorType } from '@visitor-sign/core/visitor-types';
+import type { VisitorTypeRecord } from '@visitor-sign/core/visitor-types';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -18,14 +18,14 @@ function TypesOf({ building, buildings }: { building: Building; buildings: Build
   const [ordering, setOrdering] = useState(false);
   const listed = useList('visitor-types', { buildingId: building.id }).data ?? [];
   const types = [...listed].sort((a, b) => a.order - b.order);
-  const position = (type: VisitorType) => types.findIndex(({ id }) => id === type.id) + 1;
-  const steps = ({ fieldIds, agreementIds, signature, photo }: VisitorType) =>
+  const position = (type: VisitorTypeRecord) => types.findIndex(({ id }) => id === type.id) + 1;
+  const steps = ({ fieldIds, agreementIds, signature, photo }: VisitorTypeRecord) =>
     [
       t('detailsStep'),
       fieldIds.length > 0 && t('fieldCount', { count: fieldIds.length }),
       agreementIds.length > 0 && t('agreementCount', { count: agreementIds.length }),
       signature && t('signature'),
-      photo !== 'off' && t('photo'),
+      photo && t('photo'),
     ]
       .filter(Boolean)
       .join(' · ');

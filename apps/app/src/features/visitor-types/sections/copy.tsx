@@ -1,4 +1,4 @@
-import type { VisitorType } from '@visitor-sign/core/visitor-types';
+import type { VisitorTypeRecord } from '@visitor-sign/core/visitor-types';
 import { useState } from 'react';
 import { showError, useAction, useList } from '@/features/console';
 import { Section } from '@/features/editor';
@@ -7,12 +7,12 @@ import { toast } from '@/platform/toast';
 import { Button, Row, Select, Stack } from '@/ui';
 import { strings } from '../strings';
 
-export function CopySection({ type }: { type: VisitorType }) {
+export function CopySection({ type }: { type: VisitorTypeRecord }) {
   const t = useStrings(strings);
   const others = useList('buildings').data?.filter((building) => building.id !== type.buildingId) ?? [];
   const [buildingId, setBuildingId] = useState<string>();
   const copy = useAction('visitor-types', (api, accountPath) =>
-    api.post<VisitorType>(`${accountPath}/visitor-types/${type.id}/copy`, { buildingId }),
+    api.post<VisitorTypeRecord>(`${accountPath}/visitor-types/${type.id}/copy`, { buildingId }),
   );
   if (others.length === 0) return null;
 

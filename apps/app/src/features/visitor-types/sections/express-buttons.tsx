@@ -1,11 +1,11 @@
-import type { ExpressButton, VisitorType } from '@visitor-sign/core/visitor-types';
+import type { ExpressButton, VisitorTypeRecord } from '@visitor-sign/core/visitor-types';
 import { Loaded, useList } from '@/features/console';
 import { AddButton, ItemRow, ItemRows, Section, useDialogSlot } from '@/features/editor';
 import { useStrings } from '@/i18n';
 import { ExpressButtonEditor } from '../express-button-editor';
 import { strings } from '../strings';
 
-export function ExpressButtonsSection({ type }: { type: VisitorType }) {
+export function ExpressButtonsSection({ type }: { type: VisitorTypeRecord }) {
   const t = useStrings(strings);
   const buttons = useList('express-buttons', { buildingId: type.buildingId });
   const { slot, open } = useDialogSlot('express-buttons', type.id);

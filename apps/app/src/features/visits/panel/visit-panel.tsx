@@ -13,6 +13,7 @@ import { cameIn } from '../describe';
 import { strings as shared } from '../strings';
 import { useVisitDetail } from '../visit-actions';
 import { ReviewedButton, SignOutButton, StillHereButton } from '../visit-buttons';
+import { EraseVisit } from './erase-visit';
 import { strings } from './strings';
 import { VisitHeader } from './visit-header';
 import { VisitRecord } from './visit-record';
@@ -38,6 +39,7 @@ export function VisitPanel({ id, onClose }: { id: string; onClose(): void }) {
               <Remarks visit={visit} />
               <ReplyActions visit={visit} />
               <VisitRecord visit={visit} />
+              <EraseVisit visit={visit} />
             </>
           )}
         </Loaded>
