@@ -63,7 +63,7 @@ function save(ctx: Context, accountId: string, saver: Saver, plan: SyncPlan): vo
 }
 
 function changesOf(config: Configuration, plan: SyncPlan, people: number): SyncChanges {
-  const show = showProfile(config);
+  const show = showProfile(config.ever(buildings));
   const name = (profile: Profile) => listed(show(profile));
   return {
     ...reportOf<Profile>({ ...plan, adds: [...plan.returns, ...plan.adds] }, show),

@@ -7,7 +7,7 @@ import type { Transaction } from '../../db/database.ts';
 import { conflict } from '../../http/errors.ts';
 
 const LISTS = {
-  staff: { resource: 'users', batchSize: 200 },
+  staff: { resource: 'users', batchSize: 50 },
   watchlist: { resource: 'watch-entries', batchSize: 25 },
 };
 export type List = keyof typeof LISTS;

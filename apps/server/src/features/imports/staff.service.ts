@@ -1,32 +1,13 @@
-import {
-  type ImportReport,
-  type Profile,
-  planStaff,
-  reportOf,
-  type Shown,
-  type StaffImportQuery,
-  type StoredProfile,
-  type Update,
-} from '@visitor-sign/core/imports';
+import type { ImportReport, StaffImportQuery, StoredProfile, Update } from '@visitor-sign/core/imports';
 import type { Context } from '../../context.ts';
+import { addressOf } from '../../db/reader.ts';
 import type { Call } from '../../http/route.ts';
 import type { StaffCaller } from '../access/index.ts';
-import { buildings, type Configuration, configurationOf } from '../configuration/index.ts';
+import { buildings, configurationOf } from '../configuration/index.ts';
 import { newUserRow } from '../users/index.ts';
-import { readUploaded } from './reading.service.ts';
+import { readInTurn, uploadedFile } from './reading.service.ts';
 import { changeInBulk, type Saver } from './saving.service.ts';
-import { insertUsers, listProfiles, updateProfile } from './staff.repository.ts';
-
-export function showProfile(config: Configuration) {
-  return ({ name, email, phone, department, role, buildingIds }: Profile): Shown => ({
-    name,
-    email,
-    phone,
-    department,
-    buildings: buildingIds.map((id) => config.find(buildings, id)?.name).join(', ') || null,
-    role,
-  });
-}
+import { insertUsers, updateProfile } from './staff.repository.ts';
 
 export function saveUpdates(ctx: Context, accountId: string, saver: Saver, updates: Update<StoredProfile>[]) {
   saver.add(updates, async (tx, batch) => {
@@ -47,18 +28,21 @@ export async function importStaff(
   const { dryRun, roles } = call.query;
   const config = await configurationOf(ctx, caller);
   const places = config.all(buildings).map(({ id, name, country }) => ({ id, name, country }));
-  const file = await readUploaded(call, { list: 'staff', ...call.query, buildings: places });
+  const order = {
+    bytes: await uploadedFile(call),
+    task: { list: 'staff' as const, ...call.query, buildings: places },
+    plan: { database: addressOf(ctx.settings), accountId, roles, buildings: config.ever(buildings) },
+  };
 
   return changeInBulk(ctx, { accountId, list: 'staff', dryRun }, async (saver) => {
-    const plan = planStaff(file, await listProfiles(ctx.db.read, accountId), roles);
-
-    saveUpdates(ctx, accountId, saver, plan.updates);
-    saver.add(plan.adds, (tx, batch) =>
+    const { report, adds, updates } = await readInTurn(ctx, order);
+    saveUpdates(ctx, accountId, saver, updates);
+    saver.add(adds, (tx, batch) =>
       insertUsers(
         tx.sql,
         batch.map((profile) => newUserRow(accountId, profile, ctx.now())),
       ),
     );
-    return { dryRun, source: file.source, ...reportOf(plan, showProfile(config)) };
+    return { dryRun, ...report };
   });
 }
