@@ -9,7 +9,8 @@ import {
 import { toIso } from '@visitor-sign/core/time';
 import { hasRole } from '@visitor-sign/core/users';
 import { MAY_STILL_BE_INSIDE } from '@visitor-sign/core/visits';
-import type { Context } from '../../context.ts';
+import { type Context, perServer } from '../../context.ts';
+import { sharedWork } from '../../jobs/shared-work.ts';
 import type { KioskCaller } from '../access/index.ts';
 import {
   branding,
@@ -69,15 +70,20 @@ async function staffOf(ctx: Context, { accountId, buildingId }: KioskCaller): Pr
   }));
 }
 
+/** After a change or a restart, all of a building's kiosks ask at once. */
+const staffListsOf = perServer(() => sharedWork<StaffList>());
+
 /** The list can be megabytes, and a kiosk asks for it each time that its socket opens. */
 export async function staffUnlessHeld(
   ctx: Context,
   caller: KioskCaller,
   held?: string,
 ): Promise<StaffList | undefined> {
-  const items = await staffOf(ctx, caller);
-  const version = hash('sha256', JSON.stringify(items), 'base64url');
-  return version === held ? undefined : { version, items };
+  const list = await staffListsOf(ctx)(caller.buildingId, async () => {
+    const items = await staffOf(ctx, caller);
+    return { version: hash('sha256', JSON.stringify(items), 'base64url'), items };
+  });
+  return list.version === held ? undefined : list;
 }
 
 export function toPresence({ account }: Configuration, visit: StoredVisit): Presence {
