@@ -91,6 +91,14 @@ test('a visitor type built in the console is what a paired kiosk asks', async ({
   await expect(offered).toHaveText(['Contractor', 'Guest']);
   await look(page, 'types');
 
+  await page.goto(`/admin/visitor-types?building=${site.building.id}&id=${site.visitorType.id}`);
+  await pick(page, 'Photo', 'Required');
+  await save(page);
+  await page.reload();
+  await expect(
+    page.getByRole('radiogroup', { name: 'Photo' }).getByRole('radio', { name: 'Required' }),
+  ).toBeChecked();
+
   await kiosk.getByRole('radio', { name: 'Español' }).click();
   await expect(button(kiosk, 'Contratista')).toBeVisible();
   await kiosk.getByRole('radio', { name: 'English' }).click();

@@ -34,7 +34,7 @@ export function EraseVisit({ visit }: { visit: Visit }) {
   }
   return (
     <Row>
-      <Button label={t('erase')} onPress={() => setAsking(true)} />
+      <Button variant="secondary" label={t('erase')} onPress={() => setAsking(true)} />
       <ConfirmDialog
         open={asking}
         danger
