@@ -42,7 +42,7 @@ test('an admin corrects, merges, exports and erases a visitor, and neither the s
   });
   const person = { name: 'Wroblewska Zofia', phone: '07700 900456' };
   const twice = await signInVisitor(site, person.name, { person });
-  await signInVisitor(site, 'Rui Pinto');
+  const rui = await signInVisitor(site, 'Rui Pinto');
   await expect.poll(() => storedText(kiosk)).toContain(twice.id);
 
   await page.getByRole('link', { name: 'People' }).click();
@@ -84,6 +84,15 @@ test('an admin corrects, merges, exports and erases a visitor, and neither the s
     await expect.poll(() => storedText(device)).not.toMatch(/Zofia|blewska|kestrel|7700900456/i);
   expect(await tracesIn(server.dataDir, ['Zofia Wróblewska', 'blewska', '7700900456'])).toEqual([]);
   expect(await storedText(kiosk)).toContain('Rui Pinto');
+
+  await site.api.patch(`visits/${rui.id}`, { status: 'signedOut' });
+  await page.goto(`/admin/log?visit=${rui.id}`);
+  await button(page, 'Erase this visit').click();
+  await look(page, 'erase-visit');
+  await dialog.getByRole('button', { name: 'Erase' }).click();
+  await expect(page.getByText('The visit is erased')).toBeVisible();
+  await expect(page.getByRole('main')).not.toContainText('Rui');
+  await expect.poll(() => storedText(kiosk)).not.toContain('Rui Pinto');
 });
 
 test('retention says what it will touch, and visitors read the notice at an offline kiosk and on a phone', async ({
