@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql as raw } from 'kysely';
 import { testServer } from '../testing/server.ts';
+import { prepared } from './prepared.ts';
 
 const addAccount = ({ sql }, id) =>
   sql.insertInto('accounts').values({ id, name: id, hashKey: '', configVersion: 0, createdAt: 0 }).execute();
@@ -23,6 +24,28 @@ test('a job that fails leaves nothing, and takes no other in its commit with it'
   );
   assert.deepEqual(await accountIds(db), ['a', 'c']);
   assert.deepEqual(effects, ['a', 'c']);
+});
+
+test('a prepared statement fails its own job with its own error, whatever follows it', async (t) => {
+  const { db } = (await testServer(t)).ctx;
+  const add = prepared((sql, { id }) =>
+    sql.insertInto('accounts').values({ id, name: '', hashKey: '', configVersion: 0, createdAt: 0 }),
+  );
+  const job = (ids, then = () => {}) =>
+    db.write(async ({ sql }) => {
+      for (const id of ids) await add(sql, { id });
+      await then(sql);
+    });
+  const [first, last, followed, thrown, after] = await Promise.allSettled([
+    job(['a']),
+    job(['b', 'a']),
+    job(['a', 'c'], (sql) => sql.selectFrom('accounts').select('id').execute()),
+    job(['d', 'a'], () => assert.fail('The job gives up')),
+    job(['e']),
+  ]);
+  assert.deepEqual([first.status, thrown.status, after.status], ['fulfilled', 'rejected', 'fulfilled']);
+  for (const { reason } of [last, followed]) assert.match(reason.message, /unique constraint/i);
+  assert.deepEqual(await accountIds(db), ['a', 'e']);
 });
 
 test('an effect that throws stops neither the other effects nor later writes', async (t) => {

@@ -5,13 +5,11 @@ import type { Sql } from './tables.ts';
 /** Keeps one commit short enough that requests behind it are not kept waiting. */
 const MAX_BATCH = 200;
 
-const [COMMIT, ROLLBACK, SAVEPOINT, RELEASE, UNDO] = [
-  CompiledQuery.raw('commit'),
-  CompiledQuery.raw('rollback'),
-  CompiledQuery.raw('savepoint job'),
-  CompiledQuery.raw('release savepoint job'),
-  CompiledQuery.raw('rollback to savepoint job'),
-];
+const COMMIT = CompiledQuery.raw('commit');
+const ROLLBACK = CompiledQuery.raw('rollback');
+export const SAVEPOINT = CompiledQuery.raw('savepoint job');
+const RELEASE = CompiledQuery.raw('release savepoint job');
+export const UNDO = CompiledQuery.raw('rollback to savepoint job');
 
 interface Job {
   /** Gives what is to be done after the commit. */
@@ -30,13 +28,16 @@ async function runBatch<Row>(sql: Sql, begin: readonly CompiledQuery[], batch: J
     for (const job of batch) {
       await sql.executeQuery(SAVEPOINT);
       try {
-        outcomes.push(await job.run(sql));
+        const outcome = await job.run(sql);
+        // On PostgreSQL, this is where the failure of a job's last statement shows.
+        await sql.executeQuery(RELEASE);
+        outcomes.push(outcome);
       } catch (error) {
         // A full disk ends the whole transaction, and then the job's own error is the one to report.
         await sql.executeQuery(UNDO).catch(() => Promise.reject(error));
+        await sql.executeQuery(RELEASE);
         outcomes.push(() => job.reject(error));
       }
-      await sql.executeQuery(RELEASE);
     }
     await sql.executeQuery(COMMIT);
     return () =>

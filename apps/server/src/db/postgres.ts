@@ -5,7 +5,7 @@ import { groupCommit } from './group-commit.ts';
 import { migrate } from './migrate.ts';
 import { noteLostConnection } from './outages.ts';
 import { PostgresPeers } from './peers/postgres-peers.ts';
-import { statementName } from './prepared.ts';
+import { PipeliningClient } from './postgres-client.ts';
 import type { Sql } from './tables.ts';
 
 /**
@@ -21,15 +21,10 @@ const TAKE_TURN = `
 // Times and counts fit a double, and would otherwise come back as strings.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
-/** Lets each connection parse and plan the sign-in's statements once, where it would for every call. */
-class PlanKeepingClient extends pg.Client {
-  override query = ((text: string, values?: unknown[]) =>
-    super.query({ name: statementName(text), text, values })) as pg.Client['query'];
-}
-
 export function connectPostgres(url: string, onError: (error: Error) => void): Sql {
   const pool = new pg.Pool({
-    Client: PlanKeepingClient,
+    Client: PipeliningClient,
+    pipeline: true,
     connectionString: url,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,

@@ -1,4 +1,4 @@
-import { type Compilable, type CompiledQuery, sql as raw } from 'kysely';
+import { type Compilable, type CompiledQuery, InsertQueryNode, sql as raw, UpdateQueryNode } from 'kysely';
 import type { Sql } from './tables.ts';
 
 interface Template<Row> {
@@ -12,10 +12,10 @@ type Values = Record<string, unknown>;
 /** No stored text holds a control character, so a stand-in cannot be mistaken for a constant. */
 const STAND_IN = '\0';
 
-const names = new Map<string, string>();
+const statements = new Map<string, { name: string; givesNoRows: boolean }>();
 
-/** The name under which a database may keep this statement's plan, if it is one of those that are built once. */
-export const statementName = (text: string): string | undefined => names.get(text);
+/** For a statement that is built once: the name under which a database may keep its plan, and whether it answers. */
+export const builtOnce = (text: string) => statements.get(text);
 
 const dialects = new WeakMap<Sql, string>();
 
@@ -40,7 +40,9 @@ function compile<Params, Row>(build: (params: Params) => Compilable<Row>, sample
       : standIn((values) => values[key]),
   ]);
   const query = build(Object.fromEntries(standIns)).compile();
-  if (!names.has(query.sql)) names.set(query.sql, `prepared_${names.size}`);
+  const { query: node, sql: text } = query;
+  const givesNoRows = (InsertQueryNode.is(node) || UpdateQueryNode.is(node)) && !node.returning;
+  if (!statements.has(text)) statements.set(text, { name: `prepared_${statements.size}`, givesNoRows });
   return { query, slots: query.parameters.map((parameter) => getters.get(parameter) ?? (() => parameter)) };
 }
 
