@@ -58,9 +58,10 @@ const toRow = (person: Person): PersonRow => ({
   agreementVersions: JSON.stringify(person.agreementVersions),
 });
 
+/** In every account: given the account, PostgreSQL would keep a plan that reads all of its people. */
 const selectBy = (column: 'id' | 'email' | 'phone') =>
-  prepared((sql, { accountId, value }: { accountId: string; value: string }) =>
-    sql.selectFrom('people').selectAll().where(column, '=', value).where('accountId', '=', accountId),
+  prepared((sql, { value }: { value: string }) =>
+    sql.selectFrom('people').selectAll().where(column, '=', value),
   );
 const select = { id: selectBy('id'), email: selectBy('email'), phone: selectBy('phone') };
 const insert = prepared((sql, row: PersonRow) => sql.insertInto('people').values(row));
@@ -71,7 +72,7 @@ export async function findPeople(
   by: keyof typeof select,
   value: string,
 ): Promise<Person[]> {
-  return (await select[by](sql, { accountId, value })).map(toPerson);
+  return (await select[by](sql, { value })).filter((row) => row.accountId === accountId).map(toPerson);
 }
 
 export async function findPeopleByEmails(sql: Sql, accountId: string, emails: string[]): Promise<Person[]> {
