@@ -22,6 +22,12 @@ export type ExportRow = Awaited<ReturnType<typeof listBatch>>[number];
 /** In the log's order. Each batch is a query of its own, so a slow reader holds nothing open. */
 export async function* batchesOf(sql: Sql, search: Search): AsyncGenerator<ExportRow[]> {
   let rows = await listBatch(sql, search);
-  for (; rows.length === BATCH; rows = await listBatch(sql, search, rows.at(-1))) yield rows;
+  while (rows.length === BATCH) {
+    // PostgreSQL finds the next batch while this one is written out.
+    const next = listBatch(sql, search, rows.at(-1));
+    next.catch(() => {});
+    yield rows;
+    rows = await next;
+  }
   if (rows.length > 0) yield rows;
 }

@@ -52,7 +52,7 @@ export class AccountIndex {
   readonly hosts = new Numbering((id) => id);
   readonly lexicon = new Lexicon();
   readonly #sql: Sql;
-  readonly #days = new Map<number, { version: number; shard: Shard }>();
+  readonly #days = new Map<number, { version: number; shard: Promise<Shard> }>();
   #zones: Search['zones'] = {};
 
   constructor(sql: Sql) {
@@ -82,6 +82,12 @@ export class AccountIndex {
     };
   }
 
+  async #read(accountId: string, utcDay: number, zones: Search['zones']): Promise<Shard> {
+    // Reading years takes seconds, and others' searches go on meanwhile.
+    await nextTurn();
+    return this.#build(utcDay, await listDay(this.#sql, accountId, utcDay), zones);
+  }
+
   /** The days between two instants as they are now, latest first. */
   async *shards({ accountId, zones }: Search, { earliest, latest }: { earliest: number; latest: number }) {
     if (Object.entries(this.#zones).some(([id, zone]) => (zones[id] ?? zone) !== zone)) this.#days.clear();
@@ -91,12 +97,12 @@ export class AccountIndex {
       if (utcDay * DAY > latest || (utcDay + 1) * DAY <= earliest) continue;
       let day = this.#days.get(utcDay);
       if (!day) {
-        day = { version, shard: this.#build(utcDay, await listDay(this.#sql, accountId, utcDay), zones) };
+        // Kept as a promise, so that searches which run together read each day once.
+        day = { version, shard: this.#read(accountId, utcDay, zones) };
         this.#days.set(utcDay, day);
-        // Reading years takes seconds, and others' searches go on meanwhile.
-        await nextTurn();
+        day.shard.catch(() => this.#days.delete(utcDay));
       }
-      yield day.shard;
+      yield await day.shard;
     }
   }
 }
