@@ -51,11 +51,10 @@ export async function findRecord(sql: Sql, scope: Scope, id: string): Promise<Pe
 
 export async function listLookalikes(sql: Sql, scope: Scope, person: PersonRecord): Promise<PersonRecord[]> {
   const others = within(sql, scope).where('id', '!=', person.id).limit(MAX_LOOKALIKES);
-  const names = nameKeys(person.name).slice(0, 6);
-  const sameName = others.where((eb) =>
-    eb.or(names.flatMap((key) => [eb('search', '=', key), eb('search', 'like', `${key} %`)])),
-  );
-  const rows = await sameName.execute();
+  // The search text begins with the name, and every order of a name's words is of one length.
+  const starts = nameKeys(person.name).map((key) => `${key} `);
+  const start = raw<string>`substr(search || ' ', 1, ${[...(starts[0] ?? '')].length})`;
+  const rows = await others.where(start, 'in', starts).execute();
   for (const contact of ['email', 'phone'] as const)
     if (person[contact]) rows.push(...(await others.where(contact, '=', person[contact]).execute()));
   return [...new Map(rows.map((row) => [row.id, toRecord(scope, row)])).values()].slice(0, MAX_LOOKALIKES);
