@@ -1,7 +1,8 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { access, constants, link, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
+import { syncFolder } from './adapters/disk.ts';
 import { guardUpgrade } from './backup/upgrade.ts';
 import type { Database } from './db/database.ts';
 import { sqliteFile } from './db/reader.ts';
@@ -16,6 +17,7 @@ async function makeSecret(file: string): Promise<void> {
     await writeFile(draft, randomBytes(32).toString('base64url'), { mode: 0o600, flush: true });
     // Some file systems have no links.
     await link(draft, file).catch(() => (existsSync(file) ? undefined : rename(draft, file)));
+    await syncFolder(dirname(file));
   } finally {
     await rm(draft, { force: true });
   }

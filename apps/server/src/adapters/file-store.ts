@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { access, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { syncFolder } from './disk.ts';
 
 /** Files under one folder. Names come from the server, never from a caller. */
 export class FileStore {
@@ -22,6 +23,7 @@ export class FileStore {
     try {
       await writeFile(partial, content, { flush: true });
       await rename(partial, this.path(name));
+      await syncFolder(folder);
     } catch (error) {
       await rm(partial, { force: true });
       throw error;

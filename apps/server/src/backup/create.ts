@@ -3,10 +3,10 @@ import { mkdir, open, opendir, readFile, rename, rm, stat, writeFile } from 'nod
 import { dirname, join } from 'node:path';
 import { toIso } from '@visitor-sign/core/time';
 import product from '../../package.json' with { type: 'json' };
+import { freeBytes, syncFolder, unlessMissing } from '../adapters/disk.ts';
 import { appliedMigrations } from '../db/migrate.ts';
 import { type DatabaseAddress, openReader } from '../db/reader.ts';
 import { type Entry, packArchive, textEntry } from './archive.ts';
-import { freeBytes, syncFolder, unlessMissing } from './disk.ts';
 import { PARTIAL } from './folder.ts';
 import { ENTRY, FORMAT, type Manifest, PRODUCT } from './manifest.ts';
 import { engineOf, listTables, tableEntries } from './tables.ts';

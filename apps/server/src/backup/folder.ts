@@ -1,7 +1,7 @@
 import { readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { HOUR } from '@visitor-sign/core/time';
-import { unlessMissing } from './disk.ts';
+import { unlessMissing } from '../adapters/disk.ts';
 
 export const PARTIAL = '.partial';
 

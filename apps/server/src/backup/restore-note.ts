@@ -1,6 +1,6 @@
 import { type RestoreNote, restoreNote } from '@visitor-sign/core/diagnostics';
+import { unlessMissing } from '../adapters/disk.ts';
 import { FileStore } from '../adapters/file-store.ts';
-import { unlessMissing } from './disk.ts';
 
 /** Tells an account's consoles of a restore. It is a file, so that no later backup brings it back. */
 export function restoreNoteOf(dataFolder: string, accountId: string) {

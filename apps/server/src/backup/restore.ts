@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { chmod, lstat, mkdir, mkdtemp, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { syncFolder, unlessMissing } from '../adapters/disk.ts';
 import { prepareDataFolder } from '../data-folder.ts';
 import { type DatabaseAddress, openReader, sqliteFile } from '../db/reader.ts';
 import type { Sql } from '../db/tables.ts';
@@ -8,7 +9,6 @@ import { StartupError } from '../settings.ts';
 import { type Aftermath, settleRestored } from './aftermath.ts';
 import { verifyArchive } from './archive.ts';
 import { createBackup } from './create.ts';
-import { syncFolder, unlessMissing } from './disk.ts';
 import { readErasures } from './erasures.ts';
 import { timeName } from './folder.ts';
 import { restoreNoteOf } from './restore-note.ts';

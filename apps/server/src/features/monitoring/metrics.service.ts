@@ -1,7 +1,7 @@
 import { type DeviceReport, isSilent } from '@visitor-sign/core/kiosks';
 import { Counter, collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import manifest from '../../../package.json' with { type: 'json' };
-import { freeBytes } from '../../backup/disk.ts';
+import { freeBytes } from '../../adapters/disk.ts';
 import type { Context } from '../../context.ts';
 import { backupStateOf } from '../backups/index.ts';
 import { unlessDatabaseDown } from './health.service.ts';

@@ -2,7 +2,7 @@ import { readdir, stat } from 'node:fs/promises';
 import { posix } from 'node:path';
 import { crc32 } from 'node:zlib';
 import { DAY, HOUR } from '@visitor-sign/core/time';
-import { unlessMissing } from '../../backup/disk.ts';
+import { unlessMissing } from '../../adapters/disk.ts';
 import { type Context, perServer } from '../../context.ts';
 import type { Job } from '../../jobs/scheduler.ts';
 import { listAccountIds } from '../access/index.ts';
