@@ -67,6 +67,16 @@ test('an admin pairs on the tablet, and leaves no sign-in behind', async ({ site
   await openStaffMenu(page, site.owner.pin);
   await button(page, 'Leave kiosk mode').click();
   await expect(heading(page, 'Visitor Sign')).toBeVisible();
+
+  // The kiosk's own page has the same ways out and back.
+  await page.goto('/kiosk');
+  await openStaffMenu(page, site.owner.pin);
+  await button(page, 'Leave kiosk mode').click();
+  await page.getByRole('button', { name: /^Kiosk/ }).click();
+  await openStaffMenu(page, site.owner.pin);
+  await button(page, 'Leave kiosk mode').click();
+  await page.getByRole('button', { name: /^Console/ }).click();
+  await expect(page.getByLabel(/^Password/)).toBeVisible();
 });
 
 test('a revoked kiosk wipes its caches, and delivers its unsent visit once paired again by camera', async ({

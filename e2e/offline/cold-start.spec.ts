@@ -86,6 +86,7 @@ test('the console opens with no server, keeps no answer of the API, and forgets 
   expect(held.filter((path) => !/^\/(_expo|assets)\//.test(path)).sort()).toEqual([
     '/icon.svg',
     '/index.html',
+    '/kiosk.html',
     '/microphone-worklet.js',
   ]);
 

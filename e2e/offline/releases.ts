@@ -6,7 +6,7 @@ import type { AddressInfo } from 'node:net';
 const digests = (text: string) =>
   (['hex', 'base64'] as const).map((form) => createHash('sha256').update(text).digest(form));
 
-/** Stands in front of the server, and after `release` serves a build whose page differs. It lets no socket through. */
+/** Stands in front of the server, and after `release` serves a build whose pages differ. It lets no socket through. */
 export async function releaseProxy(serverUrl: string) {
   const replaced = new Map<string, { type: string; text: string }>();
   const proxy = createServer((incoming, outgoing) => {
@@ -25,13 +25,16 @@ export async function releaseProxy(serverUrl: string) {
     url: `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`,
     async release(name: string) {
       const read = async (path: string) => (await fetch(serverUrl + path)).text();
-      const old = await read('/index.html');
-      const page = old.replace('<html', `<html data-release="${name}"`);
-      const worker = digests(old).reduce(
-        (text, digest, index) => text.replace(digest, digests(page)[index] ?? ''),
-        await read('/service-worker.js'),
-      );
-      replaced.set('/index.html', { type: 'text/html', text: page });
+      let worker = await read('/service-worker.js');
+      for (const path of ['/index.html', '/kiosk.html']) {
+        const old = await read(path);
+        const page = old.replace('<html', `<html data-release="${name}"`);
+        worker = digests(old).reduce(
+          (text, digest, at) => text.replace(digest, digests(page)[at] ?? ''),
+          worker,
+        );
+        replaced.set(path, { type: 'text/html', text: page });
+      }
       replaced.set('/service-worker.js', { type: 'text/javascript', text: worker });
     },
     [Symbol.dispose]() {

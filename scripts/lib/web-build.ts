@@ -5,6 +5,7 @@ import { takeMappedSources } from '../notices/sources.ts';
 import { compressBuild } from './compress-build.ts';
 import { expoExport } from './expo.ts';
 import { filesUnder } from './files.ts';
+import { buildKioskPage } from './kiosk-build.ts';
 import { appDir, root } from './paths.ts';
 import { withProgress } from './progress.ts';
 import { runOrFail } from './run.ts';
@@ -20,6 +21,7 @@ async function build() {
   const { command, options, folder } = expoExport('web');
   await runOrFail(command, options);
   const sources = [...takeMappedSources(folder), ...(await buildSlimPages(folder))];
+  sources.push(...(await buildKioskPage(folder)));
   await buildWorklet(folder);
   sources.push(...(await buildServiceWorker(folder)));
   await writeFile(join(folder, 'NOTICES.txt'), notices(sources));

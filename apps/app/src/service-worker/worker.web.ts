@@ -8,11 +8,12 @@ declare const self: EventTarget & { skipWaiting(): Promise<void>; clients: { cla
 /** Not every browser has `addRoutes`. */
 type InstallEvent = Event & { addRoutes?(routes: object[]): Promise<void> };
 
+const PAGES = { '/kiosk.html': /^\/kiosk\/?(\?|$)/, '/index.html': /^\/admin([/?]|$)/ };
+
 // Nothing else is routed, so API answers and visitors' pages always come from the server.
 precacheAndRoute(APP_FILES);
-registerRoute(
-  new NavigationRoute(createHandlerBoundToURL('/index.html'), { allowlist: [/^\/(kiosk|admin)([/?]|$)/] }),
-);
+for (const [page, address] of Object.entries(PAGES))
+  registerRoute(new NavigationRoute(createHandlerBoundToURL(page), { allowlist: [address] }));
 
 // An old version that is woken for API calls can keep the new one from taking over for minutes.
 self.addEventListener('install', (event) => {

@@ -14,6 +14,8 @@ const HASHED_FOLDERS = ['_expo', '_slim', 'assets'];
 /** An address such as `/v/{token}`, for which the build may have made a page without the router. */
 const SLIM_PAGE = /^\/([a-z-]+)\/([\w.-]+)(\?|$)/;
 
+const KIOSK_PAGE = /^\/kiosk\/?(\?|$)/;
+
 const CONTENT_POLICY = {
   defaultSrc: ["'self'"],
   scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
@@ -65,7 +67,7 @@ export async function registerWeb(app: FastifyInstance, root: string): Promise<v
         throw new HttpError(404, 'not_found', 'Nothing is at this address');
       if (!existsSync(join(root, 'index.html')))
         throw new HttpError(404, 'not_built', 'The web app is not built. Run npm run build.');
-      return reply.sendFile('index.html');
+      return reply.sendFile(KIOSK_PAGE.test(request.url) ? 'kiosk.html' : 'index.html');
     });
   });
 }

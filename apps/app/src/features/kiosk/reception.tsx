@@ -21,6 +21,7 @@ import { PrivacyScene } from './privacy-scene';
 import type { Scene, SceneProps } from './scenes';
 import { SignOutScreen } from './sign-out/sign-out-screen';
 import { StaffScreen } from './staff/staff-screen';
+import { useOnceShown } from './timers';
 import { useUpdateWhenIdle } from './use-update';
 import { VisitorSignIn } from './visitor-sign-in';
 
@@ -50,6 +51,12 @@ function SceneScreen({ scene, ...props }: SceneProps & { scene: Scene }) {
   }
 }
 
+function prepare() {
+  prepareScanner();
+  // A step that could not be fetched now is tried again when a visitor reaches it.
+  preloadSignIn().catch(() => {});
+}
+
 export function Reception({ config }: { config: KioskConfig }) {
   const [{ number, language, open }, setTurn] = useState<Turn>({ number: 0, language: 'en' });
   // A save that ends after its turn must not show its Done screen to the next person.
@@ -66,12 +73,8 @@ export function Reception({ config }: { config: KioskConfig }) {
   useKeepAppCopy();
   useBackGuard(endTurn);
   useUpdateWhenIdle(!inUse);
-  useEffect(() => {
-    kioskMode.set(true);
-    prepareScanner();
-    // A step that could not be fetched now is tried again when a visitor reaches it.
-    preloadSignIn().catch(() => {});
-  }, []);
+  useEffect(() => kioskMode.set(true), []);
+  useOnceShown(prepare);
 
   const waitsForReception = open?.scene.kind === 'done';
   return (

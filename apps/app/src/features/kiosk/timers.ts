@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 /** Draws the component again this often, for what depends on the time. */
 export function useTick(ms: number | null): void {
@@ -12,12 +12,18 @@ export function useTick(ms: number | null): void {
 
 const PAINT_MS = 150;
 
-/** False until the screen has had time to show. For work that takes several frames, such as a QR code. */
-export function useShown(): boolean {
-  const [shown, setShown] = useState(false);
+/** Does the work once the screen has had time to show. */
+export function useOnceShown(work: () => void): void {
+  const latest = useEffectEvent(work);
   useEffect(() => {
-    const timer = setTimeout(() => setShown(true), PAINT_MS);
+    const timer = setTimeout(() => latest(), PAINT_MS);
     return () => clearTimeout(timer);
   }, []);
+}
+
+/** False until then. For work that takes several frames, such as a QR code. */
+export function useShown(): boolean {
+  const [shown, setShown] = useState(false);
+  useOnceShown(() => setShown(true));
   return shown;
 }
