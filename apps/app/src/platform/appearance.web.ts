@@ -7,6 +7,9 @@ export function fontFamily(name: FontName): string {
 
 /** What React Native's styles cannot say. The ring takes its colour from each control's `outlineColor`. */
 const rules = `
+:where(.box,.words){position:relative;box-sizing:border-box;border:0 solid}
+:where(.box){display:flex;flex-flow:column;flex-shrink:0;align-content:flex-start;min-width:0;min-height:0;z-index:0}
+:where(.words){display:inline;white-space:pre-wrap;overflow-wrap:break-word}
 body{-webkit-font-smoothing:antialiased}
 :focus-visible{outline-style:solid;outline-width:2px;outline-offset:2px}
 :is(input,textarea,[role=option],[role=tab]):focus-visible{outline-offset:-2px}

@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useSyncExternalStore } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from './elements';
 import type { KeyboardFrameProps } from './keyboard-frame';
 
 const Framed = createContext(false);
@@ -36,8 +37,8 @@ export function KeyboardFrame({ layer, children }: KeyboardFrameProps) {
     document.activeElement?.scrollIntoView({ block: 'nearest' });
   }, [covered]);
   return (
-    <View style={[styles.frame, { paddingBottom: covered }]}>
+    <Box style={[styles.frame, { paddingBottom: covered }]}>
       <Framed value>{children}</Framed>
-    </View>
+    </Box>
   );
 }

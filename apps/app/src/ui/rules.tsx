@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Box } from '@/platform/elements';
 import { Row } from './stack';
 import { makeStyles } from './theme-provider';
 
@@ -9,16 +9,16 @@ const useStyles = makeStyles(({ colors, space }) => ({
 }));
 
 export function Divider() {
-  return <View style={useStyles().divider} />;
+  return <Box style={useStyles().divider} />;
 }
 
 export function Ornament() {
   const styles = useStyles();
   return (
     <Row aria-hidden gap="md" justify="center">
-      <View style={styles.rule} />
-      <View style={styles.diamond} />
-      <View style={styles.rule} />
+      <Box style={styles.rule} />
+      <Box style={styles.diamond} />
+      <Box style={styles.rule} />
     </Row>
   );
 }

@@ -1,7 +1,8 @@
 import { textOn } from '@visitor-sign/core/branding';
 import { type ReactNode, type Ref, useContext, useState } from 'react';
-import { ScrollView, type ScrollViewInstance, StatusBar, View } from 'react-native';
+import { ScrollView, type ScrollViewInstance, StatusBar } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { Box } from '@/platform/elements';
 import { KeyboardFrame } from '@/platform/keyboard-frame';
 import { Icon } from './icon';
 import { paper } from './palette';
@@ -99,13 +100,13 @@ function Frame({
   const moreBelow = overflows && contentHeight > offset + viewHeight + styles.body.paddingVertical;
   const content = [styles.content, styles[width]];
   const body = (
-    <View style={[content, scroll ? { flexGrow: 1 } : styles.fill, centered && styles.centered]}>
+    <Box style={[content, scroll ? { flexGrow: 1 } : styles.fill, centered && styles.centered]}>
       {children}
-    </View>
+    </Box>
   );
   const parts = (
-    <View style={[styles.fill, !nested && safe]}>
-      {header ? <View style={[styles.header, offset > 0 && !backdrop && styles.ruled]}>{header}</View> : null}
+    <Box style={[styles.fill, !nested && safe]}>
+      {header ? <Box style={[styles.header, offset > 0 && !backdrop && styles.ruled]}>{header}</Box> : null}
       {scroll ? (
         <ScrollView
           ref={scrollRef}
@@ -119,27 +120,27 @@ function Frame({
           {body}
         </ScrollView>
       ) : (
-        <View style={[styles.body, styles.fill]}>{body}</View>
+        <Box style={[styles.body, styles.fill]}>{body}</Box>
       )}
       {footer ? (
-        <View style={[styles.footer, overflows && styles.ruled]}>
+        <Box style={[styles.footer, overflows && styles.ruled]}>
           {/* A touch screen shows no scroll bar until it is moved. */}
           {moreBelow && (
-            <View style={styles.more}>
+            <Box style={styles.more}>
               <Icon name="chevron-down" tone="muted" />
-            </View>
+            </Box>
           )}
-          <View style={[content, styles.actions]}>{footer}</View>
-        </View>
+          <Box style={[content, styles.actions]}>{footer}</Box>
+        </Box>
       ) : null}
-    </View>
+    </Box>
   );
   return (
-    <View role={nested ? undefined : 'main'} style={styles.screen}>
+    <Box role={nested ? undefined : 'main'} style={styles.screen}>
       {!nested && <StatusBar barStyle={onDark ? 'light-content' : 'dark-content'} />}
       {backdrop}
       <KeyboardFrame>{parts}</KeyboardFrame>
-    </View>
+    </Box>
   );
 }
 

@@ -1,4 +1,5 @@
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewProps, type ViewStyle } from 'react-native';
+import { Box } from '@/platform/elements';
 import { type Space, space } from './theme';
 
 const placements = {
@@ -59,7 +60,7 @@ export function Stack({
   style,
   ...rest
 }: StackProps) {
-  return <View {...rest} style={[layoutStyle({ gap, padX, padY, align, justify, grow, wrap }), style]} />;
+  return <Box {...rest} style={[layoutStyle({ gap, padX, padY, align, justify, grow, wrap }), style]} />;
 }
 
 export function Row({ align = 'center', style, ...rest }: StackProps) {

@@ -1,7 +1,8 @@
 import { type Ref, useState } from 'react';
-import { TextInput, type TextInputInstance, type TextInputProps, View } from 'react-native';
+import { TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 import { useLanguage, useStrings } from '@/i18n';
 import { webOnly } from '@/platform/access';
+import { Box } from '@/platform/elements';
 import { Field, type FieldProps, useInputStyles } from './field';
 import { Icon } from './icon';
 import { strings } from './strings';
@@ -101,7 +102,7 @@ export function TextField(props: TextFieldProps) {
   return (
     <Field {...{ label, hint, error, optional, hideLabel }} counter={count}>
       {(access) => (
-        <View>
+        <Box>
           <TextInput
             {...kinds[kind]}
             {...(!autofill && forgetful)}
@@ -136,11 +137,11 @@ export function TextField(props: TextFieldProps) {
             ]}
           />
           {kind === 'search' && (
-            <View style={styles.lens}>
+            <Box style={styles.lens}>
               <Icon name="search" tone="muted" />
-            </View>
+            </Box>
           )}
-        </View>
+        </Box>
       )}
     </Field>
   );

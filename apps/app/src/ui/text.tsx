@@ -1,7 +1,8 @@
 import { useEffect, useRef } from 'react';
-import { type HostInstance, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { HostInstance, TextProps as NativeTextProps } from 'react-native';
 import { useLanguage } from '@/i18n';
 import { announce, moveFocusTo, textSide, webOnly } from '@/platform/access';
+import { Words } from '@/platform/elements';
 import { type TextVariant, TONES, type Tone, toneColor } from './theme';
 import { makeStyles } from './theme-provider';
 
@@ -51,7 +52,7 @@ export function Text({
   }, [spoken]);
   const caseless = variant === 'caps' && (language === 'ar' || language === 'zh');
   return (
-    <NativeText
+    <Words
       numberOfLines={lines}
       aria-live={live ? 'polite' : undefined}
       {...rest}

@@ -1,7 +1,7 @@
 import { progressOf } from '@visitor-sign/core/flow';
 import { Fragment, memo, useState } from 'react';
-import { View } from 'react-native';
 import { useStrings } from '@/i18n';
+import { Box } from '@/platform/elements';
 import { Button, ConfirmDialog, IconButton, makeStyles, Row, Stack, Text, useTheme } from '@/ui';
 import { strings } from './strings';
 import type { Flow } from './use-flow';
@@ -33,8 +33,8 @@ function StepRule({ step, of }: { step: number; of: number }) {
       <Row aria-hidden gap="xs" style={styles.marks}>
         {numbers.map((number) => (
           <Fragment key={number}>
-            {number > 1 && <View style={styles.line} />}
-            <View style={[styles.diamond, number <= step && styles.reached]} />
+            {number > 1 && <Box style={styles.line} />}
+            <Box style={[styles.diamond, number <= step && styles.reached]} />
           </Fragment>
         ))}
       </Row>

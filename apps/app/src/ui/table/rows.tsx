@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { webOnly } from '@/platform/access';
+import { Box } from '@/platform/elements';
 import { Row } from '../stack';
 import { Text } from '../text';
 import type { TextVariant } from '../theme';
@@ -36,7 +37,7 @@ function TableRow<Item>({ item, index, columns, selected, height, onPress }: Row
   const contents = columns.map((column, position) => {
     const value = content(column.render(item), position === 0 ? 'strong' : 'body');
     return (
-      <View key={column.key} role="cell" style={[styles.cell, columnStyle(column)]}>
+      <Box key={column.key} role="cell" style={[styles.cell, columnStyle(column)]}>
         {/* A pointer can press the whole row. Keyboards and screen readers get its first cell. */}
         {position === 0 && onPress ? (
           <Pressable
@@ -50,13 +51,13 @@ function TableRow<Item>({ item, index, columns, selected, height, onPress }: Row
         ) : (
           value
         )}
-      </View>
+      </Box>
     );
   });
   const cells = (
     <>
       {contents}
-      {selected && <View aria-hidden style={styles.bar} />}
+      {selected && <Box aria-hidden style={styles.bar} />}
     </>
   );
   const row = {
@@ -64,7 +65,7 @@ function TableRow<Item>({ item, index, columns, selected, height, onPress }: Row
     ...webOnly({ 'aria-rowindex': index + 2 }),
     style: [styles.row, selected && styles.selected, { height }],
   };
-  if (!onPress) return <View {...row}>{cells}</View>;
+  if (!onPress) return <Box {...row}>{cells}</Box>;
   return (
     <Touchable {...row} accessible={false} tabIndex={-1} onPress={onPress}>
       {cells}
@@ -79,9 +80,9 @@ function ListRow<Item>({ item, columns, selected, onPress }: RowProps<Item>) {
     others.flatMap((column) => {
       const value = (column.phone ?? 'detail') === place && content(column.render(item), 'hint');
       return value ? (
-        <View key={column.key} style={styles.detail}>
+        <Box key={column.key} style={styles.detail}>
           {value}
-        </View>
+        </Box>
       ) : (
         []
       );
@@ -89,21 +90,21 @@ function ListRow<Item>({ item, columns, selected, onPress }: RowProps<Item>) {
   const words = (
     <>
       {content(title?.render(item), 'strong')}
-      <View style={styles.details}>{placed('detail')}</View>
+      <Box style={styles.details}>{placed('detail')}</Box>
     </>
   );
   return (
-    <View role="listitem" style={[styles.item, selected && styles.selected]}>
+    <Box role="listitem" style={[styles.item, selected && styles.selected]}>
       {onPress ? (
         <Touchable onPress={onPress} style={styles.itemWords}>
           {words}
         </Touchable>
       ) : (
-        <View style={styles.itemWords}>{words}</View>
+        <Box style={styles.itemWords}>{words}</Box>
       )}
       <Row gap="sm">{placed('end')}</Row>
-      {selected && <View aria-hidden style={styles.bar} />}
-    </View>
+      {selected && <Box aria-hidden style={styles.bar} />}
+    </Box>
   );
 }
 
