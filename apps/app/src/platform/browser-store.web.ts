@@ -7,11 +7,18 @@ const STORE = 'values';
 export function browserStore(name: string) {
   const upgrade = (database: IDBPDatabase) => void database.createObjectStore(STORE);
 
-  // A connection per call: a browser may close an idle one without telling the page.
+  let opening: { database: Promise<IDBPDatabase>; calls: number } | undefined;
+
+  // A browser may close an idle connection without telling the page, so only calls made while it opens share one.
   const use = <T>(work: (database: IDBPDatabase) => Promise<T>) =>
     withStorage(async () => {
-      const database = await openDB(name, 1, { upgrade });
-      return work(database).finally(() => database.close());
+      opening ??= { database: openDB(name, 1, { upgrade }), calls: 0 };
+      const shared = opening;
+      shared.calls++;
+      const database = await shared.database.finally(() => {
+        if (opening === shared) opening = undefined;
+      });
+      return work(database).finally(() => --shared.calls === 0 && database.close());
     });
 
   const write = (key: string, value: unknown) =>

@@ -3,7 +3,8 @@ import { type FlowState, screenVisitor, stepsOf } from '@visitor-sign/core/flow'
 import type { ExpectedGuest } from '@visitor-sign/core/invitations';
 import { sameName } from '@visitor-sign/core/names';
 import { useState } from 'react';
-import { invitationLinks, Message } from '@/features/visitor-page';
+import { invitationLinks } from '@/features/phone-storage';
+import { Message } from '@/features/visitor-page';
 import { useLanguage, useStrings } from '@/i18n';
 import { randomId } from '@/platform/ids';
 import { Button } from '@/ui';

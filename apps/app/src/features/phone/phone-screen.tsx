@@ -9,7 +9,7 @@ import { Home } from './home';
 import { pause } from './keep-trying';
 import { Passes } from './pass/passes';
 import { Refused } from './refused';
-import { openSitting } from './sitting/open-sitting';
+import { open, openedAhead } from './sitting/head-start';
 import type { Sitting } from './sitting/sitting';
 import { Steps } from './steps';
 
@@ -23,6 +23,7 @@ function AtDoor({ sitting }: { sitting: Sitting }) {
 /** Tries again by itself while the trouble is the network, since the code is going stale meanwhile. */
 function useSitting(code: string) {
   const [opened, setOpened] = useState<{ sitting?: Sitting; error?: unknown; failures: number }>({
+    sitting: openedAhead(),
     failures: 0,
   });
   const [round, setRound] = useState(0);
@@ -30,8 +31,9 @@ function useSitting(code: string) {
   useEffect(() => {
     const stop = new AbortController();
     const { signal } = stop;
-    openSitting(code).then(
-      (sitting) => signal.aborted || setOpened({ sitting, failures: 0 }),
+    open(code).then(
+      (sitting) =>
+        signal.aborted || setOpened((was) => (was.sitting === sitting ? was : { sitting, failures: 0 })),
       async (error: unknown) => {
         if (signal.aborted) return;
         setOpened({ error, failures: round + 1 });

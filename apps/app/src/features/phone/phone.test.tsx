@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { branding } from '@visitor-sign/core/branding';
 import { phoneSignIn } from '@visitor-sign/core/phone';
 import { HttpResponse, http } from 'msw';
-import { invitationLinks } from '@/features/visitor-page';
+import { invitationLinks } from '@/features/phone-storage';
 import { deviceStorage, renderUi, SERVER, server } from '@/testing';
 import { sampleForm } from '../../../../../packages/core/src/testing/sample-forms';
 import { PhoneScreen } from '.';

@@ -2,7 +2,7 @@ import type { FlowState } from '@visitor-sign/core/flow';
 import { type ExpectedGuest, startInvited } from '@visitor-sign/core/invitations';
 import type { Arrival } from '@visitor-sign/core/visits';
 import type { RequestOptions } from '@/api';
-import { invitationLinks } from '@/features/visitor-page';
+import { invitationLinks } from '@/features/phone-storage';
 import type { Sitting } from './sitting';
 
 /** Asks whether an invitation that this browser has opened is for here and now. Without an answer, the whole form is asked. */

@@ -1,7 +1,7 @@
 import { type Door, type EarlierVisit, type Pass, STARTED_LIFETIME_MS } from '@visitor-sign/core/phone';
-import { createStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
 import { ApiError, createClient, isPassing } from '@/api';
-import { kept } from '@/features/visitor-page';
+import { kept } from '@/features/phone-storage';
 import { findInvitation } from './invited';
 import {
   clientWith,

@@ -3,7 +3,7 @@ import type { Door, EarlierVisit, Pass, SavedFlow } from '@visitor-sign/core/pho
 import type { Arrival } from '@visitor-sign/core/visits';
 import type { StoreApi } from 'zustand';
 import { type Client, createClient } from '@/api';
-import { kept } from '@/features/visitor-page';
+import { kept } from '@/features/phone-storage';
 
 /** One person's sign-in on this phone: first `unsent`, and once the server has it, `issued`. */
 export interface Entry {
