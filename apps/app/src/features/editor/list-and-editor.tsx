@@ -119,31 +119,30 @@ export function ListAndEditor<R extends Editable>(props: ListAndEditorProps<R>) 
 
   return (
     <Row align="stretch" gap="xl" style={styles.fill}>
-      {(!id || (beside && !empty)) && (
-        <Stack gap="md" style={id ? styles.side : styles.fill}>
-          {above}
-          {!empty && (
-            <Row gap="sm" justify="between">
-              <View style={styles.search}>
-                <TextField
-                  kind="search"
-                  label={words('search')}
-                  placeholder={narrow ? t('search') : words('search')}
-                  hideLabel
-                  value={search}
-                  onChange={find}
-                />
-              </View>
-              <Button
-                {...add}
-                {...(narrow && { label: t('add'), spokenLabel: add.label, small: true })}
-                variant={id ? 'secondary' : 'primary'}
+      {/* Hidden and not unmounted, so that it keeps its place. */}
+      <Stack gap="md" style={!id ? styles.fill : beside && !empty ? styles.side : styles.covered}>
+        {above}
+        {!empty && (
+          <Row gap="sm" justify="between">
+            <View style={styles.search}>
+              <TextField
+                kind="search"
+                label={words('search')}
+                placeholder={narrow ? t('search') : words('search')}
+                hideLabel
+                value={search}
+                onChange={find}
               />
-            </Row>
-          )}
-          <Loaded query={query}>{list}</Loaded>
-        </Stack>
-      )}
+            </View>
+            <Button
+              {...add}
+              {...(narrow && { label: t('add'), spokenLabel: add.label, small: true })}
+              variant={id ? 'secondary' : 'primary'}
+            />
+          </Row>
+        )}
+        <Loaded query={query}>{list}</Loaded>
+      </Stack>
       {id && (
         <View key={draftKey} style={styles.fill}>
           {id === NEW ? (
@@ -167,6 +166,7 @@ export function ListAndEditor<R extends Editable>(props: ListAndEditorProps<R>) 
 
 const useStyles = makeStyles(() => ({
   fill: { flex: 1 },
+  covered: { display: 'none' },
   side: { width: 272 },
   search: { flex: 1, maxWidth: 360 },
 }));

@@ -6,6 +6,7 @@ import { type Column, type Sort, sortItems } from './columns';
 import { Head } from './head';
 import { Line } from './rows';
 import { ROW_HEIGHT, useTableStyles } from './styles';
+import { usePlace } from './use-place';
 
 export { readSort, writeSort } from './columns';
 export type { Column, Sort };
@@ -55,6 +56,9 @@ export function Table<Item>({
   );
   const shown = useMemo(() => columns.filter(({ hideBelow = 0 }) => hideBelow < least), [columns, least]);
   const open = useLatest(onRowPress);
+  const place = usePlace<Item>(asList, selectedKey, (key) =>
+    sorted.findIndex((item) => rowKey(item) === key),
+  );
   if (rows.length === 0 && props.empty) return props.empty;
 
   const height = Math.ceil(ROW_HEIGHT * Math.max(1, window.fontScale));
@@ -62,7 +66,7 @@ export function Table<Item>({
     <FlatList
       data={sorted}
       keyExtractor={rowKey}
-      initialNumToRender={20}
+      {...place}
       windowSize={5}
       getItemLayout={asList ? undefined : (_, index) => ({ index, length: height, offset: height * index })}
       onEndReached={props.onEndReached}
