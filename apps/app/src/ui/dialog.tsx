@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStrings } from '@/i18n';
 import { IconButton } from './button';
+import { MoreBelow, useOverflow } from './overflow';
 import { Overlay } from './overlay';
 import { useSafePadding } from './screen';
 import { strings } from './strings';
@@ -41,7 +42,11 @@ const useStyles = makeStyles(({ colors, space, radius, density, compact, column 
       paddingStart: pad,
       paddingEnd: space.md,
       paddingTop: space.md,
+      borderBottomWidth: 1,
+      borderColor: 'transparent',
     },
+    foot: { borderTopWidth: 1, borderColor: 'transparent' },
+    ruled: { borderColor: colors.hairline },
     scroll: { flexGrow: 0 },
     content: { gap: space.lg, paddingHorizontal: pad, paddingVertical: space.sm },
     actions: {
@@ -59,22 +64,27 @@ const useStyles = makeStyles(({ colors, space, radius, density, compact, column 
 function Panel({ title, onClose, actions, wide, children }: DialogProps) {
   const t = useStrings(strings);
   const styles = useStyles();
+  const { watch, overflows, moreAbove, moreBelow } = useOverflow(styles.content.paddingVertical);
   return (
     <View style={[styles.layer, useSafePadding()]}>
       <View style={[styles.layer, styles.centre]}>
         <View style={[styles.panel, wide && styles.wide]}>
-          <View style={styles.head}>
+          <View style={[styles.head, moreAbove && styles.ruled]}>
             <Heading level={2}>{title}</Heading>
             <IconButton icon="close" label={t('close')} tone="muted" onPress={onClose} />
           </View>
           <ScrollView
+            {...watch}
             keyboardShouldPersistTaps="handled"
             style={styles.scroll}
             contentContainerStyle={styles.content}
           >
             {children}
           </ScrollView>
-          {actions ? <View style={styles.actions}>{actions}</View> : null}
+          <View style={[styles.foot, overflows && styles.ruled]}>
+            {moreBelow && <MoreBelow />}
+            {actions ? <View style={styles.actions}>{actions}</View> : null}
+          </View>
         </View>
       </View>
     </View>

@@ -1,4 +1,5 @@
 import type { MessagingState } from '@visitor-sign/core/diagnostics';
+import { worksEverywhere } from '@visitor-sign/core/users';
 import { Loaded, PageSection, RuledRow, useAccountQuery } from '@/features/console';
 import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
@@ -10,12 +11,17 @@ export function useMessaging() {
   return useAccountQuery<MessagingState>('notifications', 'messaging', { enabled });
 }
 
-/** One line on why alerts reach nobody, or null. Texts count as set up while something collects them. */
-export function useDeliveryWarning(): string | null {
+/** One line on why alerts reach nobody and the page that helps, or null. Texts count as set up while something collects them. */
+export function useDeliveryWarning(): { text: string; path: string } | null {
   const t = useStrings(strings);
+  const { me, can } = useSession();
   const state = useMessaging().data;
-  if (state?.email === 'outbox') return t('notSetUp');
-  return state?.waiting ? t('uncollected', { count: state.waiting }) : null;
+  const canSetUp = can('admin') && worksEverywhere(me.user);
+  if (state?.email === 'outbox')
+    return { text: t('notSetUp'), path: canSetUp ? '/admin/integrations' : '/admin/diagnostics' };
+  return state?.waiting
+    ? { text: t('uncollected', { count: state.waiting }), path: '/admin/diagnostics' }
+    : null;
 }
 
 export function Delivery() {

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StatusBar, useWindowDimensions, View } from 'react-native';
 import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
 import { KeyboardFrame } from '@/platform/keyboard-frame';
@@ -44,6 +44,7 @@ function TopBar({ counts }: { counts: Counts }) {
   const close = () => setOpen(false);
   return (
     <View role="banner" style={[styles.top, { paddingTop, paddingHorizontal }]}>
+      <StatusBar barStyle="light-content" />
       <OnField>
         <Row gap="xs" padY="xs" style={styles.topRow}>
           <IconButton icon="menu" label={t('menu')} onPress={() => setOpen(true)} />

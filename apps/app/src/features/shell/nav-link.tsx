@@ -5,7 +5,8 @@ import { webOnly } from '@/platform/access';
 import { mouseOnly } from '@/platform/pointer';
 import { Icon, type IconName, makeStyles, Stack, Text } from '@/ui';
 
-const LEAST_ROW = 28;
+/** Under a mouse the rows close up, so that an open group fits a laptop's screen. */
+export const closeRow = () => mouseOnly() && { minHeight: 32 };
 
 interface NavLinkProps {
   path: string;
@@ -35,7 +36,7 @@ export const NavLink = memo(({ path, current, icon, label, detail, count, onPres
         onPressOut={() => setLit(false)}
         style={StyleSheet.flatten([
           styles.link,
-          !detail && mouseOnly() && styles.yielding,
+          !detail && closeRow(),
           (lit || current) && styles.lit,
           current && styles.current,
         ])}
@@ -74,6 +75,4 @@ const useStyles = makeStyles(({ colors, space, target }) => ({
   },
   lit: { backgroundColor: colors.sunken },
   current: { borderColor: colors.brass },
-  // Under a mouse, the rows close up before the bar has to scroll.
-  yielding: { flexGrow: 1, minHeight: LEAST_ROW, maxHeight: target },
 }));

@@ -1,11 +1,12 @@
 import { usePathname } from 'expo-router';
 import { Fragment, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
 import { Icon, makeStyles, Text, Touchable } from '@/ui';
+import { MoreBelow, useOverflow } from '@/ui/overflow';
 import { ENTRIES, type EntryName } from './entries';
-import { NavLink } from './nav-link';
+import { closeRow, NavLink } from './nav-link';
 import { strings } from './strings';
 
 export type Counts = Partial<Record<EntryName, number>>;
@@ -37,6 +38,7 @@ export function NavList({ counts, onPress }: { counts: Counts; onPress?: () => v
   const { can } = useSession();
   const path = usePathname();
   const [open, setOpen] = useOpenFold(path);
+  const { watch, moreBelow } = useOverflow(styles.entries.paddingVertical);
   const entries = ENTRIES.filter((entry) => can(entry.least));
   const linksOf = (group: 'desk' | Fold) =>
     entries
@@ -54,33 +56,37 @@ export function NavList({ counts, onPress }: { counts: Counts; onPress?: () => v
       ));
 
   return (
-    <ScrollView contentContainerStyle={styles.entries}>
-      {linksOf('desk')}
-      {FOLDS.filter((fold) => entries.some(({ group }) => group === fold)).map((fold) => (
-        <Fragment key={fold}>
-          <Touchable
-            aria-expanded={fold === open}
-            onPress={() => setOpen(fold === open ? null : fold)}
-            style={styles.fold}
-          >
-            <Text variant="caps">{t(fold)}</Text>
-            <Icon name={fold === open ? 'chevron-up' : 'chevron-down'} size={16} tone="muted" />
-          </Touchable>
-          {fold === open && linksOf(fold)}
-        </Fragment>
-      ))}
-    </ScrollView>
+    <>
+      <ScrollView {...watch} contentContainerStyle={styles.entries}>
+        {linksOf('desk')}
+        {FOLDS.filter((fold) => entries.some(({ group }) => group === fold)).map((fold) => (
+          <Fragment key={fold}>
+            <Touchable
+              aria-expanded={fold === open}
+              onPress={() => setOpen(fold === open ? null : fold)}
+              style={[styles.fold, closeRow()]}
+            >
+              <Text variant="caps">{t(fold)}</Text>
+              <Icon name={fold === open ? 'chevron-up' : 'chevron-down'} size={16} tone="muted" />
+            </Touchable>
+            {fold === open && linksOf(fold)}
+          </Fragment>
+        ))}
+      </ScrollView>
+      <View>{moreBelow && <MoreBelow />}</View>
+    </>
   );
 }
 
 const useStyles = makeStyles(({ colors, space }) => ({
-  entries: { flexGrow: 1, paddingTop: space.sm },
+  entries: { paddingVertical: space.sm },
   fold: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingStart: space.xl,
     paddingEnd: space.lg,
+    marginTop: space.xs,
     borderTopWidth: 1,
     borderColor: colors.hairline,
     outlineOffset: -2,

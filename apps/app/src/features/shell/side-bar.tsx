@@ -23,9 +23,9 @@ export function SideBar({ counts, onClose }: SideBarProps) {
   const { me, signOut } = useSession();
   const onProfile = usePathname() === PROFILE;
   const warning = useDeliveryWarning();
-  const openDiagnostics = () => {
+  const goTo = (path: string) => {
     onClose?.();
-    router.navigate('/admin/diagnostics');
+    router.navigate(path);
   };
 
   return (
@@ -43,9 +43,9 @@ export function SideBar({ counts, onClose }: SideBarProps) {
       <NavList counts={counts} onPress={onClose} />
       <Divider />
       {warning && (
-        <Touchable role="link" onPress={openDiagnostics} style={styles.warning}>
+        <Touchable role="link" onPress={() => goTo(warning.path)} style={styles.warning}>
           <Icon name="mail" tone="caution" />
-          <Text variant="hint">{warning}</Text>
+          <Text variant="hint">{warning.text}</Text>
         </Touchable>
       )}
       <Row padY="xs" style={styles.foot}>

@@ -24,7 +24,7 @@ export function UpdateNotice() {
   if (!outdated) return null;
   return (
     <PageNotice tone="good" icon="refresh" title={t('title')} message={t('message')}>
-      <Button small variant="secondary" label={t('reload')} onPress={() => void takeUpdate()} />
+      <Button small variant="quiet" label={t('reload')} onPress={() => void takeUpdate()} />
     </PageNotice>
   );
 }
