@@ -30,6 +30,8 @@ test('an admin adds a building, its entry point and a kiosk, then pairs and revo
   expect(depot).toMatchObject({ timezone: 'Europe/Amsterdam', country: 'NL' });
   expect(depot.openingHours.map(({ day }: any) => day)).toEqual([1, 2, 3, 4]);
   expect(depot.openingHours[0]).toEqual({ day: 1, from: '07:30', to: '16:30' });
+  await expect(page.getByText('No entry point', { exact: true })).toBeVisible();
+  await expect(page.getByText('Visitors cannot sign in here yet')).toBeVisible();
   const type = await site.api.post<any>('visitor-types', { buildingId: depot.id, name: 'Driver' });
   await site.api.post('express-buttons', { visitorTypeId: type.id, label: 'Delivery' });
 
@@ -37,6 +39,7 @@ test('an admin adds a building, its entry point and a kiosk, then pairs and revo
   await textbox(dialog(page, 'New entry point'), 'Name').fill('Gate 2');
   await page.keyboard.press('Enter');
   await expect(button(page, 'Add kiosk at Gate 2')).toBeVisible();
+  await expect(page.getByText('Visitors cannot sign in here yet')).toHaveCount(0);
   await look(page, 'building');
   await button(page, 'Add kiosk at Gate 2').click();
   await textbox(page, 'Label').fill('Gate tablet');
