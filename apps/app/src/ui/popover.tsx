@@ -16,7 +16,7 @@ type PopoverProps = { label: string; anchor: Anchor | undefined; onClose: () => 
 
 const MARGIN = 12;
 const LEAST_WIDTH = 240;
-const MOST_HEIGHT = 420;
+const MOST_HEIGHT = 610;
 
 const useStyles = makeStyles(({ colors, radius, space, column }) => ({
   panel: {

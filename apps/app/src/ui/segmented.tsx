@@ -6,7 +6,7 @@ import { makeStyles, useTheme } from './theme-provider';
 import { type OneOfProps, tabStop } from './toggles';
 import { Touchable } from './touchable';
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = makeStyles(({ colors, compact, space, radius }) => ({
   segments: { flexDirection: 'row' },
   segment: {
     flexGrow: 1,
@@ -22,7 +22,7 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
   strip: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderColor: colors.hairline },
   tab: {
     justifyContent: 'center',
-    paddingHorizontal: space.lg,
+    paddingHorizontal: compact ? space.sm : space.lg,
     borderBottomWidth: 2,
     borderColor: 'transparent',
   },

@@ -11,7 +11,7 @@ import { TextField } from './text-field';
 import type { OneOfProps } from './toggles';
 
 /** More options than this get a search field. */
-const SEARCH_FROM = 10;
+const SEARCH_FROM = 12;
 const MOST_SHOWN = 60;
 
 function plain(text: string): string {

@@ -16,6 +16,8 @@ export type SelectProps<Value extends string> = OneOfProps<Value> & { placeholde
 
 const useStyles = makeStyles(({ space }) => ({
   trigger: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
+  // What is fixed must still be read.
+  legible: { opacity: 1 },
 }));
 
 /** One of many options. A long list can be searched. */
@@ -60,7 +62,12 @@ export function Select<Value extends string>({
             })}
             disabled={field.disabled}
             onPress={open}
-            style={[box.box, styles.trigger, Boolean(field.error) && box.invalid]}
+            style={[
+              box.box,
+              styles.trigger,
+              Boolean(field.error) && box.invalid,
+              field.disabled && [box.disabled, styles.legible],
+            ]}
           >
             <Text lines={1} tone={chosen ? 'ink' : 'muted'}>
               {chosen?.label ?? placeholder ?? t('choose')}

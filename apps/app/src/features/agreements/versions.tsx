@@ -2,7 +2,7 @@ import type { Agreement } from '@visitor-sign/core/agreements';
 import { MAX_PAGE_SIZE, type Page, translated } from '@visitor-sign/core/common';
 import { useState } from 'react';
 import { Image, Linking } from 'react-native';
-import { formatDateTime, Loaded, useAccountQuery } from '@/features/console';
+import { formatDateTime, Loaded, line, useAccountQuery } from '@/features/console';
 import { AddButton, ItemRow, ItemRows, Section } from '@/features/editor';
 import { useSession } from '@/features/session';
 import { type Language, languageNames, languages, useStrings } from '@/i18n';
@@ -62,7 +62,7 @@ export function Versions({ agreement }: { agreement: Agreement }) {
               <ItemRow
                 key={version.version}
                 label={t('versionNumber', { number: version.version })}
-                detail={`${version.title} · ${formatDateTime(version.createdAt)}`}
+                detail={line(version.title, formatDateTime(version.createdAt))}
                 onPress={() => setShown(version)}
               />
             ))}

@@ -1,6 +1,7 @@
 import { ANSWER_WORDS, HOST_ANSWERS, type HostAnswer, type HostReply } from '@visitor-sign/core/host-replies';
 import type { Visit } from '@visitor-sign/core/visits';
 import { formatAgo, showError, useAction, useNow } from '@/features/console';
+import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
 import { Button, Notice, Row, Stack, StatusTag, Text } from '@/ui';
 import { strings } from './strings';
@@ -15,12 +16,14 @@ export function ReplyTag({ reply }: { reply: HostReply }) {
 /** The host's answer so far, and the buttons with which they, or reception on the phone to them, give one. */
 export function ReplyActions({ visit }: { visit: Visit }) {
   const t = useStrings(strings);
+  const { me } = useSession();
   const now = useNow();
   const { id, status, hostUserId, hostReply: reply } = visit;
   const send = useAction('visits', (api, accountPath, answer: HostAnswer) =>
     api.post(`${accountPath}/visits/${id}/reply`, { answer }),
   );
   if (status !== 'signedIn' || !(hostUserId ?? reply)) return null;
+  const prompt = t(hostUserId === me.user.id ? 'answerOwn' : 'answerFor');
   return (
     <Stack gap="sm">
       {reply && (
@@ -31,8 +34,8 @@ export function ReplyActions({ visit }: { visit: Visit }) {
           message={t('answeredAt', { ago: formatAgo(reply.at, now) })}
         />
       )}
-      <Text variant="hint">{t('answerFor')}</Text>
-      <Row role="group" aria-label={t('answerFor')} gap="xs" wrap>
+      <Text variant="hint">{prompt}</Text>
+      <Row role="group" aria-label={prompt} gap="xs" wrap>
         {HOST_ANSWERS.map((answer) => (
           <Button
             key={answer}

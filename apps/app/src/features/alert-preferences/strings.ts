@@ -25,7 +25,8 @@ export const strings = defineEnglish({
   onMyWay: 'Host on the way',
   fiveMinutes: 'Host in five minutes',
   cannotCome: 'Host can’t come',
-  answerFor: 'Answer the visitor',
+  answerOwn: 'Answer the visitor',
+  answerFor: 'Answer for the host',
   answered: '{name}: {answer}',
   answeredAt: 'Answered {ago}',
 });

@@ -5,7 +5,7 @@ import { useSession } from '@/features/session';
 import { useStrings } from '@/i18n';
 import { webOnly } from '@/platform/access';
 import { usePageTitle } from '@/platform/page-title';
-import { EmptyState, Heading, makeStyles, Row, Stack, Text } from '@/ui';
+import { EmptyState, Heading, makeStyles, Row, Stack, Text, useTheme } from '@/ui';
 import { strings } from './strings';
 
 const NEEDS = { reception: 'needsReception', admin: 'needsAdmin', owner: 'needsOwner' } as const;
@@ -31,23 +31,24 @@ export function ConsolePage({
 }: ConsolePageProps) {
   const t = useStrings(strings);
   const styles = useStyles();
+  const { compact } = useTheme();
   const { can } = useSession();
   const refusal = least === 'employee' || can(least) ? null : t(NEEDS[least]);
   usePageTitle(title);
 
+  const explanation = subtitle && !refusal ? <Text tone="muted">{subtitle}</Text> : null;
   const content = (
     <>
-      <Row gap="md" align="center" justify="between" wrap>
-        <Stack gap="xs" style={styles.titles}>
-          <Heading level={1}>{title}</Heading>
-          {subtitle && !refusal && <Text tone="muted">{subtitle}</Text>}
-        </Stack>
-        {actions && !refusal && (
-          <Row gap="sm" align="center" wrap style={styles.titles}>
-            {actions}
-          </Row>
-        )}
-      </Row>
+      <Stack gap="xs">
+        <Row gap="md" align="center" justify="between" wrap={compact}>
+          <Stack gap="xs" style={styles.titles}>
+            <Heading level={1}>{title}</Heading>
+            {!compact && explanation}
+          </Stack>
+          {actions && !refusal && <Row gap="sm">{actions}</Row>}
+        </Row>
+        {compact && explanation}
+      </Stack>
       {refusal ? <EmptyState icon="lock" title={t('notPermitted')} message={refusal} /> : children}
     </>
   );

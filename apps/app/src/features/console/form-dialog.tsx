@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { defineEnglish, useStrings } from '@/i18n';
-import { Button, Dialog } from '@/ui';
+import { Button, Dialog, Row } from '@/ui';
 import { applyServerError } from './errors';
 import { FormError } from './form-error';
 
@@ -27,11 +27,12 @@ export function FormDialog<Values extends FieldValues, Input>(props: FormDialogP
   );
   const busy = form.formState.isSubmitting;
   const submit = () => void (busy || send());
+  // In one row on a phone too, where the keyboard takes half the height.
   const actions = (
-    <>
+    <Row gap="sm" justify="end" wrap>
       <Button variant="secondary" label={t('cancel')} onPress={onClose} />
       <Button label={saveLabel ?? t('save')} busy={busy} onPress={submit} />
-    </>
+    </Row>
   );
   return (
     <Dialog open title={title} onClose={onClose} actions={actions}>

@@ -45,6 +45,6 @@ export function RuledRow({ actions, children }: { actions?: ReactNode; children:
 const useStyles = makeStyles(({ colors, space }) => ({
   section: { maxWidth: 920, paddingTop: space.lg },
   row: { borderTopWidth: 1, borderColor: colors.hairline },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 230 },
   actions: { flexShrink: 1 },
 }));

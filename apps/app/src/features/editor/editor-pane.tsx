@@ -1,8 +1,8 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, type ScrollViewInstance, View } from 'react-native';
 import { useStrings } from '@/i18n';
-import { Button, makeStyles, Row, Stack, Text } from '@/ui';
+import { Button, IconButton, makeStyles, Row, Stack, Text } from '@/ui';
 import { FormStatus } from './form-status';
 import { PaneFrame } from './pane-frame';
 import { strings } from './strings';
@@ -41,6 +41,7 @@ export function EditorPane<Values extends FieldValues>({
   const t = useStrings(strings);
   const styles = useStyles();
   const [width, setWidth] = useState(0);
+  const scroller = useRef<ScrollViewInstance>(null);
   const beside = Boolean(preview) && width >= TWO_COLUMNS;
   return (
     <PaneFrame
@@ -50,7 +51,7 @@ export function EditorPane<Values extends FieldValues>({
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       <Row align="stretch" style={styles.fill}>
-        <ScrollView style={styles.fill} keyboardShouldPersistTaps="handled">
+        <ScrollView ref={scroller} style={styles.fill} keyboardShouldPersistTaps="handled">
           <View style={styles.inputs}>{children}</View>
           {preview && !beside ? <View style={[styles.preview, styles.below]}>{preview}</View> : null}
         </ScrollView>
@@ -64,13 +65,16 @@ export function EditorPane<Values extends FieldValues>({
       </Row>
       <Stack gap="sm" style={styles.bar}>
         <FormStatus draft={draft} warning={warning} />
-        <Row gap="md">
+        <Row gap="sm">
           {secondary}
           <Stack grow>
-            <Text variant="hint" align="end" lines={1}>
+            <Text variant="hint" align="end" lines={2}>
               {draft.dirty ? t('unsaved') : ''}
             </Text>
           </Stack>
+          {preview && width > 0 && !beside ? (
+            <IconButton icon="eye" label={t('toPreview')} onPress={() => scroller.current?.scrollToEnd()} />
+          ) : null}
           <Button
             label={saveLabel ?? t('save')}
             busy={draft.form.formState.isSubmitting}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles, Row, Stack, Text, Touchable } from '@/ui';
+import { Icon, makeStyles, Row, Stack, Text, Touchable } from '@/ui';
 
 /** A short ruled list inside an editor. It draws nothing while it is empty. */
 export function ItemRows({ children }: { children: ReactNode[] }) {
@@ -20,9 +20,12 @@ export function ItemRow({ label, detail, onPress, children }: ItemRowProps) {
   const styles = useStyles();
   const words = (
     <>
-      <Text variant={onPress ? 'strong' : 'body'} tone={onPress ? 'brand' : 'ink'}>
-        {label}
-      </Text>
+      <Row gap="xs">
+        <Text variant={onPress ? 'strong' : 'body'} tone={onPress ? 'brand' : 'ink'}>
+          {label}
+        </Text>
+        {onPress && <Icon name="chevron-forward" size={16} tone="muted" />}
+      </Row>
       {detail ? <Text variant="hint">{detail}</Text> : null}
     </>
   );

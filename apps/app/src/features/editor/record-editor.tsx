@@ -42,7 +42,7 @@ export function RecordEditor<R extends Editable, Values extends FieldValues>({
 
   if (slot.place === 'dialog') {
     const actions = (
-      <>
+      <Row gap="sm" justify="end" wrap>
         {remove}
         <Button variant="secondary" label={t('cancel')} onPress={slot.onClose} />
         <Button
@@ -51,7 +51,7 @@ export function RecordEditor<R extends Editable, Values extends FieldValues>({
           disabled={!canSave}
           onPress={editor.submit}
         />
-      </>
+      </Row>
     );
     return (
       <Dialog open wide={Boolean(preview)} title={title} onClose={slot.onClose} actions={actions}>

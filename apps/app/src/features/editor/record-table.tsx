@@ -5,10 +5,10 @@ import { StatusTag, type StatusTagProps } from '@/ui';
 import { type Column, readSort, Table, writeSort } from '@/ui/table';
 import { space } from '@/ui/theme';
 
-/** The first of a list's columns names the record. */
+/** The first of a list's columns names the record. One that is empty in every row is left out. */
 export interface ListColumn<Item> extends Pick<Column<Item>, 'key' | 'title' | 'flex' | 'phone'> {
   text(item: Item): string;
-  /** Shows the text as a status. The column is left out while no record has one. */
+  /** Shows the text as a status. */
   tone?(item: Item): StatusTagProps['tone'];
   /** What it sorts by, if not its text. */
   rank?(item: Item): number;
@@ -51,7 +51,7 @@ interface RecordTableProps<Item> {
 export function RecordTable<Item extends { id: string }>(props: RecordTableProps<Item>) {
   const { label, items, columns, order, selectedId, onOpen, onEndReached } = props;
   const [{ sort = order }, setParams] = useUrlParams<'sort'>();
-  const shown = columns.filter(({ tone, text }) => !tone || items.some(text));
+  const shown = columns.filter(({ text }, index) => index === 0 || items.some(text));
   return (
     <Table
       label={label}

@@ -7,6 +7,7 @@ export const strings = defineEnglish({
   cancel: 'Cancel',
   saved: 'Saved “{name}”',
   unsaved: 'Unsaved changes',
+  toPreview: 'Go to the preview',
   undo: 'Undo changes',
   invalid: 'Not saved yet. Correct what is marked above.',
   kept: 'Your changes are not saved. They are kept until you come back.',

@@ -1,7 +1,7 @@
 import { countHeads, type Ongoing, rowsIn } from '@visitor-sign/core/emergency';
 import { router, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useUrlParams } from '@/features/console';
+import { line, useUrlParams } from '@/features/console';
 import { titleOf } from '@/features/roll-call';
 import { AlarmField } from '@/features/safety';
 import { useStrings } from '@/i18n';
@@ -36,7 +36,7 @@ function Strip({ ongoing, building }: { ongoing: Ongoing; building: { id: string
     >
       <Icon name="alarm" />
       <Stack grow>
-        <Text variant="strong">{`${titleOf(ongoing, building.name)} · ${detail}`}</Text>
+        <Text variant="strong">{line(titleOf(ongoing, building.name), detail)}</Text>
       </Stack>
       <Button small label={t('open')} onPress={() => router.navigate(`${PATH}?building=${building.id}`)} />
     </Row>

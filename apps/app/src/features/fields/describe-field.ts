@@ -1,4 +1,5 @@
 import type { Field } from '@visitor-sign/core/fields';
+import { line } from '@/features/console';
 import { translator } from '@/i18n';
 import { strings } from './strings';
 
@@ -11,4 +12,4 @@ export const screeningOf = (field: Field): string =>
 
 /** Such as "Dropdown · Required · Can hold". */
 export const describeField = (field: Field): string =>
-  [t(field.kind), field.required && t('required'), screeningOf(field)].filter(Boolean).join(' · ');
+  line(t(field.kind), field.required && t('required'), screeningOf(field));

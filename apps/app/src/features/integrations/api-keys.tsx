@@ -64,16 +64,27 @@ function KeyDialog({ save, onClose }: { save(body: object): Promise<unknown>; on
   }));
   return (
     <FormDialog title={t('add')} form={form} save={save} onClose={onClose}>
-      <FormTextField control={control} name="name" autofill={false} autoFocus label={shared('name')} />
-      <FormRadioGroup control={control} name="role" label={t('role')} options={roles} />
-      {buildings.length > 1 && form.watch('role') !== 'owner' && (
-        <FormCheckboxGroup
-          control={control}
-          name="buildingIds"
-          label={t('buildings')}
-          hint={t('buildingsHint')}
-          options={buildings.map(({ id, name }) => ({ value: id, label: name }))}
-        />
+      {(submit) => (
+        <>
+          <FormTextField
+            control={control}
+            name="name"
+            autofill={false}
+            autoFocus
+            label={shared('name')}
+            onSubmit={submit}
+          />
+          <FormRadioGroup control={control} name="role" label={t('role')} options={roles} />
+          {buildings.length > 1 && form.watch('role') !== 'owner' && (
+            <FormCheckboxGroup
+              control={control}
+              name="buildingIds"
+              label={t('buildings')}
+              hint={t('buildingsHint')}
+              options={buildings.map(({ id, name }) => ({ value: id, label: name }))}
+            />
+          )}
+        </>
       )}
     </FormDialog>
   );
@@ -101,7 +112,8 @@ function KeyRow({
   return (
     <RuledRow actions={revoke}>
       <Text variant="strong">
-        {name} <Text tone="muted">{line(t(role), ...places.map((place) => place.name))}</Text>
+        {`${name}\u2003`}
+        <Text tone="muted">{line(t(role), ...places.map((place) => place.name))}</Text>
       </Text>
       <Text variant="hint">
         {line(

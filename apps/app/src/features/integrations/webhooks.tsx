@@ -71,22 +71,34 @@ function WebhookDialog({
       save={(input) => save(withoutBlankSecrets(input))}
       onClose={onClose}
     >
-      <FormTextField control={control} name="name" autofill={false} autoFocus label={shared('name')} />
-      <FormTextField
-        control={control}
-        name="url"
-        kind="url"
-        autofill={false}
-        label={t('address')}
-        hint={webhook && shared('secretKept')}
-      />
-      <FormCheckboxGroup
-        control={control}
-        name="events"
-        label={t('events')}
-        options={WEBHOOK_EVENTS.map((value) => ({ value, label: t(value) }))}
-      />
-      {webhook && <FormSwitch control={control} name="enabled" label={t('enabled')} />}
+      {(submit) => (
+        <>
+          <FormTextField
+            control={control}
+            name="name"
+            autofill={false}
+            autoFocus
+            label={shared('name')}
+            onSubmit={submit}
+          />
+          <FormTextField
+            control={control}
+            name="url"
+            kind="url"
+            autofill={false}
+            label={t('address')}
+            hint={webhook && shared('secretKept')}
+            onSubmit={submit}
+          />
+          <FormCheckboxGroup
+            control={control}
+            name="events"
+            label={t('events')}
+            options={WEBHOOK_EVENTS.map((value) => ({ value, label: t(value) }))}
+          />
+          {webhook && <FormSwitch control={control} name="enabled" label={t('enabled')} />}
+        </>
+      )}
     </FormDialog>
   );
 }

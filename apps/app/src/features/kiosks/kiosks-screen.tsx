@@ -1,6 +1,6 @@
 import { type Kiosk, type KioskWithCode, kioskWithCode } from '@visitor-sign/core/kiosks';
 import { useState } from 'react';
-import { formatAgo, useNow } from '@/features/console';
+import { formatAgo, useNow, useUrlParams } from '@/features/console';
 import { ListAndEditor, ListPage } from '@/features/editor';
 import { useStrings } from '@/i18n';
 import { KioskEditor } from './kiosk-editor';
@@ -15,6 +15,7 @@ function Kiosks() {
   const t = useStrings(strings);
   const now = useNow();
   const places = usePlaces();
+  const [{ id: openId }] = useUrlParams<'id'>();
   const [created, setCreated] = useState<KioskWithCode>();
   useKioskHealth();
   const seen = (kiosk: Kiosk) => {
@@ -29,13 +30,14 @@ function Kiosks() {
       above={
         <>
           <PinWarning />
-          <KioskPhoneWarning />
+          {!openId && <KioskPhoneWarning />}
         </>
       }
       columns={[
         { key: 'label', title: t('label'), text: (kiosk) => kiosk.label },
         {
           key: 'place',
+          flex: 1.5,
           title: t('entryPoint'),
           text: (kiosk) => places?.find((place) => place.value === kiosk.entryPointId)?.label ?? '',
         },

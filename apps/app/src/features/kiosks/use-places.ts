@@ -1,4 +1,4 @@
-import { useList } from '@/features/console';
+import { line, useList } from '@/features/console';
 import type { Option } from '@/ui';
 
 /** Every entry point, named with its building. Undefined until both lists have loaded. */
@@ -9,6 +9,6 @@ export function usePlaces(): Option[] | undefined {
   return buildings?.flatMap((building) =>
     entryPoints
       .filter((entryPoint) => entryPoint.buildingId === building.id)
-      .map((entryPoint) => ({ value: entryPoint.id, label: `${building.name} · ${entryPoint.name}` })),
+      .map((entryPoint) => ({ value: entryPoint.id, label: line(building.name, entryPoint.name) })),
   );
 }

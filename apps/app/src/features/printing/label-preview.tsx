@@ -73,6 +73,7 @@ export function LabelPreview({ buildingId, kind, sample }: LabelPreviewProps) {
         />
       </Row>
       <Dialog wide open={enlarged} title={title} onClose={() => setEnlarged(false)}>
+        <Text variant="hint">{t('everyDotHint')}</Text>
         <ScrollView horizontal tabIndex={0}>
           <Image source={{ uri }} alt={title} style={{ width, height }} />
         </ScrollView>

@@ -28,7 +28,8 @@ export const strings = defineEnglish({
   addressHint: 'Such as 192.168.1.50. Add a port only if it is not 9100.',
   roll: 'Roll',
   slipRoll: 'Slip printer roll',
-  starterRoll: 'The roll in the box is black and red, and prints only with that setting.',
+  starterRoll:
+    'The roll that comes with the printer is black and red. It prints only if you choose that here.',
   dialogHint:
     'A kiosk opens its print dialog after Done. Other visitors get a Print button on the On site list.',
   ping: 'Ping',
@@ -47,6 +48,7 @@ export const strings = defineEnglish({
   previewFailed: 'The preview could not be drawn',
   measures: '{width} × {height} mm at {dpi} dpi',
   everyDot: 'See every dot',
+  everyDotHint: 'Enlarged, as the printer gets it. Scroll sideways for the rest.',
   everyDotOf: 'See every dot: {label}',
 });
 

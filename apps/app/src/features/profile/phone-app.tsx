@@ -1,8 +1,9 @@
+import { phoneObstacle } from '@visitor-sign/core/phone';
 import { useState } from 'react';
 import { getServerAddress } from '@/api';
 import { PageSection } from '@/features/console';
 import { useStrings } from '@/i18n';
-import { Button, Dialog, QrCode, Row, Stack, Text } from '@/ui';
+import { Button, Dialog, Notice, QrCode, Row, Stack, Text } from '@/ui';
 import { strings } from './strings';
 
 /** Its code waits behind a button, so that a kiosk's camera sees only the pass on this page. */
@@ -23,6 +24,7 @@ export function PhoneApp() {
             {address}
           </Text>
         </Stack>
+        {phoneObstacle(address) === 'loopback' && <Notice tone="caution" message={t('appLoopback')} />}
       </Dialog>
     </PageSection>
   );

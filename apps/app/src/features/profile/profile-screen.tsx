@@ -56,6 +56,6 @@ export function ProfileScreen() {
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  columns: { columnGap: space.xxxl, rowGap: space.lg },
-  column: { width: 360, maxWidth: '100%' },
+  columns: { columnGap: space.xxl, rowGap: space.lg },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 270, maxWidth: 400 },
 }));

@@ -28,6 +28,7 @@ export const strings = defineEnglish({
   appHint: 'The app needs this server’s address once, and can read it from a code.',
   setUpApp: 'Set up the phone app',
   appSteps: 'In the app, choose Console and then “Scan the address”. The code holds no password.',
+  appLoopback: 'This address works only on this computer. Open the console at one that the phone can reach.',
   appCode: 'QR code of {address}',
   print: 'Print pass',
   printFailed: 'Could not print the pass. Check the printer and try again.',

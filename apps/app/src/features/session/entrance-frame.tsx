@@ -10,19 +10,18 @@ const PLATE_FROM_WIDTH = 900;
 interface EntranceFrameProps {
   title: string;
   intro?: string;
-  /** Shown on the door plate in place of the motto. A narrow screen has no plate. */
+  /** Shown on the door plate in place of the motto. The small plate of a narrow screen has neither. */
   aside?: ReactNode;
   /** A line above the title. */
   eyebrow?: string;
   children?: ReactNode;
 }
 
-/** The page around signing in and setting up: a door plate beside one narrow form. */
+/** The page around signing in and setting up: a door plate beside or above one narrow form. */
 export function EntranceFrame({ title, intro, aside, eyebrow, children }: EntranceFrameProps) {
   const t = useStrings(strings);
   const styles = useStyles();
   const hasPlate = useWindowDimensions().width >= PLATE_FROM_WIDTH;
-  const caption = eyebrow ?? (hasPlate ? null : t('product'));
   usePageTitle(title);
 
   return (
@@ -43,10 +42,20 @@ export function EntranceFrame({ title, intro, aside, eyebrow, children }: Entran
       <View style={styles.side}>
         <Screen centered width="narrow">
           <Stack gap="lg">
+            {!hasPlate && (
+              <View style={styles.smallField}>
+                <OnField>
+                  <Stack align="center" gap="sm" pad="lg" style={styles.plate}>
+                    <Text variant="title">{t('product')}</Text>
+                    <Ornament />
+                  </Stack>
+                </OnField>
+              </View>
+            )}
             <Stack gap="sm">
-              {caption && (
+              {eyebrow && (
                 <Text variant="caps" tone="muted">
-                  {caption}
+                  {eyebrow}
                 </Text>
               )}
               <Heading level={1}>{title}</Heading>
@@ -60,9 +69,15 @@ export function EntranceFrame({ title, intro, aside, eyebrow, children }: Entran
   );
 }
 
-const useStyles = makeStyles(({ colors, space }) => ({
+const useStyles = makeStyles(({ colors, radius, space }) => ({
   page: { flex: 1, flexDirection: 'row', backgroundColor: colors.ground },
   field: { flex: 2, padding: space.xl, backgroundColor: colors.field },
+  smallField: {
+    marginBottom: space.sm,
+    padding: space.sm,
+    borderRadius: radius,
+    backgroundColor: colors.field,
+  },
   plate: { borderWidth: 1, borderColor: colors.brass },
   side: { flex: 3 },
 }));

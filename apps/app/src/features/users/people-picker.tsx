@@ -1,6 +1,6 @@
 import type { User } from '@visitor-sign/core/users';
 import { useState } from 'react';
-import { errorMessage, useList, useOne } from '@/features/console';
+import { errorMessage, line, useList, useOne } from '@/features/console';
 import { ItemRow, ItemRows, useSettledText } from '@/features/editor';
 import { useStrings } from '@/i18n';
 import { ChoiceRow, type FieldProps, Icon, IconButton, Stack, Text, TextField } from '@/ui';
@@ -8,7 +8,7 @@ import { strings } from './strings';
 
 const MOST_MATCHES = 6;
 
-const detailOf = (user: User) => [user.department, user.email].filter(Boolean).join(' · ');
+const detailOf = (user: User) => line(user.department, user.email);
 
 function Picked({ id, onRemove }: { id: string; onRemove(): void }) {
   const t = useStrings(strings);

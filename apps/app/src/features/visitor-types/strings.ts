@@ -14,6 +14,7 @@ export const strings = defineEnglish({
   position: 'Position',
   steps: 'Asks for',
   detailsStep: 'Details',
+  passStep: 'Vaccination pass',
   fieldCount: { one: '{count} field', other: '{count} fields' },
   agreementCount: { one: '{count} agreement', other: '{count} agreements' },
   removal: 'Kiosks stop offering it, and its express buttons go with it. Past visits stay in the log.',

@@ -3,7 +3,7 @@ import type { VisitorTypeRecord } from '@visitor-sign/core/visitor-types';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Loaded, useList, useUrlParams } from '@/features/console';
+import { Loaded, line, useList, useUrlParams } from '@/features/console';
 import { ListAndEditor, ListPage } from '@/features/editor';
 import { useStrings } from '@/i18n';
 import { Button, EmptyState, makeStyles, Row, Select } from '@/ui';
@@ -19,16 +19,15 @@ function TypesOf({ building, buildings }: { building: Building; buildings: Build
   const listed = useList('visitor-types', { buildingId: building.id }).data ?? [];
   const types = [...listed].sort((a, b) => a.order - b.order);
   const position = (type: VisitorTypeRecord) => types.findIndex(({ id }) => id === type.id) + 1;
-  const steps = ({ fieldIds, agreementIds, signature, photo }: VisitorTypeRecord) =>
-    [
+  const steps = ({ fieldIds, agreementIds, signature, photo, vaccCheck }: VisitorTypeRecord) =>
+    line(
       t('detailsStep'),
       fieldIds.length > 0 && t('fieldCount', { count: fieldIds.length }),
       agreementIds.length > 0 && t('agreementCount', { count: agreementIds.length }),
       signature && t('signature'),
       photo && t('photo'),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+      vaccCheck && t('passStep'),
+    );
 
   const above = (
     <Row gap="sm" justify="between">

@@ -1,5 +1,5 @@
 import type { ExpressButton, VisitorTypeRecord } from '@visitor-sign/core/visitor-types';
-import { Loaded, useList } from '@/features/console';
+import { Loaded, line, useList } from '@/features/console';
 import { AddButton, ItemRow, ItemRows, Section, useDialogSlot } from '@/features/editor';
 import { useStrings } from '@/i18n';
 import { ExpressButtonEditor } from '../express-button-editor';
@@ -16,12 +16,7 @@ export function ExpressButtonsSection({ type }: { type: VisitorTypeRecord }) {
       button.countsAsOnSite && t('countsAsOnSite'),
     ];
     return (
-      <ItemRow
-        key={button.id}
-        label={button.label}
-        detail={detail.filter(Boolean).join(' · ')}
-        onPress={() => open(button)}
-      />
+      <ItemRow key={button.id} label={button.label} detail={line(...detail)} onPress={() => open(button)} />
     );
   };
   return (

@@ -7,7 +7,7 @@ export const strings = defineEnglish({
   inside: '{name} is held, and is already inside',
   since: 'since {time}',
   position: '{position} of {count}',
-  more: '{count} more',
+  more: '{count}\u00a0more',
   next: 'Next held visitor',
   silence: 'Silence',
   details: 'Details',

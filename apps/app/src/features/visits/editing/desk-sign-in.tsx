@@ -1,8 +1,9 @@
 import type { Draft } from '@visitor-sign/core/flow';
 import { type ReactNode, useState } from 'react';
 import { Loaded, line, useList } from '@/features/console';
+import { Columns } from '@/features/editor';
 import { useStrings } from '@/i18n';
-import { Row, Select, Stack, Text } from '@/ui';
+import { Select, Text } from '@/ui';
 import { useBuildings } from '../buildings';
 import type { VisitFilters } from '../visit-filters';
 import { DeskForm } from './desk-form';
@@ -35,30 +36,26 @@ export function DeskSignIn({ filters, onClose }: { filters: VisitFilters; onClos
   /** What was typed is carried over to the form that a choice brings. */
   const choices = (read: () => Draft | undefined): ReactNode =>
     (doors.length > 1 || offered.length > 1) && (
-      <Row gap="lg" align="start">
-        <Stack grow>
-          <Select
-            label={t('entryPoint')}
-            value={door?.id ?? null}
-            options={doors.map(({ id, name, buildingId }) => ({
-              value: id,
-              label: line(name, nameOfBuilding(buildingId)),
-            }))}
-            onChange={(entry) => {
-              setPicked({ ...picked, entry, typed: read() });
-              rememberDoor(entry);
-            }}
-          />
-        </Stack>
-        <Stack grow>
-          <Select
-            label={t('visitorType')}
-            value={form?.type.id ?? null}
-            options={offered.map(({ type }) => ({ value: type.id, label: type.name }))}
-            onChange={(type) => setPicked({ ...picked, type, typed: read() })}
-          />
-        </Stack>
-      </Row>
+      <Columns>
+        <Select
+          label={t('entryPoint')}
+          value={door?.id ?? null}
+          options={doors.map(({ id, name, buildingId }) => ({
+            value: id,
+            label: line(name, nameOfBuilding(buildingId)),
+          }))}
+          onChange={(entry) => {
+            setPicked({ ...picked, entry, typed: read() });
+            rememberDoor(entry);
+          }}
+        />
+        <Select
+          label={t('visitorType')}
+          value={form?.type.id ?? null}
+          options={offered.map(({ type }) => ({ value: type.id, label: type.name }))}
+          onChange={(type) => setPicked({ ...picked, type, typed: read() })}
+        />
+      </Columns>
     );
 
   if (ownDoor === undefined) return null;
