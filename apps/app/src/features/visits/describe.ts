@@ -4,8 +4,14 @@ import { strings } from './strings';
 
 const t = translator(strings, 'en');
 
+/** Only an express arrival, or someone turned away, comes without a name. */
+export const isErased = (visit: Visit): boolean =>
+  !visit.name && visit.kind !== 'express' && visit.status !== 'denied';
+
 export const nameOf = (visit: Visit): string =>
-  visit.name ?? (visit.kind === 'express' ? visit.typeName : null) ?? t('noName');
+  visit.name ??
+  (visit.kind === 'express' ? visit.typeName : null) ??
+  t(isErased(visit) ? 'erased' : 'noName');
 
 export const typeOf = (visit: Visit): string =>
   visit.typeName ?? (visit.kind === 'employee' ? t('employee') : '');

@@ -2,6 +2,7 @@ import { defineEnglish } from '@/i18n';
 
 /** The words that every screen about visits shares. */
 export const strings = defineEnglish({
+  erased: 'Name erased',
   noName: 'No name given',
   employee: 'Employee',
   visiting: 'Visiting {host}',

@@ -2,7 +2,7 @@ import type { Visit } from '@visitor-sign/core/visits';
 import { useStrings } from '@/i18n';
 import type { ButtonProps } from '@/ui';
 import { ChangeButton } from './change-button';
-import { cameIn, nameOf } from './describe';
+import { cameIn, isErased, nameOf } from './describe';
 import { strings } from './strings';
 
 type Props = Pick<ButtonProps, 'variant'> & { visit: Visit; onDone?(): void };
@@ -32,7 +32,7 @@ export function ReviewedButton(props: Props) {
 export function StillHereButton(props: Props) {
   const t = useStrings(strings);
   const name = nameOf(props.visit);
-  if (props.visit.status !== 'signedOut' || !cameIn(props.visit)) return null;
+  if (props.visit.status !== 'signedOut' || !cameIn(props.visit) || isErased(props.visit)) return null;
   return (
     <ChangeButton
       {...props}
