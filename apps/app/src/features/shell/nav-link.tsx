@@ -5,7 +5,7 @@ import { webOnly } from '@/platform/access';
 import { mouseOnly } from '@/platform/pointer';
 import { Icon, type IconName, makeStyles, Stack, Text } from '@/ui';
 
-/** Under a mouse the rows close up, so that an open group fits a laptop's screen. */
+/** Under a mouse the rows close up, so that more of an open group shows. */
 export const closeRow = () => mouseOnly() && { minHeight: 32 };
 
 interface NavLinkProps {

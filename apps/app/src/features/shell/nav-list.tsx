@@ -73,13 +73,15 @@ export function NavList({ counts, onPress }: { counts: Counts; onPress?: () => v
           </Fragment>
         ))}
       </ScrollView>
-      <View>{moreBelow && <MoreBelow />}</View>
+      <View style={styles.more}>{moreBelow && <MoreBelow />}</View>
     </>
   );
 }
 
 const useStyles = makeStyles(({ colors, space }) => ({
   entries: { paddingVertical: space.sm },
+  // Beside the labels, so that it covers none.
+  more: { alignSelf: 'flex-end', width: 2 * space.xl },
   fold: {
     flexDirection: 'row',
     alignItems: 'center',
