@@ -1,10 +1,10 @@
 import { textOn } from '@visitor-sign/core/branding';
-import { type ReactNode, type Ref, useContext, useState } from 'react';
+import { type ReactNode, type Ref, useContext } from 'react';
 import { ScrollView, type ScrollViewInstance, StatusBar } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { Box } from '@/platform/elements';
 import { KeyboardFrame } from '@/platform/keyboard-frame';
-import { Icon } from './icon';
+import { MoreBelow, useOverflow } from './overflow';
 import { paper } from './palette';
 import { makeStyles, OnField, useTheme } from './theme-provider';
 
@@ -48,17 +48,6 @@ const useStyles = makeStyles(({ colors, space, compact, column, density }) => {
       paddingTop: space.md,
       paddingBottom: density === 'visitor' && !compact ? space.xl : space.md,
     },
-    more: {
-      position: 'absolute',
-      top: -space.xl,
-      alignSelf: 'center',
-      padding: space.xs,
-      borderRadius: space.huge,
-      borderWidth: 1,
-      borderColor: colors.hairline,
-      backgroundColor: colors.ground,
-      pointerEvents: 'none',
-    },
     content: { width: '100%', alignSelf: 'center', gap: space.xl },
     actions: { gap: space.sm },
     centered: { justifyContent: 'center' },
@@ -93,11 +82,7 @@ function Frame({
   const styles = useStyles();
   const onDark = textOn(useTheme().colors.ground) === paper.ground;
   const safe = useSafePadding();
-  const [viewHeight, setViewHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
-  const [offset, setOffset] = useState(0);
-  const overflows = !backdrop && viewHeight > 0 && contentHeight > viewHeight + styles.body.paddingVertical;
-  const moreBelow = overflows && contentHeight > offset + viewHeight + styles.body.paddingVertical;
+  const { watch, overflows, moreAbove, moreBelow } = useOverflow(styles.body.paddingVertical);
   const content = [styles.content, styles[width]];
   const body = (
     <Box style={[content, scroll ? { flexGrow: 1 } : styles.fill, centered && styles.centered]}>
@@ -106,14 +91,11 @@ function Frame({
   );
   const parts = (
     <Box style={[styles.fill, !nested && safe]}>
-      {header ? <Box style={[styles.header, offset > 0 && !backdrop && styles.ruled]}>{header}</Box> : null}
+      {header ? <Box style={[styles.header, moreAbove && !backdrop && styles.ruled]}>{header}</Box> : null}
       {scroll ? (
         <ScrollView
           ref={scrollRef}
-          onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
-          onContentSizeChange={(_, height) => setContentHeight(height)}
-          onScroll={({ nativeEvent }) => setOffset(nativeEvent.contentOffset.y)}
-          scrollEventThrottle={100}
+          {...watch}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.body}
         >
@@ -123,13 +105,8 @@ function Frame({
         <Box style={[styles.body, styles.fill]}>{body}</Box>
       )}
       {footer ? (
-        <Box style={[styles.footer, overflows && styles.ruled]}>
-          {/* A touch screen shows no scroll bar until it is moved. */}
-          {moreBelow && (
-            <Box style={styles.more}>
-              <Icon name="chevron-down" tone="muted" />
-            </Box>
-          )}
+        <Box style={[styles.footer, overflows && !backdrop && styles.ruled]}>
+          {moreBelow && !backdrop && <MoreBelow />}
           <Box style={[content, styles.actions]}>{footer}</Box>
         </Box>
       ) : null}
