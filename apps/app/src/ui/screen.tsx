@@ -51,7 +51,7 @@ const useStyles = makeStyles(({ colors, space, compact, column, density }) => {
     content: { width: '100%', alignSelf: 'center', gap: space.xl },
     actions: { gap: space.sm },
     centered: { justifyContent: 'center' },
-    narrow: { maxWidth: 400 },
+    narrow: { maxWidth: density === 'visitor' && !compact ? 520 : 400 },
     column: { maxWidth: column },
     wide: { maxWidth: 1120 },
     full: {},
@@ -106,7 +106,7 @@ function Frame({
       )}
       {footer ? (
         <Box style={[styles.footer, overflows && !backdrop && styles.ruled]}>
-          {moreBelow && !backdrop && <MoreBelow />}
+          {moreBelow && <MoreBelow />}
           <Box style={[content, styles.actions]}>{footer}</Box>
         </Box>
       ) : null}

@@ -1,4 +1,5 @@
-import { StyleSheet, type ViewProps, type ViewStyle } from 'react-native';
+import type { ComponentProps } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { Box } from '@/platform/elements';
 import { type Space, space } from './theme';
 
@@ -23,7 +24,7 @@ type Layout = {
   wrap?: boolean;
 };
 
-export type StackProps = ViewProps & Layout;
+export type StackProps = ComponentProps<typeof Box> & Layout;
 
 const { row } = StyleSheet.create({ row: { flexDirection: 'row' } });
 const layouts = new Map<string, ViewStyle>();

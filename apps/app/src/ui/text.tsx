@@ -25,7 +25,7 @@ const useStyles = makeStyles(({ type }) => ({
   // Tracking tears joined letters apart, and small sizes blur dense ones.
   caseless: { ...type.label, letterSpacing: 0 },
   left: { textAlign: 'left', flexShrink: 1 },
-  center: { textAlign: 'center', flexShrink: 1 },
+  center: { textAlign: 'center', flexShrink: 1, ...webOnly({ textWrap: 'balance' }) },
   right: { textAlign: 'right', flexShrink: 1 },
 }));
 

@@ -22,7 +22,7 @@ export const strings = defineEnglish({
   pinSaved: 'PIN saved',
   pass: 'Personal pass',
   passHint:
-    "At a kiosk, choose “I'm an employee” and hold this up to the camera. Keep it to yourself: it signs you in.",
+    'At a kiosk, choose “I’m an employee” and hold this up to the camera. Keep it to yourself: it signs you in.',
   passOf: 'QR pass of {name}',
   app: 'Phone app',
   appHint: 'The app needs this server’s address once, and can read it from a code.',
