@@ -80,6 +80,19 @@ test("host search needs a few letters, and gives five names of this building's s
     assert.deepEqual(await search(q), []);
 });
 
+test('a name that is typed in Arabic finds its host by sound, within the same bounds', async (t) => {
+  const site = await testSite(t);
+  const other = await site.api.post('buildings', { name: 'Works', timezone: 'UTC' });
+  await site.api.post('users', { name: 'Anjali Away', buildingIds: [other.id] });
+  const anjali = await site.api.post('users', { name: 'Anjali Rao', department: 'Legal' });
+  for (let n = 0; n < 7; n++) await site.api.post('users', { name: `Samir Number${n}` });
+  const phone = await scan(site);
+  const search = (q) => phone.list(`/phone/hosts?q=${encodeURIComponent(q)}`);
+  assert.deepEqual(await search('أنجالي'), [{ id: anjali.id, name: 'Anjali Rao' }]);
+  assert.equal((await search('سمير')).length, 5);
+  assert.deepEqual(await search('سم'), []);
+});
+
 test('a coach party behind one address signs in, while copying the staff list is stopped', async (t) => {
   const site = await testSite(t);
   const { code } = await posterCode(site);
