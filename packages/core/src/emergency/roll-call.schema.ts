@@ -92,6 +92,8 @@ export const buildingList = z.object({
   people: z.array(listedPerson),
   open: z.array(rollCall),
   silentKiosks: z.array(silentKiosk),
+  /** When the backup was made that the server was restored from, until an admin has checked the list. */
+  restoredFrom: time.optional(),
 });
 export type BuildingList = z.output<typeof buildingList>;
 

@@ -68,6 +68,21 @@ test("a warden's phone starts a roll call with no server, keeps it through a res
   expect(screen.getByText('1 of 2 safe')).toBeTruthy();
 });
 
+test('a list that came from a backup says so, before and during the roll call', async () => {
+  const restored = {
+    ...list,
+    building: { ...list.building, id: 'depot' },
+    restoredFrom: Date.now() - 60_000,
+  };
+  server.use(http.get(`${ACCOUNT}/roll-calls`, () => HttpResponse.json({ items: [restored] })));
+  await open();
+  await screen.findByText(/Restored from the backup/);
+  await fireEvent.press(screen.getByRole('button', { name: 'Start an emergency' }));
+  await fireEvent.press(screen.getByRole('button', { name: 'Start emergency' }));
+  await screen.findByText('0 of 2 safe');
+  expect(screen.getByText(/Restored from the backup/)).toBeTruthy();
+});
+
 test('with a full disk the start goes straight to the server, and says so if that fails too', async () => {
   const annex = { ...list, building: { ...list.building, id: 'annex' } };
   server.use(http.get(`${ACCOUNT}/roll-calls`, () => HttpResponse.json({ items: [annex] })));

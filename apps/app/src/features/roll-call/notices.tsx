@@ -87,6 +87,9 @@ export function Caveats({ warden: { list, offline, refused, now } }: { warden: W
       {offline && (
         <Caveat icon="offline" text={t('offline', { time: when(asOf), ago: formatAgo(asOf, now()) })} />
       )}
+      {list.restoredFrom !== undefined && (
+        <Caveat icon="warning" text={t('restored', { time: when(toIso(list.restoredFrom)) })} />
+      )}
       {kiosks ? <Caveat icon="tablet" text={t('silent', { kiosks })} /> : null}
       {refused > 0 && <Caveat icon="warning" text={t('refused', { count: refused })} />}
     </>

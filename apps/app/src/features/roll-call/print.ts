@@ -24,6 +24,10 @@ export function printList({ list, now, onSite }: Warden, rollCall?: RollCallRow[
     time: formatDateTime(toIso(now()), building),
     asOf: timeOf(list.asOf, building),
   });
+  const warning =
+    list.restoredFrom === undefined
+      ? ''
+      : t('restored', { time: formatDateTime(toIso(list.restoredFrom), building) });
   const lines = rows.map(({ person, state, replies }) => {
     const notes = [
       whoIs(person),
@@ -35,6 +39,6 @@ export function printList({ list, now, onSite }: Warden, rollCall?: RollCallRow[
   });
   const head = cells('th', [t('status'), t('name'), t('phone'), t('details')]);
   const html = `<!doctype html><meta charset="utf-8"><title>${asText(title)}</title><style>${STYLE}</style>
-<h1>${asText(title)}</h1><p>${asText(summary)}</p><table><thead>${head}</thead>${lines.join('')}</table>`;
+<h1>${asText(title)}</h1><p>${asText(summary)}</p><p><b>${asText(warning)}</b></p><table><thead>${head}</thead>${lines.join('')}</table>`;
   printPage(title, html).catch(() => toast(t('printFailed'), 'error'));
 }

@@ -21,6 +21,7 @@ const strings = defineEnglish({
   realMessage: 'Everyone on the list is told that it is real. Marks made so far stay.',
   offline: 'Offline. This list is from {time}, {ago}. Marks are sent later.',
   silent: 'Out of touch: {kiosks}. Anyone who signed in there may not be listed.',
+  restored: 'Restored from the backup of {time}. Anyone who signed in after that may not be listed.',
   silentSince: '{label} (since {time})',
   refused: {
     one: 'The server refused {count} change made here. See Diagnostics.',

@@ -2,6 +2,7 @@ import { backupState, restoreState } from '@visitor-sign/core/diagnostics';
 import { restoreNoteOf } from '../../backup/restore-note.ts';
 import { route } from '../../http/route.ts';
 import { accountAdmin, staff } from '../access/index.ts';
+import { reloadLists } from '../emergency/index.ts';
 import { backupStateOf } from './daily.service.ts';
 
 export const backupRoutes = [
@@ -26,11 +27,13 @@ export const backupRoutes = [
   route({
     method: 'DELETE',
     path: '/accounts/:accountId/restore-notice',
-    summary: 'Take the notice of a restore off every console',
+    summary: 'Take the notice of a restore off every console and roll call',
     access: accountAdmin,
-    async handle({ ctx, caller: { accountId } }) {
+    async handle({ ctx, caller }) {
+      const { accountId } = caller;
       await restoreNoteOf(ctx.settings.dataFolder, accountId).remove();
       ctx.bus.changed(accountId, 'restore-notice');
+      await reloadLists(ctx, caller);
     },
   }),
 ];

@@ -8,6 +8,7 @@ import { followUp } from './follow-up.job.ts';
 import { followVisit } from './people.service.ts';
 import { personalData } from './personal-data.ts';
 
+export { reloadLists } from './lists.service.ts';
 export { applyKioskFact } from './sync.service.ts';
 
 export const emergencyFeature: Feature = {

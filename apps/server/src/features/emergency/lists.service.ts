@@ -3,6 +3,7 @@ import type { BuildingList, RollCall, SilentKiosk } from '@visitor-sign/core/eme
 import { MINUTE, toIso } from '@visitor-sign/core/time';
 import { worksIn } from '@visitor-sign/core/users';
 import { MAY_STILL_BE_INSIDE } from '@visitor-sign/core/visits';
+import { restoreNoteOf } from '../../backup/restore-note.ts';
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/tables.ts';
 import { notFound } from '../../http/errors.ts';
@@ -12,6 +13,7 @@ import { findVisit } from '../visits/index.ts';
 import { type EmergencyRow, listLog, listOpen } from './emergencies.repository.ts';
 import { personOf, pickListed } from './people.model.ts';
 import { findPerson, listPeople } from './people.repository.ts';
+import { tellDevices } from './publish.service.ts';
 import { listPairedKiosks, listStays } from './stays.repository.ts';
 
 /** One missed heartbeat is enough here, since such a tablet may hold people that no list shows. */
@@ -53,7 +55,18 @@ export async function listsFor(ctx: Context, caller: Caller): Promise<BuildingLi
   const own = config
     .all(buildings)
     .filter(({ id }) => (caller.kind === 'kiosk' ? id === caller.buildingId : worksIn(caller, id)));
-  return Promise.all(own.map((building) => listOf(ctx, config, building)));
+  const lists = await Promise.all(own.map((building) => listOf(ctx, config, building)));
+  // Nothing that is wrong with the note may keep a warden from the list.
+  const note = await restoreNoteOf(ctx.settings.dataFolder, caller.accountId)
+    .read()
+    .catch(() => null);
+  return note ? lists.map((list) => ({ ...list, restoredFrom: Date.parse(note.madeAt) })) : lists;
+}
+
+/** Has every device of the account fetch its lists again. */
+export async function reloadLists(ctx: Context, caller: Caller): Promise<void> {
+  for (const { id } of (await configurationOf(ctx, caller)).all(buildings))
+    tellDevices(ctx, caller.accountId, { buildingId: id, reload: true });
 }
 
 /** A tablet sees photos only of the people on an open roll call of its building. */
