@@ -1,7 +1,16 @@
 import type { Form } from '../forms/index.ts';
 import { finishSaving, nextPerson, refusePass, startSaving } from './saving.ts';
 import { endsEarly } from './screening.ts';
-import type { FlowContext, FlowEvent, FlowSetup, FlowState, NextEvent, Visitor } from './state.ts';
+import type {
+  FlowContext,
+  FlowEvent,
+  FlowSetup,
+  FlowState,
+  Group,
+  NextEvent,
+  SignInResult,
+  Visitor,
+} from './state.ts';
 import { currentStep, isAnswered, isLastStep, PASS_RETRIES, presetForm } from './steps.ts';
 import { edited, identified, newVisitor, normalisedPerson, withOtherType } from './visitor.ts';
 
@@ -14,12 +23,20 @@ export function startFlow(setup: FlowSetup): FlowState {
 /** The group that the driver must close if the flow stops now, so that its host is told without delay. */
 export const openGroupId = ({ group }: FlowState): string | null => (group?.open ? group.id : null);
 
+/** A denial has been read by the time that a group leaves, and those who got in still need their sign-out codes. */
+function resultOf({ previous, host }: Group): SignInResult {
+  const { outcome, admitted } = previous;
+  const last = admitted.at(-1);
+  if (outcome !== 'denied' || !last) return previous;
+  return { ...last, outcome: 'signedIn', hostName: host?.name ?? null, message: null, admitted };
+}
+
 /** Those of a group who have signed in stay signed in, and see their result. */
 function leave(state: FlowState): FlowState {
   const { group } = state;
   return {
     ...nextPerson(state),
-    phase: group ? { kind: 'finished', result: group.previous } : { kind: 'cancelled' },
+    phase: group ? { kind: 'finished', result: resultOf(group) } : { kind: 'cancelled' },
   };
 }
 
@@ -34,8 +51,9 @@ function advance(state: FlowState, form: Form, event: NextEvent, context: FlowCo
   const onDetails = currentStep(state).kind === 'details';
   const asked = onDetails && askToSignOut(state, form, event, context);
   if (asked) return asked;
-  if (isLastStep(state) || (onDetails && endsEarly(state, form)))
-    return startSaving(state, form, event.another ?? false, context);
+  if (isLastStep(state)) return startSaving(state, form, event.another ?? false, context);
+  // Nobody has said yet whether more are to come, so the rest of a group may go on.
+  if (onDetails && endsEarly(state, form)) return startSaving(state, form, state.group !== null, context);
   return { ...state, at: state.at + 1 };
 }
 

@@ -61,6 +61,15 @@ test('only an allowed pass leads on, and it does not carry over to another name 
   assert.doesNotMatch(JSON.stringify(saveFlow(told)), /Denied|Not today|Rui/);
 });
 
+test('a member whom an answer turns away before the check does not end the group, or take its sign-out codes', () => {
+  const first = [as('Ana Costa'), 'next', 'passAllowed', { kind: 'next', another: true }, 'saved'];
+  const told = run(start(), [...first, as('Rui Costa', { fever: 'Yes' }), 'next', 'saved']);
+  assert.deepEqual([told.phase.kind, told.phase.result.outcome, told.group.open], ['told', 'denied', true]);
+  const { outcome, name, hostName, message } = run(told, ['cancel']).phase.result;
+  assert.deepEqual([outcome, name, hostName, message], ['signedIn', 'Ana Costa', 'Hana Lee', null]);
+  assert.equal(run(start(), [as('Rui Costa', { fever: 'Yes' }), 'next', 'saved']).phase.kind, 'finished');
+});
+
 test('a refusal is a denied visit with no person, host, answer or language, even after an answer that holds', () => {
   const { phase } = run(start(), [as('Ana Costa', { tools: 'Yes' }), 'next', refused]);
   assert.deepEqual(phase.arrival, {
