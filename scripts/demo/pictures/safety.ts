@@ -10,7 +10,7 @@ const room = (x: number, y: number, width: number, height: number, name: string,
   ${label(x + width / 2, y + height / 2 + 9, name)}`;
 
 export const exitPlan = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="680" font-family="sans-serif" font-size="28">
-  <rect width="1200" height="680" fill="#F7F8F6"/>
+  <rect width="1200" height="680" fill="#FFFFFF"/>
   <rect x="120" y="40" width="800" height="480" fill="#ECEFEB" stroke="${NAVY}" stroke-width="8"/>
   ${room(120, 40, 260, 190, 'Meeting rooms')}${room(380, 40, 240, 190, 'Test lab')}
   ${room(620, 40, 300, 190, 'Workshop', '#F6E7C5')}${room(120, 330, 300, 190, 'Offices')}

@@ -16,6 +16,19 @@ const safety = [
   'Report every accident and near miss to reception, and sign out when you leave.',
 ];
 
+const confidentialityInArabic = [
+  'قد ترى خلال زيارتك تصاميم أو نماذج أو خططًا لم تعلن عنها شركة هالدن.',
+  'توافق على الحفاظ على سريتها، وعلى استخدامها لغرض زيارتك فقط.',
+  'يُرجى استئذان مضيفك قبل التقاط أي صورة.',
+];
+
+const safetyInArabic = [
+  'ضع بطاقتك في مكان ظاهر، وابقَ مع مضيفك خارج المكاتب.',
+  'يجب ارتداء واقي العينين وحذاء مغلق في الورشة والمختبر.',
+  'إذا انطلق الإنذار، فغادر من أقرب مخرج وتوجّه إلى نقطة التجمع. لا تستخدم المصاعد.',
+  'أبلغ الاستقبال بكل حادث وقع أو كاد يقع، وسجّل خروجك عند المغادرة.',
+];
+
 export async function seedAgreements(api: Api) {
   const first = await api.post<Agreement>('agreements', {
     title: 'Confidentiality',
@@ -25,10 +38,12 @@ export async function seedAgreements(api: Api) {
     // A second version, so that the console has a history to show.
     confidentiality: await api.patch<Agreement>(`agreements/${first.id}`, {
       body: [...confidentiality, 'Please ask your host before you take a photograph.'].join('\n\n'),
+      translations: { ar: { title: 'السرية', body: confidentialityInArabic.join('\n\n') } },
     }),
     safety: await api.post<Agreement>('agreements', {
       title: 'Site safety',
       body: safety.join('\n\n'),
+      translations: { ar: { title: 'سلامة الموقع', body: safetyInArabic.join('\n\n') } },
       diagramUrl: await uploadDrawing(api, exitPlan),
       videoUrl: await upload(api, await slideshow(safetySlides), 'video/webm'),
     }),

@@ -3,12 +3,7 @@ import type { Api } from '../../harness/api.ts';
 import type { Agreements } from './agreements.ts';
 import type { Place } from './buildings.ts';
 import type { Fields } from './fields.ts';
-
-function inFiveLanguages(key: 'name' | 'label', words: string[]) {
-  return Object.fromEntries(
-    ['es', 'fr', 'de', 'zh', 'ar'].map((code, index) => [code, { [key]: words[index] }]),
-  );
-}
+import { inFiveLanguages } from './translations.ts';
 
 export async function seedVisitorTypes(
   api: Api,
@@ -22,7 +17,7 @@ export async function seedVisitorTypes(
       buildingId: building.id,
       name,
       order: order++,
-      translations: inFiveLanguages('name', translated),
+      translations: inFiveLanguages({ name: translated }),
       ...settings,
     });
   const guest = await add('Guest', ['Invitado', 'Invité', 'Gast', '访客', 'ضيف'], {
@@ -56,7 +51,7 @@ export async function seedVisitorTypes(
       visitorTypeId: guest.id,
       label,
       countsAsOnSite,
-      translations: inFiveLanguages('label', translated),
+      translations: inFiveLanguages({ label: translated }),
     });
   const delivery = await button('Delivery', ['Entrega', 'Livraison', 'Lieferung', '快递', 'توصيل'], false);
   await button(
