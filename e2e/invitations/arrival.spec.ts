@@ -50,7 +50,7 @@ test('with everything done on the phone beforehand, arrival is one scan, even of
   await ahead.box('Type your name as your signature').fill('Ana Costa');
   await ahead.tap('Next');
   await ahead.tap('Take photo');
-  await expect(ahead.button('Retake')).toBeVisible({ timeout: 15_000 });
+  await expect(ahead.button('Retake')).toBeFocused({ timeout: 15_000 });
   await ahead.tap('Finish');
   await expect(ahead.heading('You’re all set')).toBeVisible();
   await look(phone, 'page-ready');

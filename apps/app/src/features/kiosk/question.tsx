@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useStrings } from '@/i18n';
-import { Button, Heading, Notice, Row, Screen } from '@/ui';
+import { Button, Heading, Notice, Ornament, Row, Screen, Stack } from '@/ui';
 import { strings } from './strings';
 
 type QuestionProps = {
@@ -24,7 +24,12 @@ export function Question({ title, onBack, aside, failure, footer, children }: Qu
   );
   return (
     <Screen header={header} footer={footer}>
-      <Heading align="center">{title}</Heading>
+      <Stack gap="sm">
+        <Heading key={title} align="center" focusOnMount>
+          {title}
+        </Heading>
+        <Ornament />
+      </Stack>
       {failure ? <Notice tone="danger" message={failure} /> : null}
       {children}
     </Screen>

@@ -39,7 +39,9 @@ export function Frame({ title, intro, onBack, failure, children }: FrameProps) {
   return (
     <Screen centered header={header}>
       <Stack gap="lg">
-        <Heading align="center">{title}</Heading>
+        <Heading key={title} align="center" focusOnMount>
+          {title}
+        </Heading>
         <Ornament />
         {intro ? (
           <Text tone="muted" align="center">

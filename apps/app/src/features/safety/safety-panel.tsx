@@ -2,6 +2,7 @@ import type { SafetyAnswer, SafetyNotice } from '@visitor-sign/core/emergency';
 import { useState } from 'react';
 import type { Client } from '@/api';
 import { useStrings } from '@/i18n';
+import { keepFocusInside } from '@/platform/focus-keeper';
 import { Button, Heading, Icon, Notice, Stack, Text, useTheme } from '@/ui';
 import { AlarmField } from './alarm-field';
 import { ExitDiagram } from './exit-diagram';
@@ -52,7 +53,7 @@ function Panel({ notice: given, api, level }: SafetyPanelProps) {
         )}
       </Stack>
       {/* Each answer takes its own button's place, so that “I’m safe” never moves under a finger that asks for help. */}
-      <Stack gap="sm">
+      <Stack gap="sm" ref={keepFocusInside}>
         {state === 'missing' && notice.name !== '' && (
           <Text align="center">{t('answerFor', { name: notice.name })}</Text>
         )}

@@ -13,9 +13,12 @@ const useStyles = makeStyles(({ space, column }) => ({
   logo: { width: column / 2, maxWidth: '100%', height: space.huge },
 }));
 
-type GreetingProps = Pick<WelcomeProps, 'accountName' | 'branding' | 'logoUri'>;
+type GreetingProps = Pick<WelcomeProps, 'accountName' | 'branding' | 'logoUri'> & {
+  /** Shown beside an editor, from which it must not take the focus. */
+  preview?: boolean;
+};
 
-export function Greeting({ accountName, branding, logoUri }: GreetingProps) {
+export function Greeting({ accountName, branding, logoUri, preview }: GreetingProps) {
   const t = useStrings(strings);
   const styles = useStyles();
   const { colors } = useTheme();
@@ -37,7 +40,12 @@ export function Greeting({ accountName, branding, logoUri }: GreetingProps) {
           {accountName}
         </Text>
       )}
-      <Heading variant={text.length > LONG_GREETING ? 'title' : 'greeting'} align="center" style={{ color }}>
+      <Heading
+        variant={text.length > LONG_GREETING ? 'title' : 'greeting'}
+        align="center"
+        style={{ color }}
+        focusOnMount={!preview}
+      >
         {text}
       </Heading>
       <Ornament />

@@ -82,7 +82,7 @@ export function Welcome(props: WelcomeProps) {
           footer={<LanguageRow onLanguage={props.onLanguage} />}
         >
           <Stack gap={crowded ? 'xl' : 'xxxl'} padX={compact ? 'sm' : undefined}>
-            <Greeting {...props} />
+            <Greeting {...props} preview={!props.onAction} />
             <WithPhoneCode code={props.phoneCode} beside={beside}>
               <WaysIn {...props} twoColumns={width >= NARROW && props.types.length > (tall ? 4 : 1)} />
             </WithPhoneCode>

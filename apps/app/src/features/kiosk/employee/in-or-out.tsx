@@ -1,7 +1,7 @@
 import type { StaffMember } from '@visitor-sign/core/kiosks';
 import { useState } from 'react';
 import { useStrings } from '@/i18n';
-import { Button, Notice, Ornament, Row, TextField } from '@/ui';
+import { Button, Notice, Row, TextField } from '@/ui';
 import { usePin } from '../pin/use-pin';
 import { Question } from '../question';
 import { strings } from './strings';
@@ -26,7 +26,6 @@ export function InOrOut({ employee, needsPin, onSignIn, onSignOut, ...frame }: I
   const proven = () => !needsPin || pin.check();
   return (
     <Question {...frame} title={t('hello', { name: employee.name })}>
-      <Ornament />
       {needsPin && !employee.pinHash ? (
         <Notice tone="caution" message={t('noPin')} />
       ) : (

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { Image, useWindowDimensions, View } from 'react-native';
 import { useStrings } from '@/i18n';
 import { Camera, type CameraHandle, type CameraState } from '@/platform/camera';
+import { keepFocusInside } from '@/platform/focus-keeper';
 import { useCountdown } from '@/platform/use-countdown';
 import { Button, EmptyState, makeStyles, Notice, Row, Stack, Text, useTheme } from '@/ui';
 import { Buttons, StepFooter } from '../step-footer';
@@ -90,7 +91,7 @@ export function PhotoStep({ flow, required }: { flow: Flow; required: boolean })
             <Camera ref={camera} label={t('camera')} style={picture} onState={setCameraState} />
           )}
         </View>
-        <Row gap="md" justify="center" wrap style={styles.below}>
+        <Row gap="md" justify="center" wrap style={styles.below} ref={keepFocusInside}>
           {photo && (
             <Button variant="secondary" icon="refresh" label={t('retake')} onPress={() => restart(true)} />
           )}
