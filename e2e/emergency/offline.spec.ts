@@ -70,7 +70,7 @@ test("a visitor's open pass turns to the alarm, and takes their answer", async (
   await expect(button(phone, 'Sign out')).toBeVisible();
 
   const { id } = await site.api.post<any>('emergencies', { buildingId: site.building.id });
-  await expect(consolePage.getByText(/Emergency at .* · 1 missing/)).toBeVisible();
+  await expect(consolePage.getByText(/Emergency at .*\s·\s+1 missing/)).toBeVisible();
   await look(consolePage, 'strip');
   // Someone who needs help taps again and again.
   const asked = (await button(phone, 'I need help').boundingBox())!;
@@ -79,7 +79,7 @@ test("a visitor's open pass turns to the alarm, and takes their answer", async (
   const safe = (await button(phone, 'I’m safe').boundingBox())!;
   expect(safe.y + safe.height).toBeLessThanOrEqual(asked.y);
   await button(phone, 'I’m safe').tap();
-  await expect(phone.getByText('You are marked safe')).toBeVisible();
+  await expect(phone.getByRole('status').filter({ hasText: 'You are marked safe' })).toBeFocused();
   await look(phone, 'pass');
   await site.api.post(`emergencies/${id}/end`, {});
   await expect(phone.getByText('You are marked safe')).toHaveCount(0);

@@ -32,6 +32,7 @@ test("a warden's phone shows names however it is held, with photos, a search of 
   }
 
   await markSafe(phone, 'Abe Stone');
+  await expect(phone.locator(':focus'), 'the next person has the focus').toHaveText(/^ACAna Costa/);
   const search = phone.getByLabel('Search the roll call');
   await search.fill('stone');
   await expect(phone.getByText('Under Safe: Abe Stone.')).toBeVisible();

@@ -31,7 +31,9 @@ function Content({
     >
       <Row gap="md">
         <Stack grow gap="xs">
-          <Heading variant={narrow ? 'section' : 'title'}>{titleOf(ongoing, list.building.name)}</Heading>
+          <Heading variant={narrow ? 'section' : 'title'} focusOnMount>
+            {titleOf(ongoing, list.building.name)}
+          </Heading>
           <Text variant="hint" tone="ink" lines={2}>
             {narrow ? started : `${started} · ${ongoing.message}`}
           </Text>

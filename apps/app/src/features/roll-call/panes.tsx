@@ -6,11 +6,16 @@ import { makeStyles } from '@/ui';
 const SIDEWAYS = { fromWidth: 560, toHeight: 480 };
 
 const TWO_COLUMNS_FROM = 900;
+const WORDED_TOOLS_FROM = 800;
 
 export function useRoom() {
   const { width, height } = useWindowDimensions();
   const sideways = width >= SIDEWAYS.fromWidth && height <= SIDEWAYS.toHeight;
-  return { sideways, narrow: sideways || width < TWO_COLUMNS_FROM };
+  return {
+    sideways,
+    narrow: sideways || width < TWO_COLUMNS_FROM,
+    tight: sideways || width < WORDED_TOOLS_FROM,
+  };
 }
 
 /** However many notices the head holds, the names keep half of the room, and the head scrolls. */

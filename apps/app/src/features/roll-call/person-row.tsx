@@ -106,6 +106,11 @@ export const PersonRow = memo(
 
 const useStyles = makeStyles(({ colors, space }) => ({
   row: { borderBottomWidth: 1, borderColor: colors.hairline },
-  urgent: { backgroundColor: wash(colors.danger, colors) },
+  // In the dark, the wash alone is grey.
+  urgent: {
+    backgroundColor: wash(colors.danger, colors),
+    borderStartWidth: space.xs,
+    borderStartColor: colors.danger,
+  },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.sm },
 }));

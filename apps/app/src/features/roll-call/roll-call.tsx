@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { keepFocusInside } from '@/platform/focus-keeper';
 import {
   Button,
   ConfirmDialog,
@@ -30,7 +31,9 @@ export function RollCall({ aside, ...props }: RollCallProps & { aside?: ReactNod
   const { warden, ongoing } = props;
   const roll = useRollCall(props);
   const { filter, opened, undoable } = roll;
-  const { narrow } = useRoom();
+  const { narrow, ...room } = useRoom();
+  // A drill has one more button.
+  const tight = ongoing.drill ? narrow : room.tight;
   const [dialog, setDialog] = useState<'add' | 'end' | 'real'>();
   const { save, failed } = useAct(warden);
   const close = () => setDialog(undefined);
@@ -91,21 +94,21 @@ export function RollCall({ aside, ...props }: RollCallProps & { aside?: ReactNod
         <Notices {...props} safe={roll.safe} onRead={roll.read} />
         <Row gap="sm">
           {search}
-          {!narrow && switches}
+          {!tight && switches}
           {tools.map((tool) =>
-            narrow ? (
+            tight ? (
               <IconButton key={tool.icon} {...tool} />
             ) : (
               <Button key={tool.icon} small variant="secondary" {...tool} />
             ),
           )}
         </Row>
-        {narrow && <Row gap="sm">{switches}</Row>}
+        {tight && <Row gap="sm">{switches}</Row>}
       </Stack>
     </>
   );
   return (
-    <Stack grow>
+    <Stack grow ref={keepFocusInside}>
       <Panes head={head}>
         <Columns roll={roll} narrow={narrow} />
         {/* The rows lie where Start, Unlock or a dialog's button was, and one tap on a row marks it safe. */}

@@ -9,10 +9,23 @@ import type { Warden } from './warden';
 export function StandbyActions({ warden }: { warden: Warden }) {
   const [starting, setStarting] = useState(false);
   const { density } = useTheme();
+  const style = density === 'visitor' && { flexGrow: 1 };
   return (
     <Row gap="sm" wrap>
-      <Button variant="danger" icon="alarm" label={t('start')} onPress={() => setStarting(true)} />
-      <Button variant="secondary" icon="printer" label={t('print')} onPress={() => printList(warden)} />
+      <Button
+        variant="danger"
+        icon="alarm"
+        style={style}
+        label={t('start')}
+        onPress={() => setStarting(true)}
+      />
+      <Button
+        variant="secondary"
+        icon="printer"
+        style={style}
+        label={t('print')}
+        onPress={() => printList(warden)}
+      />
       {starting && (
         <ThemeProvider density={density} compact={density === 'visitor' || undefined}>
           <StartDialog warden={warden} onClose={() => setStarting(false)} />

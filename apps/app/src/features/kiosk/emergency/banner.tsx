@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { mediaUri, useDevice } from '@/features/device';
 import { UnsentNotice, type Warden } from '@/features/roll-call';
 import { AlarmField, ExitDiagram, safetyStrings } from '@/features/safety';
-import { useStrings } from '@/i18n';
+import { translator, useStrings } from '@/i18n';
 import { webOnly } from '@/platform/access';
 import { Button, Heading, Icon, makeStyles, Row, Screen, Stack, Text } from '@/ui';
 import { strings } from './strings';
@@ -51,6 +51,7 @@ function Content({ warden: { list, offline }, ongoing, onStaff }: BannerProps) {
           <Stack gap="xs" align={align}>
             {translations.map((language) => (
               <Text key={language} variant="hint" tone="ink" align={align} {...webOnly({ lang: language })}>
+                {drill && `${translator(safetyStrings, language)('drill')} · `}
                 {messageIn(language, message)}
               </Text>
             ))}

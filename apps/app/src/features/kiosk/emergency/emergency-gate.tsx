@@ -22,7 +22,8 @@ function Emergency({ warden, ongoing }: { warden: Warden; ongoing: Ongoing }) {
   const t = useStrings(strings);
   const { member } = useUnlockedBy();
   const [asking, setAsking] = useState(false);
-  const frame = [useSafePadding(), { backgroundColor: useTheme().colors.ground }];
+  const { colors, compact } = useTheme();
+  const frame = [useSafePadding(), { backgroundColor: colors.ground }];
   function toBanner() {
     lock();
     setAsking(false);
@@ -41,7 +42,7 @@ function Emergency({ warden, ongoing }: { warden: Warden; ongoing: Ongoing }) {
   if (!member) return <Banner warden={warden} ongoing={ongoing} onStaff={() => setAsking(true)} />;
   const aside = <Button variant="secondary" small icon="lock" label={t('lock')} onPress={toBanner} />;
   return (
-    <ThemeProvider density="visitor" compact>
+    <ThemeProvider density={compact ? 'console' : 'visitor'} compact>
       <IdleGuard active patience={LOCK_AFTER} onIdle={toBanner}>
         <Stack role="main" grow style={frame}>
           <KeyboardFrame>

@@ -21,7 +21,7 @@ export function PassNotices({ pass, api, stale }: PassNoticeProps) {
     <>
       {pass.emergency && <SafetyPanel notice={pass.emergency} api={api} level={2} />}
       {stale && <Notice tone="caution" icon="offline" message={t('stale')} />}
-      {pass.status === 'signedIn' && <HostReplyNote reply={pass.hostReply} />}
+      {pass.status === 'signedIn' && !pass.emergency && <HostReplyNote reply={pass.hostReply} />}
     </>
   );
 }

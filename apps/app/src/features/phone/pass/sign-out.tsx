@@ -32,12 +32,14 @@ export function SignOut({ sitting, entry, entries }: SignOutProps) {
     onPress: () => void signOut(leaving, label),
   });
   const own = inside.includes(entry);
+  // In an emergency, the button to press is “I’m safe”.
+  const variant = entry.issued?.pass.emergency ? 'secondary' : 'primary';
   // The pass on show goes last, so that it says signed out only when everyone is.
   const everyone = [...inside.filter((other) => other !== entry), ...(own ? [entry] : [])];
   return (
     <>
       {state === 'failed' && <Notice tone="danger" message={t('notSignedOut')} />}
-      {own && <Button icon="sign-out" {...button([entry], t('signOut'))} />}
+      {own && <Button variant={variant} icon="sign-out" {...button([entry], t('signOut'))} />}
       {inside.length > (own ? 1 : 0) && (
         <Button variant="secondary" small {...button(everyone, t('signOutAll'))} />
       )}
