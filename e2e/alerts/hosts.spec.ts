@@ -37,6 +37,7 @@ test("a host's one tap reaches the kiosk and reception, and opening the link ans
   await expect(phone.getByRole('heading', { name: 'Jo Park has arrived' })).toBeVisible();
   await expectAccessible(phone);
   await screenshot(phone, 'alert-page');
+  await expect(phone.getByText('Not sent yet')).toBeVisible();
   expect(await site.api.list('visits')).toMatchObject([{ hostReply: null }]);
 
   await phone.getByRole('button', { name: 'Five minutes' }).click();

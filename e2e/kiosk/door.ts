@@ -14,7 +14,7 @@ export async function look(page: Page, name: string) {
 export async function dismiss(page: Page, title: string | RegExp) {
   await expect(heading(page, title)).toBeVisible();
   await button(page, 'Done').click();
-  await expect(button(page, "I'm an employee")).toBeVisible();
+  await expect(button(page, 'I’m an employee')).toBeVisible();
 }
 
 /** Fills in the seeded visitor type's form, up to its last tap. */

@@ -54,7 +54,7 @@ test('an employee signs in by name and PIN, and out by pass', async ({ site, ope
   await site.api.patch(`buildings/${site.building.id}`, { employeePin: true });
   const ines = await site.api.post<any>('users', { name: 'Inés Muñoz', department: 'Finance', pin: '9753' });
   const page = await openKiosk();
-  await button(page, "I'm an employee").click();
+  await button(page, 'I’m an employee').click();
   await field(page, 'Your name').fill('munoz');
   await look(page, 'employee');
   await button(page, /Inés Muñoz/).click();
@@ -68,7 +68,7 @@ test('an employee signs in by name and PIN, and out by pass', async ({ site, ope
   await expect.poll(() => visitsOf(site)).toEqual(['Inés Muñoz: signedIn']);
 
   await camera.showQr((await site.api.get<any>(`users/${ines.id}/pass`)).code);
-  await button(page, "I'm an employee").click();
+  await button(page, 'I’m an employee').click();
   await button(page, 'Scan your pass').click();
   await dismiss(page, 'You’re signed out');
   await expect.poll(() => visitsOf(site)).toEqual(['Inés Muñoz: signedOut']);

@@ -32,7 +32,7 @@ test('each of a group signs for themselves, and the host gets one alert', async 
   await signAs('王');
   await visitor.tap('Sign in');
   await visitor.tap('王');
-  await visitor.inspect('You’re all signed in', 'group-done');
+  await visitor.inspect('2 of you are signed in', 'group-done');
   const [first, second] = await visitsOf(site, 2);
   expect(await photograph(kiosk, 'Sign-out code for 王')).toBe(`vs:visit:${second?.id}`);
   await visitor.tap('Sukarti');

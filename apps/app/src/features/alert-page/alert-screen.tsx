@@ -12,8 +12,10 @@ import {
   ErrorState,
   Heading,
   LoadingState,
+  makeStyles,
   Notice,
   Ornament,
+  Row,
   Screen,
   Stack,
   Text,
@@ -25,8 +27,11 @@ import { strings } from './strings';
 
 const PORTRAIT = 120;
 
+const useStyles = makeStyles(({ space }) => ({ detail: { columnGap: space.xl } }));
+
 function Details({ details }: Pick<AlertPage, 'details'>) {
   const t = useStrings(strings);
+  const styles = useStyles();
   if (details.length === 0) return null;
   return (
     <Stack gap="sm">
@@ -36,10 +41,10 @@ function Details({ details }: Pick<AlertPage, 'details'>) {
       {details.map(({ label, value }, index) => (
         <Stack key={index} gap="sm">
           <Divider />
-          <Stack>
+          <Row justify="between" align="baseline" wrap style={styles.detail}>
             <Text variant="hint">{label}</Text>
             <Text selectable>{value}</Text>
-          </Stack>
+          </Row>
         </Stack>
       ))}
     </Stack>
@@ -63,7 +68,7 @@ function Alert({ path, page, linked }: { path: string; page: AlertPage; linked: 
   }
 
   return (
-    <Screen width="narrow">
+    <Screen>
       <Stack gap="md" align="center">
         <Text variant="caps" tone="muted" align="center">
           {page.accountName}

@@ -259,7 +259,7 @@ test('an employee’s pass signs them in, then out, with no network', async () =
   serverDown();
   deviceCamera.code = 'vs:pass:s3';
   for (const outcome of ['You’re signed in, Inés', 'You’re signed out']) {
-    await press("I'm an employee");
+    await press('I’m an employee');
     await press('Scan your pass');
     await sees(outcome);
     await press('Done');

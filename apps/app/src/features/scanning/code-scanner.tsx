@@ -14,7 +14,7 @@ type CodeScannerProps = {
 const useStyles = makeStyles(({ colors, column, radius, space }) => ({
   frame: {
     alignSelf: 'center',
-    width: column * 0.6,
+    width: column * 0.8,
     maxWidth: '100%',
     padding: space.sm,
     borderWidth: 1,

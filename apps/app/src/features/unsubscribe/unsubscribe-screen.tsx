@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type Linked, useLinked } from '@/features/link-page';
 import { Message, VisitorPage } from '@/features/visitor-page';
 import { useStrings } from '@/i18n';
-import { Button, ErrorState, LoadingState, Notice, Screen } from '@/ui';
+import { Button, DoubleTapShield, ErrorState, LoadingState, Notice, Screen } from '@/ui';
 import { strings } from './strings';
 
 function Choice({ path, linked }: { path: string; linked: Linked<Subscription> }) {
@@ -35,6 +35,8 @@ function Choice({ path, linked }: { path: string; linked: Linked<Subscription> }
         busy={busy === 'change'}
         onPress={change}
       />
+      {/* Undo takes the place of Unsubscribe. */}
+      {!subscribed && <DoubleTapShield />}
     </Message>
   );
 }

@@ -6,7 +6,7 @@ export const strings = defineStrings({
     signIn: 'Sign in',
     invited: 'I’m invited',
     signOut: 'Sign out',
-    employee: "I'm an employee",
+    employee: 'I’m an employee',
     express: 'Announce yourself with one tap',
     withName: 'Ring and leave your name',
     speak: 'Speak',

@@ -1,10 +1,10 @@
 import { translated } from '@visitor-sign/core/common';
 import { useLanguage, useStrings } from '@/i18n';
-import { Button, ChoiceRow, makeStyles, Notice, Row, Stack } from '@/ui';
+import { Button, ChoiceRow, makeStyles, Notice, Row, Stack, useTheme } from '@/ui';
 import type { WelcomeProps } from './props';
 import { strings } from './strings';
 
-const useStyles = makeStyles(({ colors, space, target }) => ({
+const useStyles = makeStyles(({ colors, space, target, compact }) => ({
   main: { minHeight: target + space.md, flex: 1, paddingHorizontal: space.md },
   speak: { flexDirection: 'column', gap: 0, paddingHorizontal: space.md },
   types: { columnGap: space.xl },
@@ -13,7 +13,12 @@ const useStyles = makeStyles(({ colors, space, target }) => ({
   // As wide as its name needs, so that three short ones share a line and long ones wrap.
   fitted: { flexGrow: 1, flexBasis: 'auto', maxWidth: '100%' },
   other: { flexGrow: 1, flexBasis: 240 },
-  lesser: { flexGrow: 1, flexBasis: 240, borderColor: colors.hairline },
+  lesser: {
+    flexGrow: 1,
+    flexBasis: compact ? 'auto' : 240,
+    paddingHorizontal: space.md,
+    borderColor: colors.hairline,
+  },
 }));
 
 export function WaysIn({
@@ -25,15 +30,16 @@ export function WaysIn({
 }: WelcomeProps & { twoColumns: boolean }) {
   const t = useStrings(strings);
   const styles = useStyles();
+  const { compact } = useTheme();
   const { language } = useLanguage();
   const shared = types.length === 3 ? styles.fitted : styles.half;
   return (
-    <Stack gap="xxl">
+    <Stack gap={compact ? 'lg' : 'xxl'}>
       {types.length === 0 ? (
         <Notice title={t('noTypes')} message={t('noTypesDetail')} />
       ) : (
         <Stack gap="sm">
-          <Row gap="lg" wrap align="stretch">
+          <Row gap={compact ? 'sm' : 'lg'} wrap align="stretch">
             <Row gap="sm" align="stretch" style={styles.other}>
               <Button
                 label={t('signIn')}
@@ -73,7 +79,7 @@ export function WaysIn({
         </Stack>
       )}
       <Stack gap="sm">
-        <Row gap="lg" wrap align="stretch">
+        <Row gap={compact ? 'sm' : 'lg'} wrap align="stretch">
           <Button
             variant="secondary"
             small

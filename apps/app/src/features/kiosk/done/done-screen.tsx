@@ -8,6 +8,7 @@ import { useQueue } from '@/features/queue';
 import { DoorPlate } from '@/features/welcome';
 import { useStrings } from '@/i18n';
 import { webOnly } from '@/platform/access';
+import { keepFocusInside } from '@/platform/focus-keeper';
 import { useCountdown } from '@/platform/use-countdown';
 import {
   Button,
@@ -102,7 +103,7 @@ export function DoneScreen({ config, ending, onHome }: SceneProps & { ending: En
   const footer = (
     <Stack gap="md" padX="sm" padY="lg">
       <View style={styles.count}>{!stays && <Countdown key={reply?.at} onEnd={onHome} />}</View>
-      <Row gap="lg" wrap align="stretch">
+      <Row gap="lg" wrap align="stretch" ref={keepFocusInside}>
         {!stays && (
           <Button variant="secondary" label={t('keep')} style={styles.action} onPress={() => setKept(true)} />
         )}

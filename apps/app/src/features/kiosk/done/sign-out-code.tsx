@@ -19,6 +19,7 @@ const useStyles = makeStyles(({ colors, column }) => ({
     borderBottomWidth: 1,
     borderColor: colors.hairline,
   },
+  wide: { maxWidth: column },
   code: { width: SIDE, height: SIDE },
 }));
 
@@ -32,7 +33,7 @@ export function SignOutCode({ people, onChoose }: { people: Admitted[]; onChoose
   const several = people.length > 1;
   const title = several && chosen ? t('codeOf', { name: isolate(matchLabel(chosen, people)) }) : t('code');
   return (
-    <Stack gap="lg" padY="lg" style={styles.frame}>
+    <Stack gap="lg" padX="sm" padY="lg" style={[styles.frame, several && styles.wide]}>
       <Row gap="xl">
         <View style={styles.code}>{value ? <QrCode value={value} size={SIDE} label={title} /> : null}</View>
         <Stack grow gap="sm">
@@ -48,8 +49,7 @@ export function SignOutCode({ people, onChoose }: { people: Admitted[]; onChoose
             <Button
               key={person.visitId}
               small
-              variant="secondary"
-              icon={person === chosen ? 'check' : undefined}
+              variant={person === chosen ? 'primary' : 'secondary'}
               label={matchLabel(person, people)}
               onPress={() => {
                 setChosen(person);

@@ -4,7 +4,7 @@ export const strings = defineStrings({
   en: {
     signedIn: 'You’re signed in',
     signedInAs: 'You’re signed in, {name}',
-    allSignedIn: 'You’re all signed in',
+    groupSignedIn: '{count} of you are signed in',
     hostTold: 'We’re letting {host} know that you’re here.',
     someoneTold: 'We’re letting the team know that you’re here.',
     notToldYet: 'Your arrival is saved, but this tablet is offline, so nobody has been told yet.',
@@ -16,6 +16,7 @@ export const strings = defineStrings({
     codesHint:
       'Tap your name, take a photo of your code, and show it here when you leave. Your name works too.',
     wait: 'Please wait for reception',
+    waitHint: 'This screen changes as soon as they answer.',
     denied: 'We can’t sign you in',
     signedOut: 'You’re signed out',
     goodbye: 'Thank you, and travel safely.',
@@ -28,7 +29,7 @@ export const strings = defineStrings({
   es: {
     signedIn: 'Entrada registrada',
     signedInAs: 'Entrada registrada, {name}',
-    allSignedIn: 'Todos están registrados',
+    groupSignedIn: '{count} personas registradas',
     hostTold: 'Estamos avisando a {host} de su llegada.',
     someoneTold: 'Estamos avisando al equipo de su llegada.',
     notToldYet: 'Su llegada está guardada, pero la tableta no tiene conexión y aún no se ha avisado a nadie.',
@@ -40,6 +41,7 @@ export const strings = defineStrings({
     codesHint:
       'Toque su nombre, haga una foto de su código y muéstrela aquí al salir. También sirve su nombre.',
     wait: 'Espere a que le atienda recepción',
+    waitHint: 'Esta pantalla cambiará en cuanto respondan.',
     denied: 'No podemos registrar su entrada',
     signedOut: 'Salida registrada',
     goodbye: 'Gracias y buen viaje.',
@@ -52,7 +54,7 @@ export const strings = defineStrings({
   fr: {
     signedIn: 'Votre arrivée est enregistrée',
     signedInAs: 'Votre arrivée est enregistrée, {name}',
-    allSignedIn: 'Vous êtes tous enregistrés',
+    groupSignedIn: '{count} personnes enregistrées',
     hostTold: 'Nous prévenons {host} de votre arrivée.',
     someoneTold: 'Nous prévenons l’équipe de votre arrivée.',
     notToldYet:
@@ -65,6 +67,7 @@ export const strings = defineStrings({
     codesHint:
       'Touchez votre nom, photographiez votre code et présentez-le ici en partant. Votre nom suffit aussi.',
     wait: 'Veuillez attendre l’accueil',
+    waitHint: 'Cet écran changera dès sa réponse.',
     denied: 'Nous ne pouvons pas vous enregistrer',
     signedOut: 'Votre départ est enregistré',
     goodbye: 'Merci, et bon retour.',
@@ -77,7 +80,7 @@ export const strings = defineStrings({
   de: {
     signedIn: 'Sie sind angemeldet',
     signedInAs: 'Sie sind angemeldet, {name}',
-    allSignedIn: 'Sie sind alle angemeldet',
+    groupSignedIn: '{count} Personen sind angemeldet',
     hostTold: 'Wir sagen {host} Bescheid, dass Sie da sind.',
     someoneTold: 'Wir sagen dem Team Bescheid, dass Sie da sind.',
     notToldYet:
@@ -90,6 +93,7 @@ export const strings = defineStrings({
     codesHint:
       'Tippen Sie auf Ihren Namen, fotografieren Sie Ihren Code und zeigen Sie ihn hier beim Gehen. Ihr Name genügt auch.',
     wait: 'Bitte warten Sie auf den Empfang',
+    waitHint: 'Diese Anzeige ändert sich, sobald eine Antwort kommt.',
     denied: 'Wir können Sie nicht anmelden',
     signedOut: 'Sie sind abgemeldet',
     goodbye: 'Vielen Dank und guten Heimweg.',
@@ -102,7 +106,7 @@ export const strings = defineStrings({
   zh: {
     signedIn: '签到成功',
     signedInAs: '{name}，签到成功',
-    allSignedIn: '各位均已签到',
+    groupSignedIn: '{count} 位已签到',
     hostTold: '我们正在通知{host}您已到达。',
     someoneTold: '我们正在通知相关人员您已到达。',
     notToldYet: '您的到访已保存，但平板处于离线状态，尚未通知任何人。',
@@ -113,6 +117,7 @@ export const strings = defineStrings({
     codeHint: '请拍照保存，离开时在此出示。也可凭姓名签退。',
     codesHint: '请点按您的姓名，拍下您的签退码，离开时在此出示。也可凭姓名签退。',
     wait: '请等候前台接待',
+    waitHint: '前台回复后，本页会自动更新。',
     denied: '无法为您签到',
     signedOut: '签退成功',
     goodbye: '谢谢，一路平安。',
@@ -125,7 +130,7 @@ export const strings = defineStrings({
   ar: {
     signedIn: 'تم تسجيل دخولك',
     signedInAs: 'تم تسجيل دخولك يا {name}',
-    allSignedIn: 'تم تسجيل دخولكم جميعًا',
+    groupSignedIn: 'تم تسجيل دخول {count} منكم',
     hostTold: 'نُبلغ {host} بوصولك الآن.',
     someoneTold: 'نُبلغ الفريق بوصولك الآن.',
     notToldYet: 'حُفظ وصولك، لكن الجهاز غير متصل ولم يُبلَّغ أحد بعد.',
@@ -136,6 +141,7 @@ export const strings = defineStrings({
     codeHint: 'التقط له صورة واعرضها هنا عند المغادرة. يمكنك استخدام اسمك أيضًا.',
     codesHint: 'المس اسمك والتقط صورة لرمزك واعرضها هنا عند المغادرة. يمكنك استخدام اسمك أيضًا.',
     wait: 'يُرجى انتظار موظف الاستقبال',
+    waitHint: 'ستتغير هذه الشاشة فور ردّهم.',
     denied: 'لا يمكننا تسجيل دخولك',
     signedOut: 'تم تسجيل خروجك',
     goodbye: 'شكرًا لك، ورافقتك السلامة.',

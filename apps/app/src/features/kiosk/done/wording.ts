@@ -39,13 +39,17 @@ export function wordingOf(t: T, ending: Ending, status: VisitStatus | undefined,
   const { outcome, name, hostName, admitted, visitId } = ending;
   const now = status ?? outcome;
   const message = now === outcome ? ending.message : null;
-  if (now === 'held') return { icon: 'desk', title: t('wait'), detail: message, waits: true, unheard };
+  if (now === 'held') {
+    const detail = message ?? (unheard ? null : t('waitHint'));
+    return { icon: 'desk', title: t('wait'), detail, waits: true, unheard };
+  }
   if (now === 'signedOut') return wordingOf(t, { kind: 'signedOut' }, now, unheard);
   if (now === 'denied')
     return { icon: 'info', title: ending.title ?? t('denied'), detail: message ?? t('findStaff') };
   const several = admitted.length > 1;
+  // A number, since some of a group may have been held or turned away.
   const title = several
-    ? t('allSignedIn')
+    ? t('groupSignedIn', { count: admitted.length })
     : name
       ? t('signedInAs', { name: firstName(name) })
       : t('signedIn');

@@ -1,6 +1,6 @@
 import { translated } from '@visitor-sign/core/common';
 import { useLanguage, useStrings } from '@/i18n';
-import { ChoiceRow, Divider, EmptyState, Stack } from '@/ui';
+import { ChoiceRow, Divider, EmptyState, Ornament, Stack } from '@/ui';
 import { StepFrame } from '../step-frame';
 import { strings } from '../strings';
 import type { Flow } from '../use-flow';
@@ -11,6 +11,7 @@ export function TypeStep({ flow }: { flow: Flow }) {
   const { setup, form } = flow.state;
   return (
     <StepFrame flow={flow} centered title={t('typeTitle')}>
+      <Ornament />
       {setup.forms.length === 0 ? (
         <EmptyState title={t('noTypes')} message={t('askReception')} />
       ) : (

@@ -4,7 +4,7 @@ import type { Form } from '@visitor-sign/core/forms';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useLanguage, useStrings } from '@/i18n';
-import { Button, ErrorState, Icon, LoadingState, makeStyles, Notice, Ornament, Text } from '@/ui';
+import { Button, ErrorState, Icon, LoadingState, makeStyles, Notice, Text } from '@/ui';
 import { strings as cameraStrings } from '../later/strings';
 import { Buttons, Failure, StepFooter } from '../step-footer';
 import { StepFrame } from '../step-frame';
@@ -75,8 +75,14 @@ export function VaccinationStep({ flow, form }: StepProps) {
 
   if (visitor.passAllowed)
     return (
-      <StepFrame key="allowed" flow={flow} centered title={t('allowed')} footer={<StepFooter flow={flow} />}>
-        <Ornament />
+      <StepFrame
+        key="allowed"
+        flow={flow}
+        centered
+        title={t('allowed')}
+        intro={t('notInYet')}
+        footer={<StepFooter flow={flow} />}
+      >
         <View style={styles.medallion}>
           <Icon name="check" tone="good" size={48} />
         </View>
