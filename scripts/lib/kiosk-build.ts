@@ -3,7 +3,7 @@ import { basename, join } from 'node:path';
 import { parseSync } from '@babel/core';
 import { build, type Plugin } from 'esbuild';
 import { keptSources } from '../notices/sources.ts';
-import { pageOptions } from './page-build.ts';
+import { pageOptions, standIn } from './page-build.ts';
 import { appDir } from './paths.ts';
 
 const FOLDER = 'assets/kiosk';
@@ -39,7 +39,7 @@ const pureSchemas: Plugin = {
  */
 export async function buildKioskPage(folder: string): Promise<string[]> {
   const { metafile } = await build({
-    ...pageOptions('./src/slim/kiosk-router.web.ts', pureSchemas),
+    ...pageOptions(standIn(/^expo-router$/, 'src/slim/kiosk-router.web.ts'), pureSchemas),
     entryPoints: ['src/slim/kiosk.web.ts'],
     outdir: join(folder, FOLDER),
     publicPath: `/${FOLDER}`,

@@ -3,8 +3,7 @@
 import { cache } from '@/platform/cache';
 
 /** These do much of their work, such as making styles, as they load. */
-export { Pressable, ScrollView, Text, TextInput, View } from 'react-native';
-export { Button, Screen, TextField, UiRoot } from '@/ui';
+export { ActivityIndicator, Image, Modal, Pressable, ScrollView, Text, TextInput, View } from 'react-native';
 
 // A phone's first visit creates its database, which the first question would otherwise wait for.
 cache.get('').catch(() => {});

@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import { join, sep } from 'node:path';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
@@ -61,6 +62,10 @@ export async function registerWeb(app: FastifyInstance, root: string): Promise<v
         // The door's forms then travel beside the scripts, and not after them.
         if (prefix === 'v')
           reply.header('link', `</phone/doors/${token}>; rel=preload; as=fetch; crossorigin`);
+        // Such a page has one script inside it.
+        const hash = await readFile(join(root, 'slim', 'script-hash.txt'), 'utf8');
+        const directives = { ...CONTENT_POLICY, scriptSrc: [...CONTENT_POLICY.scriptSrc, `'${hash}'`] };
+        await reply.helmet({ contentSecurityPolicy: { useDefaults: false, directives } });
         return reply.sendFile(`slim/${prefix}.html`);
       }
       if (!reads || NOT_A_PAGE.test(request.url))
