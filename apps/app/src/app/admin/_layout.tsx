@@ -1,1 +1,2 @@
 export { ConsoleLayout as default } from '@/features/shell';
+export { CrashScreen as ErrorBoundary } from '@/features/start';

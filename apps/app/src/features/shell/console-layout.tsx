@@ -8,13 +8,14 @@ import { PrintAlerts } from '@/features/printing';
 import { SessionGate, useSession } from '@/features/session';
 import { HeldAlert, useFollowVisits, useVisitList, VipAlert } from '@/features/visits';
 import { StaleNotice } from './connection';
+import { CrashedPage } from './crashed-page';
 import { Frame } from './frame';
 import { UpdateNotice } from './update-notice';
 
 /** The navigator stands outside the gate, so that the address outlives a session that ends. */
 export function ConsoleLayout() {
   return (
-    <Navigator>
+    <Navigator unstable_screenErrorBoundary={CrashedPage}>
       <SessionGate>
         <LiveProvider onPush={receivePush} onRollCall={hearRollCall}>
           <Shell />

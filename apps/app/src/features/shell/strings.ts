@@ -36,6 +36,8 @@ export const strings = defineEnglish({
   connecting: 'Connecting',
   live: 'Live',
   stale: 'Not live',
+  crashed: 'This page stopped working',
+  crashedDetail: 'Whatever was saved is safe. Try again, or go to another page.',
   staleTitle: 'This page may be out of date',
   staleMessage:
     'The connection to the server was lost at {time}. It catches up by itself when the server is back.',

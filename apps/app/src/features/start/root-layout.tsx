@@ -1,4 +1,5 @@
 import { type ErrorBoundaryProps, Slot, usePathname } from 'expo-router';
+import { useEffect } from 'react';
 import { useStrings } from '@/i18n';
 import { Toaster } from '@/platform/toast';
 import { ErrorState, Screen, UiRoot, useTheme } from '@/ui';
@@ -23,8 +24,15 @@ export function RootLayout() {
   );
 }
 
+const RETRY_MS = 15_000;
+
+/** It tries again by itself too, since a kiosk may have nobody beside it and must show an emergency. */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const t = useStrings(strings);
+  useEffect(() => {
+    const timer = setInterval(retry, RETRY_MS);
+    return () => clearInterval(timer);
+  }, [retry]);
   return (
     <UiRoot density="visitor">
       <Screen centered>
