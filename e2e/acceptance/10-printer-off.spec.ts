@@ -32,6 +32,9 @@ test('check 10: with the printer off the sign-in completes, and the list offers 
   await expect(row.getByRole('button', { name: /^Reprint badge/ })).toBeEnabled();
   expect(await visitsOf(site, 1)).toMatchObject([{ status: 'signedIn' }]);
   await screenshot(consolePage, 'printing-on-site');
+  await consolePage.getByRole('link', { name: /^Diagnostics/ }).click();
+  await expect(consolePage.getByText('1 label not printed')).toBeVisible();
+  await consolePage.getByRole('link', { name: 'On site now' }).click();
   await row.getByText('Zoë Nguyễn-Šimić').click();
   const labels = consolePage.getByRole('group', { name: 'Badge and slips' });
   await expect(labels).toContainText('The printer does not answer');

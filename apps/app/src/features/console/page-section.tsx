@@ -25,20 +25,30 @@ export function PageSection({ title, hint, action, children }: PageSectionProps)
   );
 }
 
+interface RuledRowProps {
+  actions?: ReactNode;
+  /** What an action found. It goes under the row, so that no button moves when it comes. */
+  outcome?: ReactNode;
+  children: ReactNode;
+}
+
 /** One row of a list between hairlines. Its actions drop below the text where there is no room beside it. */
-export function RuledRow({ actions, children }: { actions?: ReactNode; children: ReactNode }) {
+export function RuledRow({ actions, outcome, children }: RuledRowProps) {
   const styles = useStyles();
   return (
-    <Row gap="md" padY="md" wrap style={styles.row}>
-      <Stack gap="xs" style={styles.words}>
-        {children}
-      </Stack>
-      {actions && (
-        <Row gap="sm" wrap style={styles.actions}>
-          {actions}
-        </Row>
-      )}
-    </Row>
+    <Stack gap="sm" padY="md" style={styles.row}>
+      <Row gap="md" wrap>
+        <Stack gap="xs" style={styles.words}>
+          {children}
+        </Stack>
+        {actions && (
+          <Row gap="sm" wrap style={styles.actions}>
+            {actions}
+          </Row>
+        )}
+      </Row>
+      {outcome}
+    </Stack>
   );
 }
 

@@ -2,10 +2,13 @@ import type { Kiosk } from '@visitor-sign/core/kiosks';
 import { formatAgo, formatDuration, Loaded, line, PageSection, RuledRow, useList } from '@/features/console';
 import { useKioskHealth } from '@/features/kiosks';
 import { useStrings } from '@/i18n';
-import { Row, Stack, StatusTag, Text } from '@/ui';
-import { kioskProblems } from './kiosk-problems';
+import { Icon, Row, Stack, StatusTag, Text } from '@/ui';
+import { type KioskProblem, kioskProblems } from './kiosk-problems';
 import { useServerInfo } from './network';
 import { strings } from './strings';
+
+/** Most browsers promise nothing about storage, so that alone is advice. */
+const isFault = (problem: KioskProblem) => problem !== 'volatile';
 
 export function KioskHealth() {
   const t = useStrings(strings);
@@ -53,8 +56,7 @@ function KioskRow({ kiosk, place, now }: { kiosk: Kiosk; place: string; now: num
     device.camera === 'ready' && t('cameraWorks'),
     device.appVersion && t('version', { version: device.appVersion }),
   ];
-  // Most browsers promise nothing about storage, so that alone is advice and not a fault.
-  const faulty = problems.some((problem) => problem !== 'volatile');
+  const faulty = problems.some(isFault);
   return (
     <RuledRow>
       <Row gap="md" justify="between">
@@ -65,7 +67,14 @@ function KioskRow({ kiosk, place, now }: { kiosk: Kiosk; place: string; now: num
         {line(...facts)}
       </Text>
       {problems.map((problem) => (
-        <Text key={problem}>{t(problem)}</Text>
+        <Row key={problem} gap="sm" align="start">
+          <Icon
+            {...(isFault(problem) ? { name: 'warning', tone: 'caution' } : { name: 'info', tone: 'muted' })}
+          />
+          <Stack grow>
+            <Text>{t(problem)}</Text>
+          </Stack>
+        </Row>
       ))}
     </RuledRow>
   );

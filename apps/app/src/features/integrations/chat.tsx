@@ -114,14 +114,13 @@ function ScopeRow({ hooks, ...scope }: Scope & { hooks: Integrations['chat'] }) 
   );
   return (
     <Stack>
-      <RuledRow actions={actions}>
+      <RuledRow actions={actions} outcome={<TestOutcome test={test} />}>
         <Text variant="strong">{name}</Text>
         {hook ? (
           <StatusTag tone="good" label={t('postsTo', { host: hook.host })} />
         ) : (
           <Text variant="hint">{inherits ? t('inherits') : shared('off')}</Text>
         )}
-        <TestOutcome test={test} />
       </RuledRow>
       {editing && <AddressDialog {...scope} save={set.mutateAsync} onClose={() => setEditing(false)} />}
     </Stack>

@@ -135,11 +135,10 @@ function WebhookRow({ webhook }: { webhook: Webhook }) {
     events.length === WEBHOOK_EVENTS.length ? t('allEvents') : events.map((event) => t(event)).join(', ');
   return (
     <Stack>
-      <RuledRow actions={actions}>
+      <RuledRow actions={actions} outcome={<TestOutcome test={test} />}>
         <Text variant="strong">{name}</Text>
         <Text variant="hint">{line(host, listed)}</Text>
         {!enabled && <StatusTag tone="caution" label={t('turnedOff')} />}
-        <TestOutcome test={test} />
       </RuledRow>
       {editing && (
         <WebhookDialog

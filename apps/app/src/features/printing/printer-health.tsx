@@ -1,11 +1,12 @@
 import type { EntryPoint } from '@visitor-sign/core/buildings';
-import { type Printer, printerOf } from '@visitor-sign/core/printers';
+import { FAULTS, type Printer, printerOf } from '@visitor-sign/core/printers';
 import type { PrintJob } from '@visitor-sign/core/printing';
 import { Loaded, line, PageSection, RuledRow, useAction, useList } from '@/features/console';
 import { useStrings } from '@/i18n';
-import { Button, Row, Stack, Text } from '@/ui';
+import { Button, Stack, StatusTag, Text } from '@/ui';
 import { modelNames, strings } from './strings';
 import { TestResult } from './test-result';
+import { useUnprintedJobs } from './unprinted';
 
 type Placed = { door: EntryPoint; use: 'badge' | 'slip'; printer: Printer };
 
@@ -28,23 +29,31 @@ function PrinterRow({ door, use, printer }: Placed) {
     }),
   );
   const title = line(door.name, t(`${use}Printer`));
+  const failed = (useUnprintedJobs() ?? []).filter(
+    (job) =>
+      job.entryPointId === door.id &&
+      job.status === 'failed' &&
+      job.fault !== 'late' &&
+      use === (door.slipPrinterHost && job.kind !== 'badge' ? 'slip' : 'badge'),
+  );
+  const [latest] = failed;
+  const action = (
+    <Button
+      small
+      variant="secondary"
+      label={t('ping')}
+      spokenLabel={t('pingOf', { printer: title })}
+      busy={ping.isPending}
+      onPress={() => ping.mutate(null)}
+    />
+  );
   return (
-    <RuledRow>
-      <Row gap="md" padY="xs" justify="between">
-        <Stack grow>
-          <Text variant="strong">{title}</Text>
-          <Text variant="hint">{line(building?.name, modelName(printer.model), printer.host)}</Text>
-        </Stack>
-        <Button
-          small
-          variant="secondary"
-          label={t('ping')}
-          spokenLabel={t('pingOf', { printer: title })}
-          busy={ping.isPending}
-          onPress={() => ping.mutate(null)}
-        />
-      </Row>
-      <TestResult data={ping.data} error={ping.error} />
+    <RuledRow actions={action} outcome={<TestResult data={ping.data} error={ping.error} />}>
+      <Text variant="strong">{title}</Text>
+      <Text variant="hint">{line(building?.name, modelName(printer.model), printer.host)}</Text>
+      {latest && <StatusTag tone="caution" label={t('labelsMissing', { count: failed.length })} />}
+      {latest?.fault && !ping.data && <Text>{FAULTS[latest.fault]}</Text>}
+      {latest && <Text tone="muted">{t('labelsMissingHelp')}</Text>}
     </RuledRow>
   );
 }

@@ -42,6 +42,8 @@ export const strings = defineEnglish({
   testPrinted: 'The printer has printed the test badge.',
   byTablet: 'The server cannot reach it, so this went through the tablet.',
   printers: 'Printers',
+  labelsMissing: { one: '{count} label not printed', other: '{count} labels not printed' },
+  labelsMissingHelp: 'Once it works, reprint from On site now.',
   noPrinters: 'No entry point has a network printer. An admin adds one under Buildings.',
 
   previewOf: 'Preview: {label}',
