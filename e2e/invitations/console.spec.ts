@@ -22,7 +22,7 @@ test('an employee invites a pasted list from a phone, then changes and cancels',
   const links = phone.getByRole('navigation').getByRole('link');
   await expect(links).toHaveText(['My visitors', 'My invitations', /profile/i]);
   await links.nth(1).click();
-  await expect(phone.getByText('No invitations yet')).toBeVisible();
+  await expect(phone.getByText('No upcoming invitations')).toBeVisible();
 
   await button(phone, 'Invite').click();
   await phone.getByRole('radio', { name: 'A list' }).click();

@@ -2,8 +2,29 @@ import * as Burnt from 'burnt';
 import { Toaster as BurntToaster } from 'burnt/web';
 import type { ToasterProps, ToastKind } from './toast';
 
+/** The library marks an error with a cross, which looks like a button that closes it. */
+const ALERT = {
+  ios: { name: 'exclamationmark.circle', color: 'currentColor' },
+  web: (
+    <svg
+      aria-hidden="true"
+      viewBox="0 0 24 24"
+      width={20}
+      height={20}
+      fill="none"
+      stroke="currentColor"
+      strokeWidth={2}
+      strokeLinecap="round"
+      style={{ flexShrink: 0 }}
+    >
+      <circle cx={12} cy={12} r={10} />
+      <path d="M12 7v6M12 16.7v.3" />
+    </svg>
+  ),
+};
+
 export function toast(title: string, kind: ToastKind = 'done'): void {
-  Burnt.toast({ title, preset: kind });
+  Burnt.toast(kind === 'error' ? { title, preset: 'custom', icon: ALERT } : { title, preset: kind });
 }
 
 /** Taps pass through to whatever it covers. */

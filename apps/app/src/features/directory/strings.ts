@@ -62,6 +62,8 @@ const strings = defineEnglish({
   report: 'See report',
   previewTitle: 'Preview of the sync',
   reportTitle: 'Sync report',
+  notYet: 'Nothing has changed yet.',
+  synced: 'The sync ran on {time}.',
   nothingChanged: '{reason} Nobody was added, changed or removed.',
   counted: 'People in the directory: {people}.',
   untouched: 'Left alone, as owners or people added or removed by hand: {untouched}.',

@@ -1,6 +1,6 @@
 import type { SyncRun } from '@visitor-sign/core/directory';
 import { useState } from 'react';
-import { errorMessage } from '@/features/console';
+import { errorMessage, formatDateTime } from '@/features/console';
 import { ChangeLists, figure, SavingProgress } from '@/features/imports';
 import { Button, Checkbox, Dialog, Notice, Text } from '@/ui';
 import { useDirectoryCall } from './queries';
@@ -13,7 +13,7 @@ interface SyncDialogProps {
   onClose(): void;
 }
 
-export function SyncDialog({ run: { dryRun, failure, changes }, onRun, onClose }: SyncDialogProps) {
+export function SyncDialog({ run: { at, dryRun, failure, changes }, onRun, onClose }: SyncDialogProps) {
   const sync = useDirectoryCall<SyncRun>('post', '/sync');
   const [confirmed, setConfirmed] = useState(false);
   const missing = changes?.withheld.count ?? 0;
@@ -46,7 +46,9 @@ export function SyncDialog({ run: { dryRun, failure, changes }, onRun, onClose }
       {sync.isPending && <SavingProgress resource="users" />}
       {changes && !sync.isPending && (
         <>
+          {!dryRun && <Notice tone="good" message={t('synced', { time: formatDateTime(at) })} />}
           <Text tone="muted">
+            {dryRun && `${t('notYet')} `}
             {t('counted', { people: figure(changes.people) })}
             {changes.untouched > 0 && ` ${t('untouched', { untouched: figure(changes.untouched) })}`}
           </Text>

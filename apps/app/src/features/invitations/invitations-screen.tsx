@@ -27,7 +27,7 @@ export function InvitationsScreen() {
   });
   const invite = { label: t('invite'), onPress: () => setInviting(true) };
   const empty = past ? (
-    <EmptyState icon="calendar" title={t('nonePast')} />
+    <EmptyState icon="calendar" title={t('nonePast')} message={t('nonePastHelp')} />
   ) : (
     <EmptyState icon="mail" title={t('noneUpcoming')} message={t('noneUpcomingHelp')} />
   );
