@@ -2,7 +2,16 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { encodeClip, speechRequest } from '../speech/index.ts';
-import { loudness, newRecording, PATIENCE_MS, record, resample, utteranceOf } from './index.ts';
+import {
+  clipOf,
+  covers,
+  loudness,
+  newRecording,
+  PATIENCE_MS,
+  record,
+  resample,
+  utteranceOf,
+} from './index.ts';
 
 const rates = fc.constantFrom(16_000, 22_050, 44_100, 48_000);
 const quick = { seed: 9, numRuns: 30 };
@@ -55,12 +64,15 @@ function sound(rate, noise, ...stretches) {
 
 function listen(samples, rate, { size = 2048, pauseMs = 600 } = {}) {
   let recording = newRecording(rate);
+  let pause: any;
   for (let at = 0; at < samples.length; at += size) {
     recording = record(recording, samples.subarray(at, at + size));
     assert.ok(loudness(recording) >= 0 && loudness(recording) <= 1);
     const utterance = utteranceOf(recording, pauseMs);
-    if (utterance.kind === 'ended' || utterance.kind === 'silence')
-      return { ...utterance, at: (at + size) / rate };
+    const now = { ...utterance, at: (at + size) / rate };
+    if (now.kind === 'pausing') pause ??= now;
+    if (now.kind === 'ended') return { ...now, pause, clip: clipOf(recording, now.span) };
+    if (now.kind === 'silence') return now;
   }
   return { kind: 'open' };
 }
@@ -79,19 +91,22 @@ test('an answer ends one pause after its last sound and is kept whole, at any ra
       size,
       (rate, before, spoken, level, noisy, size) => {
         const samples = sound(rate, noisy ? level / 3 : 0, [before, 0], [spoken, level], [1, 0]);
-        const { kind, at, clip } = listen(samples, rate, { size });
+        const { kind, at, clip, span, pause } = listen(samples, rate, { size });
         assert.equal(kind, 'ended');
         assert.ok(Math.abs(at - (before + spoken + 0.6)) < 0.1, `ended at ${at}`);
         assert.ok(Math.abs(clip.length / 16_000 - (spoken + 0.55)) < 0.06);
+        assert.ok(Math.abs(at - pause.at - 0.3) <= 0.1 + 1e-9 && covers(pause.span, span));
       },
     ),
     quick,
   );
 });
 
-test('a shorter pause does not end an answer', () => {
+test('a shorter pause does not end an answer, and what came before it is not the whole', () => {
   const samples = sound(16_000, 0.001, [0.5, 0], [1, 0.2], [0.9, 0], [1, 0.2], [2, 0]);
-  assert.ok(listen(samples, 16_000, { pauseMs: 1200 }).clip.length > 2.9 * 16_000);
+  const { clip, span, pause } = listen(samples, 16_000, { pauseMs: 1200 });
+  assert.ok(clip.length > 2.9 * 16_000);
+  assert.equal(covers(pause.span, span), false);
 });
 
 test('steady noise is no answer, nor is its start after a dead microphone, nor a tap on the glass', () => {

@@ -28,10 +28,16 @@ export interface Recording {
   rest: Float32Array;
 }
 
+/** Frames of a recording, never more than the recogniser accepts. */
+export interface Span {
+  from: number;
+  to: number;
+}
+
 export type Utterance =
   | { kind: 'waiting' | 'speaking' | 'silence' }
-  /** `clip` is at the recogniser's rate, and never longer than it accepts. */
-  | { kind: 'ended'; clip: Float32Array };
+  /** When `pausing`, half of the quiet that ends an answer has passed, and recognition is worth starting. */
+  | { kind: 'pausing' | 'ended'; span: Span };
 
 export const newRecording = (rate: number): Recording => ({
   rate,
@@ -71,8 +77,7 @@ export function record({ rate, chunks, levels, rest }: Recording, chunk: Float32
   return { rate, chunks: [...chunks, chunk], levels: [...levels, ...added], rest: fresh.slice(whole * size) };
 }
 
-/** The first frame of speech, and the one after its last. */
-function spokenSpan(levels: readonly number[]): [number, number] | null {
+function spokenSpan(levels: readonly number[]): Span | null {
   const latest = levels.slice(-NOISE_WINDOW).sort((a, b) => a - b);
   const noise = latest[Math.floor(latest.length / 10)] ?? 0;
   const peak = Math.max(0, ...levels.map((_, at) => Math.min(...levels.slice(at, at + SHORTEST_SOUND))));
@@ -84,19 +89,28 @@ function spokenSpan(levels: readonly number[]): [number, number] | null {
     if (start < 0) start = at + 1 - run;
     end = at + 1;
   });
-  return start < 0 ? null : [start, end];
+  return start < 0 ? null : { from: start, to: end };
 }
 
 /** Whether the visitor has spoken, and then been quiet for `pauseMs`. */
-export function utteranceOf({ rate, chunks, levels }: Recording, pauseMs: number): Utterance {
-  const span = spokenSpan(levels);
-  if (!span) return { kind: levels.length < frames(PATIENCE_MS) ? 'waiting' : 'silence' };
-  const from = Math.max(0, span[0] - PADDING);
-  if (levels.length - span[1] < frames(pauseMs) && levels.length - from < LONGEST)
-    return { kind: 'speaking' };
-  const to = Math.min(span[1] + PADDING, from + LONGEST);
-  const spoken = joined(chunks).subarray(from * frameSize(rate), to * frameSize(rate));
-  return { kind: 'ended', clip: resample(spoken, rate, SPEECH_SAMPLE_RATE) };
+export function utteranceOf({ levels }: Recording, pauseMs: number): Utterance {
+  const spoken = spokenSpan(levels);
+  if (!spoken) return { kind: levels.length < frames(PATIENCE_MS) ? 'waiting' : 'silence' };
+  const from = Math.max(0, spoken.from - PADDING);
+  const span = { from, to: Math.min(spoken.to + PADDING, from + LONGEST) };
+  const quiet = levels.length - spoken.to;
+  if (quiet >= frames(pauseMs) || levels.length - from >= LONGEST) return { kind: 'ended', span };
+  return quiet >= frames(pauseMs / 2) ? { kind: 'pausing', span } : { kind: 'speaking' };
+}
+
+/** Whether nothing was said outside the earlier span. Its edges drift a little as the room's noise is learnt. */
+export const covers = (earlier: Span, { from, to }: Span) =>
+  from >= earlier.from - SHORTEST_SOUND && to <= earlier.to + SHORTEST_SOUND;
+
+/** At the recogniser's rate. */
+export function clipOf({ rate, chunks }: Recording, { from, to }: Span): Float32Array {
+  const samples = joined(chunks).subarray(from * frameSize(rate), to * frameSize(rate));
+  return resample(samples, rate, SPEECH_SAMPLE_RATE);
 }
 
 /** From 0 to 1, for a meter: 60 dB below full scale up to 15. */

@@ -1,9 +1,20 @@
-import { loudness, newRecording, type Recording, record, utteranceOf } from '@visitor-sign/core/voice';
+import {
+  clipOf,
+  covers,
+  loudness,
+  newRecording,
+  type Recording,
+  record,
+  type Span,
+  utteranceOf,
+} from '@visitor-sign/core/voice';
 import { CUE, type OpenMicrophone, type Words } from '@/platform/sound-types';
 import { playCue, say } from '@/platform/speaker';
 
 /** An open microphone gives samples even in a silent room. */
 const DEAD_AFTER_MS = 5000;
+/** Someone who pauses often must not use up the kiosk's requests, or the server's time. */
+const MAX_EARLY_CLIPS = 2;
 const wait = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 
 /** Runs `work` with a signal that aborts when it ends, or when `outer` does. */
@@ -41,16 +52,24 @@ export async function cue(): Promise<void> {
   await wait(CUE.seconds * 1000);
 }
 
-type Caught = Float32Array | 'silence' | 'denied' | 'noMicrophone';
+type Sent<T> = { span: Span; reply: Promise<T> };
 
-/** Keeps the microphone open for one answer. Gives nothing if `signal` aborts first. */
-export function catchAnswer(
+interface Listener<T> {
+  pauseMs: number;
+  onLevel(level: number): void;
+  send(clip: Float32Array): Promise<T>;
+}
+
+/**
+ * Keeps the microphone open for one answer, and gives nothing if `signal` aborts first. The clip is sent while
+ * the pause that ends it is still running, and again if more is said.
+ */
+export function catchAnswer<T>(
   open: OpenMicrophone,
-  pauseMs: number,
-  onLevel: (level: number) => void,
+  { pauseMs, onLevel, send }: Listener<T>,
   signal: AbortSignal,
 ) {
-  return within<Caught>(signal, (end, listening) => {
+  return within<Sent<T> | 'silence' | 'denied' | 'noMicrophone'>(signal, (end, listening) => {
     let recording: Recording | undefined;
     let dead: ReturnType<typeof setTimeout> | undefined;
     const watch = () => {
@@ -58,13 +77,20 @@ export function catchAnswer(
       if (!listening.aborted) dead = setTimeout(() => end('noMicrophone'), DEAD_AFTER_MS);
     };
     listening.addEventListener('abort', watch);
+    const sent: Sent<T>[] = [];
+    const sendOnce = (recorded: Recording, span: Span) => {
+      const last = sent.at(-1);
+      if (!last || !covers(last.span, span)) sent.push({ span, reply: send(clipOf(recorded, span)) });
+      return sent.at(-1);
+    };
     const onSound = (samples: Float32Array, rate: number) => {
       watch();
       recording = record(recording?.rate === rate ? recording : newRecording(rate), samples);
       onLevel(loudness(recording));
       const utterance = utteranceOf(recording, pauseMs);
-      if (utterance.kind === 'ended') end(utterance.clip);
       if (utterance.kind === 'silence') end('silence');
+      if (utterance.kind === 'ended') end(sendOnce(recording, utterance.span));
+      if (utterance.kind === 'pausing' && sent.length < MAX_EARLY_CLIPS) sendOnce(recording, utterance.span);
     };
     open(onSound, listening).then(
       (state) => (state === 'denied' ? end(state) : watch()),

@@ -32,13 +32,14 @@ export function useTurn(talk: Talk, flow: FlowState, words: Words, dispatch: Dis
     await cue();
     const onLevel = (level: number) =>
       meter.setState(({ levels }) => ({ status: 'listening', levels: [level, ...levels].slice(0, BARS) }));
-    const caught = await catchAnswer(open, pauseFor(field), onLevel, signal);
+    const send = (clip: Float32Array) => recognise(field, clip, signal);
+    const caught = await catchAnswer(open, { pauseMs: pauseFor(field), onLevel, send }, signal);
     if (!caught) return;
     show('off');
     if (caught === 'silence') return dispatch({ kind: 'heard', result: { kind: 'nothing' } });
     if (typeof caught === 'string') return dispatch({ kind: 'keyboard', reason: caught });
     show('thinking');
-    const event = await recognise(field, caught, signal);
+    const event = await caught.reply;
     show('off');
     if (!signal.aborted) dispatch(event);
   });

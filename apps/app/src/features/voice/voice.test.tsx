@@ -35,7 +35,14 @@ async function start(type = {}) {
   return ports;
 }
 
-/** Half a second of sound between silences, at another rate than the one asked for. */
+/** Tenths of a second of sound, at another rate than the one asked for. */
+const play = (tenths: number, level: number) =>
+  act(() => {
+    const samples = new Float32Array(RATE / 10).map((_, at) => level * Math.sin(at / 20));
+    for (let tenth = 0; tenth < tenths; tenth++) deviceAudio.hear?.(samples, RATE);
+  });
+
+/** Half a second of sound between silences. */
 async function speak(answer: string | Response) {
   server.use(
     http.post(`${SERVER}/device/speech`, async ({ request }) => {
@@ -45,15 +52,9 @@ async function speak(answer: string | Response) {
   );
   await waitFor(() => expect(deviceAudio.hear).toBeDefined(), PATIENT);
   const sent = clips.length;
-  await act(() => {
-    for (let tenth = 0; deviceAudio.hear; tenth++) {
-      const level = tenth >= 5 && tenth < 10 ? 0.2 : 0;
-      deviceAudio.hear(
-        new Float32Array(RATE / 10).map((_, at) => level * Math.sin(at / 20)),
-        RATE,
-      );
-    }
-  });
+  await play(5, 0);
+  await play(5, 0.2);
+  await play(12, 0);
   await waitFor(() => expect(clips).toHaveLength(sent + 1), PATIENT);
 }
 
@@ -84,6 +85,27 @@ test('a sign-in is asked aloud and spoken, and a check-only answer is only ever 
   const voice = Platform.OS === 'android' ? 'en-us-x-sfg-local' : undefined;
   for (const words of deviceAudio.said) expect(words).toMatchObject({ voice, audible: true });
   expect(deviceAudio.hear).toBeUndefined();
+}, 60_000);
+
+test('a clip is sent in a pause, twice at most, and only the reply to the whole answer counts', async () => {
+  await start();
+  const replies = ['Ana', 'Ana Maria', 'Ana Maria da Costa'];
+  server.use(
+    http.post(`${SERVER}/device/speech`, async ({ request }) =>
+      HttpResponse.json({ kind: 'proposal', value: replies[clips.push(await request.json()) - 1] }),
+    ),
+  );
+  await waitFor(() => expect(deviceAudio.hear).toBeDefined(), PATIENT);
+  await play(5, 0);
+  for (const sent of [1, 2, 2, 2]) {
+    await play(3, 0.2);
+    await play(4, 0);
+    await waitFor(() => expect(clips).toHaveLength(sent), PATIENT);
+  }
+  expect(screen.queryByText('I heard')).toBeNull();
+  await play(2, 0);
+  await sees('Ana Maria da Costa');
+  expect(atob(clips[2].audio).length / 2 / 16_000).toBeCloseTo(3);
 }, 60_000);
 
 test('a voice that may not be local is told no name, and a failing server leaves the form filled in', async () => {
