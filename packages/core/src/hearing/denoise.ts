@@ -1,13 +1,13 @@
 import { fourierTransform } from './fft.ts';
 
 const SIZE = 512;
-const HOP = SIZE / 4;
+const HOP = SIZE / 2;
 const WINDOW = new Float32Array(SIZE).map((_, at) => Math.sin((Math.PI * (at + 0.5)) / SIZE));
 /** What the overlapping windows add up to, times the transform's own factor. */
 const SCALE = (SIZE / HOP / 2) * SIZE;
 const LEAST_GAIN = 0.05;
 /** How much of its last estimate a band keeps. It stops what is left of the noise from warbling. */
-const MEMORY = 0.8;
+const MEMORY = 0.7;
 const SILENT = 1e-12;
 
 const transform = fourierTransform(SIZE);

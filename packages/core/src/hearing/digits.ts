@@ -1,5 +1,5 @@
 import { afterLeadIns, type Grammar, withLeadIns } from './grammar.ts';
-import { SMALL_NUMBERS } from './letters.ts';
+import { SMALL_NUMBERS, startsOf } from './letters.ts';
 import { spelt } from './phrases.ts';
 
 const MAX_DIGITS = 16;
@@ -16,42 +16,26 @@ const REPEATS = new Map([
   ['double', 2],
   ['triple', 3],
 ]);
-const WORDS = [...DIGITS.keys(), ...REPEATS.keys()];
-const WORD_STARTS = new Set([
-  '',
-  ...WORDS.flatMap((word) => [...word].map((_, at) => word.slice(0, at + 1))),
-]);
-const DIGIT = new RegExp(`(${[...REPEATS.keys()].join('|')})?(${[...DIGITS.keys()].join('|')})`, 'y');
-
-/** The digits with which the letters start, and the letters that follow them. */
-function read(letters: string): { digits: string; rest: string } {
-  const said = letters.replace(/^plus/, '');
-  let digits = said === letters ? '' : '+';
-  let length = 0;
-  // The search asks this thousands of times a clip, and `matchAll` would copy the pattern each time.
-  for (let match = DIGIT.exec(said); match; match = DIGIT.exec(said)) {
-    const [whole, repeat = '', digit = ''] = match;
-    digits += (DIGITS.get(digit) ?? '').repeat(REPEATS.get(repeat) ?? 1);
-    length += whole.length;
-  }
-  return { digits, rest: said.slice(length) };
-}
+const oneOf = (words: Iterable<string>) => `(${[...words].join('|')})`;
+const DIGIT = `${oneOf(REPEATS.keys())}?${oneOf(DIGITS.keys())}`;
+const WORD_STARTS = new Set([...DIGITS.keys(), ...REPEATS.keys()].flatMap(startsOf));
+const NUMBER = new RegExp(`^(plus)?(${DIGIT})+$`);
+const NUMBER_START = new RegExp(
+  `^(plus)?(${DIGIT}){0,${MAX_DIGITS}}${oneOf(REPEATS.keys())}?${oneOf(WORD_STARTS)}?$`,
+);
+const EACH_DIGIT = new RegExp(DIGIT, 'g');
 
 function numberIn(letters: string): string | undefined {
-  const { digits, rest } = read(letters);
-  return rest === '' && /\d/.test(digits) && digits.length <= MAX_DIGITS ? digits : undefined;
+  if (!NUMBER.test(letters)) return undefined;
+  const digits = letters
+    .replace('plus', '+')
+    .replace(EACH_DIGIT, (_, repeat, digit) => (DIGITS.get(digit) ?? '').repeat(REPEATS.get(repeat) ?? 1));
+  return digits.length <= MAX_DIGITS ? digits : undefined;
 }
-
-/** Whether more letters could make a digit of these. The "o" of "one" has by then been read as a nought. */
-const mayBecomeDigit = (rest: string, letters: string) =>
-  WORD_STARTS.has(rest.replace(/^(double|triple)/, '')) || (rest === 'n' && letters.endsWith('on'));
 
 /** Digits as figures or as words, with "plus", "oh", "double" and "triple". */
 export const digitGrammar: Grammar = withLeadIns(LEAD_INS, {
-  begins(letters) {
-    const { digits, rest } = read(letters);
-    return 'plus'.startsWith(letters) || (digits.length <= MAX_DIGITS && mayBecomeDigit(rest, letters));
-  },
+  begins: (letters) => NUMBER_START.test(letters) || 'plus'.startsWith(letters),
   accepts: (letters) => numberIn(letters) !== undefined,
 });
 

@@ -3,20 +3,22 @@ import { test } from 'node:test';
 import { SPEECH_SAMPLE_RATE } from '../speech/index.ts';
 import { denoise } from './denoise.ts';
 import { expectAnswer, expectHost } from './expectations.ts';
+import { anyOf } from './grammar.ts';
+import { hostBook } from './hosts.ts';
 import { lettersOf } from './letters.ts';
 import { isRoomQuiet, speechIn } from './level.ts';
+import { commandBook } from './phrases.ts';
 
 /** The verdict if the model found each text this likely. */
-function judge(expected, texts: Record<string, number>, quietRoom = false) {
+function judge(expected, texts: Record<string, number>, { quietRoom = false, rarities = {} } = {}) {
   const free = Object.entries(texts).map(([text, logProbability]) => ({
     text,
     letters: lettersOf(text, expected.dots),
     logProbability,
+    rarity: rarities[text] ?? 10 + 1.5 * lettersOf(text).length,
   }));
-  return expected.judge(
-    { free, allowed: free.filter(({ letters }) => expected.grammar.accepts(letters)) },
-    quietRoom,
-  );
+  const grammar = expected.allowed?.grammar ?? anyOf(hostBook(members).book, commandBook());
+  return expected.judge({ free, allowed: free.filter(({ letters }) => grammar.accepts(letters)) }, quietRoom);
 }
 const hearing = (field, text) => judge(expectAnswer(field, 'GB'), { [text]: 0 });
 const proposal = (value) => ({ kind: 'proposal', value });
@@ -29,7 +31,8 @@ const staff = [
   '王伟',
   ...['Ash', 'Bell', 'Cole', 'Dunn'].map((name) => `David ${name}`),
 ];
-const hosts = expectHost(staff.map((name) => ({ id: name, name })));
+const members = staff.map((name) => ({ id: name, name }));
+const hosts = expectHost(members);
 
 test('a host is found without accents, title or middle name, and by sound alone', () => {
   assert.deepEqual(judge(hosts, { "I'm here to see Ines Munoz, please.": 0 }), proposal('Dr. Inés Muñoz'));
@@ -37,16 +40,33 @@ test('a host is found without accents, title or middle name, and by sound alone'
   assert.equal(judge(hosts, { 'Sophia Caplan': 0 }).values[0], 'Sofia Kaplan');
 });
 
-test('the search for a host favours letters of a name over a lead-in, and follows no thanks', () => {
-  const { progressOf } = hosts.search.allowed;
-  const gain = (before, after) => progressOf(after).bonus - progressOf(before).bonus;
-  assert.ok(gain('sof', 'sofia') > gain('imh', 'imher'));
-  assert.equal(progressOf('imheretoseesof').place, progressOf('sof').place);
-  assert.equal(progressOf('imhereto').leadingIn, true);
-  assert.deepEqual(
-    ['sofia', 'sofiakap', 'sofiakaplan'].map((letters) => progressOf(letters).complete),
-    [false, false, true],
-  );
+test('names are searched for as the model would write them, whole and in parts', () => {
+  const written = ['DR. INÉS MUÑOZ', "Mary-Jo O'Neill", 'McKay', '王伟'];
+  const { answers, parts } = expectHost(written.map((name) => ({ id: name, name }))).script;
+  assert.deepEqual(answers, ['Ines Munoz', "Mary Jo O'Neill", "Mary O'Neill", 'McKay']);
+  assert.deepEqual(parts, ['Ines', 'Munoz', 'Mary', "O'Neill"]);
+});
+
+test('names that sound the same are both offered, whichever the model writes', () => {
+  const namesakes = expectHost(['Sophia Caplan', 'Sofia Kaplan'].map((name) => ({ id: name, name })));
+  assert.deepEqual(judge(namesakes, { 'Sofia Kaplan': 0 }).values, ['Sofia Kaplan', 'Sophia Caplan']);
+});
+
+test('a rare name beats a likelier one that the model would have written without the sound', () => {
+  const heard = { 'Where are the lifts?': 0, 'David Bell': -8, 'Ines Munoz': -12 };
+  const first = (rarities) => judge(hosts, heard, { rarities }).values[0];
+  assert.equal(first({ 'David Bell': 22, 'Ines Munoz': 22 }), 'David Bell');
+  assert.equal(first({ 'David Bell': 22, 'Ines Munoz': 34 }), 'Dr. Inés Muñoz');
+});
+
+test('"not right" is a no, but only when it is clearly likelier than "that\'s right"', () => {
+  const yesNo = expectAnswer({ kind: 'yesNo' }, null);
+  assert.deepEqual(judge(yesNo, { 'Not right': 0, "That's right": -8 }), proposal('no'));
+  assert.deepEqual(judge(yesNo, { 'Not right': -1, "That's right": -1 }), proposal('yes'));
+});
+
+test('the free search does not follow a word that repeats itself', () => {
+  assert.deepEqual(['skipskip', 'barbara'].map(hosts.free.bonusOf).map(Number.isFinite), [false, true]);
 });
 
 test('part of a name is only offered, and not at all when many share it', () => {
@@ -57,7 +77,10 @@ test('part of a name is only offered, and not at all when many share it', () => 
 test('an answer far less likely than other words is offered at most, and other talk is no yes or no', () => {
   const unlikely = judge(hosts, { 'Where are the lifts?': 0, 'David Bell': -20 });
   assert.deepEqual(unlikely, { kind: 'choices', values: ['David Bell'] });
-  assert.deepEqual(judge(hosts, { 'Where are the lifts?': 0, 'David Bell': -20 }, true), NOTHING);
+  assert.deepEqual(
+    judge(hosts, { 'Where are the lifts?': 0, 'David Bell': -20 }, { quietRoom: true }),
+    NOTHING,
+  );
   assert.deepEqual(judge(hosts, { 'Where are the lifts?': 0 }), NOTHING);
   assert.deepEqual(
     judge(expectAnswer({ kind: 'yesNo' }, null), { 'Where are the lifts?': 0, Yes: -15 }),
@@ -112,7 +135,9 @@ test('a dictated name loses its lead-in and punctuation', () => {
 const seconds = (length, sampleAt) =>
   new Float32Array(length * SPEECH_SAMPLE_RATE).map((_, at) => sampleAt(at / SPEECH_SAMPLE_RATE));
 const tone = (time) => 0.2 * Math.sin(2 * Math.PI * 440 * time);
-const burst = (time) => (time >= 1 && time < 1.5 ? tone(time) : 0);
+const briefly = (sampleAt) => (time) => (time >= 1 && time < 1.5 ? sampleAt(time) : 0);
+/** Its pitch falls, as a voice's does. */
+const burst = briefly((time) => 0.2 * Math.sin(2 * Math.PI * (700 - 100 * time) * time));
 
 test('silence, a steady hum, a click and an empty clip hold no speech', () => {
   for (const clip of [
@@ -122,6 +147,16 @@ test('silence, a steady hum, a click and an empty clip hold no speech', () => {
     seconds(0, tone),
   ])
     assert.equal(speechIn(clip), null);
+});
+
+test('a buzzer holds no speech, at any pitch, steady or in pulses', () => {
+  const waves = [(phase) => phase - 0.5, (phase) => (phase < 0.5 ? 0.3 : -0.3)];
+  for (const wave of waves)
+    for (const hertz of [100, 173, 310]) {
+      const buzz = (time) => wave((time * hertz) % 1);
+      assert.equal(speechIn(seconds(2, briefly(buzz))), null);
+      assert.equal(speechIn(seconds(2, (time) => (time % 0.5 > 0.25 ? buzz(time) : 0))), null);
+    }
 });
 
 test('a sound is cut out with a little quiet around it, at the same level however softly it came', () => {

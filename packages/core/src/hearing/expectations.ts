@@ -1,36 +1,52 @@
 import { normalisePhone } from '../contacts/index.ts';
-import { SPEECH_COMMANDS, type SpeechField, type SpeechResult } from '../speech/index.ts';
+import type { SpeechField, SpeechResult } from '../speech/index.ts';
 import { digitGrammar, digitsOf } from './digits.ts';
-import { anyOf, type Breadth, byLetter, type Grammar, type Readings } from './grammar.ts';
-import { NAME_WEIGHTS, searchForName } from './hosts.ts';
+import { anyOf, type Breadth, type Grammar, type Readings, type Script } from './grammar.ts';
+import { type Host, hostBook } from './hosts.ts';
+import { asSentence, lettersOf } from './letters.ts';
 import type { PhraseBook } from './phrase-book.ts';
-import { commandBook, emailBook, hostBook, optionBook, yesNoBook } from './phrases.ts';
-import { bestLogProbability, rank, type Weights } from './ranking.ts';
-import { choose, type Strictness } from './verdict.ts';
+import { commandBook, emailBook, optionBook, yesNoBook, yesNoTexts } from './phrases.ts';
+import { bestLogProbability, NAMES, PLAIN, WORDS } from './ranking.ts';
+import { choose, commandIn, judgeBy, type Manner } from './verdict.ts';
 
-/** What to listen for at one question, and what to make of it. */
-export interface Expectation {
-  grammar: Grammar;
-  /** A full stop is the word "dot". */
-  dots: boolean;
-  search: { free: Breadth; allowed: Breadth };
+/** How to read a clip freely at one question, and what to make of its readings. */
+export interface Listening {
+  free: Breadth;
   judge(readings: Readings, quietRoom?: boolean): SpeechResult;
 }
 
-const FREE: Breadth = { width: 4, margin: 3, progressOf: byLetter(0.3) };
-const PHRASES: Breadth = { width: 14, margin: 10, progressOf: byLetter(1) };
-const FEW_PHRASES: Breadth = { ...PHRASES, width: 7 };
+export interface Expectation extends Listening {
+  allowed: Breadth & { grammar: Grammar };
+  /** A full stop is the word "dot". */
+  dots?: boolean;
+  /** Followed as well, so that no answer is crowded out. The readings then need their rarities. */
+  script?: Script;
+}
 
-const HOST: Strictness = { sure: 4.5, lead: 3, plausible: 14 };
+export interface HostExpectation extends Listening {
+  script: Script;
+}
+
+/** After a single word, the model is apt to repeat it for ever. */
+const STUTTER = /([a-z]{4,})\1$/;
+const byLetter = (bonus: number) => (letters: string) => bonus * letters.length;
+const FREE: Breadth = {
+  width: 4,
+  margin: 3,
+  bonusOf: (letters) => (STUTTER.test(letters) ? -Infinity : 0.3 * letters.length),
+};
+const PHRASES: Breadth = { width: 7, margin: 10, bonusOf: byLetter(1) };
+
+const HOST: Manner = { weights: NAMES, sure: -1, lead: 2.5, plausible: 9, command: 3 };
 /** Only noise excuses a worse fit. */
-const HOST_IN_QUIET: Strictness = { ...HOST, plausible: 11.5 };
-const SHORT_LIST: Strictness = { sure: 7.5, lead: 2, plausible: 12 };
-/** An address is long, so even the right one can fit badly. */
-const ADDRESS: Strictness = { ...SHORT_LIST, plausible: 17 };
+const HOST_IN_QUIET: Manner = { ...HOST, plausible: 6 };
+const OPTIONS: Manner = { weights: WORDS, sure: 2, lead: 1.5, plausible: 6, command: 3 };
 /** A yes is not confirmed in its turn, so other talk must not pass for one. */
-const YES_OR_NO: Strictness = { sure: 6, lead: 1, plausible: 6 };
-/** The worst fit at which a command is obeyed: where any words may be the answer, and where few may. */
-const COMMAND = { inDictation: 3.5, elsewhere: 7 };
+const YES_OR_NO: Manner = { weights: WORDS, sure: 3, lead: 1, plausible: 3, command: 3 };
+/** An address is long, so even the right one can fit badly. */
+const ADDRESS: Manner = { weights: PLAIN, sure: 7.5, lead: 2, plausible: 17, command: 7 };
+/** The worst fit at which a command is obeyed where there is no list of answers. */
+const COMMAND = { inDictation: 3.5, inNumber: 7 };
 /** How much less likely a number may be, and still win for having a length that a line can have. */
 const POSSIBLE_NUMBER_BONUS = 6;
 const DIGITS = { lead: 1, plausible: 12, least: 5 };
@@ -40,35 +56,23 @@ const LEAD_INS = {
   company: /^((i'm|i am) (from|with)|i work (for|at)|my company is|from|it's)\W+/i,
 };
 
-function commandIn(commands: PhraseBook, readings: Readings, worstFit: number): SpeechResult | undefined {
-  const [best] = rank(commands, readings);
-  const command = SPEECH_COMMANDS.find((name) => name === best?.value);
-  return best && command && best.misfit < worstFit ? { kind: 'command', command } : undefined;
-}
-
-interface Manner {
-  dots?: boolean;
-  weights?: Weights;
-  allowed?: Breadth;
-  inQuiet?: Strictness;
-}
-
-function expectPhrase(
-  book: PhraseBook,
-  strictness: Strictness,
-  { dots = false, weights, allowed = PHRASES, inQuiet = strictness }: Manner = {},
-): Expectation {
-  const commands = commandBook(dots);
+function expectPhrase(book: PhraseBook, answers: string[], manner: Manner): Expectation {
+  const commands = commandBook();
   return {
-    grammar: anyOf(book, commands),
-    dots,
-    search: { free: FREE, allowed },
-    judge(readings, quietRoom) {
-      const candidates = rank(book, readings, weights, strictness.plausible);
-      // An option that is called "Back" is that option.
-      const worstFit = Math.min(COMMAND.elsewhere, candidates[0]?.misfit ?? Infinity);
-      return commandIn(commands, readings, worstFit) ?? choose(candidates, quietRoom ? inQuiet : strictness);
-    },
+    free: FREE,
+    allowed: { ...PHRASES, grammar: anyOf(book, commands) },
+    script: { answers: answers.map(asSentence).filter((text) => book.accepts(lettersOf(text))) },
+    judge: (readings) => judgeBy(book, commands, readings, manner),
+  };
+}
+
+function expectAddress(book: PhraseBook): Expectation {
+  const commands = commandBook(true);
+  return {
+    dots: true,
+    free: FREE,
+    allowed: { ...PHRASES, grammar: anyOf(book, commands) },
+    judge: (readings) => judgeBy(book, commands, readings, ADDRESS),
   };
 }
 
@@ -90,14 +94,11 @@ function expectPhone(country: string | null): Expectation {
       .sort((a, b) => a.misfit - b.misfit);
   }
   return {
-    grammar: anyOf(digitGrammar, commands),
-    dots: false,
-    search: { free: { ...FREE, width: 1 }, allowed: { width: 6, margin: 5, progressOf: byLetter(0) } },
+    free: { ...FREE, width: 1, bonusOf: byLetter(0.3) },
+    allowed: { width: 6, margin: 5, bonusOf: byLetter(0), grammar: anyOf(digitGrammar, commands) },
     judge(readings) {
       const number = choose(numbersIn(readings), { ...DIGITS, sure: DIGITS.plausible });
-      return number.kind === 'nothing'
-        ? (commandIn(commands, readings, COMMAND.elsewhere) ?? number)
-        : number;
+      return number.kind === 'nothing' ? (commandIn(commands, readings, COMMAND.inNumber) ?? number) : number;
     },
   };
 }
@@ -113,20 +114,19 @@ function expectDictation(of?: keyof typeof LEAD_INS): Expectation {
     return value ? { kind: 'proposal', value } : { kind: 'nothing' };
   }
   return {
-    grammar: commands,
-    dots: false,
-    search: { free: FREE, allowed: FEW_PHRASES },
+    free: FREE,
+    allowed: { ...PHRASES, grammar: commands },
     judge: (readings) => commandIn(commands, readings, COMMAND.inDictation) ?? draft(readings),
   };
 }
 
-export function expectHost(hosts: { id: string; name: string }[]): Expectation {
-  const book = hostBook(hosts);
-  return expectPhrase(book, HOST, {
-    weights: NAME_WEIGHTS,
-    allowed: searchForName(book),
-    inQuiet: HOST_IN_QUIET,
-  });
+export function expectHost(hosts: Host[]): HostExpectation {
+  const [{ book, script }, commands] = [hostBook(hosts), commandBook()];
+  return {
+    script,
+    free: FREE,
+    judge: (readings, quietRoom) => judgeBy(book, commands, readings, quietRoom ? HOST_IN_QUIET : HOST),
+  };
 }
 
 /** `country` is the building's. */
@@ -136,14 +136,11 @@ export function expectAnswer(
 ): Expectation {
   switch (field.kind) {
     case 'options':
-      return expectPhrase(optionBook(field.options), SHORT_LIST);
+      return expectPhrase(optionBook(field.options), field.options, OPTIONS);
     case 'yesNo':
-      return expectPhrase(yesNoBook(), YES_OR_NO);
+      return expectPhrase(yesNoBook(), yesNoTexts(), YES_OR_NO);
     case 'email':
-      return expectPhrase(emailBook(field.name, field.company ?? '', country ?? 'com'), ADDRESS, {
-        dots: true,
-        allowed: FEW_PHRASES,
-      });
+      return expectAddress(emailBook(field.name, field.company ?? '', country ?? 'com'));
     case 'phone':
       return expectPhone(country);
     case 'text':

@@ -6,10 +6,11 @@ export function fourierTransform(size: number) {
   const mirrors = Array.from({ length: size }, (_, at) =>
     Number.parseInt([...at.toString(2).padStart(bits, '0')].reverse().join(''), 2),
   );
+  const before = new Float32Array(size);
 
   return (real: Float32Array, imaginary: Float32Array): void => {
     for (const part of [real, imaginary]) {
-      const before = part.slice();
+      before.set(part);
       for (let at = 0; at < size; at++) part[at] = before[mirrors[at] ?? 0] ?? 0;
     }
     for (let half = 1; half < size; half *= 2)

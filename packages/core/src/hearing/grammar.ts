@@ -5,45 +5,43 @@ export interface Grammar {
   accepts(letters: string): boolean;
 }
 
+/** What may be said, as the model would write it. */
+export interface Script {
+  answers: string[];
+  /** Such as given and family names alone. */
+  parts?: string[];
+  leadIns?: string[];
+  commands?: string[];
+}
+
 /** One way in which the model would write a clip down. */
 export interface Reading {
   text: string;
   letters: string;
   logProbability: number;
-  /** How many tokens spell its letters, after any lead-in. */
-  tokens?: number;
+  /** What it costs the model without the sound, as a negative log-probability. */
+  rarity?: number;
+  /** The log-probability that nothing more was said, which is part of the whole. */
+  ending?: number;
 }
 
-/** The likeliest readings of a clip, best first: of any words at all, and of those that a grammar allows. */
+/** The likeliest readings of a clip: of any words at all, best first, and of those that a grammar allows. */
 export interface Readings {
   free: Reading[];
   allowed: Reading[];
 }
 
-/** How far some letters have come into an answer. */
-export interface Progress {
-  /** Readings at the same place can go on in the same ways, so only one of them is followed. */
-  place: string;
-  /** Added when readings are compared. Without it, those that have said least crowd out the rest. */
-  bonus: number;
-  /** The answer itself has not begun. */
-  leadingIn?: boolean;
-  /** It is whole, and whatever may follow changes nothing. */
-  complete?: boolean;
-}
-
 /** How widely readings are searched for. */
 export interface Breadth {
+  /** Without one, any words will do. */
+  grammar?: Grammar;
   /** How many are followed at once. */
   width: number;
   /** How far behind the best, in log-probability, one is still followed. */
   margin: number;
-  progressOf(letters: string): Progress;
+  /** Added when readings are compared. Without it, those that have said least crowd out the rest. */
+  bonusOf(letters: string): number;
 }
-
-export const byLetter =
-  (bonus: number) =>
-  (letters: string): Progress => ({ place: letters, bonus: bonus * letters.length });
 
 export const anyOf = (...grammars: Grammar[]): Grammar => ({
   begins: (letters) => grammars.some((grammar) => grammar.begins(letters)),

@@ -1,4 +1,5 @@
 export * from './expectations.ts';
-export type { Breadth, Grammar, Progress, Reading, Readings } from './grammar.ts';
+export type { Breadth, Grammar, Reading, Readings, Script } from './grammar.ts';
+export type { Host } from './hosts.ts';
 export * from './letters.ts';
 export * from './level.ts';

@@ -11,6 +11,15 @@ export function lettersOf(text: string, dots = false): string {
   return foldName(spoken).replace(/[^a-z0-9]/g, '');
 }
 
+/** Words as the model would write them if they were said by themselves. */
+export const asSentence = (text: string) =>
+  text
+    .toLowerCase()
+    .replace(/[.?!]|^\W+|\W+$/g, '')
+    .replace(/^.|\bi\b/g, (letter) => letter.toUpperCase());
+
+export const startsOf = (letters: string) => [...letters].map((_, at) => letters.slice(0, at + 1));
+
 export const SMALL_NUMBERS = `zero one two three four five six seven eight nine ten eleven twelve thirteen
   fourteen fifteen sixteen seventeen eighteen nineteen`.split(/\s+/);
 const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');

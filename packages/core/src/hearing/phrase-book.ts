@@ -1,4 +1,5 @@
 import { afterLeadIns, type Grammar, withLeadIns } from './grammar.ts';
+import { startsOf } from './letters.ts';
 import { type Alignment, align, soundOf, startAlignment } from './sounds.ts';
 
 /** One way to say a value. */
@@ -7,13 +8,13 @@ export interface Phrase {
   value: string;
   /** It is only a part of the answer, such as a given name. */
   partial?: boolean;
+  /** It is whole, but few say it so. */
+  unusual?: boolean;
 }
 
 export interface PhraseBook extends Grammar {
   /** The phrases that these letters say exactly. */
   said(letters: string): Phrase[];
-  /** What the letters say of a phrase after any lead-in, how many start so, and whether it is whole. */
-  begun(letters: string): { start: string; phrases: number; complete: boolean } | undefined;
   /** How far each phrase is in sound from these letters, leaving out those beyond their limit. */
   near(letters: string, limits: number | ((phrase: Phrase) => number)): Map<Phrase, number>;
 }
@@ -50,11 +51,11 @@ export function phraseBook(phrases: Phrase[], openings: string[], endings: strin
   ];
   const sorted = phrases
     .filter(({ letters }) => letters)
+    .map((phrase) => ({ ...phrase, sound: soundOf(phrase.letters) }))
     .sort((a, b) => (a.letters < b.letters ? -1 : Number(a.letters > b.letters)));
-  const sounds = sorted.map(({ letters }) => soundOf(letters));
   const leadInSounds = leadIns.map(soundOf);
   const closingSounds = closings.map(soundOf).map(reversed);
-  const closingStarts = [...new Set(endings.flatMap((end) => [...end].map((_, at) => end.slice(0, at + 1))))];
+  const closingStarts = [...new Set(endings.flatMap(startsOf))];
 
   const firstFrom = (letters: string) => sorted[placeOf(sorted, letters)]?.letters;
   const without = (ends: string[], letters: string) =>
@@ -71,15 +72,6 @@ export function phraseBook(phrases: Phrase[], openings: string[], endings: strin
       afterLeadIns(leadIns, letters)
         .flatMap((rest) => without(closings, rest))
         .flatMap((phrase) => sorted.slice(placeOf(sorted, phrase), placeOf(sorted, `${phrase} `))),
-    begun(letters) {
-      for (const start of afterLeadIns(leadIns, letters)) {
-        const [first, end] = [placeOf(sorted, start), placeOf(sorted, `${start}~`)];
-        const last = sorted[end - 1];
-        if (start && end > first)
-          return { start, phrases: end - first, complete: last?.letters === start && !last.partial };
-      }
-      return undefined;
-    },
     near(letters, limits) {
       const heard = soundOf(letters);
       const closing = alignAny(reversed(heard), closingSounds).reverse();
@@ -87,10 +79,10 @@ export function phraseBook(phrases: Phrase[], openings: string[], endings: strin
       // Neighbours in the list start alike, so each takes up the work of the last where they part.
       const path = [alignAny(heard, leadInSounds)];
       let last = '';
-      sorted.forEach((phrase, index) => {
+      for (const phrase of sorted) {
         const limit = typeof limits === 'number' ? limits : limits(phrase);
-        if (limit < 0) return;
-        const sound = sounds[index] ?? '';
+        if (limit < 0) continue;
+        const { sound } = phrase;
         let shared = 0;
         while (shared < path.length - 1 && sound[shared] === last[shared]) shared++;
         path.length = shared + 1;
@@ -104,7 +96,7 @@ export function phraseBook(phrases: Phrase[], openings: string[], endings: strin
             break;
           }
         }
-      });
+      }
       return found;
     },
   };

@@ -2,21 +2,37 @@ import { nameWords } from '../names/index.ts';
 import { lettersOf, spellNumbers } from './letters.ts';
 import { type Phrase, type PhraseBook, phraseBook } from './phrase-book.ts';
 
-export const spelt = (list: string) => list.split(',').map((words) => lettersOf(words));
+export const listed = (list: string) => list.split(/,\s*/);
+export const spelt = (list: string) => listed(list).map((words) => lettersOf(words));
+
+/** Each is a sound or two away from a far commoner yes. */
+const UNUSUAL = spelt('not right, not correct');
 
 const waysToSay = (value: string, list: string): Phrase[] =>
-  spelt(list).map((letters) => ({ letters, value }));
+  spelt(list).map((letters) => ({ letters, value, unusual: UNUSUAL.includes(letters) }));
 
-const POLITE = spelt('please, thanks, thank you');
+export const POLITE = spelt('please, thanks, thank you');
+
+const COMMANDS = {
+  back: 'Back, Go back',
+  repeat: 'Repeat, Repeat that, Repeat the question, Say that again, Say again, Pardon',
+  skip: 'Skip, Skip it, Skip this, Skip that, Skip this one',
+};
+const COMMAND_LEAD_INS = 'Please, Can you, Could you';
+
+/** Each as the model would write it. */
+export const commandTexts = () =>
+  Object.values(COMMANDS)
+    .flatMap(listed)
+    .flatMap((text) => [
+      text,
+      ...listed(COMMAND_LEAD_INS).map((leadIn) => `${leadIn} ${text.toLowerCase()}`),
+    ]);
 
 export const commandBook = (dots = false) =>
   phraseBook(
-    [
-      ...waysToSay('back', 'back, go back'),
-      ...waysToSay('repeat', 'repeat, repeat that, repeat the question, say that again, say again, pardon'),
-      ...waysToSay('skip', 'skip, skip it, skip this, skip that, skip this one'),
-    ],
-    spelt('please, can you, could you'),
+    Object.entries(COMMANDS).flatMap(([value, list]) => waysToSay(value, list)),
+    spelt(COMMAND_LEAD_INS),
     dots ? ['dot', 'please', 'pleasedot'] : ['please'],
   );
 
@@ -28,36 +44,14 @@ const YES_AND_NO: Record<string, string> = {
     I disagree, I don't agree, I do not agree, I don't, I do not`,
 };
 
+export const yesNoTexts = () => Object.values(YES_AND_NO).flatMap(listed);
+
 export const yesNoBook = () =>
   phraseBook(
     Object.entries(YES_AND_NO).flatMap(([value, list]) => waysToSay(value, list)),
     [],
     POLITE,
   );
-
-const TITLES = 'mr, mister, mrs, ms, miss, dr, doctor';
-const HOST_LEAD_INS = spelt(`I'm here to see, I am here to see, here to see, to see, I'm here for, I'm seeing,
-  I'm visiting, I am visiting, I'm meeting, I am meeting, I'm here to meet, I have a meeting with, I'd like to see,
-  I have an appointment with, my host is, it's, with`);
-
-export function hostBook(hosts: { id: string; name: string }[]): PhraseBook {
-  const titles = spelt(TITLES);
-  const phrases = hosts.flatMap(({ id, name }) => {
-    const words = nameWords(name)
-      .map((word) => lettersOf(word))
-      .filter((word, index) => word && !(index === 0 && titles.includes(word)));
-    const [given = '', family = ''] = [words[0], words.at(-1)];
-    const whole = new Set([words.join(''), words.length > 2 ? given + family : '']);
-    return [
-      ...[...whole].map((letters) => ({ letters, value: id })),
-      ...(words.length > 1 ? [given, family] : []).map((letters) => ({ letters, value: id, partial: true })),
-    ];
-  });
-  const titled = ['', ...HOST_LEAD_INS.slice(0, 1)].flatMap((leadIn) =>
-    titles.map((title) => leadIn + title),
-  );
-  return phraseBook(phrases, [...HOST_LEAD_INS, ...titled], POLITE);
-}
 
 const OPTION_LEAD_INS =
   spelt(`a, an, the, it's, it's a, it's an, for a, for an, I'm a, I'm an, I am a, I am an,

@@ -1,42 +1,32 @@
-import type { Breadth, Grammar, Progress, Reading } from '@visitor-sign/core/hearing';
-import { END_TOKEN, type Row, START_TOKEN } from './adapters/moonshine.ts';
+import type { Breadth, Reading } from '@visitor-sign/core/hearing';
+import { END_TOKEN, type Outlook } from './adapters/moonshine.ts';
+import { eitherOf, FIRST_STEP, type Search, type Step } from './search.ts';
 import type { Vocabulary } from './vocabulary.ts';
 
-type BeamShape = Breadth & { grammar?: Grammar };
-
 interface Ranked extends Reading {
-  tokens: number;
-  progress: Progress;
+  bonus: number;
 }
 
-/** A reading so far. `row` is its place in the decoder's batch, once it has been given one. */
-export interface Path extends Ranked, Row {
-  row: number;
+interface Path extends Ranked, Step {
   /** How many tokens in a row have added no letter. */
   pauses: number;
 }
 
-/** The log-probability of each token that could come next in a row. */
-type Outlook = Float32Array;
-
-const MAX_LEAD_INS = 3;
-const MAX_FIRST_TOKENS = 80;
 const MAX_PAUSES = 2;
 /** A comma or a space that costs more than this only makes a worse twin of its path. */
 const UNLIKELY_PAUSE = 5;
 /** A path is dropped when it reaches letters that fewer tokens reached, and with this much more likelihood. */
 const OVERTAKEN = 1;
 
-const promiseOf = ({ logProbability, progress }: Ranked) => logProbability + progress.bonus;
+const promiseOf = ({ logProbability, bonus }: Ranked) => logProbability + bonus;
 const byPromise = (a: Ranked, b: Ranked) => promiseOf(b) - promiseOf(a);
-const eitherOf = (a: number, b: number) => Math.max(a, b) + Math.log1p(Math.exp(-Math.abs(a - b)));
 
 /** Readings that differ only in spacing, capitals or punctuation are one, and as likely as all of them together. */
-function merge<T extends Reading>(readings: Map<string, T>, key: string, reading: T): void {
-  const twin = readings.get(key);
+function merge<T extends Reading>(readings: Map<string, T>, reading: T): void {
+  const twin = readings.get(reading.letters);
   const likelier = twin && twin.logProbability > reading.logProbability ? twin : reading;
   const logProbability = eitherOf(twin?.logProbability ?? -Infinity, reading.logProbability);
-  readings.set(key, { ...likelier, logProbability });
+  readings.set(reading.letters, { ...likelier, logProbability });
 }
 
 function likeliestTokens(tokens: number[], outlook: Outlook, count: number) {
@@ -52,74 +42,60 @@ function likeliestTokens(tokens: number[], outlook: Outlook, count: number) {
   return best;
 }
 
-/** A beam search, which follows the likeliest few readings that its grammar allows. */
-export class Beam {
-  paths: Path[];
+/** A beam search, which follows the likeliest few readings that its grammar allows, in any tokens. */
+export class Beam implements Search {
+  paths: Path[] = [{ ...FIRST_STEP, text: '', letters: '', logProbability: 0, bonus: 0, pauses: 0 }];
   readonly #ended = new Map<string, Ranked>();
   readonly #reached = new Map<string, number>();
-  readonly #shape: BeamShape;
+  readonly #breadth: Breadth;
   readonly #vocabulary: Vocabulary;
 
-  constructor(shape: BeamShape, vocabulary: Vocabulary) {
-    this.#shape = shape;
+  constructor(breadth: Breadth, vocabulary: Vocabulary) {
+    this.#breadth = breadth;
     this.#vocabulary = vocabulary;
-    const start = { text: '', letters: '', logProbability: 0, tokens: 0, progress: shape.progressOf('') };
-    this.paths = [{ ...start, parent: 0, token: START_TOKEN, row: 0, pauses: 0 }];
   }
 
-  /** Best first. */
   get readings(): Reading[] {
     return [...this.#ended.values()].sort(byPromise);
   }
 
-  /** Moves each path on by one token, and gives up those that are less likely than `hopeless`. */
   advance(outlooks: Outlook[], hopeless = -Infinity): void {
-    const { width, margin, grammar } = this.#shape;
+    const { width, margin } = this.#breadth;
     const next = new Map<string, Path>();
     for (const path of this.paths) {
       const outlook = outlooks[path.row];
       if (!outlook) continue;
-      const tokens = this.#vocabulary.after(path.letters, grammar);
-      this.#end(path, outlook, path.progress.complete ? [END_TOKEN, ...tokens] : [END_TOKEN]);
-      if (path.progress.complete) continue;
-      for (const longer of this.#extensions(path, outlook, tokens))
-        merge(next, longer.progress.place, longer);
+      this.#end(path, outlook);
+      for (const longer of this.#extensions(path, outlook)) merge(next, longer);
     }
     const floor = Math.max(...[...this.#ended.values(), ...next.values()].map(promiseOf)) - margin;
-    let leadIns = 0;
     this.paths = [...next.values()]
       .filter((path) => path.logProbability > hopeless && promiseOf(path) > floor)
       .sort(byPromise)
-      .filter(({ progress }) => !progress.leadingIn || ++leadIns <= MAX_LEAD_INS)
       .slice(0, width);
     for (const { letters, logProbability } of this.paths)
       if (!this.#reached.has(letters)) this.#reached.set(letters, logProbability);
   }
 
-  #end({ text, letters, logProbability, tokens, progress }: Path, outlook: Outlook, endings: number[]): void {
+  #end({ text, letters, logProbability, bonus }: Path, outlook: Outlook): void {
     // The model is too ready to say that a short clip holds no words.
-    if (!letters || this.#shape.grammar?.accepts(letters) === false) return;
-    const ending = endings.map((token) => outlook[token] ?? 0).reduce(eitherOf);
-    merge(this.#ended, letters, { text, letters, tokens, progress, logProbability: logProbability + ending });
+    if (!letters || this.#breadth.grammar?.accepts(letters) === false) return;
+    merge(this.#ended, { text, letters, bonus, logProbability: logProbability + (outlook[END_TOKEN] ?? 0) });
   }
 
-  #extensions(path: Path, outlook: Outlook, tokens: number[]): Path[] {
-    const { width, progressOf } = this.#shape;
+  #extensions(path: Path, outlook: Outlook): Path[] {
+    const { width, grammar, bonusOf } = this.#breadth;
     const vocabulary = this.#vocabulary;
-    // Hundreds of answers can start after a lead-in.
-    const count = path.progress.leadingIn ? MAX_FIRST_TOKENS : 2 * width;
-    return likeliestTokens(tokens, outlook, count)
+    return likeliestTokens(vocabulary.after(path.letters, grammar), outlook, 2 * width)
       .map(({ token, score }) => {
         const letters = path.letters + vocabulary.lettersOf(token);
-        const progress = progressOf(letters);
         return {
           parent: path.row,
           token,
           row: 0,
           text: path.text + vocabulary.textOf(token),
           letters,
-          progress,
-          tokens: progress.leadingIn ? 0 : path.tokens + Number(letters !== path.letters),
+          bonus: bonusOf(letters),
           logProbability: path.logProbability + score,
           pauses: vocabulary.lettersOf(token) ? 0 : path.pauses + 1,
         };

@@ -9,8 +9,9 @@ const HISS = fc.sample(fc.boolean(), { seed: 9, numRuns: 10_007 });
 const clip = (seconds, sampleAt) =>
   encodeClip(new Float32Array(seconds * SPEECH_SAMPLE_RATE).map((_, at) => sampleAt(at)));
 const noise = (at) => (HISS[at % HISS.length] ? 1 : -1);
-/** It has a pitch, and rises and falls as speech does, so it reaches the model. */
-const buzzes = (at) => (at % 4000 > 700 && at % 4000 < 3000 ? (at % 100) / 50 - 1 : 0);
+const inBursts = (at, phase) => (at % 4000 > 700 && at % 4000 < 3000 ? 2 * (phase % 1) - 1 : 0);
+/** Its pitch and its level rise and fall as those of speech do, so it reaches the model. */
+const buzzes = (at) => inBursts(at, at / 100 + 8 * Math.sin(at / 3000));
 
 const WITHOUT_SPEECH = {
   empty: '',
@@ -22,6 +23,7 @@ const WITHOUT_SPEECH = {
   'full-scale noise': clip(2, noise),
   'a clap': clip(1, (at) => (at > 4000 && at < 6000 ? noise(at) : 0)),
   'bursts of noise': clip(3, (at) => (at % 4000 < 2000 ? noise(at) : 0)),
+  'a buzzer': clip(2, (at) => inBursts(at, at / 100)),
   'stuck at full scale': clip(2, () => -1),
 };
 const SHORTEST = clip(0.15, buzzes);

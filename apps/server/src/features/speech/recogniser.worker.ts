@@ -1,23 +1,18 @@
+import { isDeepStrictEqual } from 'node:util';
 import { workerData } from 'node:worker_threads';
-import {
-  type Expectation,
-  expectAnswer,
-  expectHost,
-  isRoomQuiet,
-  speechIn,
-} from '@visitor-sign/core/hearing';
+import { expectAnswer, expectHost, type Host, isRoomQuiet, speechIn } from '@visitor-sign/core/hearing';
 import { SPEECH_SAMPLE_RATE, type SpeechRequest, type SpeechResult } from '@visitor-sign/core/speech';
 import { serve } from '../../jobs/thread.ts';
 import { loadMoonshine } from './adapters/moonshine.ts';
-import { createTranscriber } from './transcriber.ts';
+import { createTranscriber, type Reader } from './transcriber.ts';
 
 export interface Order extends SpeechRequest {
   buildingId: string;
   country: string | null;
 }
 
-const transcribe = createTranscriber(await loadMoonshine(workerData));
-const hostsByBuilding = new Map<string, Expectation>();
+const transcriber = createTranscriber(await loadMoonshine(workerData));
+const hostsByBuilding = new Map<string, { hosts: Host[]; reader: Reader }>();
 
 function samplesOf(audio: string): Float32Array {
   const bytes = Buffer.from(audio, 'base64');
@@ -27,19 +22,24 @@ function samplesOf(audio: string): Float32Array {
 const api = {
   /** The first clip is slow, while the runtime's hot paths are compiled. */
   async warmUp(_: null) {
-    await transcribe(new Float32Array(SPEECH_SAMPLE_RATE), expectAnswer({ kind: 'yesNo' }, null));
+    await transcriber
+      .forAnswer(expectAnswer({ kind: 'yesNo' }, null))
+      .read(new Float32Array(SPEECH_SAMPLE_RATE));
   },
-  async learnHosts({ buildingId, hosts }: { buildingId: string; hosts: { id: string; name: string }[] }) {
-    hostsByBuilding.set(buildingId, expectHost(hosts));
+  async learnHosts({ buildingId, hosts }: { buildingId: string; hosts: Host[] }) {
+    // Learning takes a second or more, and most changes to a building leave its staff as they were.
+    if (isDeepStrictEqual(hostsByBuilding.get(buildingId)?.hosts, hosts)) return;
+    hostsByBuilding.set(buildingId, { hosts, reader: await transcriber.forHost(expectHost(hosts)) });
   },
   async recognise({ field, audio, buildingId, country }: Order): Promise<SpeechResult> {
-    const expected = field.kind === 'host' ? hostsByBuilding.get(buildingId) : expectAnswer(field, country);
-    if (!expected) throw new Error("The building's hosts are not known");
+    const reader =
+      field.kind === 'host'
+        ? hostsByBuilding.get(buildingId)?.reader
+        : transcriber.forAnswer(expectAnswer(field, country));
+    if (!reader) throw new Error("The building's hosts are not known");
     const samples = samplesOf(audio);
     const speech = speechIn(samples);
-    return speech
-      ? expected.judge(await transcribe(speech, expected), isRoomQuiet(samples))
-      : { kind: 'nothing' };
+    return speech ? reader.judge(await reader.read(speech), isRoomQuiet(samples)) : { kind: 'nothing' };
   },
 };
 

@@ -61,6 +61,10 @@ test('with the real model', { skip }, async (t) => {
       await api.delete(`users/${marcus.id}`);
       assert.deepEqual(await ask(), { kind: 'nothing' });
 
+      const { id } = await hire("Deborah O'Brien");
+      for (const part of ['Deborah', "Mrs O'Brien, please"])
+        assert.deepEqual(await say(part, { kind: 'host' }), { kind: 'choices', values: [id] });
+
       const hannah = await hire('Hannah Li');
       const { kind, values } = await say('Hannah Lee', { kind: 'host' });
       assert.deepEqual([kind, values.toSorted()], ['choices', [hannah.id, site.host.id].toSorted()]);

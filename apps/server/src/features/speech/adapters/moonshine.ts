@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import tokenizer from 'llama-tokenizer-js';
 import { env, InferenceSession, Tensor } from 'onnxruntime-web';
 import { modelFiles } from '../model-files.ts';
@@ -10,12 +11,16 @@ export interface Row {
   token: number;
 }
 
-/** Writes a clip down in several ways at once. Each call gives every row's log-probabilities of its next token. */
-export type Decoder = (rows: Row[]) => Promise<Float32Array[]>;
+/** The log-probability of each token that could come next in a row. */
+export type Outlook = Float32Array;
+
+/** Writes a clip down in several ways at once, a token at each call. */
+export type Decoder = (rows: Row[]) => Promise<Outlook[]>;
 
 export interface SpeechModel {
   /** Each token's text. It is empty for one that stands for no text of its own. */
   vocabulary: string[];
+  tokensOf(text: string): number[];
   listen(samples: Float32Array): Promise<Decoder>;
 }
 
@@ -43,8 +48,8 @@ function inherited(cache: Tensor, rows: Row[]): Tensor {
 
 /** Moonshine tiny on WebAssembly. The native runtime is a little quicker, but reports usage to its makers. */
 export async function loadMoonshine(folder: string): Promise<SpeechModel> {
-  // One core, so that the rest of the server always has another.
-  env.wasm.numThreads = 1;
+  // The matrices are too small for a third core to pay.
+  env.wasm.numThreads = Math.min(2, availableParallelism());
   const files = modelFiles(folder);
   const decoder = await InferenceSession.create(withIntegerOutput(await readFile(files.decoder)));
   const encoder = await InferenceSession.create(await readFile(files.encoder));
@@ -52,6 +57,7 @@ export async function loadMoonshine(folder: string): Promise<SpeechModel> {
 
   return {
     vocabulary: tokenizer.vocabById.map((piece) => (/^<.+>$/.test(piece) ? '' : piece.replaceAll('▁', ' '))),
+    tokensOf: (text) => tokenizer.encode(text, false),
     async listen(samples) {
       const encoded = await encoder.run({ input_values: new Tensor(samples, [1, samples.length]) });
       const sound = new Tensor(floatsOf(encoded.last_hidden_state), encoded.last_hidden_state?.dims);
