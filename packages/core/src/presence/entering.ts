@@ -4,6 +4,7 @@ import { contactHash, type KioskConfig, type Presence } from '../kiosks/index.ts
 import { sameName } from '../names/index.ts';
 import { tableOffsets, toIso } from '../time/index.ts';
 import { type ArrivalInput, dueOutAt, EMPLOYEE_AUTO_SIGN_OUT } from '../visits/index.ts';
+import { isInside, type Visits } from './overlay.ts';
 
 type Site = Pick<KioskConfig, 'hashKey' | 'building' | 'forms' | 'expressButtons'>;
 type Contacts = Partial<Pick<PersonDetails, 'email' | 'phone'>>;
@@ -14,11 +15,15 @@ function hashesOf({ hashKey, building }: Site, { email, phone }: Contacts): stri
 }
 
 /** A person is a contact plus a name, so someone who gives no contact is never taken for another. */
-export function openVisitOf(site: Site, inside: readonly Presence[], person: Contacts & { name: string }) {
+export function openVisitOf(site: Site, visits: Visits, now: number, person: Contacts & { name: string }) {
   const hashes = hashesOf(site, person);
-  return inside.find(
-    ({ name, contactHashes }) =>
-      name !== null && contactHashes.some((hash) => hashes.includes(hash)) && sameName(name, person.name),
+  if (hashes.length === 0) return undefined;
+  return [...visits.values()].find(
+    (one) =>
+      one.contactHashes.some((hash) => hashes.includes(hash)) &&
+      one.name !== null &&
+      sameName(one.name, person.name) &&
+      isInside(one, now),
   );
 }
 

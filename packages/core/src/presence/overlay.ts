@@ -30,10 +30,11 @@ export function overlay(
 }
 
 /** The tablet applies the automatic sign-out too, since the server may be out of reach at midnight. */
+export const isInside = (one: Presence, now: number) =>
+  isOnSite(one) && (one.dueOutAt === null || Date.parse(one.dueOutAt) > now);
+
 export function peopleInside(visits: Visits, now: number): Presence[] {
-  return [...visits.values()].filter(
-    (one) => isOnSite(one) && (one.dueOutAt === null || Date.parse(one.dueOutAt) > now),
-  );
+  return [...visits.values()].filter((one) => isInside(one, now));
 }
 
 /** Those inside, and those signed out automatically so lately that they may be, unless they have come back. */

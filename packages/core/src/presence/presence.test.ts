@@ -66,12 +66,16 @@ test('someone is already inside only with the same contact and the same name', (
   const people = [
     visitor('a', 'Ana Costa', { email: 'Office@example.com', phone: '020 7946 0123' }),
     visitor('l', 'Li'),
+    { ...visitor('g', 'Gus', { email: 'gus@example.com' }), status: 'signedOut' },
+    { ...visitor('d', 'Dee', { email: 'dee@example.com' }), dueOutAt: new Date(0).toISOString() },
   ];
-  const find = (person) => openVisitOf(site, people, person)?.visitId;
+  const find = (person) => openVisitOf(site, overlay(people, []), 1, person)?.visitId;
   assert.equal(find({ name: 'costa, ana', email: 'office@example.com' }), 'a');
   assert.equal(find({ name: 'Ana Costa', phone: '+442079460123' }), 'a');
   assert.equal(find({ name: 'Rui Costa', email: 'office@example.com' }), undefined);
   assert.equal(find({ name: 'Li' }), undefined);
+  assert.equal(find({ name: 'Gus', email: 'gus@example.com' }), undefined);
+  assert.equal(find({ name: 'Dee', email: 'dee@example.com' }), undefined);
 });
 
 test('a snapshot does not undo what was heard while it was on its way', () => {

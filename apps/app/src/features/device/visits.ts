@@ -2,18 +2,24 @@ import type { KioskConfig, Presence } from '@visitor-sign/core/kiosks';
 import { entering, overlay, peopleInside, peopleWhoMayLeave, type Visits } from '@visitor-sign/core/presence';
 import type { QueueEntry } from '@visitor-sign/core/queue';
 import type { ArrivalInput } from '@visitor-sign/core/visits';
-import { useMemo } from 'react';
 import { enqueue, useQueue } from '@/features/queue';
 import { randomId } from '@/platform/ids';
 import { serverNow, useDevice } from './device-store';
 import { asInvited } from './invited';
 
+/** With thousands unsent this takes a frame, and a tap and the screen that it opens both ask for it. */
+const latest = new WeakMap<Presence[], { entries: readonly QueueEntry[]; here: unknown; visits: Visits }>();
+
 function visitsOf(known: Presence[], entries: readonly QueueEntry[]): Visits {
   const here = useDevice.getState().config?.building.id;
-  return overlay(
+  const last = latest.get(known);
+  if (last?.entries === entries && last.here === here) return last.visits;
+  const visits = overlay(
     known,
     entries.filter(({ buildingId }) => buildingId === here),
   );
+  latest.set(known, { entries, here, visits });
+  return visits;
 }
 
 /** The building's visits as the tablet knows them: the server's word, and what it has yet to send. */
@@ -22,7 +28,7 @@ export const currentVisits = () => visitsOf(useDevice.getState().presence, useQu
 export function useVisits(): Visits {
   const known = useDevice((device) => device.presence);
   const entries = useQueue((queue) => queue.entries);
-  return useMemo(() => visitsOf(known, entries), [known, entries]);
+  return visitsOf(known, entries);
 }
 
 export const insideNow = (visits = currentVisits()): Presence[] => peopleInside(visits, serverNow());

@@ -2,7 +2,7 @@ import { openVisitOf } from '@visitor-sign/core/presence';
 import type { ReturningMatch } from '@visitor-sign/core/visits';
 import { isBlocked } from '@visitor-sign/core/watchlist';
 import { useContext } from 'react';
-import { deviceApi, insideNow, mediaUri, recordGroupEnd, serverNow, useDevice } from '@/features/device';
+import { currentVisits, deviceApi, mediaUri, recordGroupEnd, serverNow, useDevice } from '@/features/device';
 import { signInAndPrint, signOutAndPrint } from '@/features/door-printing';
 import type { SignInPorts } from '@/features/sign-in';
 import { ActivityContext } from './idle-guard';
@@ -18,7 +18,7 @@ export function useKioskPorts({ config, onDone, onHome }: SceneProps): SignInPor
       return (await deviceApi.post<{ items: ReturningMatch[] }>('/device/returning', query)).items;
     },
     Proof: config.building.phoneSignIn ? PassProof : undefined,
-    findOpenVisit: (person) => openVisitOf(config, insideNow(), person)?.visitId ?? null,
+    findOpenVisit: (person) => openVisitOf(config, currentVisits(), serverNow(), person)?.visitId ?? null,
     isBlocked: (person) => isBlocked(config.hashKey, useDevice.getState().blocked, person),
     passFacts: async () => ({
       keys: config.trustKeys ?? [],

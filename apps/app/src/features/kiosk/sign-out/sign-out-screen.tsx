@@ -20,14 +20,12 @@ export function SignOutScreen({ config, onDone, onHome }: SceneProps) {
   const t = useStrings(strings);
   const { building } = config;
   const visits = useVisits();
-  const inside = useMemo(() => mayLeaveNow(visits), [visits]);
   const shown = useShown();
-  // Signing out here would get round an employee's PIN.
-  const search = useMemo(
-    () =>
-      indexLeavers(shown ? inside.filter(({ kind }) => kind !== 'employee' || !building.employeePin) : []),
-    [shown, inside, building.employeePin],
-  );
+  const search = useMemo(() => {
+    const inside = shown ? mayLeaveNow(visits) : [];
+    // Signing out here would get round an employee's PIN.
+    return indexLeavers(inside.filter(({ kind }) => kind !== 'employee' || !building.employeePin));
+  }, [shown, visits, building.employeePin]);
   const [query, setQuery] = useState({ text: '', last: '', allowed: true });
   const { write, failure } = useWrite(onDone);
 
@@ -49,7 +47,7 @@ export function SignOutScreen({ config, onDone, onHome }: SceneProps) {
     const code = readCode(text);
     if (code?.kind !== 'visit') return t('unknownCode');
     const visit = visitOf(visits, code.value);
-    if (!visit || !inside.includes(visit)) return t('notInside');
+    if (!visit || !mayLeaveNow(visits).includes(visit)) return t('notInside');
     signOut(visit.visitId);
   }
 
