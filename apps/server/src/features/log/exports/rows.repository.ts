@@ -3,7 +3,8 @@ import type { Sql } from '../../../db/tables.ts';
 import { matching } from '../log.repository.ts';
 import { reachOf, type Search } from '../search.model.ts';
 
-const BATCH = 500;
+/** Few enough that their text is not a large object, which V8 frees late. */
+const BATCH = 200;
 
 function listBatch(sql: Sql, search: Search, after?: { inAt: number; id: string }) {
   const reach = reachOf(search.filter);
