@@ -111,7 +111,15 @@ async function rollCall(browser: Browser, { api, lobby, url }: Demo) {
   await mark(first?.id, 'needsHelp');
   for (const person of others.slice(4)) await mark(person.id, 'safe');
   const page = await signedIn(browser, PHONE, `${url}/admin/emergency`);
-  await page.getByRole('list', { name: 'Missing' }).getByText('Needs help').waitFor();
+  const missing = page.getByRole('list', { name: 'Missing' });
+  await missing.getByText('Needs help').waitFor();
+  // A row shows a monogram until its photo has come.
+  const photos = people.slice(0, 5).filter(({ hasPhoto }) => hasPhoto).length;
+  if (photos > 0)
+    await missing
+      .locator('img')
+      .nth(photos - 1)
+      .waitFor({ state: 'attached' });
   return page;
 }
 
