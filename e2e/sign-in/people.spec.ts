@@ -147,3 +147,26 @@ test('an answer holds or denies, and a check-only one never leaves the tablet', 
   expect(sent.join()).toContain('Ana Costa');
   expect(sent.join()).not.toMatch(new RegExp(`Okoro|${fever}`));
 });
+
+test('a group whose last member is held or turned away still gets its sign-out codes', async ({
+  site,
+  openKiosk,
+}) => {
+  await site.api.post('watch-entries', { name: 'Sam Reed' });
+  const kiosk = await openKiosk();
+  const visitor = visitorAt(kiosk);
+  await visitor.startAs('Ana Costa');
+  await visitor.tap('Add another person');
+  await expect(kiosk.getByText('Next person, please.')).toBeVisible();
+  await visitor.tap('Skip');
+  await visitor.box('Full name').fill('Sam Reed');
+  await visitor.tap('Sign in');
+  await visitor.inspect('Sam, please wait for reception', 'group-held');
+  await expect(kiosk.getByText('Ana is signed in')).toBeVisible();
+  const [ana, sam] = await visitsOf(site, 2);
+  expect(await photograph(kiosk, /^Sign-out code for Ana/)).toBe(`vs:visit:${ana?.id}`);
+
+  await site.api.patch(`visits/${sam?.id}`, { status: 'denied' });
+  await expect(visitor.heading('We can’t sign you in')).toBeVisible();
+  await expect(kiosk.getByRole('img', { name: /^Sign-out code for Ana/ })).toBeVisible();
+});

@@ -50,6 +50,7 @@ function Message({
   title,
   detail,
   unheard,
+  others,
   codesOf,
   phone,
   reply,
@@ -82,7 +83,7 @@ function Message({
           </Row>
         )}
       </Stack>
-      {codesOf && <SignOutCode people={codesOf} onChoose={onKeep} />}
+      {codesOf && <SignOutCode people={codesOf} heading={others} onChoose={onKeep} />}
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useIsolate } from '@/features/sign-in';
 import { useStrings } from '@/i18n';
-import { Button, makeStyles, QrCode, Row, Stack, Text } from '@/ui';
+import { Button, Icon, makeStyles, QrCode, Row, Stack, Text } from '@/ui';
 import { useShown } from '../timers';
 import { strings } from './strings';
 
@@ -23,17 +23,32 @@ const useStyles = makeStyles(({ colors, column }) => ({
   code: { width: SIDE, height: SIDE },
 }));
 
+interface Props {
+  people: Admitted[];
+  /** For when the screen's own heading is about someone else. */
+  heading: string | undefined;
+  onChoose: () => void;
+}
+
 /** A group's codes show one at a time. From a photo of several, the camera could sign out someone who is still inside. */
-export function SignOutCode({ people, onChoose }: { people: Admitted[]; onChoose: () => void }) {
+export function SignOutCode({ people, heading, onChoose }: Props) {
   const t = useStrings(strings);
   const styles = useStyles();
   const isolate = useIsolate();
-  const [chosen, setChosen] = useState(people[0]);
+  const [chosenId, setChosenId] = useState<string>();
+  const chosen = people.find(({ visitId }) => visitId === chosenId) ?? people[0];
   const value = useShown() && chosen && writeCode({ kind: 'visit', value: chosen.visitId });
   const several = people.length > 1;
-  const title = several && chosen ? t('codeOf', { name: isolate(matchLabel(chosen, people)) }) : t('code');
+  const title =
+    (several || heading) && chosen ? t('codeOf', { name: isolate(matchLabel(chosen, people)) }) : t('code');
   return (
     <Stack gap="lg" padX="sm" padY="lg" style={[styles.frame, several && styles.wide]}>
+      {heading ? (
+        <Row gap="sm" justify="center">
+          <Icon name="check" />
+          <Text variant="strong">{heading}</Text>
+        </Row>
+      ) : null}
       <Row gap="xl">
         <View style={styles.code}>{value ? <QrCode value={value} size={SIDE} label={title} /> : null}</View>
         <Stack grow gap="sm">
@@ -52,7 +67,7 @@ export function SignOutCode({ people, onChoose }: { people: Admitted[]; onChoose
               variant={person === chosen ? 'primary' : 'secondary'}
               label={matchLabel(person, people)}
               onPress={() => {
-                setChosen(person);
+                setChosenId(person.visitId);
                 onChoose();
               }}
             />

@@ -13,6 +13,8 @@ export interface Wording {
   unheard?: boolean;
   /** The screen stays until reception answers. */
   waits?: boolean;
+  /** Says who of a group got in, when the last of it did not. */
+  others?: string;
   /** Whose sign-out codes to show. */
   codesOf?: Admitted[];
 }
@@ -20,6 +22,15 @@ export interface Wording {
 type T = Translate<typeof strings.en>;
 
 const firstName = (name: string): string => name.trim().split(/\s+/)[0] ?? name;
+
+function restOfGroup(t: T, rest: Admitted[]): Pick<Wording, 'others' | 'codesOf'> {
+  const [first, second] = rest;
+  if (!first) return {};
+  const others = second
+    ? t('groupSignedIn', { count: rest.length })
+    : t('otherSignedIn', { name: firstName(first.name) });
+  return { others, codesOf: rest };
+}
 
 /** `status` is the visit's latest, which the server or reception may have changed since the tablet spoke. */
 export function wordingOf(t: T, ending: Ending, status: VisitStatus | undefined, unheard: boolean): Wording {
@@ -39,17 +50,21 @@ export function wordingOf(t: T, ending: Ending, status: VisitStatus | undefined,
   const { outcome, name, hostName, admitted, visitId } = ending;
   const now = status ?? outcome;
   const message = now === outcome ? ending.message : null;
+  const rest = admitted.filter((one) => one.visitId !== visitId);
   if (now === 'held') {
-    const detail = message ?? (unheard ? null : t('waitHint'));
-    return { icon: 'desk', title: t('wait'), detail, waits: true, unheard };
+    const detail = message ?? t(unheard ? 'waitUnheard' : 'waitHint');
+    const title = name && rest.length > 0 ? t('waitAs', { name: firstName(name) }) : t('wait');
+    return { icon: 'desk', title, detail, waits: true, unheard, ...restOfGroup(t, rest) };
   }
   if (now === 'signedOut') return wordingOf(t, { kind: 'signedOut' }, now, unheard);
-  if (now === 'denied')
-    return { icon: 'info', title: ending.title ?? t('denied'), detail: message ?? t('findStaff') };
-  const several = admitted.length > 1;
+  if (now === 'denied') {
+    const title = ending.title ?? t('denied');
+    return { icon: 'info', title, detail: message ?? t('findStaff'), ...restOfGroup(t, rest) };
+  }
+  const several = rest.length > 0;
   // A number, since some of a group may have been held or turned away.
   const title = several
-    ? t('groupSignedIn', { count: admitted.length })
+    ? t('groupSignedIn', { count: rest.length + 1 })
     : name
       ? t('signedInAs', { name: firstName(name) })
       : t('signedIn');
@@ -57,6 +72,6 @@ export function wordingOf(t: T, ending: Ending, status: VisitStatus | undefined,
     icon: 'check',
     title,
     ...told(hostName ? t('hostTold', { host: hostName }) : t('someoneTold')),
-    codesOf: several ? admitted : [{ visitId, name: name ?? '' }],
+    codesOf: [...rest, { visitId, name: name ?? '' }],
   };
 }
