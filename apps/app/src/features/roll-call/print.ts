@@ -1,4 +1,4 @@
-import { type RollCallRow, rowsOf } from '@visitor-sign/core/emergency';
+import { countHeads, isAccountedFor, type RollCallRow, rowsOf } from '@visitor-sign/core/emergency';
 import { toIso } from '@visitor-sign/core/time';
 import { formatDateTime } from '@/features/console';
 import { asText } from '@/platform/pass-page';
@@ -9,10 +9,11 @@ import { t } from './strings';
 import type { Warden } from './warden';
 
 const STYLE = `body{font:10pt sans-serif}h1{font:20pt Georgia,serif;margin:0}table{width:100%;border-collapse:collapse}
-th,td{padding:2mm;border-bottom:.2mm solid;text-align:start;vertical-align:top;overflow-wrap:anywhere}tr{break-inside:avoid}`;
+th,td{padding:2mm;border-bottom:.2mm solid;text-align:start;vertical-align:top;overflow-wrap:anywhere}tr{break-inside:avoid}
+h2{font-size:13pt}.open td:nth-child(2){font-weight:bold}td:nth-child(3){white-space:nowrap}`;
 
-const cells = (tag: string, texts: string[]) =>
-  `<tr>${texts.map((text) => `<${tag}><bdi>${asText(text)}</bdi></${tag}>`).join('')}</tr>`;
+const cells = (tag: string, texts: string[], open = false) =>
+  `<tr${open ? ' class="open"' : ''}>${texts.map((text) => `<${tag}><bdi>${asText(text)}</bdi></${tag}>`).join('')}</tr>`;
 
 /** Prints the roll call, or without one whoever is on site, with a box to tick. It needs no server. */
 export function printList({ list, now, onSite }: Warden, rollCall?: RollCallRow[]): void {
@@ -35,10 +36,13 @@ export function printList({ list, now, onSite }: Warden, rollCall?: RollCallRow[
       ...replies.map((reply) => replyOf(reply, building)),
     ];
     const status = state === 'missing' ? '☐' : t(state);
-    return cells('td', [status, nameOf(person), person.phone ?? '', notes.filter(Boolean).join(' · ')]);
+    const texts = [status, nameOf(person), person.phone ?? '', notes.filter(Boolean).join(' · ')];
+    return cells('td', texts, !isAccountedFor(state));
   });
+  const { missing, safe } = countHeads(rows);
+  const tally = rollCall ? `<h2>${asText(t('printedTally', { missing, safe }))}</h2>` : '';
   const head = cells('th', [t('status'), t('name'), t('phone'), t('details')]);
   const html = `<!doctype html><meta charset="utf-8"><title>${asText(title)}</title><style>${STYLE}</style>
-<h1>${asText(title)}</h1><p>${asText(summary)}</p><p><b>${asText(warning)}</b></p><table><thead>${head}</thead>${lines.join('')}</table>`;
+<h1>${asText(title)}</h1>${tally}<p>${asText(summary)}</p><p><b>${asText(warning)}</b></p><table><thead>${head}</thead>${lines.join('')}</table>`;
   printPage(title, html).catch(() => toast(t('printFailed'), 'error'));
 }

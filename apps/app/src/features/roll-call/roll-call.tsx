@@ -118,7 +118,7 @@ export function RollCall({ aside, ...props }: RollCallProps & { aside?: ReactNod
         <>
           <Divider />
           <Row gap="md" justify="between" padX={narrow ? 'lg' : 'xl'} padY="xs">
-            <Text lines={1} live>
+            <Text lines={2} live>
               {t('marked', { name: nameOf(undoable.row.person), state: t(undoable.row.state) })}
             </Text>
             <Button variant="quiet" small icon="undo" label={t('undo')} onPress={undoable.undo} />

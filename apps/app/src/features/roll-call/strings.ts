@@ -79,6 +79,7 @@ const strings = defineEnglish({
   print: 'Print the list',
   printFailed: 'The print dialog did not open. Try again.',
   printTitle: 'Roll call: {building}',
+  printedTally: '{missing} missing, {safe} safe',
   printed: '{count} listed · printed {time} · list as of {asOf}',
   details: 'Details',
   status: 'Status',
