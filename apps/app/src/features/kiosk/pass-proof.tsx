@@ -23,7 +23,7 @@ const strings = defineStrings({
     offline: 'Impossible de vérifier les pass pour le moment. Saisissez vos informations.',
   },
   de: {
-    show: 'Ausweis auf dem Handy zeigen',
+    show: 'Besucherausweis auf dem Handy zeigen',
     unknown: 'Diesen Ausweis kennen wir nicht. Bitte geben Sie Ihre Daten ein.',
     offline: 'Ausweise lassen sich gerade nicht prüfen. Bitte geben Sie Ihre Daten ein.',
   },

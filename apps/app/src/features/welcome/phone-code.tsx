@@ -18,7 +18,7 @@ const strings = defineStrings({
   },
   fr: {
     title: 'Ou sur votre téléphone',
-    hint: 'Visez ce code avec son appareil photo.',
+    hint: 'Visez ce code avec l’appareil photo.',
     code: 'Code pour s’enregistrer sur son téléphone',
   },
   de: {

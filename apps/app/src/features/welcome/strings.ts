@@ -35,7 +35,7 @@ export const strings = defineStrings({
   },
   fr: {
     welcome: 'Bienvenue',
-    signIn: 'Signaler mon arrivée',
+    signIn: 'S’enregistrer',
     invited: 'J’ai une invitation',
     signOut: 'Signaler mon départ',
     employee: 'Je travaille ici',
