@@ -41,6 +41,8 @@ const useStyles = makeStyles(({ colors, space, compact, column, density }) => {
     body: { flexGrow: 1, paddingHorizontal: gutter, paddingVertical: compact ? space.lg : space.xl },
     // Shows that content passes under the header or the footer.
     ruled: { borderColor: colors.hairline },
+    // A rule would cross the backdrop's frame. Without one, the cue needs a gap of its own.
+    apart: { marginTop: space.xl },
     footer: {
       borderTopWidth: 1,
       borderColor: 'transparent',
@@ -105,7 +107,7 @@ function Frame({
         <Box style={[styles.body, styles.fill]}>{body}</Box>
       )}
       {footer ? (
-        <Box style={[styles.footer, overflows && !backdrop && styles.ruled]}>
+        <Box style={[styles.footer, overflows && (backdrop ? styles.apart : styles.ruled)]}>
           {moreBelow && <MoreBelow />}
           <Box style={[content, styles.actions]}>{footer}</Box>
         </Box>
