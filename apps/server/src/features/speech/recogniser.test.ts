@@ -40,7 +40,7 @@ const ODD_FIELDS = [
   { kind: 'text', of: 'company' },
 ];
 
-test('odd clips and odd questions get an answer, and the thread lives on', async (t) => {
+test('odd clips and odd questions get an answer, and the recogniser lives on', async (t) => {
   const site = await testSite(t);
   const kiosk = await site.pairKiosk();
   async function hear(field, audio) {

@@ -1,7 +1,7 @@
 import type { SpeechResult } from '@visitor-sign/core/speech';
 import type { Context } from '../../context.ts';
 import { HttpError } from '../../http/errors.ts';
-import { startThread, type Thread } from '../../jobs/thread.ts';
+import { startProcess, type Thread } from '../../jobs/thread.ts';
 import { listBuildingStaff } from '../users/index.ts';
 import type { Order, RecogniserApi } from './recogniser.worker.ts';
 
@@ -15,12 +15,12 @@ interface Place {
   buildingId: string;
 }
 
-/** Owns the thread that holds the model, and hands it one job at a time. */
+/** Owns the process that holds the model, and hands it one job at a time. */
 export class Recogniser {
   readonly #ctx: Context;
   readonly #idleMs: number;
-  readonly #thread: Thread<RecogniserApi>;
-  /** The buildings whose hosts the thread has, each with the way to stop watching for changes. */
+  readonly #process: Thread<RecogniserApi>;
+  /** The buildings whose hosts the process has, each with the way to stop watching for changes. */
   readonly #known = new Map<string, () => void>();
   #last: Promise<unknown> = Promise.resolve();
   #queued = 0;
@@ -29,13 +29,11 @@ export class Recogniser {
   constructor(ctx: Context, idleMs = IDLE_MS) {
     this.#ctx = ctx;
     this.#idleMs = idleMs;
-    this.#thread = startThread(new URL('./recogniser.worker.ts', import.meta.url), ctx.closing, {
-      workerData: ctx.settings.speechFolder,
-    });
+    this.#process = startProcess(new URL('./recogniser.worker.ts', import.meta.url), ctx.closing);
   }
 
   get isLoaded(): boolean {
-    return this.#thread.isRunning();
+    return this.#process.isRunning();
   }
 
   prepare(place: Place): Promise<void> {
@@ -45,7 +43,7 @@ export class Recogniser {
   recognise({ accountId, ...order }: Order & Place): Promise<SpeechResult> {
     return this.#inTurn(async () => {
       if (order.field.kind === 'host') await this.#teachHosts({ accountId, buildingId: order.buildingId });
-      return this.#thread.call('recognise', order);
+      return this.#process.call('recognise', order);
     });
   }
 
@@ -70,7 +68,8 @@ export class Recogniser {
   async #load(): Promise<void> {
     if (this.isLoaded) return;
     for (const buildingId of this.#known.keys()) this.#forget(buildingId);
-    await this.#thread.call('warmUp', null).catch((cause) => {
+    await this.#process.call('load', this.#ctx.settings.speechFolder).catch(async (cause) => {
+      await this.#process.stop();
       this.#ctx.log.error({ err: cause }, 'The speech model is damaged, or there is no memory for it');
       throw new HttpError(
         503,
@@ -81,7 +80,7 @@ export class Recogniser {
   }
 
   #unload(): void {
-    this.#last = this.#thread.stop();
+    this.#last = this.#process.stop();
   }
 
   /** The very list that the building's kiosks hold, read again whenever they are told to fetch theirs. */
@@ -95,7 +94,7 @@ export class Recogniser {
     this.#known.set(buildingId, stopWatching);
     try {
       const staff = await listBuildingStaff(this.#ctx.db.read, accountId, buildingId);
-      await this.#thread.call('learnHosts', {
+      await this.#process.call('learnHosts', {
         buildingId,
         hosts: staff.map(({ id, name }) => ({ id, name })),
       });

@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-import { workerData } from 'node:worker_threads';
 import { expectAnswer, expectHost, type Host, isRoomQuiet, speechIn } from '@visitor-sign/core/hearing';
 import { SPEECH_SAMPLE_RATE, type SpeechRequest, type SpeechResult } from '@visitor-sign/core/speech';
 import { serve } from '../../jobs/thread.ts';
@@ -11,7 +10,7 @@ export interface Order extends SpeechRequest {
   country: string | null;
 }
 
-const transcriber = createTranscriber(await loadMoonshine(workerData));
+let transcriber: ReturnType<typeof createTranscriber>;
 const hostsByBuilding = new Map<string, { hosts: Host[]; reader: Reader }>();
 
 function samplesOf(audio: string): Float32Array {
@@ -20,8 +19,10 @@ function samplesOf(audio: string): Float32Array {
 }
 
 const api = {
-  /** The first clip is slow, while the runtime's hot paths are compiled. */
-  async warmUp(_: null) {
+  /** Comes before any other call. */
+  async load(modelFolder: string) {
+    transcriber = createTranscriber(await loadMoonshine(modelFolder));
+    // The first clip is slow, while the runtime's hot paths are compiled.
     await transcriber
       .forAnswer(expectAnswer({ kind: 'yesNo' }, null))
       .read(new Float32Array(SPEECH_SAMPLE_RATE));

@@ -33,7 +33,7 @@ export async function prepareSpeech(ctx: Context, caller: KioskCaller): Promise<
   await recogniserOf(ctx).prepare(await requireVoice(ctx, caller));
 }
 
-/** The clip goes to the thread and nowhere else. Neither it nor what was heard in it is kept. */
+/** The clip goes to the model's process and nowhere else. Neither it nor what was heard in it is kept. */
 export async function recogniseSpeech(
   ctx: Context,
   caller: KioskCaller,
