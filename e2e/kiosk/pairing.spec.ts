@@ -75,8 +75,10 @@ test('an admin pairs on the tablet, and leaves no sign-in behind', async ({ site
   await page.getByRole('button', { name: /^Kiosk/ }).click();
   await openStaffMenu(page, site.owner.pin);
   await button(page, 'Leave kiosk mode').click();
+  const opened = page.waitForEvent('popup');
   await page.getByRole('button', { name: /^Console/ }).click();
-  await expect(page.getByLabel(/^Password/)).toBeVisible();
+  await expect((await opened).getByLabel(/^Password/)).toBeVisible();
+  await expect(heading(page, 'Visitor Sign')).toBeVisible();
 });
 
 test('a revoked kiosk wipes its caches, and delivers its unsent visit once paired again by camera', async ({

@@ -18,8 +18,8 @@ export const router = {
     history.replaceState(null, '', href);
     useAddress.setState(read());
   },
-  /** What is pushed is the console, which is another page. */
-  push: (href: string) => location.assign(href),
+  /** What is pushed is the console. It gets a tab of its own if it can, so that this one goes on sending its queue. */
+  push: (href: string) => open(href) ?? location.assign(href),
 };
 
 export const usePathname = () => useAddress(({ path }) => path);
