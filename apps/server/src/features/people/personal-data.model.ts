@@ -54,6 +54,6 @@ declare module '../../context.ts' {
   }
 }
 
-export const EXPIRE_AT_ONCE = 25;
+export const EXPIRE_AT_ONCE = 10;
 
 export const visitIdsOf = ({ visits }: Subject): string[] => visits.map(({ id }) => id);

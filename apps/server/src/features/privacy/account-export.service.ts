@@ -7,7 +7,7 @@ import { CATALOGUE, EXPORTED_KINDS, type TableNote } from './catalogue.ts';
 import { storedFiles } from './stored-files.service.ts';
 
 /** Few enough that reading them holds up no sign-in. */
-const ROWS_AT_ONCE = 200;
+const ROWS_AT_ONCE = 40;
 const PART_BYTES = 4 * 1024 * 1024;
 const IS_TIME = /^at$|At$/;
 const MEDIA = /(?<="\/)media\/[\w-]+\.\w+(?=")/g;
@@ -30,19 +30,22 @@ function filesOf({ photoFile, signatureFile, data }: Row): string[] {
 
 /** A table's rows as lines of JSON, in parts, since an archive must know each file's size before it begins. */
 async function* partsOf(ctx: Context, accountId: string, table: string, exported: Exported) {
-  let part = { text: '', files: new Set<string>() };
+  const emptyPart = () => ({ lines: [] as Buffer[], bytes: 0, files: new Set<string>() });
+  let part = emptyPart();
   let after: Row | undefined;
   do {
     const rows = await listRows(ctx.db.read, accountId, table, exported, { after, limit: ROWS_AT_ONCE });
     after = rows[ROWS_AT_ONCE - 1];
     for (const row of rows) {
       if (table === 'config_records' && !EXPORTED_KINDS.includes(String(row.kind))) continue;
-      part.text += toLine(row, exported);
+      const line = Buffer.from(toLine(row, exported));
+      part.lines.push(line);
+      part.bytes += line.length;
       for (const file of filesOf(row)) part.files.add(file);
     }
-    if (part.text && (!after || part.text.length >= PART_BYTES)) {
+    if (part.bytes > 0 && (!after || part.bytes >= PART_BYTES)) {
       yield part;
-      part = { text: '', files: new Set() };
+      part = emptyPart();
     }
     await new Promise(setImmediate);
   } while (after);
@@ -56,8 +59,8 @@ export async function* exportAccount(ctx: Context, config: Configuration): Entri
   yield jsonEntry('account.json', { ...account, exportedAt: toIso(ctx.now()) });
   for (const [table, { exported }] of Object.entries(CATALOGUE)) {
     let number = 0;
-    for await (const { text, files } of exported ? partsOf(ctx, account.id, table, exported) : []) {
-      yield { name: `${table}/${String(++number).padStart(4, '0')}.ndjson`, content: Buffer.from(text) };
+    for await (const { lines, files } of exported ? partsOf(ctx, account.id, table, exported) : []) {
+      yield { name: `${table}/${String(++number).padStart(4, '0')}.ndjson`, content: Buffer.concat(lines) };
       // Several tables can name one picture, so those wait until the end.
       if (table === 'visits') yield* storedFiles(ctx, inArchive(files));
       else for (const file of files) media.add(file);
