@@ -113,6 +113,8 @@ export async function badDay(
   const figures = await ledger.audit(mail);
   assert.equal((await alarms()) - before, inState('missing').size);
 
+  // One that is still waiting to reconnect would miss the event, and load afresh in its place.
+  await until('the other account to be connected', () => rivalScreens.every(({ isLive }) => isLive));
   const { id: theirs } = await rival.post<{ id: string }>('users', {
     name: 'Rival Host',
     email: 'host@rival.example',

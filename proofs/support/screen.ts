@@ -7,6 +7,7 @@ import { openLive, refresher } from '../../scripts/harness/app-client.ts';
 export class Screen implements Disposable {
   /** Every event, as it came. */
   readonly heard: LiveEvent[] = [];
+  isLive = false;
   readonly #inside = new Set<string>();
   readonly #over = new AbortController();
 
@@ -24,7 +25,10 @@ export class Screen implements Disposable {
         this.heard.push(event);
         if (event.type === 'visit') this.#show(event.visit);
       },
-      onStatus: (status) => status === 'live' && load(),
+      onStatus: (status) => {
+        this.isLive = status === 'live';
+        if (this.isLive) load();
+      },
     });
     this.#over.signal.addEventListener('abort', socket.close);
   }
