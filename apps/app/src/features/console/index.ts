@@ -10,5 +10,6 @@ export { PageNotice } from './page-notice';
 export { PageSection, RuledRow } from './page-section';
 export { fetchList, useAccountQuery, useAction, useList, useOne, useRemove, useSave } from './queries';
 export type { Resource, Resources } from './resources';
+export { useStripStyles } from './strip-styles';
 export * from './time';
 export { type UrlParams, useUrlParams } from './url-params';

@@ -12,6 +12,7 @@ import {
   useTheme,
 } from '@/ui';
 import { wash } from '@/ui/palette';
+import { useStripStyles } from './strip-styles';
 
 interface PageNoticeProps {
   tone: 'good' | 'caution';
@@ -25,6 +26,7 @@ interface PageNoticeProps {
 /** A slim strip across the top of whichever page is open. A phone shows the title, and the rest at a press. */
 export function PageNotice({ tone, icon, title, message, dismiss, children }: PageNoticeProps) {
   const styles = useStyles();
+  const strip = useStripStyles();
   const { colors, compact } = useTheme();
   const [unfolded, setUnfolded] = useState(false);
   const words = (
@@ -38,13 +40,13 @@ export function PageNotice({ tone, icon, title, message, dismiss, children }: Pa
   return (
     <Row role="status" style={[styles.strip, { backgroundColor: wash(colors[tone], colors) }]}>
       {compact ? (
-        <Touchable aria-expanded={unfolded} onPress={() => setUnfolded(!unfolded)} style={styles.line}>
+        <Touchable aria-expanded={unfolded} onPress={() => setUnfolded(!unfolded)} style={strip.line}>
           <Icon name={icon} tone={tone} />
           {words}
           <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} tone="muted" />
         </Touchable>
       ) : (
-        <View style={styles.line}>
+        <View style={strip.line}>
           <Icon name={icon} tone={tone} />
           {words}
         </View>
@@ -61,15 +63,6 @@ const useStyles = makeStyles(({ colors, space, compact, target }) => ({
     paddingEnd: compact ? 0 : space.sm,
     borderBottomWidth: 1,
     borderColor: colors.hairline,
-  },
-  line: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingStart: compact ? space.lg : space.xxl,
-    paddingEnd: space.md,
-    outlineOffset: -2,
   },
   words: { flex: 1, paddingVertical: space.sm },
 }));

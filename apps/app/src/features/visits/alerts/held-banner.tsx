@@ -2,7 +2,7 @@ import type { Visit } from '@visitor-sign/core/visits';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { formatRecent, line, useNow } from '@/features/console';
+import { formatRecent, line, useNow, useStripStyles } from '@/features/console';
 import { HeldPassReminder } from '@/features/vaccination';
 import { useStrings } from '@/i18n';
 import { announce } from '@/platform/access';
@@ -31,6 +31,7 @@ interface HeldBannerProps {
 export function HeldBanner({ held, brief }: HeldBannerProps) {
   const t = useStrings(strings);
   const styles = useStyles();
+  const strip = useStripStyles();
   const { compact } = useTheme();
   const low = useWindowDimensions().height < FULL_FROM_HEIGHT;
   const onList = usePathname() === '/admin';
@@ -69,7 +70,7 @@ export function HeldBanner({ held, brief }: HeldBannerProps) {
     <View role="alert" aria-label={t('banner')} style={styles.banner}>
       {folds && (
         <Row>
-          <Touchable aria-expanded={unfolded} onPress={() => setUnfolded(!unfolded)} style={styles.line}>
+          <Touchable aria-expanded={unfolded} onPress={() => setUnfolded(!unfolded)} style={strip.line}>
             <Icon name="warning" tone="danger" />
             <Stack grow>
               <Text variant="strong" tone="danger" lines={2}>
@@ -125,15 +126,6 @@ const useStyles = makeStyles(({ colors, space, compact }) => ({
     borderBottomWidth: 1,
     borderColor: colors.danger,
     backgroundColor: wash(colors.danger, colors),
-  },
-  line: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingStart: compact ? space.lg : space.xxl,
-    paddingEnd: space.md,
-    outlineOffset: -2,
   },
   body: {
     flexDirection: 'row',
