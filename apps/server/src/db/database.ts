@@ -5,7 +5,14 @@ export interface Transaction {
   sql: Sql;
   /** Runs once the write is durable, and never if it is rolled back. */
   afterCommit(effect: () => void): void;
+  /**
+   * Leaves an item to a step that runs once, at the end of the commit, with the items of all of its jobs that
+   * did not fail. If the step fails, they all do.
+   */
+  gather<Item>(step: Gathering<Item>, item: Item): void;
 }
+
+export type Gathering<Item> = (tx: Transaction, items: Item[]) => Promise<void>;
 
 /** Clears the database's files of what has been deleted from it. */
 export interface Scrubber {

@@ -1,52 +1,77 @@
-import { CompiledQuery } from 'kysely';
-import type { Transaction } from './database.ts';
+import type { CompiledQuery } from 'kysely';
+import type { Gathering, Transaction } from './database.ts';
+import { execute, holdConnection } from './held-connection.ts';
+import { fixed } from './prepared.ts';
 import type { Sql } from './tables.ts';
 
 /** Keeps one commit short enough that requests behind it are not kept waiting. */
 const MAX_BATCH = 200;
 
-const COMMIT = CompiledQuery.raw('commit');
-const ROLLBACK = CompiledQuery.raw('rollback');
-export const SAVEPOINT = CompiledQuery.raw('savepoint job');
-const RELEASE = CompiledQuery.raw('release savepoint job');
-export const UNDO = CompiledQuery.raw('rollback to savepoint job');
+const COMMIT = fixed('commit');
+const ROLLBACK = fixed('rollback');
+const SAVEPOINT = fixed('savepoint job', { givesNoRows: true });
+const RELEASE = fixed('release savepoint job');
+const UNDO = fixed('rollback to savepoint job');
 
 interface Job {
-  /** Gives what is to be done after the commit. */
-  run(sql: Sql): Promise<() => void>;
+  run(tx: Transaction): Promise<unknown>;
+  resolve(result: unknown): void;
   reject(error: unknown): void;
+}
+
+/** What a job leaves for the end of its commit, and for after it. */
+class Unit implements Transaction {
+  readonly sql: Sql;
+  readonly effects: (() => void)[] = [];
+  readonly gathered: [step: Gathering<never>, item: unknown][] = [];
+
+  constructor(sql: Sql) {
+    this.sql = sql;
+  }
+
+  afterCommit(effect: () => void): void {
+    this.effects.push(effect);
+  }
+
+  gather<Item>(step: Gathering<Item>, item: Item): void {
+    this.gathered.push([step, item]);
+  }
 }
 
 /** Runs a commit's effects. It is given the first row of the last statement that began the transaction. */
 type Settle<Row> = (opening: Row, effects: () => void) => void;
 
-async function runBatch<Row>(sql: Sql, begin: readonly CompiledQuery[], batch: Job[], settle: Settle<Row>) {
-  const outcomes: (() => void)[] = [];
+async function runJob(sql: Sql, job: Job, whole: Unit): Promise<void> {
+  const unit = new Unit(sql);
+  await execute(sql, SAVEPOINT);
   try {
-    let opening: unknown;
-    for (const statement of begin) [opening] = (await sql.executeQuery(statement)).rows;
-    for (const job of batch) {
-      await sql.executeQuery(SAVEPOINT);
-      try {
-        const outcome = await job.run(sql);
-        // On PostgreSQL, this is where the failure of a job's last statement shows.
-        await sql.executeQuery(RELEASE);
-        outcomes.push(outcome);
-      } catch (error) {
-        // A full disk ends the whole transaction, and then the job's own error is the one to report.
-        await sql.executeQuery(UNDO).catch(() => Promise.reject(error));
-        await sql.executeQuery(RELEASE);
-        outcomes.push(() => job.reject(error));
-      }
-    }
-    await sql.executeQuery(COMMIT);
-    return () =>
-      settle(opening as Row, () => {
-        for (const outcome of outcomes) outcome();
-      });
+    const result = await job.run(unit);
+    // On PostgreSQL, this is where the failure of a job's last statement shows.
+    await execute(sql, RELEASE);
+    whole.afterCommit(() => job.resolve(result));
+    for (const effect of unit.effects) whole.afterCommit(effect);
+    for (const pair of unit.gathered) whole.gathered.push(pair);
+  } catch (error) {
+    // A full disk ends the whole transaction, and then the job's own error is the one to report.
+    await execute(sql, UNDO).catch(() => Promise.reject(error));
+    await execute(sql, RELEASE);
+    whole.afterCommit(() => job.reject(error));
+  }
+}
+
+async function runBatch<Row>(sql: Sql, begin: readonly CompiledQuery[], batch: Job[]) {
+  const whole = new Unit(sql);
+  try {
+    const opening = (await Promise.all(begin.map((statement) => execute(sql, statement)))).at(-1)?.rows[0];
+    for (const job of batch) await runJob(sql, job, whole);
+    while (whole.gathered.length > 0)
+      for (const [step, pairs] of Map.groupBy(whole.gathered.splice(0), ([step]) => step))
+        await step(whole, pairs.map(([, item]) => item) as never[]);
+    await execute(sql, COMMIT);
+    return { opening: opening as Row, effects: whole.effects };
   } catch (error) {
     // There is nothing to roll back if the database has already done so.
-    await sql.executeQuery(ROLLBACK).catch(() => {});
+    await execute(sql, ROLLBACK).catch(() => {});
     throw error;
   }
 }
@@ -61,7 +86,7 @@ export function groupCommit<Row>(
   onError: (error: Error) => void,
   settle: Settle<Row> = (_opening, effects) => effects(),
 ) {
-  const begin = beginStatements.map((statement) => CompiledQuery.raw(statement));
+  const begin = beginStatements.map((statement) => fixed(statement));
   const queue: Job[] = [];
   let draining: Promise<void> | undefined;
 
@@ -78,28 +103,19 @@ export function groupCommit<Row>(
     do {
       await new Promise(setImmediate);
       const batch = queue.splice(0, MAX_BATCH);
-      const finish = await writer
-        .connection()
-        .execute((sql) => runBatch(sql, begin, batch, settle))
-        .catch((error) => () => {
+      await holdConnection(writer, (sql) => runBatch<Row>(sql, begin, batch)).then(
+        ({ opening, effects }) => settle(opening, () => effects.forEach(runEffect)),
+        (error) => {
           for (const job of batch) job.reject(error);
-        });
-      finish();
+        },
+      );
     } while (queue.length > 0);
     draining = undefined;
   }
 
-  function write<T>(job: (tx: Transaction) => Promise<T>): Promise<T> {
+  function write<T>(run: (tx: Transaction) => Promise<T>): Promise<T> {
     return new Promise((resolve, reject) => {
-      async function run(sql: Sql) {
-        const effects: (() => void)[] = [];
-        const result = await job({ sql, afterCommit: (effect) => effects.push(effect) });
-        return () => {
-          resolve(result);
-          for (const effect of effects) runEffect(effect);
-        };
-      }
-      queue.push({ run, reject });
+      queue.push({ run, resolve, reject });
       draining ??= drain();
     });
   }

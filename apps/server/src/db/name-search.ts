@@ -1,9 +1,9 @@
-import { nameWords } from '@visitor-sign/core/names';
+import { foldName, nameWords } from '@visitor-sign/core/names';
 import { sql } from 'kysely';
 
 /** What a table's `search` column holds: each text folded and without its spaces. */
 export function searchText(...texts: (string | null)[]): string {
-  return texts.flatMap((text) => (text ? nameWords(text).join('') : [])).join(' ');
+  return texts.flatMap((text) => (text ? foldName(text).replaceAll(' ', '') : [])).join(' ');
 }
 
 /** True of rows whose `search` column holds every word of the query. Folding leaves no wildcard in a word. */

@@ -5,7 +5,7 @@ import { groupCommit } from './group-commit.ts';
 import { migrate } from './migrate.ts';
 import { noteLostConnection } from './outages.ts';
 import { PostgresPeers } from './peers/postgres-peers.ts';
-import { PipeliningClient } from './postgres-client.ts';
+import { BatchingClient } from './postgres-client.ts';
 import type { Sql } from './tables.ts';
 
 /**
@@ -23,7 +23,7 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
 export function connectPostgres(url: string, onError: (error: Error) => void): Sql {
   const pool = new pg.Pool({
-    Client: PipeliningClient,
+    Client: BatchingClient,
     pipeline: true,
     connectionString: url,
     connectionTimeoutMillis: 10_000,

@@ -1,6 +1,7 @@
 /** Accents, Hebrew points and Arabic vowel signs. Indic and Thai marks are letters of the name, and stay. */
 const ACCENTS = /[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u064b-\u065f\u0670]|\u0640/g;
 const SILENT = /['`´‘’‛′ʻʼʹ\p{Cf}]/gu;
+const BEYOND_ASCII = /[^ -~]/;
 const SEPARATORS = /[^\p{L}\p{M}\p{N}]+/gu;
 
 /** Letters that Unicode does not take apart into a base and an accent. */
@@ -24,15 +25,18 @@ const UNPLAIN = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
 /** Beyond this many words, trying every order costs more than it finds. */
 const MAX_PERMUTED_WORDS = 4;
 
-/** A name's words without case, accents or apostrophes, one space apart. */
-export function foldName(name: string): string {
-  return name
-    .replace(SILENT, '')
+const inPlainLetters = (text: string) =>
+  text
     .normalize('NFKD')
     .toLowerCase()
     .replace(ACCENTS, '')
     .normalize('NFC')
-    .replace(UNPLAIN, (letter) => PLAIN[letter] ?? letter)
+    .replace(UNPLAIN, (letter) => PLAIN[letter] ?? letter);
+
+/** A name's words without case, accents or apostrophes, one space apart. */
+export function foldName(name: string): string {
+  const spoken = name.replace(SILENT, '');
+  return (BEYOND_ASCII.test(spoken) ? inPlainLetters(spoken) : spoken.toLowerCase())
     .replace(SEPARATORS, ' ')
     .trim();
 }

@@ -1,7 +1,8 @@
 import { FLOOD_LIMITS, type FloodState, meterAlert } from '@visitor-sign/core/alerts';
 import { LRUCache } from 'lru-cache';
 import { topic } from '../../cluster/topic.ts';
-import { perServer } from '../../context.ts';
+import { type Context, perServer } from '../../context.ts';
+import type { Gathering, Transaction } from '../../db/database.ts';
 import { newId } from '../../db/tables.ts';
 import {
   type Addressee,
@@ -19,8 +20,7 @@ export type Alert = Pick<Outgoing, 'topic' | 'dueAt' | 'priority' | 'payload'> &
 
 interface Meter {
   state: FloodState;
-  /** `digest` is left out where another process may add to it. */
-  summary?: { topic: string; dueAt: number; digest?: Digest };
+  summary?: { topic: string; dueAt: number };
 }
 
 /** Only the counting is in memory. A summary is a queued message, and outlives a restart. */
@@ -30,39 +30,52 @@ export const meterTopic = topic<[key: string, meter: Meter]>('flood', (ctx, [key
   metersOf(ctx).set(key, meter),
 );
 
-async function storedDigest({ tx }: VisitWrite, topic: string): Promise<Digest | undefined> {
-  const [row] = await listTopic(tx.sql, topic);
-  return row && JSON.parse(row.payload);
+function setMeter(ctx: Context, key: string, meter: Meter): void {
+  metersOf(ctx).set(key, meter);
+  meterTopic.tell(ctx, [key, meter]);
 }
 
-async function addToSummary(
-  write: VisitWrite,
-  meter: Meter,
-  visit: StoredVisit,
-  alert: Alert,
-  to: Addressee[],
-) {
-  const { ctx, tx } = write;
-  const entry = { kind: alert.kind, visitId: visit.id };
-  const dueAt = meter.state.summaryAt;
-  const open = meter.summary?.dueAt === dueAt ? meter.summary : undefined;
-  const soFar = open && (open.digest ?? (await storedDigest(write, open.topic)));
-  if (open && soFar?.entries) {
-    soFar.count += 1;
-    if (soFar.entries.length < MAX_LISTED) soFar.entries.push(entry);
-    if ((await amendTopic(tx.sql, open.topic, { payload: JSON.stringify(soFar) })).length > 0) return;
-  }
-  const [topic, digest] = [`digest:${newId()}`, { count: 1, entries: [entry] }];
-  meter.summary = { topic, dueAt, digest: ctx.db.peers ? undefined : digest };
-  const { accountId, buildingId } = visit;
-  const { priority } = alert;
-  await queueMessages(
-    ctx,
-    tx,
-    { accountId, buildingId, kind: 'digest', topic, dueAt, priority, payload: digest },
-    to,
-  );
+/** An alert that is past its recipient's limit. */
+interface Overflow {
+  ctx: Context;
+  key: string;
+  meter: Meter;
+  visit: StoredVisit;
+  alert: Alert;
+  to: Addressee[];
 }
+
+const extended = (digest: Digest, more: Overflow[]): Digest => ({
+  count: digest.count + more.length,
+  entries: [
+    ...digest.entries,
+    ...more.map(({ alert, visit }) => ({ kind: alert.kind, visitId: visit.id })),
+  ].slice(0, MAX_LISTED),
+});
+
+/** False if it has been sent or emptied meanwhile. */
+async function addToSummary({ sql }: Transaction, topic: string, more: Overflow[]): Promise<boolean> {
+  const [row] = await listTopic(sql, topic);
+  const soFar: Digest | undefined = row && JSON.parse(row.payload);
+  if (!soFar?.entries) return false;
+  return (await amendTopic(sql, topic, { payload: JSON.stringify(extended(soFar, more)) })).length > 0;
+}
+
+/** Once for a commit, since a kiosk's backlog would otherwise rewrite one summary for each of its visitors. */
+const summarise: Gathering<Overflow> = async (tx, overflows) => {
+  const bySummary = Map.groupBy(overflows, ({ key, meter }) => `${key} ${meter.state.summaryAt}`);
+  for (const group of bySummary.values()) {
+    const { ctx, key, meter, visit, alert, to } = group[0] as Overflow;
+    const dueAt = meter.state.summaryAt;
+    if (meter.summary?.dueAt === dueAt && (await addToSummary(tx, meter.summary.topic, group))) continue;
+    const summary = { topic: `digest:${newId()}`, dueAt };
+    const { accountId, buildingId } = visit;
+    const payload = extended({ count: 0, entries: [] }, group);
+    const outgoing = { accountId, buildingId, kind: 'digest', ...summary, priority: alert.priority, payload };
+    await queueMessages(ctx, tx, outgoing, to);
+    setMeter(ctx, key, { ...meter, ...metersOf(ctx).get(key), summary });
+  }
+};
 
 /**
  * Queues an alert about a visit. One that a kiosk or a phone caused is `metered`: past a recipient's limit it
@@ -84,10 +97,9 @@ export async function queueAlert(
     const before = metersOf(ctx).get(key);
     const verdict = meterAlert(before?.state, FLOOD_LIMITS[to[0]?.userId ? 'person' : 'chat'], ctx.now());
     const meter = { ...before, state: verdict.state };
-    metersOf(ctx).set(key, meter);
+    setMeter(ctx, key, meter);
     if (verdict.alone) alone.push(...to);
-    else await addToSummary(write, meter, visit, alert, to);
-    meterTopic.tell(ctx, [key, meter]);
+    else tx.gather(summarise, { ctx, key, meter, visit, alert, to });
   }
   await queueMessages(ctx, tx, { accountId: visit.accountId, visitId: visit.id, ...alert }, alone);
   return alone;

@@ -10,7 +10,7 @@ import {
 import { listUsersWithRole } from '../users/index.ts';
 import type { VisitWrite } from '../visits/index.ts';
 import type { EmergencyRow } from './emergencies.repository.ts';
-import { listPeople, listPushUsers, type PersonRow, updatePeople } from './people.repository.ts';
+import { listPushUsers, type PersonRow, updatePeople } from './people.repository.ts';
 
 export const alarmTopic = ({ id }: { id: string }) => `emergency:${id}`;
 export const allClearTopic = ({ buildingId }: { buildingId: string }) => `all-clear:${buildingId}`;
@@ -103,7 +103,7 @@ export async function raiseAlarm(
   await tellStaff(write, emergency);
 }
 
-export async function giveAllClear(write: VisitWrite, emergency: EmergencyRow): Promise<void> {
+export async function giveAllClear(write: VisitWrite, emergency: EmergencyRow, rows: PersonRow[]) {
   const { ctx, tx } = write;
   const { id: emergencyId, accountId, buildingId } = emergency;
   await withdrawMessages(ctx, tx, alarmTopic(emergency));
@@ -115,6 +115,6 @@ export async function giveAllClear(write: VisitWrite, emergency: EmergencyRow): 
     topic: allClearTopic(emergency),
     priority: PRIORITY.urgent,
   };
-  await queueMessages(ctx, tx, outgoing, await addresseesOf(write, await listPeople(tx.sql, emergencyId)));
+  await queueMessages(ctx, tx, outgoing, await addresseesOf(write, rows));
   await tellStaff(write, emergency);
 }

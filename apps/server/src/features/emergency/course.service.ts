@@ -3,8 +3,8 @@ import { bit } from '../../db/tables.ts';
 import type { VisitWrite } from '../visits/index.ts';
 import { contact, giveAllClear, raiseAlarm, tellStaff } from './contacts.service.ts';
 import { type EmergencyRow, listLog, updateEmergency } from './emergencies.repository.ts';
-import { type PersonRow, setSafetyStatus } from './people.repository.ts';
-import { enrolEveryone, safetyStatusOf } from './people.service.ts';
+import { insertPeople, type PersonRow, setSafetyStatus } from './people.repository.ts';
+import { findEveryone, safetyStatusOf } from './people.service.ts';
 import { publishChange } from './publish.service.ts';
 
 async function showOnVisits({ tx }: VisitWrite, emergency: EmergencyRow, rows: PersonRow[]): Promise<void> {
@@ -20,7 +20,7 @@ async function showOnVisits({ tx }: VisitWrite, emergency: EmergencyRow, rows: P
 }
 
 async function act(write: VisitWrite, before: EmergencyRow, after: EmergencyRow): Promise<void> {
-  const { earlier, added } = await enrolEveryone(write, after);
+  const { earlier, added } = await findEveryone(write, after);
   const everyone = [...earlier, ...added];
   const wasRunning = before.status === 'running';
   if (wasRunning || after.status === 'running') await showOnVisits(write, after, everyone);
@@ -29,10 +29,12 @@ async function act(write: VisitWrite, before: EmergencyRow, after: EmergencyRow)
     if (wasRunning && before.drill === after.drill) await contact(write, after, added);
     else await raiseAlarm(write, after, everyone, wasRunning);
   } else if (wasRunning) {
-    await giveAllClear(write, after);
+    await giveAllClear(write, after, everyone);
   } else if (after.status === 'unconfirmed' && before.status === 'ended') {
     await tellStaff(write, after);
   }
+  // Last, so that the rows already say who was contacted, and are written once.
+  await insertPeople(write.tx.sql, added);
 }
 
 /**

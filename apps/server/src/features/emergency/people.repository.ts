@@ -2,6 +2,7 @@ import type { Language } from '@visitor-sign/core/common';
 import type { Reach, Safety } from '@visitor-sign/core/emergency';
 import type { Visit } from '@visitor-sign/core/visits';
 import { inChunks } from '../../db/chunks.ts';
+import { preparedInsert } from '../../db/prepared.ts';
 import type { Sql } from '../../db/tables.ts';
 
 /** A copy of a visit as the roll call has it, so that nothing done to the visit removes the row. */
@@ -70,8 +71,7 @@ export function countStates(sql: Sql, emergencyId: string) {
     .execute();
 }
 
-export const insertPeople = (sql: Sql, rows: PersonRow[]) =>
-  inChunks(rows, (chunk) => sql.insertInto('emergency_people').values(chunk).execute());
+export const insertPeople = preparedInsert('emergency_people');
 
 export const updatePeople = (sql: Sql, emergencyId: string, ids: string[], changes: Partial<PersonRow>) =>
   inChunks(ids, (chunk) =>

@@ -19,8 +19,8 @@ import { listStays } from './stays.repository.ts';
 
 export const safetyStatusOf = (state: Safety) => (isAccountedFor(state) ? 'safe' : 'missing');
 
-/** Lists whoever belongs on the roll call and is not on it yet. Gives them, and those who were. */
-export async function enrolEveryone({ tx, config }: VisitWrite, emergency: EmergencyRow) {
+/** Whoever is on the roll call, and rows to be stored for whoever belongs on it and is not yet. */
+export async function findEveryone({ tx, config }: VisitWrite, emergency: EmergencyRow) {
   const { id, accountId, buildingId, startedAt, endedAt } = emergency;
   const earlier = await people.listPeople(tx.sql, id);
   const known = new Set(earlier.map((row) => row.id));
@@ -28,7 +28,6 @@ export async function enrolEveryone({ tx, config }: VisitWrite, emergency: Emerg
   const added = pickListed(config, stays, startedAt, endedAt)
     .filter(({ stay }) => !known.has(stay.id))
     .map(({ stay, person }) => newRow(id, person, stay));
-  await people.insertPeople(tx.sql, added);
   return { earlier, added };
 }
 

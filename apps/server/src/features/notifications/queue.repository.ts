@@ -1,6 +1,6 @@
 import type { NotificationChannel } from '@visitor-sign/core/notifications';
 import { sql as raw } from 'kysely';
-import { prepared } from '../../db/prepared.ts';
+import { prepared, preparedInsert } from '../../db/prepared.ts';
 import type { Sql } from '../../db/tables.ts';
 import type { NotificationRow } from './notifications.repository.ts';
 
@@ -13,29 +13,7 @@ export interface LaneId {
 const QUEUED = raw.lit('queued' as const);
 const WITHDRAWN = raw.lit('withdrawn' as const);
 
-const ROWS_AT_ONCE = 100;
-
-const insertOne = prepared((sql, row: NotificationRow) => sql.insertInto('notifications').values(row));
-
-/** Takes a list of values for each column. */
-const insertMany = prepared((sql, columns: Record<string, unknown[]>) =>
-  sql.insertInto('notifications').values(
-    Array.from({ length: ROWS_AT_ONCE }, (_, index) => {
-      const entries = Object.entries(columns).map(([name, values]) => [name, values[index]]);
-      return Object.fromEntries(entries);
-    }),
-  ),
-);
-
-export async function insertNotifications(sql: Sql, rows: NotificationRow[]): Promise<void> {
-  const whole = rows.length - (rows.length % ROWS_AT_ONCE);
-  for (let start = 0; start < whole; start += ROWS_AT_ONCE) {
-    const chunk = rows.slice(start, start + ROWS_AT_ONCE);
-    const names = Object.keys(chunk[0] ?? {}) as (keyof NotificationRow)[];
-    await insertMany(sql, Object.fromEntries(names.map((name) => [name, chunk.map((row) => row[name])])));
-  }
-  for (const row of rows.slice(whole)) await insertOne(sql, row);
-}
+export const insertNotifications = preparedInsert('notifications');
 
 export const listDueLanes = prepared((sql, { now }: { now: number }) =>
   sql

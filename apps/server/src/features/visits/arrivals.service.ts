@@ -111,10 +111,12 @@ const identifyVisitor: Identify = async ({ ctx, tx, config }, blank, arrival, fa
 
   const country = config.find(buildings, blank.buildingId)?.country ?? null;
   if (form) faults.checkDetails(form, { person, hostUserId: arrival.hostUserId, answers: given }, country);
-  const host = await faults.user(tx.sql, accountId, arrival.hostUserId, 'hostUserId');
 
   const details = normalised(person, country);
-  const known = returning ?? (await recognise(tx.sql, accountId, details));
+  const [host, known] = await Promise.all([
+    faults.user(tx.sql, accountId, arrival.hostUserId, 'hostUserId'),
+    returning ?? recognise(tx.sql, accountId, details),
+  ]);
   const signedBefore = (remote ? remote.earlier : known)?.agreementVersions ?? {};
   const signed = { ...signedBefore, ...arrival.agreementVersions };
   const agreements = form?.agreements.filter(({ id, version }) => signed[id] === version) ?? [];

@@ -13,7 +13,7 @@ import { claimSignOuts } from './events.repository.ts';
 import { screen } from './screening.service.ts';
 import { saveVisits, type VisitWrite } from './stays.service.ts';
 import { type StoredVisit, withFlag } from './visits.model.ts';
-import { findVisitAnywhere, listRecentOfSubject } from './visits.repository.ts';
+import { findTraces, findVisitAnywhere, listRecentOfSubject } from './visits.repository.ts';
 
 export interface SignIn {
   /** Made by the client, so that sending it again changes nothing. */
@@ -102,7 +102,9 @@ function blankVisit({ ctx, config }: VisitWrite, signIn: SignIn, attachments: At
 async function record(write: VisitWrite, signIn: SignIn, attachments: Attachments): Promise<Recorded> {
   const { tx, config } = write;
   const { arrival, entryPoint, kioskId } = signIn;
-  const earlier = signIn.id && (await findVisitAnywhere(tx.sql, signIn.id));
+  const { id } = signIn;
+  const traces = id ? await findTraces(tx.sql, { id }) : [];
+  const earlier = id && traces.some(({ of }) => of === 'visit') && (await findVisitAnywhere(tx.sql, id));
   if (earlier) {
     if (earlier.buildingId !== entryPoint.buildingId) throw idTaken();
     return { visit: earlier, changed: [] };
@@ -133,7 +135,10 @@ async function record(write: VisitWrite, signIn: SignIn, attachments: Attachment
     throw idTaken();
 
   const signedOutAlready =
-    kioskId !== null && after.status !== 'denied' && (await claimSignOuts(tx.sql, after));
+    kioskId !== null &&
+    after.status !== 'denied' &&
+    traces.length > 0 &&
+    (await claimSignOuts(tx.sql, after));
   const { visit, others, changed } = await saveVisits(
     write,
     [{ before: null, after, arrival, host: who.host }],

@@ -48,6 +48,20 @@ const update = prepared((sql, { id, ...row }: VisitRow) =>
   sql.updateTable('visits').set(row).where('id', '=', id),
 );
 
+/** Whether a visit has this id, in any account, and whether an event names it. */
+export const findTraces = prepared((sql, { id }: { id: string }) =>
+  sql
+    .selectFrom('visits')
+    .select(raw.lit('visit').$castTo<'visit' | 'event'>().as('of'))
+    .where('id', '=', id)
+    .unionAll(
+      sql
+        .selectFrom('visit_events')
+        .select(raw.lit('event' as const).as('of'))
+        .where('visitId', '=', id),
+    ),
+);
+
 /** In any account, since ids made by clients share one space. */
 export async function findVisitAnywhere(sql: Sql, id: string): Promise<StoredVisit | undefined> {
   return (await selectById(sql, { id })).map(fromRow)[0];
