@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { access, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { sharedWork } from '../jobs/shared-work.ts';
 import { syncFolder } from './disk.ts';
 
 /** Files under one folder. Names come from the server, never from a caller. */
 export class FileStore {
   readonly root: string;
+  /** Files that are stored together share their folder's wait for the disk. */
+  readonly #syncs = sharedWork<void>();
 
   constructor(...root: string[]) {
     this.root = join(...root);
@@ -23,7 +26,7 @@ export class FileStore {
     try {
       await writeFile(partial, content, { flush: true });
       await rename(partial, this.path(name));
-      await syncFolder(folder);
+      await this.#syncs(folder, () => syncFolder(folder));
     } catch (error) {
       await rm(partial, { force: true });
       throw error;

@@ -6,6 +6,7 @@ import type { Sql } from './tables.ts';
 
 /** Keeps one commit short enough that requests behind it are not kept waiting. */
 const MAX_BATCH = 200;
+const MAX_TURNS = 4;
 
 const COMMIT = fixed('commit');
 const ROLLBACK = fixed('rollback');
@@ -77,7 +78,7 @@ async function runBatch<Row>(sql: Sql, begin: readonly CompiledQuery[], batch: J
 }
 
 /**
- * One writer that gathers the jobs of an event-loop turn into one transaction, so that they share the wait
+ * One writer that gathers the jobs that come together into one transaction, so that they share the wait
  * for the disk. Each has a savepoint, so one that fails takes no other with it.
  */
 export function groupCommit<Row>(
@@ -99,9 +100,17 @@ export function groupCommit<Row>(
     }
   }
 
+  /** A commit costs as much as several jobs, so it waits for a few turns while each of them brings more. */
+  async function gatherJobs(): Promise<void> {
+    for (let turn = 0, seen = 0; turn < MAX_TURNS && queue.length > seen && seen < MAX_BATCH; turn++) {
+      seen = queue.length;
+      await new Promise(setImmediate);
+    }
+  }
+
   async function drain(): Promise<void> {
     do {
-      await new Promise(setImmediate);
+      await gatherJobs();
       const batch = queue.splice(0, MAX_BATCH);
       await holdConnection(writer, (sql) => runBatch<Row>(sql, begin, batch)).then(
         ({ opening, effects }) => settle(opening, () => effects.forEach(runEffect)),

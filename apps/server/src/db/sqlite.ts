@@ -1,5 +1,5 @@
 import BetterSqlite, { type Statement } from 'better-sqlite3';
-import { Kysely, type SqliteDatabase, SqliteDialect } from 'kysely';
+import { Kysely, type SqliteDatabase, SqliteDialect, SqliteQueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Database } from './database.ts';
 import { groupCommit } from './group-commit.ts';
@@ -32,9 +32,21 @@ function open(file: string, readonly: boolean): SqliteDatabase {
   return { prepare: (sql) => statements.memo(sql), close: () => connection.close() };
 }
 
+/**
+ * Where its planner has looked at a bare parameter, as it does in most sorted queries, SQLite compiles the
+ * statement again for each run. It does not look behind a plus sign, which leaves any value as it is.
+ */
+class Compiler extends SqliteQueryCompiler {
+  protected override getCurrentParameterPlaceholder = () => '+?';
+}
+
+class Dialect extends SqliteDialect {
+  override createQueryCompiler = () => new Compiler();
+}
+
 /** The file is opened at the first query, since Kysely closes only a connection that it has used. */
 export function connectSqlite(file: string, { readonly }: { readonly: boolean }): Sql {
-  return new Kysely({ dialect: new SqliteDialect({ database: async () => open(file, readonly) }) });
+  return new Kysely({ dialect: new Dialect({ database: async () => open(file, readonly) }) });
 }
 
 export async function openSqlite(file: string, onError: (error: Error) => void): Promise<Database> {
