@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, opendir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, open, opendir, readFile, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { toIso } from '@visitor-sign/core/time';
 import product from '../../package.json' with { type: 'json' };
@@ -13,7 +13,7 @@ import { engineOf, listTables, tableEntries } from './tables.ts';
 
 /** A backup must never be what leaves a sign-in with no room. */
 const RESERVED_BYTES = 100 * 2 ** 20;
-const CHECK_EVERY_BYTES = 8 * 2 ** 20;
+const CHECK_EVERY_BYTES = 2 * 2 ** 20;
 /** Allows for a file server's clock. */
 const CLOCK_SLACK_MS = 5000;
 
@@ -78,17 +78,20 @@ async function* entriesOf(order: BackupOrder): AsyncGenerator<Entry> {
   yield* fileEntries(order.dataFolder, ENTRY.files, snapshotAt ?? Date.now());
 }
 
-async function* leavingRoom(chunks: AsyncIterable<Buffer>, folder: string): AsyncGenerator<Buffer> {
+/** It waits for the disk as it goes, since one long wait at the end would hold up the server's commits. */
+async function writeLeavingRoom(file: string, chunks: AsyncIterable<Buffer>): Promise<void> {
+  await using handle = await open(file, 'wx', 0o600);
   let unchecked = 0;
   for await (const chunk of chunks) {
+    await handle.appendFile(chunk);
     unchecked += chunk.length;
-    if (unchecked >= CHECK_EVERY_BYTES) {
-      unchecked = 0;
-      if ((await freeBytes(folder)) < RESERVED_BYTES)
-        throw Object.assign(new Error('The disk has less than 100 MB left'), { code: 'ENOSPC' });
-    }
-    yield chunk;
+    if (unchecked < CHECK_EVERY_BYTES) continue;
+    unchecked = 0;
+    await handle.datasync();
+    if ((await freeBytes(dirname(file))) < RESERVED_BYTES)
+      throw Object.assign(new Error('The disk has less than 100 MB left'), { code: 'ENOSPC' });
   }
+  await handle.sync();
 }
 
 /** The file appears whole or not at all, and only its owner can read it. Gives its size. */
@@ -96,11 +99,8 @@ export async function createBackup(order: BackupOrder): Promise<number> {
   const folder = dirname(order.file);
   const partial = join(folder, `.backup-${randomUUID()}${PARTIAL}`);
   await mkdir(folder, { recursive: true, mode: 0o700 });
-  async function* chunks() {
-    yield* leavingRoom(packArchive(entriesOf(order)), folder);
-  }
   try {
-    await writeFile(partial, chunks(), { flag: 'wx', mode: 0o600, flush: true });
+    await writeLeavingRoom(partial, packArchive(entriesOf(order)));
     await rename(partial, order.file);
   } finally {
     await rm(partial, { force: true });

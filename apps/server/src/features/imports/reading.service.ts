@@ -5,6 +5,7 @@ import { type Context, perServer } from '../../context.ts';
 import { HttpError } from '../../http/errors.ts';
 import { readUpload } from '../../http/uploads.ts';
 import { startThread, type Thread } from '../../jobs/thread.ts';
+import { takeTurns } from '../../jobs/turns.ts';
 import type { StaffChanges } from './reader/plan-staff.ts';
 import type { FileContent, Task } from './reader/read-file.ts';
 import type { ReaderApi, ReaderOrder } from './reader/reader.worker.ts';
@@ -16,7 +17,7 @@ const MAX_HEAP_MB = 512;
 const unreadable = (message: string) => new HttpError(400, 'unreadable_file', message);
 
 /** Files are read one after another, so that together they take no more than one core and one heap. */
-const queueOf = perServer(() => ({ last: Promise.resolve<unknown>(undefined) }));
+const turnsOf = perServer(takeTurns);
 
 async function resultOf(reader: Thread<ReaderApi>): Promise<unknown> {
   const result: Record<string, unknown> = {};
@@ -58,13 +59,7 @@ export function readInTurn<T extends Task>(
   order: { bytes: Uint8Array; task: T },
 ): Promise<FileContent<T['list']>>;
 export function readInTurn(ctx: Context, order: ReaderOrder): Promise<unknown> {
-  const queue = queueOf(ctx);
-  const result = queue.last.then(() => readInWorker(ctx, order));
-  queue.last = result.then(
-    () => {},
-    () => {},
-  );
-  return result;
+  return turnsOf(ctx)(() => readInWorker(ctx, order));
 }
 
 type Upload = { ctx: Context; caller: { id: string }; request: FastifyRequest };

@@ -25,13 +25,13 @@ export async function importStaff(
 ): Promise<ImportReport> {
   const { ctx, caller } = call;
   const { accountId } = caller;
-  const { dryRun, roles } = call.query;
+  const { dryRun } = call.query;
   const config = await configurationOf(ctx, caller);
   const places = config.all(buildings).map(({ id, name, country }) => ({ id, name, country }));
   const order = {
     bytes: await uploadedFile(call),
     task: { list: 'staff' as const, ...call.query, buildings: places },
-    plan: { database: addressOf(ctx.settings), accountId, roles, buildings: config.ever(buildings) },
+    plan: { database: addressOf(ctx.settings), accountId, buildings: config.ever(buildings) },
   };
 
   return changeInBulk(ctx, { accountId, list: 'staff', dryRun }, async (saver) => {

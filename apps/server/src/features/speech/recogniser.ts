@@ -2,6 +2,7 @@ import type { SpeechResult } from '@visitor-sign/core/speech';
 import type { Context } from '../../context.ts';
 import { HttpError } from '../../http/errors.ts';
 import { startProcess, type Thread } from '../../jobs/thread.ts';
+import { takeTurns } from '../../jobs/turns.ts';
 import { listBuildingStaff } from '../users/index.ts';
 import type { Order, RecogniserApi } from './recogniser.worker.ts';
 
@@ -22,7 +23,7 @@ export class Recogniser {
   readonly #process: Thread<RecogniserApi>;
   /** The buildings whose hosts the process has, each with the way to stop watching for changes. */
   readonly #known = new Map<string, () => void>();
-  #last: Promise<unknown> = Promise.resolve();
+  readonly #takeTurn = takeTurns();
   #queued = 0;
   #idle: NodeJS.Timeout | undefined;
 
@@ -56,10 +57,8 @@ export class Recogniser {
       );
     this.#queued++;
     clearTimeout(this.#idle);
-    const result = this.#last.then(() => this.#load()).then(job);
-    this.#last = result.catch(() => {});
     try {
-      return await result;
+      return await this.#takeTurn(() => this.#load().then(job));
     } finally {
       if (--this.#queued === 0) this.#idle = setTimeout(() => this.#unload(), this.#idleMs).unref();
     }
@@ -80,7 +79,7 @@ export class Recogniser {
   }
 
   #unload(): void {
-    this.#last = this.#process.stop();
+    void this.#takeTurn(this.#process.stop);
   }
 
   /** The very list that the building's kiosks hold, read again whenever they are told to fetch theirs. */

@@ -7,7 +7,6 @@ import type { FileContent } from './read-file.ts';
 export interface StaffOrder {
   database: DatabaseAddress;
   accountId: string;
-  roles: boolean;
   /** Archived ones too, which a user may still have. */
   buildings: { id: string; name: string }[];
 }
@@ -16,10 +15,10 @@ export interface StaffOrder {
 const byName = (a: Profile, b: Profile) => (a.name < b.name ? -1 : Number(a.name > b.name));
 
 /** What the file would change, in the order in which to save it. */
-export async function planStaffFile(file: FileContent<'staff'>, order: StaffOrder) {
+export async function planStaffFile(file: FileContent<'staff'>, roles: boolean, order: StaffOrder) {
   const sql = await openReader(order.database);
   const staff = await listProfiles(sql, order.accountId).finally(() => sql.destroy());
-  const plan = planStaff(file, staff, order.roles);
+  const plan = planStaff(file, staff, roles);
   return {
     report: { source: file.source, ...reportOf(plan, showProfile(order.buildings)) },
     adds: plan.adds.toSorted(byName),

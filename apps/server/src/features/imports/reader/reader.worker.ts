@@ -29,7 +29,8 @@ const api = {
   async read({ bytes, task, plan }: ReaderOrder) {
     try {
       const file = await readFile(bytes, task);
-      parts = partsOf(plan && file.list === 'staff' ? await planStaffFile(file, plan) : file);
+      const isStaff = file.list === 'staff' && task.list === 'staff';
+      parts = partsOf(plan && isStaff ? await planStaffFile(file, task.roles, plan) : file);
       return null;
     } catch (error) {
       if (!(error instanceof UnreadableFile)) throw error;
