@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { availableParallelism, cpus } from 'node:os';
 import { join } from 'node:path';
-import type { Figure, Options } from '../../bench/support/figure.ts';
+import type { Figure } from '../../bench/support/figure.ts';
 import { table } from '../../bench/support/report.ts';
 import { TaskError } from './run.ts';
 
@@ -40,9 +40,4 @@ export async function report(measures: Measure[], { json }: { json: boolean }) {
   }
   if (json) console.log(JSON.stringify({ machine, measures: taken, failed }, null, 2));
   return failed.length === 0 ? 0 : 1;
-}
-
-export async function takeMeasure(file: string, options?: Options): Promise<Figure[]> {
-  const { measure }: { measure(options?: Options): Promise<Figure[]> } = await import(file);
-  return measure(options);
 }
