@@ -3,6 +3,7 @@ import { Kysely, type SqliteDatabase, SqliteDialect, SqliteQueryCompiler } from 
 import { LRUCache } from 'lru-cache';
 import type { Database } from './database.ts';
 import { groupCommit } from './group-commit.ts';
+import { onOneConnection } from './held-connection.ts';
 import { migrate } from './migrate.ts';
 import { sqliteScrubber } from './sqlite-scrub.ts';
 import type { Sql } from './tables.ts';
@@ -52,7 +53,7 @@ export function connectSqlite(file: string, { readonly }: { readonly: boolean })
 export async function openSqlite(file: string, onError: (error: Error) => void): Promise<Database> {
   const writer = connectSqlite(file, { readonly: false });
   await migrate(writer);
-  const read = connectSqlite(file, { readonly: true });
+  const read = await onOneConnection(connectSqlite(file, { readonly: true }));
   const { write, idle } = groupCommit(writer, ['begin immediate'], onError);
   return {
     engine: 'sqlite',

@@ -1,4 +1,5 @@
 import type { Form } from '@visitor-sign/core/forms';
+import { prepared } from '../../db/prepared.ts';
 import type { Sql } from '../../db/tables.ts';
 
 /** Configuration is small and always read whole, so every kind shares one table and one query. */
@@ -19,8 +20,14 @@ declare module '../../db/tables.ts' {
   }
 }
 
-export function findAccount(sql: Sql, accountId: string) {
-  return sql.selectFrom('accounts').selectAll().where('id', '=', accountId).executeTakeFirstOrThrow();
+const selectAccount = prepared((sql, { id }: { id: string }) =>
+  sql.selectFrom('accounts').selectAll().where('id', '=', id),
+);
+
+export async function findAccount(sql: Sql, id: string) {
+  const [account] = await selectAccount(sql, { id });
+  if (!account) throw new Error(`There is no account ${id}`);
+  return account;
 }
 
 export async function raiseConfigVersion(sql: Sql, accountId: string): Promise<void> {
