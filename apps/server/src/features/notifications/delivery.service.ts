@@ -10,6 +10,7 @@ import { attempt, recordProgress } from './attempts.service.ts';
 import { channelOf } from './channel.model.ts';
 import { Lane } from './lane.model.ts';
 import type { NotificationRow } from './notifications.repository.ts';
+import { RUSH_QUIET_MS } from './priority.model.ts';
 import {
   type LaneId,
   leaseMessages,
@@ -71,9 +72,15 @@ async function startNext(ctx: Context, id: LaneId, lane: Lane): Promise<void> {
   const now = ctx.now();
   const head = await listHead(ctx.db.read, { ...id, now, slow: lane.slowRecipients() });
   if (!head[0]) return;
+  if (lane.rush.holdsBack(head[0].priority, performance.now())) {
+    clearTimeout(lane.lookAgain);
+    lane.lookAgain = setTimeout(() => wakeLane(ctx, id), RUSH_QUIET_MS).unref();
+    return;
+  }
   const config = await configurationOf(ctx, head[0]);
   const ids = lane.pick(head, channelOf(ctx, id.channel).capacity(ctx, config)).map((row) => row.id);
   if (ids.length === 0) return;
+  lane.rush.noteStarted(performance.now());
   // A commit whose answer is lost may still have been made.
   lane.isTidy = false;
   const leased = await ctx.db.write(({ sql }) => leaseMessages(sql, { ids, now, leasedUntil: now + LEASE }));
@@ -96,6 +103,12 @@ export function wakeLane(ctx: Context, { channel, lane: laneId, recipient }: Wak
   if (recipient !== undefined && !lane.hasRoomFor(recipient)) return;
   const run = lane.takeTurn(() => startNext(ctx, id, lane));
   if (run) inBackground(ctx, run);
+}
+
+/** Wakes the lane of a message that has just been committed. */
+export function noteQueued(ctx: Context, wake: Wake): void {
+  stateOf(ctx).lanes.get(keyOf(wake))?.rush.noteQueued(performance.now());
+  wakeLane(ctx, wake);
 }
 
 /** Only the lane's server acts on it, and nobody passes it on. */

@@ -19,9 +19,9 @@ export {
 export { retryNotification } from './notifications.service.ts';
 export { listMessagesAbout } from './personal-data.repository.ts';
 export { describeMessage, eraseMessages } from './personal-data.ts';
+export { PRIORITY } from './priority.model.ts';
 export {
   type Outgoing,
-  PRIORITY,
   queueMessages,
   rescheduleMessages,
   withdrawMessages,

@@ -1,4 +1,5 @@
 import type { Capacity } from './channel.model.ts';
+import { Rush } from './priority.model.ts';
 
 /** A recipient whose message has been on its way for this long is passed over while they have no room. */
 const SLOW_AFTER_MS = 500;
@@ -12,6 +13,9 @@ export class Lane {
   isTidy = false;
   /** Taken, with no outcome stored yet. A lease alone would not do, since a clock can jump past it. */
   readonly unrecorded = new Set<string>();
+  readonly rush = new Rush();
+  /** Looks again at messages that a rush held back. */
+  lookAgain: NodeJS.Timeout | undefined;
   readonly #sending = new Set<{ recipient: string; since: number }>();
   #capacity: Capacity = { slots: 1, perRecipient: 1 };
   #busy = false;

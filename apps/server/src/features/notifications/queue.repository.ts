@@ -31,7 +31,7 @@ export const listHead = prepared(
   (sql, { channel, lane, now, slow }: LaneId & { now: number; slow: string[] }) =>
     sql
       .selectFrom('notifications')
-      .select(['id', 'accountId', 'recipient'])
+      .select(['id', 'accountId', 'recipient', 'priority'])
       .where('status', '=', QUEUED)
       .where('channel', '=', channel)
       .where('lane', '=', lane)

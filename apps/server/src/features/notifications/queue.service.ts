@@ -4,13 +4,11 @@ import { bit, newId } from '../../db/tables.ts';
 import type { Addressee } from './addressees.model.ts';
 import { announceChange } from './announce.service.ts';
 import { RECALL_JOB } from './attempts.service.ts';
-import { type Wake, wakeLane } from './delivery.service.ts';
+import { noteQueued, type Wake } from './delivery.service.ts';
 import type { NotificationRow } from './notifications.repository.ts';
+import { PRIORITY } from './priority.model.ts';
 import { insertNotifications } from './queue.repository.ts';
 import { amendTopic, listUnsent, withdrawTopic } from './topics.repository.ts';
-
-/** Lower goes first, on every channel and in the modem's folder. */
-export const PRIORITY = { emergency: 0, emergencyRepeat: 1, urgent: 10, usual: 20, low: 25 } as const;
 
 export interface Outgoing {
   accountId: string;
@@ -31,7 +29,7 @@ export interface Outgoing {
 
 export function wakeLanes(ctx: Context, tx: Transaction, queued: Wake[]): void {
   tx.afterCommit(() => {
-    for (const wake of queued) wakeLane(ctx, wake);
+    for (const wake of queued) noteQueued(ctx, wake);
   });
 }
 
