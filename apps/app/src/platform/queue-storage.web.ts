@@ -2,6 +2,17 @@ import type { QueueStorage } from '@visitor-sign/core/queue';
 import { type IDBPDatabase, openDB } from 'idb';
 import { withStorage } from './storage-error';
 
+/** Each unbroken run of these numbers. A request costs much the same for one key as for a range. */
+function rangesOf(seqs: number[]): IDBKeyRange[] {
+  const runs: { from: number; to: number }[] = [];
+  for (const seq of seqs) {
+    const last = runs.at(-1);
+    if (last?.to === seq - 1) last.to = seq;
+    else runs.push({ from: seq, to: seq });
+  }
+  return runs.map(({ from, to }) => IDBKeyRange.bound(from, to));
+}
+
 export function openQueueStorage(name: string): QueueStorage {
   let opening: Promise<IDBPDatabase> | undefined;
 
@@ -54,16 +65,23 @@ export function openQueueStorage(name: string): QueueStorage {
     entriesAfter: (seq) =>
       transact('readonly', ({ entries }) => entries.getAll(IDBKeyRange.lowerBound(seq, true))),
     bodies: (seqs) =>
-      transact('readonly', ({ bodies }) =>
-        Promise.all(seqs.map(async (seq) => (await bodies.get(seq)) ?? null)),
-      ),
+      transact('readonly', async ({ bodies }) => {
+        const ranges = rangesOf(seqs);
+        const [keys, texts] = await Promise.all([
+          Promise.all(ranges.map((range) => bodies.getAllKeys(range))),
+          Promise.all(ranges.map((range) => bodies.getAll(range))),
+        ]);
+        const inOrder: string[] = texts.flat();
+        const found = new Map(keys.flat().map((seq, place) => [seq, inOrder[place]]));
+        return seqs.map((seq) => found.get(seq) ?? null);
+      }),
     update: (entry) =>
       transact('readwrite', async ({ entries }) => {
         if (await entries.count(entry.seq)) await entries.put(entry);
       }),
     remove: (seqs) =>
       transact('readwrite', async ({ entries, bodies }) => {
-        await Promise.all(seqs.flatMap((seq) => [entries.delete(seq), bodies.delete(seq)]));
+        await Promise.all(rangesOf(seqs).flatMap((range) => [entries.delete(range), bodies.delete(range)]));
       }),
   };
 }

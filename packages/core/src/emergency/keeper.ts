@@ -5,13 +5,14 @@ import type { BuildingList, ListedPerson, RollCallChange } from './roll-call.sch
 export interface HeldLists {
   lists: BuildingList[];
   /** Writes that the server has taken, and that `lists` may not show yet. */
-  delivered: QueueEntry[];
+  delivered: readonly QueueEntry[];
 }
 
 export const NO_LISTS: HeldLists = { lists: [], delivered: [] };
 
 /** Everything of its own that a device lays over the server's lists, oldest first. */
-export function ownWrites({ delivered }: HeldLists, queued: readonly QueueEntry[]): QueueEntry[] {
+export function ownWrites({ delivered }: HeldLists, queued: readonly QueueEntry[]): readonly QueueEntry[] {
+  if (delivered.length === 0) return queued;
   const bySeq = new Map([...delivered, ...queued].map((write) => [write.seq, write]));
   return [...bySeq.values()].sort((a, b) => a.seq - b.seq);
 }
@@ -56,15 +57,18 @@ export interface KeeperPorts {
   refresh(): void;
 }
 
-/** Whether the socket has already told of a write, as it mostly has by the time that its answer comes. */
-function shows(lists: readonly BuildingList[], { id, kind, enters, leaves }: QueueEntry): boolean {
-  if (kind === 'emergencyStart' || kind === 'emergencyEnd') return false;
+/** Whether the socket has already told of these writes, as it mostly has by the time that their answer comes. */
+function shows(lists: readonly BuildingList[], writes: readonly QueueEntry[]): boolean {
   const open = lists.flatMap((list) => list.open);
-  const anyone = (test: (person: ListedPerson) => unknown) =>
-    [...lists, ...open].some(({ people }) => people.some(test));
-  if (enters) return anyone((person) => person.id === id);
-  if (leaves) return !anyone((person) => person.id === leaves && mayBeInside(person));
-  return open.some(({ log }) => log.some((entry) => entry.id === id));
+  const everyone = [...lists, ...open].flatMap(({ people }) => people);
+  const idsOf = (all: { id: string }[]) => new Set(all.map(({ id }) => id));
+  const [listed, inside] = [idsOf(everyone), idsOf(everyone.filter(mayBeInside))];
+  const logged = idsOf(open.flatMap(({ log }) => log));
+  return writes.every(({ id, kind, enters, leaves }) => {
+    if (kind === 'emergencyStart' || kind === 'emergencyEnd') return false;
+    if (enters) return listed.has(id);
+    return leaves ? !inside.has(leaves) : logged.has(id);
+  });
 }
 
 /** Keeps a device's lists in step with the server, so that nobody drops off them between two sources. */
@@ -98,8 +102,7 @@ export function createKeeper(ports: KeeperPorts) {
       const relevant = sent.filter(({ emergency, enters, leaves }) => emergency ?? enters ?? leaves);
       if (relevant.length === 0) return;
       const held = ports.get();
-      if (held.delivered.length === 0 && relevant.every((write) => shows(held.lists, write)))
-        return ports.set(held, true);
+      if (held.delivered.length === 0 && shows(held.lists, relevant)) return ports.set(held, true);
       await ports.set({ ...held, delivered: ownWrites(held, relevant) }, true);
       // Until a load drops it, a delivered sign-in would keep listing someone who has left by another door.
       ports.refresh();

@@ -3,8 +3,8 @@ import { withChanges, withSnapshot } from './known.ts';
 
 export interface FollowerPorts {
   get(): readonly Presence[];
-  /** Shows the list at once, and resolves when it is on disk. */
-  set(known: Presence[]): Promise<void>;
+  /** Shows the list at once. With `durable` it resolves once the list is on disk. */
+  set(known: Presence[], durable: boolean): Promise<void>;
   fetch(): Promise<Presence[]>;
   /** Asks for `load` to be called: one call at a time, until one works. */
   refresh(): void;
@@ -17,14 +17,14 @@ export function createFollower(ports: FollowerPorts) {
   let meanwhile: Presence[] | undefined;
   let inDoubt = false;
 
-  function hear(changes: readonly Presence[]): Promise<void> {
+  function change(changes: readonly Presence[], durable: boolean): Promise<void> {
     meanwhile?.push(...changes);
-    return ports.set(withChanges(ports.get(), changes));
+    return ports.set(withChanges(ports.get(), changes), durable);
   }
 
   return {
     /** For the socket's events, which come in the order in which they happened. */
-    hear,
+    hear: (changes: readonly Presence[]) => change(changes, false),
 
     /** For the answer to a sync. Where it differs from the list, either of them may be the older. */
     keep(answer: readonly Presence[]): Promise<void> {
@@ -32,7 +32,7 @@ export function createFollower(ports: FollowerPorts) {
       const latest = new Map(answer.map((one) => [one.visitId, one]));
       const news = [...latest.values()].filter((one) => stateOf(one) !== stateOf(known.get(one.visitId)));
       inDoubt ||= news.length > 0;
-      return hear(news);
+      return change(news, true);
     },
 
     /** For when the queue has emptied, so that a backlog costs one snapshot and not one for each batch. */
@@ -47,7 +47,7 @@ export function createFollower(ports: FollowerPorts) {
       const snapshot = await ports.fetch().finally(() => {
         meanwhile = undefined;
       });
-      await ports.set(withSnapshot(ports.get(), snapshot, heard));
+      await ports.set(withSnapshot(ports.get(), snapshot, heard), true);
     },
   };
 }

@@ -14,12 +14,18 @@ export function visitOf(visits: Visits, visitId: string): Presence | undefined {
 export const statusOf = (visits: Visits, visitId: string): VisitStatus | undefined =>
   visitOf(visits, visitId)?.status;
 
+type Unsent = readonly Pick<QueueEntry, 'enters' | 'leaves'>[];
+
 /** The server's list with the tablet's unsent writes laid over it. */
-export function overlay(
-  known: readonly Presence[],
-  unsent: readonly Pick<QueueEntry, 'enters' | 'leaves'>[],
-): Visits {
-  const visits = new Map(known.map((one) => [one.visitId, one]));
+export const overlay = (known: readonly Presence[], unsent: Unsent): Visits =>
+  withWrites(
+    known.map((one) => [one.visitId, one]),
+    unsent,
+  );
+
+/** These visits after some more writes. */
+export function withWrites(before: Iterable<[string, Presence]>, unsent: Unsent): Visits {
+  const visits = new Map(before);
   for (const { enters, leaves } of unsent) {
     if (enters && !visits.has(enters.visitId)) visits.set(enters.visitId, enters);
     const leaver = leaves && visitOf(visits, leaves);

@@ -11,6 +11,7 @@ export type Queue = ReturnType<typeof createQueue>;
 export function createQueue(storage: QueueStorage, onChange: (entries: readonly QueueEntry[]) => void) {
   let entries: readonly QueueEntry[] = [];
   let scanned = 0;
+  const last = () => entries[entries.length - 1]?.seq ?? 0;
 
   function set(next: readonly QueueEntry[]) {
     entries = next;
@@ -18,6 +19,10 @@ export function createQueue(storage: QueueStorage, onChange: (entries: readonly 
   }
 
   function include(found: QueueEntry[]) {
+    const [first] = found;
+    if (!first) return;
+    // A visitor waits for this, so the usual case does not go through the queue.
+    if (first.seq > Math.max(scanned, last())) return set(entries.concat(found));
     const held = new Set(entries.map(({ seq }) => seq));
     const fresh = found.filter(({ seq }) => seq > scanned && !held.has(seq));
     if (fresh.length > 0) set([...entries, ...fresh].sort((a, b) => a.seq - b.seq));
@@ -39,7 +44,7 @@ export function createQueue(storage: QueueStorage, onChange: (entries: readonly 
 
     /** Picks up what an earlier run or another browser tab wrote, and answers with a line that has no gaps. */
     async scan(): Promise<QueueEntry[]> {
-      const lastOwn = entries[entries.length - 1]?.seq ?? 0;
+      const lastOwn = last();
       const found = await storage.entriesAfter(scanned);
       include(found);
       scanned = Math.max(scanned, lastOwn, found[found.length - 1]?.seq ?? 0);

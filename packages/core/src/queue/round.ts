@@ -2,6 +2,7 @@ import { MAX_FACTS_PER_SYNC, type SyncRequest, type SyncResponse } from '../kios
 import { isWaiting, nextBatch } from './batch.ts';
 import type { QueueEntry, SenderPorts } from './ports.ts';
 import type { Queue } from './queue.ts';
+import { createReceipts } from './receipts.ts';
 import { FAULT, judgeReply, type Verdict } from './reply.ts';
 import { withItsEnd } from './roll-call.ts';
 
@@ -9,12 +10,14 @@ import { withItsEnd } from './roll-call.ts';
 export function createRound(queue: Queue, ports: SenderPorts): () => Promise<Verdict> {
   /** Halved by a failure and doubled by a success, so that a slow link or a strict proxy still gets its fill. */
   let limit = MAX_FACTS_PER_SYNC;
-  const waiting = (entries: readonly QueueEntry[]) =>
-    entries.filter((entry) => isWaiting(entry, ports.buildingId));
+  const receipts = createReceipts(queue, ports);
+  const isUnsent = (entry: QueueEntry) => isWaiting(entry, ports.buildingId) && !receipts.has(entry);
 
   function ask(facts: SyncRequest['facts']): Promise<Verdict> {
-    const inLine = waiting(queue.entries()).length;
-    const counts = { queueLength: inLine - facts.length, parked: queue.entries().length - inLine };
+    const counts = {
+      queueLength: queue.entries().filter(isUnsent).length - facts.length,
+      parked: queue.entries().filter((entry) => !isWaiting(entry, ports.buildingId)).length,
+    };
     const request = {
       sentAt: ports.clock.now(),
       uptime: ports.uptime?.(),
@@ -29,8 +32,7 @@ export function createRound(queue: Queue, ports: SenderPorts): () => Promise<Ver
     const byId = new Map(results.map((result) => [result.id, result]));
     const presence = results.flatMap((result) => (result.status === 'applied' ? result.presence : []));
     const delivered = sent.filter(({ id }) => byId.get(id)?.status === 'applied');
-    if (delivered.length > 0) await ports.keep(presence, delivered);
-    await queue.remove(delivered);
+    if (delivered.length > 0) receipts.add(delivered, presence);
     for (const entry of sent) {
       const result = byId.get(entry.id);
       if (result?.status === 'refused')
@@ -39,8 +41,8 @@ export function createRound(queue: Queue, ports: SenderPorts): () => Promise<Ver
     return sent.every(({ id }) => byId.has(id));
   }
 
-  return async () => {
-    const batch = await queue.read(nextBatch(waiting(await queue.scan()), limit));
+  async function sendBatch(): Promise<Verdict> {
+    const batch = await queue.read(nextBatch((await queue.scan()).filter(isUnsent), limit));
     const sent = batch.map(({ entry }) => entry);
     const verdict = await ask(batch.map(({ fact }) => withItsEnd(fact, queue.entries())));
     if (verdict.kind === 'answered') {
@@ -56,5 +58,11 @@ export function createRound(queue: Queue, ports: SenderPorts): () => Promise<Ver
     const probe = await ask([]);
     if (probe.kind === 'answered' && sent.length === 1) await queue.park(first, verdict.refusal);
     return probe;
+  }
+
+  return async () => {
+    const verdict = await sendBatch();
+    await receipts.clear(verdict.kind === 'answered' && queue.entries().some(isUnsent));
+    return verdict;
   };
 }

@@ -256,3 +256,27 @@ test('a write that the server failed on is sent again by itself, with those refu
   await clock.pass(HEARTBEAT);
   assert.deepEqual(left(), []);
 });
+
+async function backlog(count, reply, ports) {
+  const device = tablet(reply, ports);
+  for (let index = 0; index < count; index++) await device.add(signIn(`v${index}`));
+  await device.clock.pass(0);
+  return device;
+}
+
+test('a backlog is sent once, and leaves the queue in lots that double', async () => {
+  const lots = [];
+  const { requests, left } = await backlog(2000, answer, { keep: async (_, lot) => lots.push(lot.length) });
+  assert.deepEqual(lots, [200, 200, 400, 800, 400]);
+  assert.deepEqual(
+    requests.map(({ device }) => [device.queueLength, device.parked]),
+    Array.from({ length: 10 }, (_, index) => [1800 - 200 * index, 0]),
+  );
+  assert.deepEqual(left(), []);
+});
+
+test('when the link fails in a backlog, all that the server has taken leaves the queue', async () => {
+  let answers = 3;
+  const { left } = await backlog(1000, (request) => (answers-- > 0 ? answer(request) : { status: 503 }));
+  assert.deepEqual([left().length, left()[0]], [400, 'v600']);
+});

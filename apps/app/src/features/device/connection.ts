@@ -18,8 +18,9 @@ import { keepLists } from './list-keeper';
 import { keepMedia } from './media';
 import { pollWithoutSocket } from './poll';
 import { refresher } from './refresher';
+import { saver } from './saver';
 
-/** Presence events come in bursts, and each change copies and saves the whole list. */
+/** Presence events come in bursts, and each change copies the whole list. */
 const GATHER_MS = 50;
 const REPLIES_KEPT = 100;
 
@@ -36,9 +37,14 @@ export function connect(token: string, onRevoked: () => void): () => void {
   let events: Presence[] = [];
   let gathering: ReturnType<typeof setTimeout> | undefined;
 
+  const savePresence = saver(() => hold({ presence: useDevice.getState().presence }), signal);
   const follower = createFollower({
     get: () => useDevice.getState().presence,
-    set: (presence) => hold({ presence }),
+    async set(presence, durable) {
+      if (signal.aborted) return;
+      useDevice.setState({ presence });
+      await savePresence(durable);
+    },
     fetch: async () => (await get<{ items: Presence[] }>('presence')).items,
     refresh: () => refreshers.get('presence')?.(),
   });

@@ -4,12 +4,13 @@ import {
   type KeeperPorts,
   type RollCallChange,
 } from '@visitor-sign/core/emergency';
+import type { QueueEntry } from '@visitor-sign/core/queue';
 import { MINUTE } from '@visitor-sign/core/time';
 import { refresher } from './refresher';
+import { saver } from './saver';
 
 /** News comes in bursts, and each change copies the whole list. */
 const GATHER_MS = 20;
-const SAVE_DELAY_MS = 500;
 /** Bounds the age of a list whose socket has died unnoticed, and renews which kiosks are out of touch. */
 const FETCH_EVERY_MS = 2 * MINUTE;
 
@@ -22,13 +23,8 @@ interface ListPorts extends Pick<KeeperPorts, 'get' | 'fetch'> {
 export function keepLists({ get, fetch, show, save }: ListPorts, signal: AbortSignal) {
   let news: RollCallChange[] = [];
   let gathering: ReturnType<typeof setTimeout> | undefined;
-  let saving: ReturnType<typeof setTimeout> | undefined;
+  const changed = saver(() => save(get()), signal);
 
-  async function saveNow() {
-    clearTimeout(saving);
-    saving = undefined;
-    if (!signal.aborted) await save(get());
-  }
   function hearNews() {
     clearTimeout(gathering);
     gathering = undefined;
@@ -47,20 +43,21 @@ export function keepLists({ get, fetch, show, save }: ListPorts, signal: AbortSi
     async set(held, durable) {
       if (signal.aborted) return;
       show(held);
-      if (durable) await saveNow();
-      else saving ??= setTimeout(() => void saveNow(), SAVE_DELAY_MS);
+      await changed(durable);
     },
   });
   const fetching = setInterval(refresh, FETCH_EVERY_MS);
   signal.addEventListener('abort', () => {
     clearInterval(fetching);
     clearTimeout(gathering);
-    clearTimeout(saving);
   });
 
   return {
     refresh,
-    keep: keeper.keep,
+    keep(sent: readonly QueueEntry[]) {
+      hearNews();
+      return keeper.keep(sent);
+    },
     hear(change: RollCallChange) {
       news.push(change);
       gathering ??= setTimeout(hearNews, GATHER_MS);

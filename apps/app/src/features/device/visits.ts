@@ -1,5 +1,12 @@
 import type { KioskConfig, Presence } from '@visitor-sign/core/kiosks';
-import { entering, overlay, peopleInside, peopleWhoMayLeave, type Visits } from '@visitor-sign/core/presence';
+import {
+  entering,
+  overlay,
+  peopleInside,
+  peopleWhoMayLeave,
+  type Visits,
+  withWrites,
+} from '@visitor-sign/core/presence';
 import type { QueueEntry } from '@visitor-sign/core/queue';
 import type { ArrivalInput } from '@visitor-sign/core/visits';
 import { enqueue, useQueue } from '@/features/queue';
@@ -14,10 +21,11 @@ function visitsOf(known: Presence[], entries: readonly QueueEntry[]): Visits {
   const here = useDevice.getState().config?.building.id;
   const last = latest.get(known);
   if (last?.entries === entries && last.here === here) return last.visits;
-  const visits = overlay(
-    known,
-    entries.filter(({ buildingId }) => buildingId === here),
-  );
+  const ours = (writes: readonly QueueEntry[]) => writes.filter(({ buildingId }) => buildingId === here);
+  const grown = last && last.here === here && last.entries.every((entry, place) => entry === entries[place]);
+  const visits = grown
+    ? withWrites(last.visits, ours(entries.slice(last.entries.length)))
+    : overlay(known, ours(entries));
   latest.set(known, { entries, here, visits });
   return visits;
 }
