@@ -21,32 +21,43 @@ const { oneLine } = Styles.create({
   },
 });
 
-type BareProps = { base: 'box' | 'words'; style: StyleProp<object>; children: ReactNode };
+/** The last means nothing in a browser. */
+const BARE_PROPS = new Set(['style', 'children', 'aria-hidden', 'allowFontScaling']);
+/** Roles for which React Native for Web also makes a `div`, and which no view takes up or gives up. */
+const PLAIN_ROLES = new Set<unknown>(['cell', 'status', 'alert']);
+
+type BareProps = Pick<ViewProps, 'role' | 'aria-hidden'> & {
+  style?: StyleProp<object>;
+  children?: ReactNode;
+};
 
 /** Not a component, which would be one more for React to keep. */
-function bare({ base, style, children }: BareProps, writingDirection: string) {
-  const [classes, inline] = StyleSheet([style], { writingDirection });
+function bare(base: 'box' | 'words', props: BareProps, writingDirection: string) {
+  const [classes, inline] = StyleSheet([props.style], { writingDirection });
   return (
     <div
       dir={base === 'words' ? 'auto' : undefined}
+      role={props.role}
+      aria-hidden={props['aria-hidden'] || undefined}
       className={`${base} ${classes}`}
       style={inline ?? undefined}
     >
-      {children}
+      {props.children}
     </div>
   );
 }
 
 /** By name and not by value, so that a view does not change its kind, and lose its children, as a prop is set. */
-function isBare(props: object): boolean {
-  for (const name in props) if (name !== 'style' && name !== 'children') return false;
+function isBare(props: Pick<ViewProps, 'role'>): boolean {
+  for (const name in props)
+    if (name === 'role' ? !PLAIN_ROLES.has(props.role) : !BARE_PROPS.has(name)) return false;
   return true;
 }
 
 export function Box(props: ViewProps) {
   const { direction } = useLocaleContext();
   if (!isBare(props) || use(InText)) return <View {...props} />;
-  return bare({ base: 'box', style: props.style, children: props.children }, direction);
+  return bare('box', props, direction);
 }
 
 export function Words(props: TextProps) {
@@ -55,5 +66,5 @@ export function Words(props: TextProps) {
   const { style, children } = rest;
   if (!isBare(rest) || live || (lines ?? 1) !== 1 || typeof children === 'object' || use(InText))
     return <Text {...props} />;
-  return bare({ base: 'words', style: [lines === 1 && oneLine, style], children }, direction);
+  return bare('words', { ...rest, style: [lines === 1 && oneLine, style] }, direction);
 }

@@ -1,4 +1,5 @@
-import { Image, View } from 'react-native';
+import { Image } from 'react-native';
+import { Box } from '@/platform/elements';
 import { Text } from './text';
 import { makeStyles, useTheme } from './theme-provider';
 
@@ -31,7 +32,7 @@ export function Avatar({ name, uri, size }: AvatarProps) {
   const side = size ?? target - space.md;
   const square = { width: side, height: side };
   return (
-    <View aria-hidden style={[useStyles().circle, square, { borderRadius: side / 2 }]}>
+    <Box aria-hidden style={[useStyles().circle, square, { borderRadius: side / 2 }]}>
       {uri ? (
         <Image source={{ uri }} style={square} />
       ) : (
@@ -44,6 +45,6 @@ export function Avatar({ name, uri, size }: AvatarProps) {
           {monogram(name)}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Box } from '@/platform/elements';
 import { Icon } from './icon';
 import { makeStyles, useTheme } from './theme-provider';
 
@@ -34,21 +34,19 @@ export function Mark({ kind, on }: { kind: MarkKind; on: boolean }) {
   const { icon } = useTheme();
   if (kind === 'radio') {
     return (
-      <View style={[styles.mark, styles.round, on && styles.chosen]}>
-        {on && <View style={styles.dot} />}
-      </View>
+      <Box style={[styles.mark, styles.round, on && styles.chosen]}>{on && <Box style={styles.dot} />}</Box>
     );
   }
   if (kind === 'switch') {
     return (
-      <View style={[styles.mark, styles.track, on && [styles.on, styles.trackOn]]}>
-        <View style={[styles.thumb, on && styles.thumbOn]} />
-      </View>
+      <Box style={[styles.mark, styles.track, on && [styles.on, styles.trackOn]]}>
+        <Box style={[styles.thumb, on && styles.thumbOn]} />
+      </Box>
     );
   }
   return (
-    <View style={[styles.mark, on && styles.on]}>
+    <Box style={[styles.mark, on && styles.on]}>
       {on && <Icon name="check" tone="onBrand" size={icon - 4} />}
-    </View>
+    </Box>
   );
 }

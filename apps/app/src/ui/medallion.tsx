@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import { View } from 'react-native';
+import { Box } from '@/platform/elements';
 import { Icon } from './icon';
 import { makeStyles } from './theme-provider';
 
@@ -10,8 +10,8 @@ const useStyles = makeStyles(({ colors, space }) => ({
 /** An icon in a brass ring, above a screen that says one thing. */
 export function Medallion(icon: ComponentProps<typeof Icon>) {
   return (
-    <View style={useStyles().ring}>
+    <Box style={useStyles().ring}>
       <Icon {...icon} />
-    </View>
+    </Box>
   );
 }

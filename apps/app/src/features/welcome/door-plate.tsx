@@ -1,4 +1,5 @@
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
+import { Box } from '@/platform/elements';
 import { makeStyles, useSafePadding } from '@/ui';
 import type { Veil } from './veil';
 
@@ -17,17 +18,17 @@ const useStyles = makeStyles(({ colors, space, compact }) => ({
 export function DoorPlate({ picture }: { picture?: Veil & { uri: string } }) {
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.layer}>
+    <Box aria-hidden style={styles.layer}>
       {picture ? (
         <>
-          <View style={[styles.layer, { backgroundColor: picture.colour }]} />
+          <Box style={[styles.layer, { backgroundColor: picture.colour }]} />
           <Image source={{ uri: picture.uri }} resizeMode="cover" style={StyleSheet.absoluteFill} />
-          <View style={[styles.layer, { backgroundColor: picture.colour, opacity: picture.opacity }]} />
+          <Box style={[styles.layer, { backgroundColor: picture.colour, opacity: picture.opacity }]} />
         </>
       ) : null}
-      <View style={[styles.layer, useSafePadding()]}>
-        <View style={styles.frame} />
-      </View>
-    </View>
+      <Box style={[styles.layer, useSafePadding()]}>
+        <Box style={styles.frame} />
+      </Box>
+    </Box>
   );
 }

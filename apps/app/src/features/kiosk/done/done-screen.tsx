@@ -1,13 +1,13 @@
 import type { HostReply } from '@visitor-sign/core/host-replies';
 import { statusOf } from '@visitor-sign/core/presence';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useDevice, useVisits } from '@/features/device';
 import { HostReplyNote } from '@/features/host-reply';
 import { useQueue } from '@/features/queue';
 import { DoorPlate } from '@/features/welcome';
 import { useStrings } from '@/i18n';
 import { webOnly } from '@/platform/access';
+import { Box } from '@/platform/elements';
 import { keepFocusInside } from '@/platform/focus-keeper';
 import { useCountdown } from '@/platform/use-countdown';
 import {
@@ -103,7 +103,7 @@ export function DoneScreen({ config, ending, onHome }: SceneProps & { ending: En
 
   const footer = (
     <Stack gap="md" padX="sm" padY="lg">
-      <View style={styles.count}>{!stays && <Countdown key={reply?.at} onEnd={onHome} />}</View>
+      <Box style={styles.count}>{!stays && <Countdown key={reply?.at} onEnd={onHome} />}</Box>
       <Row gap="lg" wrap align="stretch" ref={keepFocusInside}>
         {!stays && (
           <Button variant="secondary" label={t('keep')} style={styles.action} onPress={() => setKept(true)} />

@@ -1,9 +1,9 @@
 import { type Admitted, matchLabel } from '@visitor-sign/core/flow';
 import { writeCode } from '@visitor-sign/core/visits';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useIsolate } from '@/features/sign-in';
 import { useStrings } from '@/i18n';
+import { Box } from '@/platform/elements';
 import { Button, Icon, makeStyles, QrCode, Row, Stack, Text } from '@/ui';
 import { useShown } from '../timers';
 import { strings } from './strings';
@@ -50,7 +50,7 @@ export function SignOutCode({ people, heading, onChoose }: Props) {
         </Row>
       ) : null}
       <Row gap="xl">
-        <View style={styles.code}>{value ? <QrCode value={value} size={SIDE} label={title} /> : null}</View>
+        <Box style={styles.code}>{value ? <QrCode value={value} size={SIDE} label={title} /> : null}</Box>
         <Stack grow gap="sm">
           <Text variant="caps" tone="brass" live={several}>
             {title}

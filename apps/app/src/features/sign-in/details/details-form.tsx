@@ -1,8 +1,8 @@
 import { translated } from '@visitor-sign/core/common';
 import { isChoice, MAX_ANSWER_LENGTH } from '@visitor-sign/core/fields';
 import { memo, type ReactNode, useDeferredValue, useState } from 'react';
-import { View } from 'react-native';
 import { useLanguage, useStrings } from '@/i18n';
+import { Box } from '@/platform/elements';
 import { makeStyles } from '@/ui';
 import type { HostSearch } from '../ports';
 import { HostPicker } from './host-picker';
@@ -96,10 +96,10 @@ export function DetailsForm({
     autoFocus: focus === name,
   });
   return (
-    <View style={styles.form}>
-      <View style={styles.pairs}>
+    <Box style={styles.form}>
+      <Box style={styles.pairs}>
         {asked.map(({ key, ...input }) => (
-          <View key={key} style={styles.half}>
+          <Box key={key} style={styles.half}>
             <TypedInput
               {...input}
               {...typed(`person.${key}`)}
@@ -107,9 +107,9 @@ export function DetailsForm({
               required={key === 'name' || form.type[key] === 'required'}
               autofill={autofill}
             />
-          </View>
+          </Box>
         ))}
-      </View>
+      </Box>
       {form.type.host !== 'off' && (whole || focus === 'host') && (
         <HostInput
           {...{ control, searching, setSearching }}
@@ -135,6 +135,6 @@ export function DetailsForm({
           ),
         )}
       {whole && children}
-    </View>
+    </Box>
   );
 }
