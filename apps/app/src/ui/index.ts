@@ -12,7 +12,7 @@ export { Notice, StatusTag, type StatusTagProps } from './notice';
 export { type Brand, paper } from './palette';
 export { QrCode } from './qr-code';
 export { Divider, Ornament } from './rules';
-export { Screen, useSafePadding } from './screen';
+export { Screen, ScreenBody, ScreenShell, useSafePadding } from './screen';
 export { Segmented, Tabs } from './segmented';
 export { Select } from './select';
 export { Row, Stack } from './stack';

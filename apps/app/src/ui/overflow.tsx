@@ -1,22 +1,30 @@
-import { useState } from 'react';
-import { type ScrollViewProps, View } from 'react-native';
+import { useRef, useState } from 'react';
+import type { ScrollViewProps } from 'react-native';
+import { Box } from '@/platform/elements';
 import { Icon } from './icon';
 import { makeStyles } from './theme-provider';
 
 /** Whether a scroll view, given `watch` as its props, hides content. Up to `slack` of it is only padding. */
 export function useOverflow(slack: number) {
-  const [viewHeight, setViewHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
-  const [offset, setOffset] = useState(0);
-  const overflows = viewHeight > 0 && contentHeight > viewHeight + slack;
+  // Only the conclusions are state, so that most changes of size and most scrolling redraw nothing.
+  const sizes = useRef({ view: 0, content: 0, offset: 0 });
+  const [overflows, setOverflows] = useState(false);
+  const [moreAbove, setMoreAbove] = useState(false);
+  const [moreBelow, setMoreBelow] = useState(false);
+  function note(change: Partial<typeof sizes.current>) {
+    const { view, content, offset } = Object.assign(sizes.current, change);
+    const hidden = view > 0 ? content - view - slack : 0;
+    setOverflows(hidden > 0);
+    setMoreAbove(offset > 0);
+    setMoreBelow(hidden > Math.max(0, offset));
+  }
   const watch: ScrollViewProps = {
-    onLayout: ({ nativeEvent }) => setViewHeight(nativeEvent.layout.height),
-    onContentSizeChange: (_, height) => setContentHeight(height),
-    onScroll: ({ nativeEvent }) => setOffset(nativeEvent.contentOffset.y),
+    onLayout: ({ nativeEvent }) => note({ view: nativeEvent.layout.height }),
+    onContentSizeChange: (_, content) => note({ content }),
+    onScroll: ({ nativeEvent }) => note({ offset: nativeEvent.contentOffset.y }),
     scrollEventThrottle: 100,
   };
-  const moreBelow = overflows && contentHeight > offset + viewHeight + slack;
-  return { watch, overflows, moreAbove: offset > 0, moreBelow };
+  return { watch, overflows, moreAbove, moreBelow };
 }
 
 const useStyles = makeStyles(({ colors, space }) => ({
@@ -36,8 +44,8 @@ const useStyles = makeStyles(({ colors, space }) => ({
 /** Stands on the top edge of a footer, since a touch screen shows no scroll bar until it is moved. */
 export function MoreBelow() {
   return (
-    <View style={useStyles().more}>
+    <Box style={useStyles().more}>
       <Icon name="chevron-down" tone="muted" />
-    </View>
+    </Box>
   );
 }

@@ -32,12 +32,13 @@ const useStyles = makeStyles(({ colors, space, compact, column, density }) => {
   return {
     screen: { flex: 1, backgroundColor: colors.ground },
     fill: { flex: 1 },
+    grow: { flexGrow: 1 },
     header: {
-      borderBottomWidth: 1,
-      borderColor: 'transparent',
       paddingHorizontal: gutter,
       paddingTop: compact ? space.sm : space.lg,
+      paddingBottom: 1,
     },
+    headerRule: { marginTop: -1, borderTopWidth: 1, borderColor: 'transparent' },
     body: { flexGrow: 1, paddingHorizontal: gutter, paddingVertical: compact ? space.lg : space.xl },
     // Shows that content passes under the header or the footer.
     ruled: { borderColor: colors.hairline },
@@ -70,35 +71,56 @@ export function useSafePadding() {
   };
 }
 
-function Frame({
-  children,
-  header,
-  footer,
-  backdrop,
-  centered,
-  width = 'column',
-  scroll = true,
-  nested,
-  scrollRef,
-}: ScreenProps) {
+type ShellProps = Pick<ScreenProps, 'children' | 'header' | 'backdrop' | 'nested'>;
+
+/** The outside of a `Screen`. Where screens share a header, it can stay while one `ScreenBody` replaces another. */
+export function ScreenShell({ children, header, backdrop, nested }: ShellProps) {
   const styles = useStyles();
   const onDark = textOn(useTheme().colors.ground) === paper.ground;
   const safe = useSafePadding();
+  return (
+    <Box role={nested ? undefined : 'main'} style={styles.screen}>
+      {!nested && <StatusBar barStyle={onDark ? 'light-content' : 'dark-content'} />}
+      {backdrop}
+      <KeyboardFrame>
+        <Box style={[styles.fill, !nested && safe]}>
+          {header ? <Box style={styles.header}>{header}</Box> : null}
+          {children}
+        </Box>
+      </KeyboardFrame>
+    </Box>
+  );
+}
+
+type BodyProps = Omit<ScreenProps, 'header' | 'backdrop' | 'nested' | 'tone'> & {
+  underHeader: boolean;
+  onBackdrop?: boolean;
+};
+
+export function ScreenBody({
+  children,
+  footer,
+  centered,
+  width = 'column',
+  scroll = true,
+  scrollRef,
+  underHeader,
+  onBackdrop,
+}: BodyProps) {
+  const styles = useStyles();
   const { watch, overflows, moreAbove, moreBelow } = useOverflow(styles.body.paddingVertical);
   const content = [styles.content, styles[width]];
   const body = (
-    <Box style={[content, scroll ? { flexGrow: 1 } : styles.fill, centered && styles.centered]}>
-      {children}
-    </Box>
+    <Box style={[content, scroll ? styles.grow : styles.fill, centered && styles.centered]}>{children}</Box>
   );
-  const parts = (
-    <Box style={[styles.fill, !nested && safe]}>
-      {header ? <Box style={[styles.header, moreAbove && !backdrop && styles.ruled]}>{header}</Box> : null}
+  return (
+    <>
       {scroll ? (
         <ScrollView
           ref={scrollRef}
           {...watch}
           keyboardShouldPersistTaps="handled"
+          style={underHeader && !onBackdrop && [styles.headerRule, moreAbove && styles.ruled]}
           contentContainerStyle={styles.body}
         >
           {body}
@@ -107,26 +129,21 @@ function Frame({
         <Box style={[styles.body, styles.fill]}>{body}</Box>
       )}
       {footer ? (
-        <Box style={[styles.footer, overflows && (backdrop ? styles.apart : styles.ruled)]}>
+        <Box style={[styles.footer, overflows && (onBackdrop ? styles.apart : styles.ruled)]}>
           {moreBelow && <MoreBelow />}
           <Box style={[content, styles.actions]}>{footer}</Box>
         </Box>
       ) : null}
-    </Box>
-  );
-  return (
-    <Box role={nested ? undefined : 'main'} style={styles.screen}>
-      {!nested && <StatusBar barStyle={onDark ? 'light-content' : 'dark-content'} />}
-      {backdrop}
-      <KeyboardFrame>{parts}</KeyboardFrame>
-    </Box>
+    </>
   );
 }
 
-export function Screen(props: ScreenProps) {
+export function Screen({ tone, header, backdrop, nested, ...body }: ScreenProps) {
   return (
-    <OnField active={props.tone === 'field'}>
-      <Frame {...props} />
+    <OnField active={tone === 'field'}>
+      <ScreenShell {...{ header, backdrop, nested }}>
+        <ScreenBody {...body} underHeader={Boolean(header)} onBackdrop={Boolean(backdrop)} />
+      </ScreenShell>
     </OnField>
   );
 }

@@ -10,6 +10,6 @@ export { preloadSignIn } from './preload';
 export { SignInFlow, type SignInFlowProps, Steps } from './sign-in-flow';
 export { SignInPreview } from './sign-in-preview';
 export { Buttons, StepFooter } from './step-footer';
-export { StepFrame } from './step-frame';
+export { StepFrame, StepShell } from './step-frame';
 export { useLookup } from './steps/use-lookup';
 export type { Flow } from './use-flow';

@@ -4,7 +4,7 @@ import { useStrings } from '@/i18n';
 import { ErrorState, LoadingState } from '@/ui';
 import type { SignInPorts } from './ports';
 import { useLaterSteps } from './preload';
-import { StepFrame } from './step-frame';
+import { StepFrame, StepShell } from './step-frame';
 import { DetailsStep } from './steps/details-step';
 import { ReturningStep } from './steps/returning-step';
 import { SignOutFirst } from './steps/sign-out-first';
@@ -31,6 +31,16 @@ export function SignInFlow(props: SignInFlowProps) {
 }
 
 export function Steps({ flow }: { flow: Flow }) {
+  const { kind } = flow.state.phase;
+  if (kind === 'finished' || kind === 'cancelled') return null;
+  return (
+    <StepShell flow={flow}>
+      <CurrentStep flow={flow} />
+    </StepShell>
+  );
+}
+
+function CurrentStep({ flow }: { flow: Flow }) {
   const t = useStrings(strings);
   const { ports } = flow;
   const later = useLaterSteps();
@@ -44,7 +54,6 @@ export function Steps({ flow }: { flow: Flow }) {
     if (prepare) prepare(currentPorts());
   }, [prepare]);
 
-  if (phase.kind === 'finished' || phase.kind === 'cancelled') return null;
   if (phase.kind === 'told') return <Told flow={flow} result={phase.result} />;
   if (phase.kind === 'signOutFirst') return <SignOutFirst flow={flow} visitId={phase.visitId} />;
   if (!form || step.kind === 'type') return <TypeStep flow={flow} />;

@@ -2,7 +2,7 @@ import { shortName } from '@visitor-sign/core/names';
 import { type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { type HostInstance, Keyboard, type ScrollViewInstance, TextInput, View } from 'react-native';
 import { useStrings } from '@/i18n';
-import { Heading, makeStyles, Notice, Screen, Stack, Text } from '@/ui';
+import { Heading, makeStyles, Notice, OnField, ScreenBody, ScreenShell, Stack, Text } from '@/ui';
 import { useIsolate } from './isolate';
 import { RevealContext } from './reveal';
 import { StepHeader } from './step-header';
@@ -28,15 +28,27 @@ const useStyles = makeStyles(({ space, compact, density }) => ({
   raised: { paddingBottom: space.huge },
 }));
 
-/** What every step shares: the way back, the step rule, one question, and its buttons above the keyboard. */
+const isNested = ({ preview, state }: Flow) => preview || state.setup.channel === 'desk';
+
+/** Stays around each `StepFrame` in turn, with the way back and the step rule. */
+export function StepShell({ flow, children }: { flow: Flow; children: ReactNode }) {
+  return (
+    <OnField active={false}>
+      <ScreenShell header={<StepHeader flow={flow} />} nested={isNested(flow)}>
+        {children}
+      </ScreenShell>
+    </OnField>
+  );
+}
+
+/** What every step has: one question, and its buttons above the keyboard. */
 export function StepFrame({ flow, title, intro, footer, scroll = true, centered, children }: StepFrameProps) {
   const t = useStrings(strings);
   const styles = useStyles();
   const isolate = useIsolate();
   const scroller = useRef<ScrollViewInstance>(null);
   const content = useRef<HostInstance>(null);
-  const { setup, group, at, phase } = flow.state;
-  const nested = flow.preview || setup.channel === 'desk';
+  const { group, at, phase } = flow.state;
   const justIn = at === 0 && phase.kind === 'asking' && group?.previous.outcome === 'signedIn';
 
   const reveal = useCallback((part: HostInstance) => {
@@ -51,11 +63,7 @@ export function StepFrame({ flow, title, intro, footer, scroll = true, centered,
   }, [reveal]);
 
   return (
-    <Screen
-      header={<StepHeader flow={flow} />}
-      scrollRef={scroller}
-      {...{ footer, scroll, centered, nested }}
-    >
+    <ScreenBody underHeader scrollRef={scroller} {...{ footer, scroll, centered }}>
       <View
         ref={content}
         collapsable={false}
@@ -69,7 +77,7 @@ export function StepFrame({ flow, title, intro, footer, scroll = true, centered,
           />
         )}
         <Stack gap="sm">
-          <Heading level={nested ? 2 : 1} variant="title" align="center" focusOnMount={!flow.preview}>
+          <Heading level={isNested(flow) ? 2 : 1} variant="title" align="center" focusOnMount={!flow.preview}>
             {title}
           </Heading>
           {intro ? (
@@ -80,6 +88,6 @@ export function StepFrame({ flow, title, intro, footer, scroll = true, centered,
         </Stack>
         <RevealContext value={reveal}>{children}</RevealContext>
       </View>
-    </Screen>
+    </ScreenBody>
   );
 }

@@ -2,7 +2,18 @@ import { progressOf } from '@visitor-sign/core/flow';
 import { Fragment, memo, useState } from 'react';
 import { useStrings } from '@/i18n';
 import { Box } from '@/platform/elements';
-import { Button, ConfirmDialog, IconButton, makeStyles, Row, Stack, Text, useTheme } from '@/ui';
+import { useLatest } from '@/platform/use-latest';
+import {
+  Button,
+  ConfirmDialog,
+  IconButton,
+  type IconName,
+  makeStyles,
+  Row,
+  Stack,
+  Text,
+  useTheme,
+} from '@/ui';
 import { strings } from './strings';
 import type { Flow } from './use-flow';
 
@@ -42,6 +53,14 @@ function StepRule({ step, of }: { step: number; of: number }) {
   );
 }
 
+type ControlProps = { side: 'start' | 'end'; icon: IconName; label: string; onPress: () => void };
+
+const Control = memo(({ side, ...button }: ControlProps) => (
+  <Row justify={side} style={useStyles().side}>
+    {useTheme().compact ? <IconButton {...button} /> : <Button variant="quiet" small {...button} />}
+  </Row>
+));
+
 type BarProps = {
   send: Flow['send'];
   onBack: Flow['onBack'];
@@ -56,25 +75,16 @@ type BarProps = {
 const Bar = memo(({ send, onBack, step, of, first, typed }: BarProps) => {
   const t = useStrings(strings);
   const styles = useStyles();
-  const { compact } = useTheme();
   const [confirming, setConfirming] = useState(false);
-  const cancel = () => (typed ? setConfirming(true) : send({ kind: 'cancel' }));
-  const back = () => (first ? cancel() : send({ kind: 'back' }));
-  const control = (icon: 'back' | 'close', label: string, onPress: () => void) =>
-    compact ? (
-      <IconButton {...{ icon, label, onPress }} />
-    ) : (
-      <Button variant="quiet" small {...{ icon, label, onPress }} />
-    );
+  const cancel = useLatest(() => (typed ? setConfirming(true) : send({ kind: 'cancel' })));
+  const back = useLatest(onBack ?? (() => (first ? cancel() : send({ kind: 'back' }))));
   return (
     <Row gap="sm">
-      <Row style={styles.side}>{control('back', t('back'), onBack ?? back)}</Row>
+      <Control side="start" icon="back" label={t('back')} onPress={back} />
       <Stack gap="sm" align="center" style={styles.rule}>
         {of > 1 && <StepRule step={step} of={of} />}
       </Stack>
-      <Row justify="end" style={styles.side}>
-        {control('close', t('cancel'), cancel)}
-      </Row>
+      <Control side="end" icon="close" label={t('cancel')} onPress={cancel} />
       {confirming && (
         <ConfirmDialog
           open

@@ -1,5 +1,5 @@
 import { detailAsked, earlierTopic, isInTheWay, isTyped, type TalkEvent } from '@visitor-sign/core/voice';
-import { Buttons, StepFooter, StepFrame } from '@/features/sign-in';
+import { Buttons, StepFooter, StepFrame, StepShell } from '@/features/sign-in';
 import { useStrings } from '@/i18n';
 import { Button, type IconName, Row, Stack } from '@/ui';
 import { Answers, type TalkProps } from './answers';
@@ -37,43 +37,40 @@ export function QuestionScreen({ prompt, turn, ...props }: TalkProps & { prompt:
     </Row>
   );
   const meter = !detail?.field?.checkOnly && <Meter turn={turn} onSpeak={speak} />;
-  const frame = {
-    flow: {
-      ...flow,
-      onBack: !asking || earlierTopic(talk, flow.state) ? () => dispatch({ kind: 'back' }) : undefined,
-    },
-    title: prompt.title,
-    intro: prompt.guide,
-  };
+  const onBack = !asking || earlierTopic(talk, flow.state) ? () => dispatch({ kind: 'back' }) : undefined;
+  const frame = { flow, title: prompt.title, intro: prompt.guide };
 
-  if (typing) {
-    const next = isTyped(typing) && <Buttons main={{ label: t('next'), onPress: submit }} />;
-    return (
-      <StepFrame key={`typing ${typing.path}`} {...frame} footer={next}>
-        <ByHand {...props} detail={typing} onSubmit={submit} />
+  function question() {
+    if (typing) {
+      const next = isTyped(typing) && <Buttons main={{ label: t('next'), onPress: submit }} />;
+      return (
+        <StepFrame key={`typing ${typing.path}`} {...frame} footer={next}>
+          <ByHand {...props} detail={typing} onSubmit={submit} />
+          {tools}
+        </StepFrame>
+      );
+    }
+    if (topic.kind === 'review')
+      return (
+        <StepFrame key="review" {...frame} footer={<StepFooter flow={flow}>{meter}</StepFooter>}>
+          <Stack gap="sm">
+            <Review {...props} />
+            {tools}
+          </Stack>
+        </StepFrame>
+      );
+    const footer = (
+      <>
+        {meter}
         {tools}
+      </>
+    );
+    // A new key for each question, so that a screen reader starts again from its title.
+    return (
+      <StepFrame key={detail?.path ?? topic.kind} {...frame} centered footer={footer}>
+        <Answers {...props} />
       </StepFrame>
     );
   }
-  if (topic.kind === 'review')
-    return (
-      <StepFrame key="review" {...frame} footer={<StepFooter flow={flow}>{meter}</StepFooter>}>
-        <Stack gap="sm">
-          <Review {...props} />
-          {tools}
-        </Stack>
-      </StepFrame>
-    );
-  const footer = (
-    <>
-      {meter}
-      {tools}
-    </>
-  );
-  // A new key for each question, so that a screen reader starts again from its title.
-  return (
-    <StepFrame key={detail?.path ?? topic.kind} {...frame} centered footer={footer}>
-      <Answers {...props} />
-    </StepFrame>
-  );
+  return <StepShell flow={{ ...flow, onBack }}>{question()}</StepShell>;
 }
