@@ -1,15 +1,25 @@
 import type { KioskConfig } from '@visitor-sign/core/kiosks';
-import { Fragment, startTransition, useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useDevice } from '@/features/device';
 import { blankSteps } from '@/features/sign-in';
 import { Offstage } from '@/platform/offstage';
 import { DoneScreen } from './done/done-screen';
+import type { Ending } from './scenes';
 
 const SCENE_MS = 200;
 /** A browser optimises code only once it has run a few times. */
 const ROUNDS = 3;
 
 const nothing = () => {};
+const NOBODY: Ending = {
+  kind: 'visit',
+  visitId: '',
+  outcome: 'signedIn',
+  name: null,
+  hostName: null,
+  message: null,
+  admitted: [],
+};
 
 /** Outlives Welcome, so that a visitor only interrupts the rehearsal. */
 let played = 0;
@@ -18,13 +28,7 @@ function scenesOf(config: KioskConfig) {
   const [form] = config.forms;
   return [
     ...(form ? blankSteps(form, config.building.country) : []),
-    <DoneScreen
-      key="done"
-      config={config}
-      ending={{ kind: 'announced' }}
-      onDone={nothing}
-      onHome={nothing}
-    />,
+    <DoneScreen key="done" config={config} ending={NOBODY} onDone={nothing} onHome={nothing} />,
   ];
 }
 
@@ -43,7 +47,7 @@ function Scenes({ config }: { config: KioskConfig }) {
     return () => clearTimeout(timer);
   }, [at, scenes]);
 
-  return at === null ? null : <Fragment key={at}>{scenes[at % scenes.length]}</Fragment>;
+  return at === null ? null : <Offstage key={at}>{scenes[at % scenes.length]}</Offstage>;
 }
 
 /** While Welcome waits, does once what the first visitor would otherwise wait for. It sends and stores nothing. */
@@ -55,9 +59,5 @@ export function Rehearsal({ config }: { config: KioskConfig }) {
     return () => clearTimeout(timer);
   }, [searchStaff]);
 
-  return (
-    <Offstage>
-      <Scenes config={config} />
-    </Offstage>
-  );
+  return <Scenes config={config} />;
 }
