@@ -1,3 +1,4 @@
+export { CrashScreen, useCrashLanguage } from './crash-screen';
 export { NotFoundScreen } from './not-found-screen';
-export { CrashScreen, RootLayout } from './root-layout';
+export { RootLayout } from './root-layout';
 export { StartScreen } from './start-screen';

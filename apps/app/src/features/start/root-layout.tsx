@@ -1,9 +1,6 @@
-import { type ErrorBoundaryProps, Slot, usePathname } from 'expo-router';
-import { useEffect } from 'react';
-import { useStrings } from '@/i18n';
+import { Slot, usePathname } from 'expo-router';
 import { Toaster } from '@/platform/toast';
-import { ErrorState, Screen, UiRoot, useTheme } from '@/ui';
-import { strings } from './strings';
+import { UiRoot, useTheme } from '@/ui';
 
 /** At the top they are clear of a visitor's main button. The console's top is where a held visitor shows. */
 function Toasts() {
@@ -20,24 +17,6 @@ export function RootLayout() {
     <UiRoot density="console">
       <Slot />
       <Toasts />
-    </UiRoot>
-  );
-}
-
-const RETRY_MS = 15_000;
-
-/** It tries again by itself too, since a kiosk may have nobody beside it and must show an emergency. */
-export function CrashScreen({ retry }: ErrorBoundaryProps) {
-  const t = useStrings(strings);
-  useEffect(() => {
-    const timer = setInterval(retry, RETRY_MS);
-    return () => clearInterval(timer);
-  }, [retry]);
-  return (
-    <UiRoot density="visitor">
-      <Screen centered>
-        <ErrorState title={t('crashed')} message={t('crashedDetail')} onRetry={retry} />
-      </Screen>
     </UiRoot>
   );
 }

@@ -10,6 +10,4 @@ export const strings = defineEnglish({
   notFound: 'There is no such page',
   notFoundDetail: 'Check the address, or go back to the start.',
   toStart: 'Go to the start',
-  crashed: 'This screen stopped working',
-  crashedDetail: 'Whatever was saved is safe. Check the connection and try again.',
 });
