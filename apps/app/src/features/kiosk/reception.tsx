@@ -4,11 +4,13 @@ import { useEffect, useState } from 'react';
 import { useDoorPrinting } from '@/features/door-printing';
 import { NoticeSource } from '@/features/privacy-notice';
 import { preloadSignIn } from '@/features/sign-in';
+import { useCrashLanguage } from '@/features/start';
 import { useKeepAppCopy } from '@/features/updates';
 import { brandOf } from '@/features/welcome';
 import { type Language, LanguageProvider } from '@/i18n';
 import { useKeepAwake } from '@/platform/keep-awake';
 import { kioskMode, useBackGuard } from '@/platform/kiosk-mode';
+import { useQuickTaps } from '@/platform/quick-taps';
 import { prepareScanner } from '@/platform/scanner';
 import { ThemeProvider } from '@/ui';
 import { DoneScreen } from './done/done-screen';
@@ -67,10 +69,13 @@ export function Reception({ config }: { config: KioskConfig }) {
   const onDone: SceneProps['onDone'] = (ending) => show({ kind: 'done', ending });
 
   const inUse = Boolean(open) || language !== 'en';
+  const spoken = open?.scene.kind === 'staff' ? 'en' : language;
 
   useKeepAwake();
+  useQuickTaps();
   useDoorPrinting(config, language);
   useKeepAppCopy();
+  useCrashLanguage(spoken);
   useBackGuard(endTurn);
   useUpdateWhenIdle(!inUse);
   useEffect(() => kioskMode.set(true), []);
@@ -78,7 +83,7 @@ export function Reception({ config }: { config: KioskConfig }) {
 
   const waitsForReception = open?.scene.kind === 'done';
   return (
-    <LanguageProvider language={open?.scene.kind === 'staff' ? 'en' : language}>
+    <LanguageProvider language={spoken}>
       <ThemeProvider density="visitor" brand={brandOf((open?.config ?? config).branding)}>
         <IdleGuard
           key={number}
