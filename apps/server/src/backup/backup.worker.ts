@@ -1,4 +1,4 @@
-import { serve } from '../jobs/thread.ts';
+import { giveWay, serve } from '../jobs/thread.ts';
 import { type BackupOrder, createBackup } from './create.ts';
 
 const maker = {
@@ -11,4 +11,5 @@ const maker = {
 };
 export type BackupMaker = typeof maker;
 
+giveWay();
 serve(maker);

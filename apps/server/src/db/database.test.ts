@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql as raw } from 'kysely';
 import { testServer } from '../testing/server.ts';
-import { prepared } from './prepared.ts';
+import { prepared, preparedInsert } from './prepared.ts';
+import { newId } from './tables.ts';
 
 const addAccount = ({ sql }, id) =>
   sql.insertInto('accounts').values({ id, name: id, hashKey: '', configVersion: 0, createdAt: 0 }).execute();
@@ -46,6 +47,85 @@ test('a prepared statement fails its own job with its own error, whatever follow
   assert.deepEqual([first.status, thrown.status, after.status], ['fulfilled', 'rejected', 'fulfilled']);
   for (const { reason } of [last, followed]) assert.match(reason.message, /unique constraint/i);
   assert.deepEqual(await accountIds(db), ['a', 'e']);
+});
+
+test('any number of rows is inserted, and a bad one among them undoes only its own job', async (t) => {
+  const { db } = (await testServer(t)).ctx;
+  const insert = preparedInsert('accounts');
+  const idsOf = (letter, length) => Array.from({ length }, (_, n) => `${letter}${1000 + n}`);
+  const job = (ids) =>
+    db.write(({ sql }) =>
+      insert(
+        sql,
+        ids.map((id) => ({ id, name: `${id}'s`, hashKey: '', configVersion: 0, createdAt: 0 })),
+      ),
+    );
+  const [, failed] = await Promise.allSettled([
+    job(idsOf('a', 313)),
+    job(['a1000', ...idsOf('b', 400)]),
+    job(idsOf('c', 1)),
+    job([]),
+  ]);
+  assert.match(failed.reason.message, /unique constraint/i);
+  assert.deepEqual(await accountIds(db), [...idsOf('a', 313), 'c1000']);
+});
+
+test('a wide insert that was sent ahead fails its job with its own error', async (t) => {
+  const { db } = (await testServer(t)).ctx;
+  const insert = prepared(
+    (sql, { ids }) => sql.insertInto('inbound_receipts').values(ids.map((id) => ({ id, at: 0 }))),
+    ({ ids }) => ids.length,
+  );
+  const ids = Array.from({ length: 600 }, (_, n) => `${n}`);
+  const twice = db.write(async ({ sql }) => {
+    for (const _ of [1, 2, 3]) await insert(sql, { ids });
+  });
+  const once = db.write(({ sql }) => insert(sql, { ids }));
+  await assert.rejects(twice, /unique constraint/i);
+  await once;
+  assert.equal((await db.read.selectFrom('inbound_receipts').select('id').execute()).length, 600);
+});
+
+test('reads that are asked for together each get their own rows, and see the writes before them', async (t) => {
+  const { db } = (await testServer(t)).ctx;
+  const add = prepared((sql, { id, createdAt }) =>
+    sql.insertInto('accounts').values({ id, name: '', hashKey: '', configVersion: 0, createdAt }),
+  );
+  const find = prepared((sql, { id }) => sql.selectFrom('accounts').select('createdAt').where('id', '=', id));
+  const found = await db.write(async ({ sql }) => {
+    await add(sql, { id: 'a', createdAt: 1 });
+    await add(sql, { id: 'b', createdAt: 2 ** 50 });
+    return Promise.all(['b', 'none', 'a'].map((id) => find(sql, { id })));
+  });
+  assert.deepEqual(found, [[{ createdAt: 2 ** 50 }], [], [{ createdAt: 1 }]]);
+});
+
+test('a gathering step runs once in the commit, with the items of the jobs that did not fail', async (t) => {
+  const { db } = (await testServer(t)).ctx;
+  const step = (tx, items) => addAccount(tx, items.join('+'));
+  const job = (item, fails) =>
+    db.write(async (tx) => {
+      tx.gather(step, item);
+      assert.ok(!fails);
+    });
+  await Promise.allSettled([job('a'), job('b', true), job('c')]);
+  assert.deepEqual(await accountIds(db), ['a+c']);
+
+  const beside = db.write((tx) => addAccount(tx, 'beside'));
+  const outcomes = await Promise.allSettled([beside, job('a+c')]);
+  for (const { reason } of outcomes) assert.match(reason.message, /unique constraint/i);
+  assert.deepEqual(await accountIds(db), ['a+c']);
+});
+
+test('ids are version 7 UUIDs that rise, also in one millisecond and when the clock goes back', (t) => {
+  const now = Date.now() + 1000;
+  t.mock.timers.enable({ apis: ['Date'], now });
+  const ids = Array.from({ length: 10_000 }, newId);
+  t.mock.timers.setTime(now - 500);
+  ids.push(newId());
+  assert.deepEqual([...new Set(ids)].sort(), ids);
+  assert.equal(Number.parseInt(ids[0].replace('-', '').slice(0, 12), 16), now);
+  for (const id of ids) assert.match(id, /^[\da-f]{8}-[\da-f]{4}-7[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/);
 });
 
 test('an effect that throws stops neither the other effects nor later writes', async (t) => {

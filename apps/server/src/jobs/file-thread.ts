@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { serve } from './thread.ts';
+import { giveWay, serve } from './thread.ts';
 
 /** A file that is made as it is read, in so many lines or pages. */
 export interface MadeFile<Facts> {
@@ -19,6 +19,7 @@ export interface FileApi<Order, Facts> {
 export function serveFile<Order, Facts>(make: (order: Order) => Promise<MadeFile<Facts>>): void {
   let content: MadeFile<Facts>['content'] | undefined;
   let ahead: Promise<IteratorResult<Uint8Array | string>> | undefined;
+  giveWay();
   serve<FileApi<Order, Facts>>({
     async open(order) {
       const file = await make(order);

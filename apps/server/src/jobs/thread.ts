@@ -1,5 +1,6 @@
 import { fork } from 'node:child_process';
 import type { EventEmitter } from 'node:events';
+import { constants, setPriority } from 'node:os';
 import { parentPort, Worker } from 'node:worker_threads';
 
 type Api<T> = { [Name in keyof T]: (input: never) => Promise<unknown> };
@@ -111,6 +112,18 @@ export function startProcess<T extends Api<T>>(url: URL, until: AbortSignal): Th
       },
     };
   }, until);
+}
+
+/**
+ * For a thread's long work, which must not keep the request thread from a busy processor. Only Linux gives a
+ * thread a priority of its own: elsewhere this would lower the whole server's.
+ */
+export function giveWay(): void {
+  try {
+    if (process.platform === 'linux') setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
+  } catch {
+    // The server already runs lower than that, or a sandbox forbids it.
+  }
 }
 
 /** Answers calls from the thread or process that started this one. */

@@ -1,5 +1,5 @@
 import { UnreadableFile } from '@visitor-sign/core/imports';
-import { serve } from '../../../jobs/thread.ts';
+import { giveWay, serve } from '../../../jobs/thread.ts';
 import { planStaffFile, type StaffOrder } from './plan-staff.ts';
 import { readFile, type Task } from './read-file.ts';
 
@@ -44,4 +44,5 @@ const api = {
 };
 
 export type ReaderApi = typeof api;
+giveWay();
 serve(api);
