@@ -7,6 +7,7 @@ import {
   type SyncResponse,
 } from '@visitor-sign/core/kiosks';
 import type { Context } from '../../context.ts';
+import { inChunks } from '../../db/chunks.ts';
 import { parse } from '../../http/errors.ts';
 import type { Caller, KioskCaller, StaffCaller } from '../access/index.ts';
 import { endGroup } from '../alerts/index.ts';
@@ -20,6 +21,9 @@ import { updateKiosk } from './kiosks.repository.ts';
 import { requireKiosk } from './kiosks.service.ts';
 import { originFinder } from './origins.service.ts';
 import { type TimedFact, timeFacts } from './timing.service.ts';
+
+/** Their photos share the cores and the waits for the disk. */
+const PREPARED_AT_ONCE = 8;
 
 /** Queues one fact's write as soon as it is called, and gives the visits that the fact touched. */
 type Apply = () => Promise<StoredVisit[]>;
@@ -76,15 +80,15 @@ async function applyFacts(
   facts: TimedFact[],
 ): Promise<FactResult[]> {
   const kioskOf = originFinder(ctx, caller);
-  const steps: (TimedFact & { apply: Apply })[] = [];
-  for (const one of facts) {
+  async function stepOf(one: TimedFact): Promise<TimedFact & { apply: Apply }> {
     try {
       const fact = parse(factSchema, one.sent);
-      steps.push({ ...one, apply: await prepare(ctx, config, await kioskOf(one.origin), fact, one.time) });
+      return { ...one, apply: await prepare(ctx, config, await kioskOf(one.origin), fact, one.time) };
     } catch (error) {
-      steps.push({ ...one, apply: () => Promise.reject(error) });
+      return { ...one, apply: () => Promise.reject(error) };
     }
   }
+  const steps = await inChunks(facts, (some) => Promise.all(some.map(stepOf)), PREPARED_AT_ONCE);
 
   return Promise.all(
     steps.map(({ sent: { id }, isRepeat, apply }) =>

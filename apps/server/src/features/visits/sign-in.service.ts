@@ -153,7 +153,7 @@ async function record(write: VisitWrite, signIn: SignIn, attachments: Attachment
 
 /**
  * Stores the photo and signature, and gives the step that records the sign-in. They are apart so that a
- * kiosk's facts can be prepared one by one, and then queued in order for one commit.
+ * kiosk's facts can be prepared, and then queued in order for one commit.
  */
 export async function prepareSignIn(
   ctx: Context,
