@@ -10,9 +10,15 @@ const MAX_TURNS = 4;
 
 const COMMIT = fixed('commit');
 const ROLLBACK = fixed('rollback');
-const SAVEPOINT = fixed('savepoint job', { givesNoRows: true });
-const RELEASE = fixed('release savepoint job');
-const UNDO = fixed('rollback to savepoint job');
+
+const savepoint = (name: string) => ({
+  set: fixed(`savepoint ${name}`, { givesNoRows: true }),
+  release: fixed(`release savepoint ${name}`),
+  undo: fixed(`rollback to savepoint ${name}`),
+});
+
+/** Jobs have them by turns, so that one can never undo the job before it, should that one's release have failed. */
+const [EVEN, ODD] = [savepoint('even'), savepoint('odd')];
 
 interface Job {
   run(tx: Transaction): Promise<unknown>;
@@ -42,20 +48,21 @@ class Unit implements Transaction {
 /** Runs a commit's effects. It is given the first row of the last statement that began the transaction. */
 type Settle<Row> = (opening: Row, effects: () => void) => void;
 
-async function runJob(sql: Sql, job: Job, whole: Unit): Promise<void> {
+async function runJob(whole: Unit, job: Job, { set, release, undo }: typeof EVEN): Promise<void> {
+  const { sql } = whole;
   const unit = new Unit(sql);
-  await execute(sql, SAVEPOINT);
+  await execute(sql, set);
   try {
     const result = await job.run(unit);
     // On PostgreSQL, this is where the failure of a job's last statement shows.
-    await execute(sql, RELEASE);
+    await execute(sql, release);
     whole.afterCommit(() => job.resolve(result));
     for (const effect of unit.effects) whole.afterCommit(effect);
     for (const pair of unit.gathered) whole.gathered.push(pair);
   } catch (error) {
     // A full disk ends the whole transaction, and then the job's own error is the one to report.
-    await execute(sql, UNDO).catch(() => Promise.reject(error));
-    await execute(sql, RELEASE);
+    await execute(sql, undo).catch(() => Promise.reject(error));
+    await execute(sql, release);
     whole.afterCommit(() => job.reject(error));
   }
 }
@@ -64,7 +71,7 @@ async function runBatch<Row>(sql: Sql, begin: readonly CompiledQuery[], batch: J
   const whole = new Unit(sql);
   try {
     const opening = (await Promise.all(begin.map((statement) => execute(sql, statement)))).at(-1)?.rows[0];
-    for (const job of batch) await runJob(sql, job, whole);
+    for (const [place, job] of batch.entries()) await runJob(whole, job, place % 2 === 0 ? EVEN : ODD);
     while (whole.gathered.length > 0)
       for (const [step, pairs] of Map.groupBy(whole.gathered.splice(0), ([step]) => step))
         await step(whole, pairs.map(([, item]) => item) as never[]);

@@ -19,7 +19,7 @@ interface Columns {
   readers: { name: string; parse: (text: string) => unknown }[];
 }
 
-/** The columns of each statement that a connection has kept. */
+/** The columns of each statement that a connection keeps, or has been told to. */
 export type Kept = Map<string, Columns>;
 
 const NO_COLUMNS: Columns = { blank: {}, readers: [] };
@@ -35,6 +35,7 @@ export class Batch extends pg.Query {
   readonly #kept: Kept;
   readonly #outcome = Promise.withResolvers<Answer[]>();
   readonly #answers: Answer[] = [];
+  readonly #newNames: string[] = [];
   #rows: object[] = [];
   #described: Columns | undefined;
 
@@ -51,8 +52,12 @@ export class Batch extends pg.Query {
     connection.stream.cork();
     for (const { text, values, name = '' } of this.statements) {
       const isNew = !this.#kept.has(name);
-      // A run that failed may have left it prepared.
-      if (isNew && name) connection.close({ type: 'S', name }, true);
+      if (isNew && name) {
+        // A batch that failed may have left it prepared.
+        connection.close({ type: 'S', name }, true);
+        this.#kept.set(name, NO_COLUMNS);
+        this.#newNames.push(name);
+      }
       if (isNew) connection.parse({ name, text, types: [] }, true);
       connection.bind({ statement: name, values: values.map(toText) }, true);
       if (isNew) connection.describe({ type: 'P', name: '' }, true);
@@ -93,7 +98,9 @@ export class Batch extends pg.Query {
     this.#outcome.resolve(this.#answers);
   }
 
+  /** Batches that are already on their way behind it are of its transaction, and fail too. */
   handleError(error: Error): void {
+    for (const name of this.#newNames) this.#kept.delete(name);
     this.#outcome.reject(error);
   }
 

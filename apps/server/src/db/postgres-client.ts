@@ -23,7 +23,10 @@ export class BatchingClient extends pg.Client {
     this.#unsent ??= new Batch(this.#kept);
     const batch = this.#unsent;
     const place = batch.statements.push({ text, values, name: statement?.name }) - 1;
-    if (!statement?.givesNoRows || this.getTransactionStatus() !== 'T') return this.#answerOf(batch, place);
+    // A savepoint's release is waited for only to hear of the statements before it.
+    const isIdleRelease = place === 0 && this.#unanswered.length === 0 && text.startsWith('release');
+    if (!(statement?.givesNoRows || isIdleRelease) || this.getTransactionStatus() !== 'T')
+      return this.#answerOf(batch, place);
     if (values.length >= LARGE_STATEMENT) this.#sendAhead();
     return NO_ANSWER;
   }) as unknown as pg.Client['query'];
