@@ -23,7 +23,12 @@ async function smallDisk() {
     folder,
     fill(leaveBytes: number) {
       const { bavail, bsize } = statfsSync(folder);
-      appendFileSync(ballast, Buffer.alloc(Math.max(0, bavail * bsize - leaveBytes)));
+      try {
+        appendFileSync(ballast, Buffer.alloc(Math.max(0, bavail * bsize - leaveBytes)));
+      } catch (error) {
+        // The server has taken some of the room meanwhile, and the disk is full all the same.
+        if ((error as NodeJS.ErrnoException).code !== 'ENOSPC') throw error;
+      }
     },
     makeRoom: () => truncateSync(ballast),
     async [Symbol.asyncDispose]() {
