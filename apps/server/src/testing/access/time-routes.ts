@@ -1,8 +1,8 @@
 // Times a good request to every route for bench/routes.bench.ts: time-routes.ts VISITS STAFF
 import { sql as raw } from 'kysely';
 import { median, timed } from '../../../../../bench/support/figure.ts';
-import { yearOfVisits } from '../../../../../bench/support/million.ts';
 import { staffFile } from '../../../../../bench/support/staff.ts';
+import { yearOfVisits } from '../../../../../bench/support/year.ts';
 import { furnishedSite } from './furnished-site.ts';
 import { goodRequest } from './requests.ts';
 import { ANYONE, COSTLY, LINK, RULES } from './rules.ts';
