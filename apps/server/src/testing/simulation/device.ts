@@ -86,7 +86,7 @@ export function createDevice(
     const refreshPresence = oneAtATime(async () => isTablet && follower.load());
     const follower = createFollower({
       get: () => held.presence,
-      set: (presence) => hold({ presence }),
+      set: (presence, durable) => hold({ presence }, durable),
       fetch: () => fetchItems('GET /device/presence'),
       refresh: refreshPresence,
     });
