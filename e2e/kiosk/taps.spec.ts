@@ -22,3 +22,20 @@ test('a tap presses a button once, and a finger that slides off it presses nothi
   await expect(page.getByRole('alert')).toBeVisible();
   await expect(visitor.box('E-mail or phone')).toBeFocused();
 });
+
+test('a tap stays quick while the page scrolls by itself', async ({ kioskPage: page }) => {
+  const visitor = visitorAt(page);
+  await visitor.tap('Sign in');
+  await visitor.box('E-mail or phone').fill('ana');
+  const seen = await page.evaluateHandle(() => {
+    const types = [];
+    addEventListener('mousedown', ({ type }) => types.push(type), true);
+    const scroll = () => document.dispatchEvent(new Event('scroll'));
+    scroll();
+    setInterval(scroll, 10);
+    return types;
+  });
+  await visitor.tap('Next');
+  await expect(page.getByRole('alert')).toBeVisible();
+  expect(await seen.jsonValue()).toEqual([]);
+});

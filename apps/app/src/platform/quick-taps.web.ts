@@ -14,11 +14,14 @@ export function useQuickTaps(): void {
   useEffect(() => {
     let down: { touch: Touch; at: number } | undefined;
     let scrolledAt = Number.NEGATIVE_INFINITY;
+    // What scrolls after a tap is the page itself, which no touch is meant to stop.
+    let tapped = false;
 
     function onScroll({ timeStamp }: Event) {
-      scrolledAt = timeStamp;
+      if (!tapped) scrolledAt = timeStamp;
     }
     function onDown({ touches, timeStamp }: TouchEvent) {
+      tapped = false;
       down = touches[0] && touches.length === 1 ? { touch: touches[0], at: timeStamp } : undefined;
     }
     function onLift(event: TouchEvent) {
@@ -28,6 +31,7 @@ export function useQuickTaps(): void {
       if (Math.hypot(to.clientX - from.touch.clientX, to.clientY - from.touch.clientY) > SLIDE) return;
       const button = event.target instanceof Element && event.target.closest('button');
       if (!button || button.disabled) return;
+      tapped = true;
       event.preventDefault();
       // React Native for Web ignores a real mouse until the acted one has come up.
       document.dispatchEvent(new MouseEvent('mouseup'));
