@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql as raw } from 'kysely';
 import type { Sql } from '../../../db/tables.ts';
 import { matching } from '../log.repository.ts';
@@ -24,9 +25,10 @@ export type ExportRow = Awaited<ReturnType<typeof listBatch>>[number];
 export async function* batchesOf(sql: Sql, search: Search): AsyncGenerator<ExportRow[]> {
   let rows = await listBatch(sql, search);
   while (rows.length === BATCH) {
-    // PostgreSQL finds the next batch while this one is written out.
+    // PostgreSQL finds the next batch while this one is written out. The query takes a turn to be sent.
     const next = listBatch(sql, search, rows.at(-1));
     next.catch(() => {});
+    await nextTurn();
     yield rows;
     rows = await next;
   }
