@@ -34,13 +34,22 @@ export function spellWhen(when: Days & { time?: string | null }, language: Langu
   return [spellDays(when, language), when.time].filter(Boolean).join(comma);
 }
 
+/** Making one takes far longer than using it. */
+const formats: Record<string, Intl.DateTimeFormat> = {};
+
+function formatOf(language: Language, dateStyle: 'full' | 'long'): Intl.DateTimeFormat {
+  const key = `${language} ${dateStyle}`;
+  formats[key] ??= new Intl.DateTimeFormat(language === 'en' ? 'en-GB' : language, {
+    timeZone: 'UTC',
+    dateStyle,
+  });
+  return formats[key];
+}
+
 /** The days as a visitor reads them. */
 export function spellDays({ validFrom, validTo }: Days, language: Language): string {
   const oneDay = validFrom === validTo;
-  const format = new Intl.DateTimeFormat(language === 'en' ? 'en-GB' : language, {
-    timeZone: 'UTC',
-    dateStyle: oneDay ? 'full' : 'long',
-  });
+  const format = formatOf(language, oneDay ? 'full' : 'long');
   const [first, last] = [Date.parse(validFrom), Date.parse(validTo)];
   if (oneDay) return format.format(first);
   // Hermes has no `formatRange`.

@@ -11,7 +11,7 @@ import { countCreatedSince, insertInvitations, listByEmail } from './invitations
 import { INVITATIONS_PER_ADDRESS, INVITATIONS_PER_EMPLOYEE, INVITATIONS_PER_RECEPTIONIST } from './limits.ts';
 import { ALREADY_INVITED, covers, type Settled, settleOccasion } from './occasion.service.ts';
 import { present } from './reading.service.ts';
-import { publishChange, screened, tellVisitors } from './telling.service.ts';
+import { allScreened, publishChange, tellVisitors } from './telling.service.ts';
 
 type Skipped = BatchResult['skipped'][number];
 
@@ -55,7 +55,7 @@ export async function invitePeople(
     const recent = await listByEmail(tx.sql, accountId, emails, toIso(now - 2 * DAY).slice(0, 10));
     const byEmail = Map.groupBy(recent, ({ personEmail }) => personEmail);
 
-    const created: StoredInvitation[] = [];
+    const wanted: StoredInvitation[] = [];
     const skipped: Skipped[] = [];
     for (const { email, name, company } of input.people) {
       const reason = reasonToSkip(byEmail.get(email) ?? [], occasion, now);
@@ -72,10 +72,11 @@ export async function invitePeople(
         createdAt: now,
       } as const;
       const invitation = { id: newId(), accountId, createdBy: caller.id, ...occasion, ...person, ...fresh };
-      created.push(await screened(ctx, tx, invitation));
+      wanted.push(invitation);
       byEmail.set(email, [invitation]);
     }
-    await requireAllowance(tx.sql, caller, created.length, now);
+    await requireAllowance(tx.sql, caller, wanted.length, now);
+    const created = await allScreened(ctx, tx, accountId, wanted);
     await insertInvitations(tx.sql, created);
     await tellVisitors(ctx, tx, 'invited', created);
     publishChange(ctx, tx, ...created);

@@ -169,3 +169,19 @@ test('a name that is first given on the registration page is screened too', asyn
     await visitor.put('/invitation/registration', { person: { name: 'Sam Reed' } });
   assert.equal((await site.messages()).filter((message) => message.startsWith('invitationWatch')).length, 1);
 });
+
+test('in a long list, those who match by name or by address are flagged, and nobody else', async (t) => {
+  const { api } = await testSite(t);
+  await api.post('watch-entries', { name: 'Sam Reed' });
+  await api.post('watch-entries', { name: 'Ivo Marsh', email: 'guest499@example.org' });
+  const people = Array.from({ length: 500 }, (_, number) => ({
+    email: `guest${number}@example.org`,
+    name: number % 250 === 1 ? 'reed, sam' : 'Ana Costa',
+  }));
+  await api.post('pre-auths/batch', { people });
+  const flagged = await api.list('pre-auths?flagged=true');
+  assert.deepEqual(
+    flagged.map(({ personEmail }) => personEmail).sort(),
+    [1, 251, 499].map((number) => people[number].email),
+  );
+});

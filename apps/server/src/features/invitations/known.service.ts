@@ -46,7 +46,7 @@ export async function knownOf(
 export async function knownOfEach(sql: Sql, accountId: string, invitations: StoredInvitation[]) {
   const emails = new Set(invitations.map(({ personEmail }) => personEmail));
   const people = Map.groupBy(await findPeopleByEmails(sql, accountId, [...emails]), ({ email }) => email);
-  return (invitation: StoredInvitation, form: Form): Known =>
+  return (invitation: StoredInvitation, form: Form | undefined): Known =>
     knownFrom(invitation, returningOf(invitation, people.get(invitation.personEmail)), form);
 }
 

@@ -17,8 +17,8 @@ import {
   todayAt,
 } from './invitations.model.ts';
 import { findInvitation, listArrivals, pageInvitations } from './invitations.repository.ts';
-import { knownOf } from './known.service.ts';
-import { watchMatchesOf } from './telling.service.ts';
+import { knownOfEach } from './known.service.ts';
+import { watchMatchesOfEach } from './telling.service.ts';
 
 type Seen = Awaited<ReturnType<typeof listArrivals>>[number];
 
@@ -61,10 +61,19 @@ function arrivalOf(invitation: StoredInvitation, visits: Seen[], today: string, 
   );
 }
 
-async function deskPart(sql: Sql, config: Configuration, invitation: StoredInvitation) {
-  const { prepared } = await knownOf(sql, invitation, formFor(config, invitation));
-  const matches = await watchMatchesOf(sql, { ...invitation, personName: prepared.name });
-  return { prepared, watchMatches: matches.map(({ id, kind, note }) => ({ id, kind, note })) };
+async function deskParts(sql: Sql, config: Configuration, invitations: StoredInvitation[]) {
+  const known = await knownOfEach(sql, config.account.id, invitations);
+  const named = invitations.map((invitation) => {
+    const { prepared } = known(invitation, formFor(config, invitation));
+    return { ...invitation, personName: prepared.name, prepared };
+  });
+  const matches = await watchMatchesOfEach(sql, config.account.id, named);
+  return new Map(
+    named.map(({ id, prepared }, place) => {
+      const watchMatches = (matches[place] ?? []).map(({ id, kind, note }) => ({ id, kind, note }));
+      return [id, { prepared, watchMatches }];
+    }),
+  );
 }
 
 export async function present(
@@ -86,16 +95,19 @@ export async function present(
     ...new Set(stored.map(({ hostUserId }) => hostUserId)),
   ]);
   const hostNames = new Map(hosts.map(({ id, name }) => [id, name]));
+  const atDesk = stored.filter(
+    ({ buildingId }) => hasRole(caller, 'reception') && worksIn(caller, buildingId),
+  );
+  const desks = await deskParts(sql, config, atDesk);
 
-  const items: Invitation[] = [];
-  for (const invitation of stored) {
+  return stored.map((invitation) => {
     const { createdBy, sequence, flagged, registration, cancelledAt, createdAt, ...shown } = invitation;
-    const atDesk = hasRole(caller, 'reception') && worksIn(caller, shown.buildingId);
+    const desk = desks.get(shown.id);
     const standing = standingOf(ctx, config, invitation);
     const today = todayAt(ctx, config, shown.buildingId);
     const seen = standing === 'cancelled' ? [] : (visits.get(shown.personEmail) ?? []);
-    const visit = arrivalOf(invitation, seen, today, atDesk);
-    items.push({
+    const visit = arrivalOf(invitation, seen, today, Boolean(desk));
+    return {
       ...shown,
       createdAt: toIso(createdAt),
       visitorTypeId: formFor(config, invitation)?.type.id ?? null,
@@ -105,10 +117,9 @@ export async function present(
       usable: !isOver(standing),
       arrivedAt: visit ? toIso(visit.inAt) : null,
       registered: registration !== null,
-      ...(atDesk && { desk: await deskPart(sql, config, invitation) }),
-    });
-  }
-  return items;
+      ...(desk && { desk }),
+    };
+  });
 }
 
 export async function presentOne(

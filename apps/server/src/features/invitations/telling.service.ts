@@ -4,7 +4,7 @@ import type { Transaction } from '../../db/database.ts';
 import type { Sql } from '../../db/tables.ts';
 import { addressesOf, PRIORITY, queueMessages } from '../notifications/index.ts';
 import { findUsersEver, receptionOf } from '../users/index.ts';
-import { matchWatchlist } from '../watchlist/index.ts';
+import { matchEach, matchWatchlist } from '../watchlist/index.ts';
 import type { StoredInvitation } from './invitations.model.ts';
 
 /** With the invitation's id as the key, an erasure finds its messages. */
@@ -57,8 +57,16 @@ export async function tellVisitors(
   );
 }
 
-export const watchMatchesOf = (sql: Sql, { accountId, personName, personEmail }: StoredInvitation) =>
-  matchWatchlist(sql, accountId, { name: personName ?? '', email: personEmail });
+const visitorOf = ({ personName, personEmail }: StoredInvitation) => ({
+  name: personName ?? '',
+  email: personEmail,
+});
+
+export const watchMatchesOf = (sql: Sql, invitation: StoredInvitation) =>
+  matchWatchlist(sql, invitation.accountId, visitorOf(invitation));
+
+export const watchMatchesOfEach = (sql: Sql, accountId: string, invitations: StoredInvitation[]) =>
+  matchEach(sql, accountId, invitations.map(visitorOf));
 
 /** Alerts reception to a watchlist match that `before` did not have, and gives the invitation flagged if so. */
 export async function screened(
@@ -99,4 +107,18 @@ export async function screened(
     addressesOf(told).map((one) => ({ ...one, personKey: invitationId })),
   );
   return { ...invitation, flagged: 1 };
+}
+
+/** The same for a list of new invitations. */
+export async function allScreened(
+  ctx: Context,
+  tx: Transaction,
+  accountId: string,
+  invitations: StoredInvitation[],
+) {
+  const matches = await watchMatchesOfEach(tx.sql, accountId, invitations);
+  const all: StoredInvitation[] = [];
+  for (const [place, one] of invitations.entries())
+    all.push(matches[place]?.length ? await screened(ctx, tx, one) : one);
+  return all;
 }

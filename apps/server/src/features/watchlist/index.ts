@@ -5,6 +5,7 @@ import { watchlistRoutes } from './watchlist.routes.ts';
 export { entriesMatching } from './personal-data.ts';
 export {
   findWatchEntries,
+  matchEach,
   matchWatchlist,
   pageWatchEntries,
   saveWatchEntry,

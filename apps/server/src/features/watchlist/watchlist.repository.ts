@@ -1,6 +1,7 @@
 import type { PageQuery } from '@visitor-sign/core/common';
 import { toIso } from '@visitor-sign/core/time';
 import { type WatchEntry, watchHash, watchKeys } from '@visitor-sign/core/watchlist';
+import { inChunks } from '../../db/chunks.ts';
 import { matchesSearch, searchText } from '../../db/name-search.ts';
 import { fetchPage } from '../../db/paging.ts';
 import { prepared } from '../../db/prepared.ts';
@@ -40,21 +41,31 @@ export function pageWatchEntries(sql: Sql, accountId: string, query: PageQuery &
   return fetchPage(entries, { by: { search: 'string', id: 'string' }, direction: 'asc' }, query, toEntry);
 }
 
-const selectHits = prepared(
-  (sql, { accountId, keys }: { accountId: string; keys: string[] }) =>
-    sql
-      .selectFrom('watch_keys')
-      .select('entryId')
-      .where('accountId', '=', accountId)
-      .where('key', 'in', keys),
-  ({ keys }) => keys.length,
-);
+type Visitor = { name: string; email: string | null };
 
-export async function matchWatchlist(
-  sql: Sql,
-  accountId: string,
-  visitor: { name: string; email: string | null },
-): Promise<WatchEntry[]> {
+const hitsOf = (sql: Sql, { accountId, keys }: { accountId: string; keys: string[] }) =>
+  sql
+    .selectFrom('watch_keys')
+    .select(['key', 'entryId'])
+    .where('accountId', '=', accountId)
+    .where('key', 'in', keys);
+
+const selectHits = prepared(hitsOf, ({ keys }) => keys.length);
+
+/** `matchWatchlist` for each of a list, without a query for each. */
+export async function matchEach(sql: Sql, accountId: string, visitors: Visitor[]): Promise<WatchEntry[][]> {
+  const keysOfEach = visitors.map(watchKeys);
+  const hits = await inChunks([...new Set(keysOfEach.flat())], (keys) =>
+    hitsOf(sql, { accountId, keys }).execute(),
+  );
+  const byEntry = Map.groupBy(hits, ({ entryId }) => entryId);
+  const entries = await inChunks([...byEntry.keys()], (ids) => findWatchEntries(sql, accountId, ids));
+  return keysOfEach.map((keys) =>
+    entries.filter(({ id }) => byEntry.get(id)?.some(({ key }) => keys.includes(key))),
+  );
+}
+
+export async function matchWatchlist(sql: Sql, accountId: string, visitor: Visitor): Promise<WatchEntry[]> {
   const keys = watchKeys(visitor);
   const hits = keys.length === 0 ? [] : await selectHits(sql, { accountId, keys });
   return findWatchEntries(
