@@ -6,7 +6,7 @@ const maker = {
   make: (order: BackupOrder) =>
     createBackup(order).then(
       (bytes) => ({ bytes }),
-      ({ code, stack }: NodeJS.ErrnoException) => ({ code, stack }),
+      ({ code, message, stack }: NodeJS.ErrnoException) => ({ code, message, stack }),
     ),
 };
 export type BackupMaker = typeof maker;

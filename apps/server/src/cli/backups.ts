@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { verifyArchive } from '../backup/archive.ts';
-import { createBackup } from '../backup/create.ts';
+import { backUpInThread } from '../backup/in-thread.ts';
 import { type Restored, restoreBackup } from '../backup/restore.ts';
 import { addressOf, sqliteFile } from '../db/reader.ts';
 import { type Settings, StartupError } from '../settings.ts';
@@ -33,7 +33,7 @@ export async function backup(settings: Settings, args: string[]): Promise<void> 
       `There is no database in ${settings.dataFolder}. Set VISITOR_SIGN_DATA and DATABASE_URL as they are for the server.`,
     );
   const order = { ...addressOf(settings), file, madeAt: Date.now() };
-  const bytes = await createBackup(order).catch(failure('No backup was made'));
+  const bytes = await backUpInThread(order).catch(failure('No backup was made'));
   console.log(`Backed up to ${file} (${Math.max(bytes / 1e6, 0.1).toFixed(1)} MB).`);
   console.log("It holds visitors' details and the server's secret, unencrypted. Keep it safe.");
 }

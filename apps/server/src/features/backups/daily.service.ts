@@ -2,12 +2,11 @@ import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { type BackupState, isBackupDue, isBackupOverdue } from '@visitor-sign/core/diagnostics';
 import { HOUR, MINUTE, toIso } from '@visitor-sign/core/time';
-import type { BackupMaker } from '../../backup/backup.worker.ts';
 import { dailyName, keepLatest, listDaily, removeAbandoned } from '../../backup/folder.ts';
+import { backUpInThread } from '../../backup/in-thread.ts';
 import { type Context, perServer } from '../../context.ts';
 import { addressOf } from '../../db/reader.ts';
 import type { Job } from '../../jobs/scheduler.ts';
-import { startThread } from '../../jobs/thread.ts';
 import { anyEmergencySince, inUseSince } from './backups.repository.ts';
 import { lastFailure, noteFailure } from './failure.service.ts';
 
@@ -19,16 +18,6 @@ const WAITS_FOR_EMERGENCY = 6 * HOUR;
 
 const stateOf = perServer((ctx) => ({ notBefore: ctx.now() + AFTER_START }));
 
-async function makeInThread(ctx: Context, file: string, madeAt: number): Promise<number> {
-  const thread = startThread<BackupMaker>(
-    new URL('../../backup/backup.worker.ts', import.meta.url),
-    ctx.closing,
-  );
-  const made = await thread.call('make', { ...addressOf(ctx.settings), file, madeAt }).finally(thread.stop);
-  if ('bytes' in made) return made.bytes;
-  throw Object.assign(new Error(made.stack), { code: made.code });
-}
-
 async function backUpIfDue(ctx: Context, now: number): Promise<void> {
   const { backupFolder, backupsKept } = ctx.settings;
   const [last] = await listDaily(backupFolder, now);
@@ -36,7 +25,8 @@ async function backUpIfDue(ctx: Context, now: number): Promise<void> {
   if ((await inUseSince(ctx.db.read)) === undefined) return;
   if (await anyEmergencySince(ctx.db.read, now - WAITS_FOR_EMERGENCY)) return;
   await removeAbandoned(backupFolder);
-  const bytes = await makeInThread(ctx, join(backupFolder, dailyName(now)), now);
+  const file = join(backupFolder, dailyName(now));
+  const bytes = await backUpInThread({ ...addressOf(ctx.settings), file, madeAt: now }, ctx.closing);
   await keepLatest(backupFolder, backupsKept, now);
   ctx.log.info({ bytes, ms: ctx.now() - now }, 'Backup made');
 }
