@@ -156,3 +156,22 @@ test('a sign-in that the server fails on leaves no file behind, however often it
   for (const _ of [1, 2]) assert.equal((await kiosk.sync([fact]))[0].code, 'server_fault');
   assert.deepEqual(globSync('**/*.svg', { cwd: server.dataFolder }), []);
 });
+
+test('a sign-out follows a sign-in that came late and was stored just before the server failed', async (t) => {
+  const { server, arrival, pairKiosk, onSite } = await testSite(t);
+  const kiosk = await pairKiosk();
+  const clock = (seconds) => start + DAY + seconds * 1000;
+  const start = server.now;
+  const dee = { arrival: { ...arrival('Dee'), person: { name: 'Dee', email: 'dee@example.org' } } };
+  const [first, second] = [1, 2].map((seconds) => kiosk.fact('signIn', dee, clock(seconds)));
+  const out = kiosk.fact('signOut', { visitId: second.id }, clock(3));
+  server.travel(20_000);
+  await kiosk.sync([first], clock(1));
+  await server.ctx.db.write(({ sql }) =>
+    sql.updateTable('kiosks').set({ lastSeq: -1, lastFactAt: null }).execute(),
+  );
+
+  server.travel(20_000);
+  await kiosk.sync([first, second, out], clock(40));
+  assert.deepEqual(await onSite(), []);
+});

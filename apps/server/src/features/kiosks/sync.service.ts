@@ -20,7 +20,7 @@ import { toPresence } from './cache.service.ts';
 import { updateKiosk } from './kiosks.repository.ts';
 import { requireKiosk } from './kiosks.service.ts';
 import { originFinder } from './origins.service.ts';
-import { type TimedFact, timeFacts } from './timing.service.ts';
+import { latestUnnoted, type TimedFact, timeFacts } from './timing.service.ts';
 
 /** Their photos share the cores and the waits for the disk. */
 const PREPARED_AT_ONCE = 8;
@@ -106,11 +106,17 @@ export async function syncKiosk(
   receivedAt: number,
 ): Promise<SyncResponse> {
   const config = await configurationOf(ctx, kiosk);
-  const before = await requireKiosk(ctx.db.read, kiosk, kiosk.id);
-  const { facts, latest } = timeFacts(config, request, receivedAt, before);
+  const noted = await requireKiosk(ctx.db.read, kiosk, kiosk.id);
+  const recovered = await latestUnnoted(ctx.db.read, noted, request);
+  const { facts, latest } = timeFacts(config, request, receivedAt, recovered ?? noted);
   const results = await applyFacts(ctx, config, kiosk, facts);
   const device = JSON.stringify(request.device);
-  const report = { ...latest, lastSeenAt: ctx.now(), clockSkewMs: receivedAt - request.sentAt, device };
+  const report = {
+    ...(latest ?? recovered),
+    lastSeenAt: ctx.now(),
+    clockSkewMs: receivedAt - request.sentAt,
+    device,
+  };
   await ctx.db.write(({ sql }) => updateKiosk(sql, kiosk.id, report));
   return { serverTime: ctx.now(), results };
 }

@@ -7,7 +7,9 @@ import {
   type SyncRequest,
 } from '@visitor-sign/core/kiosks';
 import { MINUTE } from '@visitor-sign/core/time';
+import type { Sql } from '../../db/tables.ts';
 import type { Configuration } from '../configuration/index.ts';
+import { listByIds } from '../visits/index.ts';
 import type { KioskRow } from './kiosks.repository.ts';
 
 export interface TimedFact {
@@ -19,6 +21,28 @@ export interface TimedFact {
 }
 
 type Latest = Pick<KioskRow, 'lastSeq' | 'lastFactAt'>;
+
+/**
+ * If the server failed between storing a sign-in and noting it as the kiosk's latest fact, that sign-in is in the
+ * request again, and what follows it must follow the time that it was given then.
+ */
+export async function latestUnnoted(
+  sql: Sql,
+  { accountId, lastSeq, lastFactAt }: Latest & { accountId: string },
+  { facts }: SyncRequest,
+): Promise<Latest | undefined> {
+  const stamps = facts.flatMap((one) => factStamp.safeParse(one).data ?? []);
+  const fresh = stamps.filter(({ kind, seq }) => kind === 'signIn' && seq > lastSeq);
+  const visits = await listByIds(
+    sql,
+    fresh.map(({ id }) => id),
+  );
+  const stored = new Map(
+    visits.filter((visit) => visit.accountId === accountId).map(({ id, inAt }) => [id, inAt]),
+  );
+  const last = fresh.findLast(({ id }) => stored.has(id));
+  return last && { lastSeq: last.seq, lastFactAt: Math.max(lastFactAt ?? 0, ...stored.values()) };
+}
 
 /** New facts follow the kiosk's latest one in time. A repeat is timed alone, since it may have been set aside. */
 export function timeFacts(
